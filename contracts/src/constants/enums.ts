@@ -1,0 +1,126 @@
+export const ROLES = ['customer', 'chef', 'courier', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ONBOARDING_STEPS = [
+  'preferences',
+  'address',
+  'payment',
+  'consent',
+] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+export const ALLERGENS = [
+  'milk',
+  'eggs',
+  'fish',
+  'shellfish',
+  'tree_nuts',
+  'peanuts',
+  'wheat',
+  'soy',
+  'sesame',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+export const DIETS = [
+  'vegetarian',
+  'vegan',
+  'pescatarian',
+  'keto',
+  'halal',
+  'gluten_free',
+] as const;
+export type Diet = (typeof DIETS)[number];
+
+export const ADDRESS_LABELS = ['home', 'office', 'other'] as const;
+export type AddressLabel = (typeof ADDRESS_LABELS)[number];
+
+export const ORDER_STATES = [
+  'recommended',
+  'confirmed',
+  'skipped',
+  'cancelled',
+  'locked',
+  'preparing',
+  'out_for_delivery',
+  'delivered',
+  'failed',
+] as const;
+export type OrderState = (typeof ORDER_STATES)[number];
+
+export const SKIP_REASONS = [
+  'customer',
+  'day_off',
+  'paused',
+  'no_safe_meal',
+  'sold_out',
+  'metro_inactive',
+  'service_outage',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const COURIER_FAIL_REASONS = [
+  'customer_unavailable',
+  'address_not_found',
+  'access_denied',
+  'damaged',
+  'other',
+] as const;
+export type CourierFailReason = (typeof COURIER_FAIL_REASONS)[number];
+
+export const PAYMENT_FAIL_REASONS = [
+  'card_declined',
+  'no_card',
+  'payment_timeout',
+] as const;
+export type PaymentFailReason = (typeof PAYMENT_FAIL_REASONS)[number];
+
+export const FAIL_REASONS = [
+  ...COURIER_FAIL_REASONS,
+  ...PAYMENT_FAIL_REASONS,
+  'not_delivered',
+] as const;
+export type FailReason = (typeof FAIL_REASONS)[number];
+
+export const PAYMENT_STATUSES = ['pending', 'paid', 'failed'] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+/** Why a dish was assigned to an order. `liked_tag` comes with a `reasonTag`. */
+export const PICK_REASONS = [
+  'favorite',
+  'rated_highly',
+  'liked_tag',
+  'popular',
+  'calorie_match',
+  'variety',
+  'preference_match',
+  'chef_choice',
+  'customer_choice',
+] as const;
+export type PickReason = (typeof PICK_REASONS)[number];
+
+export const RATING_TAGS = ['loved_it', 'too_spicy', 'portion_small'] as const;
+export type RatingTag = (typeof RATING_TAGS)[number];
+
+export const WALLET_TRANSACTION_TYPES = [
+  'topup',
+  'spend',
+  'refund',
+  'coin_earn',
+  'coin_spend',
+  'coin_expire',
+] as const;
+export type WalletTransactionType = (typeof WALLET_TRANSACTION_TYPES)[number];
+
+export const COIN_SOURCES = ['referral', 'loyalty'] as const;
+export type CoinSource = (typeof COIN_SOURCES)[number];
+
+export const NOTIFICATION_KINDS = [
+  'order_paid',
+  'payment_failed',
+  'order_skipped',
+  'out_for_delivery',
+  'delivered',
+  'delivery_failed',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -1,0 +1,6 @@
+// Plain values only: the app bundles this entry point, and must not bundle TypeBox.
+export * from './enums';
+export * from './errorCodes';
+export * from './limits';
+export * from './patterns';
+export * from './rules';

@@ -1,0 +1,38 @@
+import Type, { type Static } from 'typebox';
+import { Id, Instant, LocalDate, Nullable, Quantity } from './common';
+
+export const ScheduleDay = Type.Object({
+  /** 1 is Monday, 7 is Sunday. */
+  weekday: Type.Integer({ minimum: 1, maximum: 7 }),
+  addressId: Id,
+});
+export type ScheduleDay = Static<typeof ScheduleDay>;
+
+export const ScheduleRequest = Type.Object({
+  days: Type.Array(ScheduleDay, { minItems: 1, maxItems: 7 }),
+  startDate: LocalDate,
+});
+export type ScheduleRequest = Static<typeof ScheduleRequest>;
+
+export const Schedule = Type.Object({
+  days: Type.Array(ScheduleDay),
+  startDate: LocalDate,
+  consentedAt: Instant,
+});
+export type Schedule = Static<typeof Schedule>;
+
+/** What the consent screen states. */
+export const ScheduleTerms = Type.Object({
+  today: LocalDate,
+  /** Tomorrow, preceded by today while its cutoff is ahead. */
+  startDates: Type.Array(LocalDate),
+  timezoneLabel: Type.String(),
+  mealsPerDay: Quantity,
+  /** Unit prices of the metro's active dishes; null when it has none. */
+  priceRange: Nullable(
+    Type.Object({ minCents: Type.Integer(), maxCents: Type.Integer() }),
+  ),
+  /** The number of the metro's active dishes that fit the customer's preferences. */
+  eligibleDishCount: Type.Integer(),
+});
+export type ScheduleTerms = Static<typeof ScheduleTerms>;
