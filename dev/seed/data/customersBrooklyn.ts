@@ -1,0 +1,230 @@
+import type { SeedCustomer } from './types';
+
+export const BROOKLYN_CUSTOMERS: SeedCustomer[] = [
+  {
+    name: 'Zoë Lambert',
+    email: 'zoe.lambert@example.com',
+    preferences: {
+      diets: ['vegan'],
+      allergens: ['soy'],
+      dislikes: [],
+      mealsPerDay: 1,
+    },
+    addresses: [
+      {
+        label: 'office',
+        street: '45 Main St',
+        unit: 'Suite 520',
+        zip: '11201',
+        windowStart: '12:00',
+        windowEnd: '13:30',
+        instructions: 'Turn left out of the elevator.',
+      },
+      {
+        label: 'home',
+        street: '180 Clinton Ave',
+        unit: 'Apt 2',
+        zip: '11205',
+        windowStart: '12:00',
+        windowEnd: '14:00',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Ethan Brooks',
+    email: 'ethan.brooks@example.com',
+    preferences: {
+      diets: [],
+      allergens: [],
+      dislikes: ['eggplant'],
+      calorieTarget: 700,
+      mealsPerDay: 1,
+    },
+    addresses: [
+      {
+        label: 'office',
+        street: '45 Main St',
+        unit: 'Suite 804',
+        zip: '11201',
+        windowStart: '12:00',
+        windowEnd: '13:30',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5],
+  },
+  {
+    name: 'Amara Nwosu',
+    email: 'amara.nwosu@example.com',
+    preferences: {
+      diets: ['gluten_free'],
+      allergens: [],
+      dislikes: [],
+      mealsPerDay: 4,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '412 7th St',
+        zip: '11215',
+        windowStart: '11:30',
+        windowEnd: '13:30',
+        instructions: 'Please knock. The baby may be asleep.',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Piotr Kowalski',
+    email: 'piotr.kowalski@example.com',
+    preferences: {
+      diets: [],
+      allergens: ['sesame'],
+      dislikes: [],
+      mealsPerDay: 2,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '126 Nassau Ave',
+        unit: 'Apt 3L',
+        zip: '11222',
+        windowStart: '12:30',
+        windowEnd: '14:30',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Leila Farahani',
+    email: 'leila.farahani@example.com',
+    preferences: {
+      diets: ['halal'],
+      allergens: ['milk'],
+      dislikes: [],
+      calorieTarget: 600,
+      mealsPerDay: 2,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '160 Henry St',
+        unit: 'Apt 4D',
+        zip: '11201',
+        windowStart: '12:00',
+        windowEnd: '14:00',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Caleb Nguyen',
+    email: 'caleb.nguyen@example.com',
+    preferences: {
+      diets: ['pescatarian'],
+      allergens: [],
+      dislikes: [],
+      calorieTarget: 650,
+      mealsPerDay: 1,
+    },
+    addresses: [
+      {
+        label: 'other',
+        street: '240 Kent Ave',
+        unit: 'Studio 12',
+        zip: '11249',
+        windowStart: '13:00',
+        windowEnd: '15:00',
+        instructions: 'The studio is behind the gray door.',
+      },
+    ],
+    weekdays: [2, 4, 5],
+  },
+  {
+    name: 'Simone Joseph',
+    email: 'simone.joseph@example.com',
+    preferences: {
+      diets: [],
+      allergens: [],
+      otherAllergies: ['coconut'],
+      dislikes: ['lamb'],
+      mealsPerDay: 3,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '255 Eastern Pkwy',
+        unit: 'Apt C7',
+        zip: '11238',
+        windowStart: '12:00',
+        windowEnd: '14:00',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Noah Rosen',
+    email: 'noah.rosen@example.com',
+    preferences: {
+      diets: ['vegetarian'],
+      allergens: ['peanuts'],
+      dislikes: [],
+      mealsPerDay: 1,
+    },
+    addresses: [
+      {
+        label: 'office',
+        street: '1 MetroTech Center',
+        unit: 'Floor 10',
+        zip: '11201',
+        windowStart: '11:30',
+        windowEnd: '13:00',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5],
+  },
+  {
+    name: 'Isabel Duarte',
+    email: 'isabel.duarte@example.com',
+    preferences: {
+      diets: [],
+      allergens: [],
+      dislikes: ['pork', 'anchovies'],
+      calorieTarget: 550,
+      mealsPerDay: 1,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '318 Union St',
+        unit: 'Apt 1',
+        zip: '11231',
+        windowStart: '13:00',
+        windowEnd: '14:30',
+        instructions: 'Garden entrance, under the stoop.',
+      },
+    ],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+  },
+  {
+    name: 'Terrence Wallace',
+    email: 'terrence.wallace@example.com',
+    preferences: {
+      diets: [],
+      allergens: ['eggs'],
+      dislikes: [],
+      calorieTarget: 750,
+      mealsPerDay: 2,
+    },
+    addresses: [
+      {
+        label: 'home',
+        street: '390 Macon St',
+        zip: '11233',
+        windowStart: '12:00',
+        windowEnd: '15:00',
+      },
+    ],
+    weekdays: [5, 6, 7],
+  },
+];
