@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#D63A33</color>
+</resources>
