@@ -1,0 +1,51 @@
+import type { PermissionStatus, Push } from '../../mobile/src/platform/types';
+import { createDevApi } from './devApi';
+import { startPolling } from './startPolling';
+
+const POLL_INTERVAL_MS = 1_000;
+
+interface FakePushOptions {
+  apiUrl: string;
+  requestPermission: () => Promise<PermissionStatus>;
+}
+
+/** Delivers the pushes that the server's fake sent to this device's token. */
+export function createFakePush({
+  apiUrl,
+  requestPermission,
+}: FakePushOptions): Push {
+  const devApi = createDevApi(apiUrl);
+  const deviceToken = `device-${Math.random().toString(36).slice(2)}`;
+  const listeners = new Set<Parameters<Push['onMessage']>[0]>();
+  let isRegistered = false;
+  let afterId: string | undefined;
+
+  startPolling(async () => {
+    if (!isRegistered || listeners.size === 0) {
+      return;
+    }
+    const messages = await devApi.listMessages({ deviceToken, afterId });
+    for (const { id, kind, orderId, title, text } of messages) {
+      afterId = id;
+      if (kind) {
+        for (const listener of listeners) {
+          listener({ kind, orderId, title, text, isOpened: false });
+        }
+      }
+    }
+  }, POLL_INTERVAL_MS);
+
+  return {
+    register: async () => {
+      const permission = await requestPermission();
+      isRegistered = permission === 'granted';
+      return { permission, deviceToken: isRegistered ? deviceToken : null };
+    },
+    onMessage: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

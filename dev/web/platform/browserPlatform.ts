@@ -1,0 +1,41 @@
+import type { AppPlatform } from '@/platform/types';
+import { createFakePaymentGateway } from '../../client/fakePaymentGateway';
+import { createFakePush } from '../../client/fakePush';
+import { API_URL } from '../apiUrl';
+import { readPermission } from '../deviceSettings';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { connectivity } from './connectivity';
+import { FakeCaptureView } from './FakeCaptureView';
+import { SchematicMap } from './SchematicMap';
+import { watchSimulatedPosition } from './simulatedPosition';
+import { cacheStorage, tokenStorage } from './storage';
+
+export const browserPlatform: AppPlatform = {
+  apiUrl: API_URL,
+  tokenStorage,
+  cacheStorage,
+  connectivity,
+  crashReporter: {
+    recordError: error => console.error('Crash report:', error),
+  },
+  paymentGateway: createFakePaymentGateway(API_URL),
+  push: createFakePush({
+    apiUrl: API_URL,
+    requestPermission: () => readPermission('notifications'),
+  }),
+  location: {
+    requestPermission: () => readPermission('location'),
+    watchPosition: watchSimulatedPosition,
+  },
+  camera: {
+    requestPermission: () => readPermission('camera'),
+    CaptureView: FakeCaptureView,
+  },
+  CourierMap: SchematicMap,
+  TimePicker: BrowserTimePicker,
+  createUploadPart: async photoUri => (await fetch(photoUri)).blob(),
+  openSystemSettings: () => {
+    window.parent.document.getElementById('device-settings')?.focus();
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,37 @@
+import type { CacheStorage, TokenStorage } from '@/platform/types';
+import { CACHE_KEY_PREFIX, TOKEN_KEY } from '../storageKeys';
+
+function readItem(key: string): Promise<string | null> {
+  return Promise.resolve(sessionStorage.getItem(key));
+}
+
+function writeItem(key: string, value: string): Promise<void> {
+  sessionStorage.setItem(key, value);
+  return Promise.resolve();
+}
+
+function removeItem(key: string): Promise<void> {
+  sessionStorage.removeItem(key);
+  return Promise.resolve();
+}
+
+export const tokenStorage: TokenStorage = {
+  readToken: () => readItem(TOKEN_KEY),
+  writeToken: token => writeItem(TOKEN_KEY, token),
+  removeToken: () => removeItem(TOKEN_KEY),
+};
+
+export const cacheStorage: CacheStorage = {
+  getItem: key => readItem(CACHE_KEY_PREFIX + key),
+  setItem: (key, value) => writeItem(CACHE_KEY_PREFIX + key, value),
+  removeItem: key => removeItem(CACHE_KEY_PREFIX + key),
+};
+
+/** Removes the token and the cache. The device settings stay. */
+export function clearAppStorage(): void {
+  for (const key of Object.keys(sessionStorage)) {
+    if (key === TOKEN_KEY || key.startsWith(CACHE_KEY_PREFIX)) {
+      sessionStorage.removeItem(key);
+    }
+  }
+}

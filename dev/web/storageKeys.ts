@@ -1,0 +1,4 @@
+// sessionStorage keys. The storage is separate per tab and shared by the panel and its iframe.
+export const TOKEN_KEY = 'noonplate.token';
+export const CACHE_KEY_PREFIX = 'noonplate.cache.';
+export const DEVICE_SETTINGS_KEY = 'noonplate.deviceSettings';
