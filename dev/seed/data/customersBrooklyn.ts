@@ -130,9 +130,9 @@ export const BROOKLYN_CUSTOMERS: SeedCustomer[] = [
     addresses: [
       {
         label: 'other',
-        street: '240 Kent Ave',
+        street: '475 Grand St',
         unit: 'Studio 12',
-        zip: '11249',
+        zip: '11211',
         windowStart: '13:00',
         windowEnd: '15:00',
         instructions: 'The studio is behind the gray door.',
