@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const MODULES_PATH = '^server/src/modules';
 const TEST_PATHS = ['\\.test\\.tsx?$', '^(mobile|server)/test/'];
 
@@ -80,8 +78,8 @@ module.exports = {
   options: {
     exclude: { path: '(^|/)(node_modules|dist|test-results)/' },
     tsPreCompilationDeps: true,
-    // Resolves the app's `@/` prefix.
-    tsConfig: { fileName: path.join(__dirname, 'mobile/tsconfig.json') },
+    // dependency-cruiser resolves `paths` from the working directory, so mobile/tsconfig.json is unusable.
+    tsConfig: { fileName: 'tsconfig.depcruise.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'default'],
