@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { opacities, sizes } from '@/theme';
+
+interface AppPressableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the minimum touch target and the pressed and disabled states. */
+export function AppPressable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: AppPressableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});

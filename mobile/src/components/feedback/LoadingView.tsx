@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, spacing } from '@/theme';
+
+export function LoadingView(): ReactElement {
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.brand}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexGrow: 1, padding: spacing.xxl },
+});

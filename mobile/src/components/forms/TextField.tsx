@@ -1,0 +1,107 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import {
+  type TextInput as NativeTextInput,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { AppText } from '@/components/base/AppText';
+import { Icon, type IconName } from '@/components/base/Icon';
+import { IconButton } from '@/components/base/IconButton';
+import { sizes, spacing } from '@/theme';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'label' | 'error' | 'style' | 'ref'
+> {
+  label: string;
+  icon?: IconName;
+  errorMessage?: string;
+  /** Masks the text and adds a button that reveals it. */
+  isPassword?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  icon,
+  errorMessage,
+  isPassword = false,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={!!errorMessage}
+          error={!!errorMessage}
+          {...(isPassword && {
+            secureTextEntry: !isRevealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          style={!inputProps.multiline && styles.singleLine}
+          contentStyle={[
+            icon && styles.leadingInset,
+            isPassword && styles.trailingInset,
+            inputProps.multiline && styles.multiline,
+          ]}
+          {...inputProps}
+        />
+        {icon && (
+          <View style={styles.leading}>
+            <Icon name={icon} color="textSecondary" />
+          </View>
+        )}
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off' : 'eye'}
+            label={isRevealed ? 'Hide password' : 'Show password'}
+            size={20}
+            color="textSecondary"
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.trailing}
+          />
+        )}
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  singleLine: { height: sizes.control },
+  multiline: {
+    minHeight: sizes.control * 2,
+    paddingTop: spacing.gutter,
+    paddingBottom: spacing.gutter,
+  },
+  leadingInset: { paddingLeft: sizes.control },
+  trailingInset: { paddingRight: sizes.control },
+  leading: {
+    position: 'absolute',
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  trailing: {
+    position: 'absolute',
+    right: 0,
+    width: sizes.control,
+    height: sizes.control,
+  },
+});

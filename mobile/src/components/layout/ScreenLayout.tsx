@@ -1,0 +1,91 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { colors, spacing } from '@/theme';
+
+interface ScreenLayoutProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False gives an unpadded container, for content that scrolls itself. */
+  isScrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  offlineMessage?: string;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function ScreenLayout({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  offlineMessage,
+  contentStyle,
+}: ScreenLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingBottom: hasTabBar ? 0 : insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      {header}
+      <OfflineBanner message={offlineMessage} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+            contentContainerStyle={[styles.content, contentStyle]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {!!footer && (
+          <View
+            style={[
+              styles.footer,
+              !hasTabBar && insets.bottom >= spacing.md && styles.insetFooter,
+            ]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gutter,
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
+  insetFooter: { paddingBottom: spacing.sm },
+});

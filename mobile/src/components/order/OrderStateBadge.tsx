@@ -1,0 +1,25 @@
+import type { OrderState } from '@noonplate/contracts/constants';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/base/Badge';
+import { ORDER_STATE_LABELS } from '@/constants/orderLabels';
+import type { Tone } from '@/theme';
+
+const STATE_TONES: Record<OrderState, Tone> = {
+  recommended: 'info',
+  confirmed: 'success',
+  skipped: 'neutral',
+  cancelled: 'neutral',
+  locked: 'info',
+  preparing: 'warning',
+  out_for_delivery: 'warning',
+  delivered: 'success',
+  failed: 'error',
+};
+
+export function OrderStateBadge({
+  state,
+}: {
+  state: OrderState;
+}): ReactElement {
+  return <Badge label={ORDER_STATE_LABELS[state]} tone={STATE_TONES[state]} />;
+}

@@ -1,0 +1,33 @@
+import type { Session } from '@noonplate/contracts';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { usePlatform } from '@/platform/PlatformContext';
+import { createPersistOptions, createQueryClient } from '@/services/queryCache';
+import { dismissToast } from '@/store/toasts';
+
+interface SessionQueryProviderProps {
+  session: Session | null;
+  children: ReactNode;
+}
+
+/** Keyed by token, so a late response for one user cannot reach the next user's cache. */
+export function SessionQueryProvider({
+  session,
+  children,
+}: SessionQueryProviderProps): ReactElement {
+  const { cacheStorage, crashReporter } = usePlatform();
+  const [queryClient] = useState(() => createQueryClient(crashReporter));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(cacheStorage, session),
+  );
+
+  useEffect(() => dismissToast, []);
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  CUTOFF_LOCAL_TIME,
+  type FieldErrorCode,
+  LIMITS,
+} from '@noonplate/contracts/constants';
+import type { ApiErrorCode } from '@/types/ApiError';
+import { formatLocalTime } from '@/utils/localTime';
+
+export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  network: "We can't reach Noonplate. Check your connection and try again.",
+  timeout: 'That took too long. Please try again.',
+  invalid_input:
+    "Something you entered doesn't look right. Check it and try again.",
+  invalid_image: "We couldn't read that photo. Please take another.",
+  unauthenticated: "You've been signed out. Sign in again to continue.",
+  invalid_credentials:
+    "That email and password don't match. Check them and try again.",
+  card_declined: 'Your card was declined. Try another card.',
+  forbidden: "Your account doesn't have access to this.",
+  photo_url_invalid: 'This photo link has expired. Refresh to see it again.',
+  not_found: "We couldn't find that. It may have been removed.",
+  email_taken: 'That email already has an account. Try signing in.',
+  zip_not_served: "We don't deliver to that ZIP code yet.",
+  stale_version:
+    'This was changed on another device. Review the latest and save again.',
+  limit_reached: "You can't add any more. Remove one first.",
+  onboarding_incomplete: 'Finish setting up your account first.',
+  cutoff_passed: `It's past ${formatLocalTime(CUTOFF_LOCAL_TIME)}, so this meal can't be changed.`,
+  sold_out: 'That dish just sold out. Please pick another.',
+  dish_ineligible:
+    "That dish doesn't fit your diet, allergies or dislikes. Please pick another.",
+  no_safe_meal:
+    "Nothing on that day's menu fits your diet, allergies and dislikes.",
+  menu_not_published: "That day's menu isn't ready yet. Check back soon.",
+  invalid_state: "This order has changed, so that's no longer possible.",
+  photo_required: 'Take a photo before you mark this delivered.',
+  already_rated: "You've already rated this meal.",
+  payments_unavailable:
+    "Card payments aren't available right now. Please try again later.",
+  payload_too_large: "That's too large to send.",
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong on our end. Please try again.',
+  service_unavailable:
+    'Noonplate is briefly unavailable. Please try again in a moment.',
+};
+
+export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, string> = {
+  required: 'Please fill this in.',
+  invalid: "This doesn't look right. Please check it.",
+  too_short: 'This is too short.',
+  too_long: 'This is too long.',
+  too_many: "That's too many. Remove a few.",
+  out_of_range: 'This is outside the allowed range.',
+  unknown: "We don't recognize this. Check it for typos.",
+  taken: 'This already belongs to an account.',
+  not_served: "We don't deliver to this ZIP code yet.",
+  expired: 'This has expired.',
+  window_too_short: `Allow at least ${LIMITS.windowMinutes.min} minutes for delivery.`,
+  outside_delivery_hours: 'This time is outside our delivery hours.',
+};

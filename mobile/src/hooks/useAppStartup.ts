@@ -1,0 +1,43 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { AppPlatform } from '@/platform/types';
+import { configureApiClient } from '@/services/apiClient';
+import { monitorConnectivity } from '@/services/connectivityMonitor';
+import { appStore } from '@/store/appStore';
+import {
+  clockOffsetMsAtom,
+  restoreClockOffset,
+  saveClockOffset,
+} from '@/store/serverClock';
+import { restoreSession } from '@/store/session';
+
+/** Connects the data layer to `platform`. Returns true once the stored state is restored. */
+export function useAppStartup(platform: AppPlatform): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const { cacheStorage, connectivity, crashReporter } = platform;
+    const subscriptions = [
+      configureApiClient(platform),
+      monitorConnectivity(connectivity),
+      appStore.sub(clockOffsetMsAtom, () => {
+        saveClockOffset(cacheStorage).catch(crashReporter.recordError);
+      }),
+    ];
+    focusManager.setEventListener(setFocused => {
+      const subscription = AppState.addEventListener('change', state =>
+        setFocused(state === 'active'),
+      );
+      return () => subscription.remove();
+    });
+    void Promise.all([
+      restoreSession(platform).catch(crashReporter.recordError),
+      restoreClockOffset(cacheStorage).catch(crashReporter.recordError),
+    ]).then(() => setIsReady(true));
+
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [platform]);
+
+  return isReady;
+}

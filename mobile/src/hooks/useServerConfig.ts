@@ -1,0 +1,13 @@
+import type { ServerConfig } from '@noonplate/contracts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getServerConfig } from '@/services/systemService';
+
+const SERVER_CONFIG_QUERY_KEY = ['serverConfig'] as const;
+
+export function useServerConfig(): UseQueryResult<ServerConfig> {
+  return useQuery({
+    queryKey: SERVER_CONFIG_QUERY_KEY,
+    queryFn: getServerConfig,
+    meta: { isPersisted: true },
+  });
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import type { IconName } from '@/components/base/Icon';
+import { TabBar } from '@/components/navigation/TabBar';
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import type { CourierStackParams, CourierTabParams } from './courierRoutes';
+import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
+
+const Stack = createStackNavigator<CourierStackParams>();
+const Tab = createBottomTabNavigator<CourierTabParams>();
+
+const TAB_ICONS: Record<keyof CourierTabParams, IconName> = {
+  Account: 'user',
+};
+
+function CourierTabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={TAB_SCREEN_OPTIONS}
+      tabBar={props => <TabBar {...props} icons={TAB_ICONS} />}>
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function CourierNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={CourierTabs} />
+    </Stack.Navigator>
+  );
+}

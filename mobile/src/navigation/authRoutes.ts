@@ -1,0 +1,8 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type AuthStackParams = {
+  SignIn: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> =
+  StackScreenProps<AuthStackParams, Name>;

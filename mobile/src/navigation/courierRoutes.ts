@@ -1,0 +1,23 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type CourierTabParams = {
+  Account: undefined;
+};
+
+export type CourierStackParams = {
+  Tabs: NavigatorScreenParams<CourierTabParams> | undefined;
+};
+
+export type CourierScreenProps<Name extends keyof CourierStackParams> =
+  StackScreenProps<CourierStackParams, Name>;
+
+export type CourierTabScreenProps<Name extends keyof CourierTabParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<CourierTabParams, Name>,
+    StackScreenProps<CourierStackParams>
+  >;

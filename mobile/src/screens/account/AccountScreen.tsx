@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { IconCircle } from '@/components/base/IconCircle';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { TitledSection } from '@/components/layout/TitledSection';
+import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ROLE_LABELS } from '@/constants/labels';
+import { useSignOut } from '@/hooks/useAuth';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { spacing } from '@/theme';
+
+export function AccountScreen(): ReactElement {
+  const { data: user, refetch } = useCurrentUser();
+  const signOut = useSignOut();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const isStaff = user.role !== 'customer';
+  const hasSchedule = !isStaff && user.onboardingStep === null;
+
+  return (
+    <ScreenLayout header={<ScreenHeader title="Account" />} onRefresh={refetch}>
+      <View style={styles.profile}>
+        <IconCircle
+          icon="user"
+          size={72}
+          color="white"
+          backgroundColor="brand"
+        />
+        <View style={styles.identity}>
+          <AppText variant="heading" align="center">
+            {user.name}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {user.email}
+          </AppText>
+        </View>
+        {isStaff && (
+          <Badge
+            tone="info"
+            label={[ROLE_LABELS[user.role], user.metroName]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        )}
+      </View>
+      <TitledSection title="This phone">
+        <SettingsRow
+          icon="log-out"
+          title="Sign out"
+          onPress={() => setIsSignOutVisible(true)}
+        />
+      </TitledSection>
+      <ConfirmSheet
+        isVisible={isSignOutVisible}
+        title="Sign out?"
+        message={
+          hasSchedule
+            ? "Signing out doesn't stop your meals. Planned days are still charged and delivered."
+            : "You'll need to sign in again to use Noonplate on this phone."
+        }
+        confirmLabel="Sign out"
+        cancelLabel="Stay signed in"
+        isLoading={signOut.isPending}
+        onConfirm={signOut.mutate}
+        onClose={() => setIsSignOutVisible(false)}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { alignItems: 'center', gap: spacing.sm },
+  identity: { alignSelf: 'stretch', gap: spacing.xxs },
+});

@@ -1,0 +1,69 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { Notice } from '@/components/feedback/Notice';
+import { AppButton } from '@/components/forms/AppButton';
+import { FormError } from '@/components/forms/FormError';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { AuthLayout } from '@/components/layout/AuthLayout';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { useSignIn } from '@/hooks/useAuth';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSessionEndReason } from '@/hooks/useSession';
+import type { AuthScreenProps } from '@/navigation/authRoutes';
+import { emailSchema, passwordSchema } from '@/utils/fieldSchemas';
+
+const signInSchema = object({ email: emailSchema, password: passwordSchema });
+
+export function SignInScreen({
+  navigation,
+}: AuthScreenProps<'SignIn'>): ReactElement {
+  const signIn = useSignIn();
+  const isSessionExpired = useSessionEndReason() === 'expired';
+  const form = useForm({
+    resolver: yupResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = useFormSubmit(form, signIn.mutateAsync);
+  const { isSubmitted, isSubmitting } = form.formState;
+
+  return (
+    <AuthLayout
+      title="Welcome back"
+      onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+      {isSessionExpired && !isSubmitted && (
+        <Notice message={ERROR_MESSAGES.unauthenticated} />
+      )}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        icon="mail"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        icon="lock"
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormError control={form.control} />
+      <AppButton
+        label="Sign in"
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Session, SignInRequest, User } from '@noonplate/contracts';
+import { apiClient } from './apiClient';
+
+export async function signIn(request: SignInRequest): Promise<Session> {
+  return (await apiClient.post<Session>('/auth/signin', request)).data;
+}
+
+export async function signOut(): Promise<void> {
+  await apiClient.post('/auth/signout');
+}
+
+export async function getCurrentUser(signal: AbortSignal): Promise<User> {
+  return (await apiClient.get<User>('/me', { signal })).data;
+}

@@ -1,0 +1,77 @@
+import type { Session, User } from '@noonplate/contracts';
+import { atom } from 'jotai';
+import type { AppPlatform } from '@/platform/types';
+import { appStore } from './appStore';
+
+const USER_STORAGE_KEY = 'session-user';
+
+export type SessionEndReason = 'signed_out' | 'expired';
+type SessionStorage = Pick<AppPlatform, 'tokenStorage' | 'cacheStorage'>;
+
+/** The token and the last known user, whose role and onboarding step select the navigator. */
+export const sessionAtom = atom<Session | null>(null);
+/** Null until a session ends in this process. */
+export const sessionEndReasonAtom = atom<SessionEndReason | null>(null);
+
+export function getQueryCacheKey(userId: string): string {
+  return `query-cache:${userId}`;
+}
+
+export function isCurrentToken(token: string): boolean {
+  return appStore.get(sessionAtom)?.token === token;
+}
+
+/** A token without a stored user is ignored: the iOS keychain survives an uninstall. */
+export async function restoreSession(storage: SessionStorage): Promise<void> {
+  const [token, userJson] = await Promise.all([
+    storage.tokenStorage.readToken(),
+    storage.cacheStorage.getItem(USER_STORAGE_KEY),
+  ]);
+  appStore.set(
+    sessionAtom,
+    token && userJson ? { token, user: JSON.parse(userJson) as User } : null,
+  );
+}
+
+export async function startSession(
+  storage: SessionStorage,
+  session: Session,
+): Promise<void> {
+  await storage.tokenStorage.writeToken(session.token);
+  await storage.cacheStorage.setItem(
+    USER_STORAGE_KEY,
+    JSON.stringify(session.user),
+  );
+  appStore.set(sessionAtom, session);
+}
+
+/** Does nothing when `session.token` is no longer the current token. */
+export async function updateSessionUser(
+  storage: SessionStorage,
+  session: Session,
+): Promise<void> {
+  if (isCurrentToken(session.token)) {
+    appStore.set(sessionAtom, session);
+    await storage.cacheStorage.setItem(
+      USER_STORAGE_KEY,
+      JSON.stringify(session.user),
+    );
+  }
+}
+
+export async function endSession(
+  storage: SessionStorage,
+  reason: SessionEndReason,
+): Promise<void> {
+  const session = appStore.get(sessionAtom);
+  if (!session) {
+    return;
+  }
+  appStore.set(sessionEndReasonAtom, reason);
+  appStore.set(sessionAtom, null);
+  await Promise.all([
+    storage.tokenStorage.removeToken(),
+    storage.cacheStorage.removeItem(USER_STORAGE_KEY),
+    storage.cacheStorage.removeItem(getQueryCacheKey(session.user.id)),
+  ]);
+}

@@ -1,0 +1,28 @@
+import { atom } from 'jotai';
+import type { LabeledAction } from '@/types/actions';
+import { getErrorMessage } from '@/utils/errors';
+import { appStore } from './appStore';
+
+interface Toast {
+  message: string;
+  title?: string;
+  tone?: 'info' | 'success' | 'error';
+  action?: LabeledAction;
+}
+
+export const toastAtom = atom<Toast | null>(null);
+/** A sheet covers the root view, so it hosts the toast while it is open. */
+export const openSheetCountAtom = atom(0);
+
+/** Replaces the visible toast. */
+export function showToast(toast: Toast): void {
+  appStore.set(toastAtom, toast);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'error', message: getErrorMessage(error) });
+}
+
+export function dismissToast(): void {
+  appStore.set(toastAtom, null);
+}

@@ -1,0 +1,5 @@
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  header: 56,
+} as const;

@@ -1,0 +1,5 @@
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}

@@ -1,0 +1,4 @@
+/** "1 meal", "2 meals". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
