@@ -2,3 +2,4 @@
 export const TOKEN_KEY = 'noonplate.token';
 export const CACHE_KEY_PREFIX = 'noonplate.cache.';
 export const DEVICE_SETTINGS_KEY = 'noonplate.deviceSettings';
+export const LAUNCH_SESSION_KEY = 'noonplate.launchSession';

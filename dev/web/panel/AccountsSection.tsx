@@ -10,7 +10,7 @@ import { accountsQuery } from './queries';
 import { SegmentedControl } from './SegmentedControl';
 
 interface AccountsSectionProps {
-  onSignIn: (token: string) => Promise<void>;
+  onSignIn: (session: Session) => void;
 }
 
 export function AccountsSection({
@@ -21,7 +21,7 @@ export function AccountsSection({
   const signIn = useMutation({
     mutationFn: ({ email, password }: DevAccount) =>
       axios.post<Session>(`${API_URL}/auth/signin`, { email, password }),
-    onSuccess: ({ data }) => onSignIn(data.token),
+    onSuccess: ({ data }) => onSignIn(data),
   });
 
   return (

@@ -1,7 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
-import { clearAppStorage, tokenStorage } from '../platform/storage';
+import type { Session } from '@noonplate/contracts';
+import { writeLaunchSession } from '../launchSession';
+import { clearAppStorage } from '../platform/storage';
 import { REFETCH_EVENT } from '../refetchEvent';
 import { AccountsSection } from './AccountsSection';
 import { ClockSection } from './ClockSection';
@@ -23,12 +25,12 @@ export function PreviewPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [launchCount, setLaunchCount] = useState(0);
 
-  async function restartApp(token?: string): Promise<void> {
+  function restartApp(session?: Session): void {
     // Replace the iframe first: the running app would write its cache back.
     flushSync(() => setLaunchCount(count => count + 1));
     clearAppStorage();
-    if (token) {
-      await tokenStorage.writeToken(token);
+    if (session) {
+      writeLaunchSession(session);
     }
   }
 

@@ -6,12 +6,15 @@ import { RequestError } from './RequestError';
 export function ResetButton({
   onReset,
 }: {
-  onReset: () => Promise<void>;
+  onReset: () => void;
 }): ReactElement {
   const queryClient = useQueryClient();
   const { mutate, isPending, error } = useMutation({
     mutationFn: devApi.resetDatabase,
-    onSuccess: () => Promise.all([onReset(), queryClient.invalidateQueries()]),
+    onSuccess: () => {
+      onReset();
+      return queryClient.invalidateQueries();
+    },
   });
 
   function confirmReset(): void {
