@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/findChromium';
+
+// Workers load this file too, and inherit the runner's value.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  // Playwright empties outputDir at start, so concurrent runs need one each.
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  globalSetup: './support/buildPreview.ts',
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+});

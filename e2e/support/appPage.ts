@@ -1,0 +1,92 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import type { Session } from '@noonplate/contracts';
+import type { DeviceSettings } from '../../dev/web/deviceSettings';
+import { REFETCH_EVENT } from '../../dev/web/refetchEvent';
+import {
+  DEVICE_SETTINGS_KEY,
+  LAUNCH_SESSION_KEY,
+} from '../../dev/web/storageKeys';
+
+const BLANK_PAGE_PATH = '/blank';
+const MAX_CAPTURE_COUNT = 10;
+
+/**
+ * Starts the app with empty storage, signed in when `session` is given. Storage is per tab, so a
+ * second user is `await openApp(await context.newPage(), otherSession)`.
+ */
+export async function openApp(
+  page: Page,
+  session?: Session,
+  deviceSettings: Partial<DeviceSettings> = {},
+) {
+  // An init script would write the token again on every reload, even after sign-out.
+  await page.route(
+    BLANK_PAGE_PATH,
+    route => route.fulfill({ contentType: 'text/html', body: '' }),
+    { times: 1 },
+  );
+  await page.goto(BLANK_PAGE_PATH);
+  await page.evaluate(
+    ({ key, json }) => {
+      sessionStorage.clear();
+      if (json) {
+        sessionStorage.setItem(key, json);
+      }
+    },
+    {
+      key: LAUNCH_SESSION_KEY,
+      json:
+        session && JSON.stringify({ token: session.token, user: session.user }),
+    },
+  );
+  await setDeviceSettings(page, deviceSettings);
+  await page.goto('/');
+  return page;
+}
+
+/** Changes permissions or airplane mode, like the dev panel's switches. */
+export function setDeviceSettings(
+  page: Page,
+  settings: Partial<DeviceSettings>,
+) {
+  return page.evaluate(
+    ({ key, changes }) => {
+      const current = JSON.parse(sessionStorage.getItem(key) ?? '{}');
+      sessionStorage.setItem(key, JSON.stringify({ ...current, ...changes }));
+      window.dispatchEvent(new StorageEvent('storage', { key }));
+    },
+    { key: DEVICE_SETTINGS_KEY, changes: settings },
+  );
+}
+
+/** Makes an open app refetch, like the dev panel after it moves the clock. */
+export function refetchApp(page: Page) {
+  return page.evaluate(
+    type => window.dispatchEvent(new Event(type)),
+    REFETCH_EVENT,
+  );
+}
+
+/**
+ * Writes `<name>.png` to SCREENSHOT_DIRECTORY, and does nothing when that variable is unset:
+ * `SCREENSHOT_DIRECTORY=test-results/screens npm run test:browser -- preview`.
+ */
+export async function saveScreenshot(page: Page, name: string) {
+  const directory = process.env.SCREENSHOT_DIRECTORY;
+  if (!directory) {
+    return;
+  }
+  // `Animated` runs in JavaScript, which Playwright cannot fast-forward: repeat until two captures match.
+  let previousImage: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_CAPTURE_COUNT; attempt++) {
+    const image = await page.screenshot({
+      path: path.join(directory, `${name}.png`),
+      animations: 'disabled',
+    });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
