@@ -12,6 +12,6 @@ module.exports = {
         quiet: true,
       },
     ],
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
   ],
 };

@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import type { AppPlatform } from '../types';
+import { camera } from './camera';
+import { createConnectivity } from './connectivity';
+import { CourierMap } from './CourierMap';
+import { createCrashReporter } from './crashReporter';
+import { createLocationProvider } from './location';
+import { TimePicker } from './TimePicker';
+import { tokenStorage } from './tokenStorage';
+
+type NativePlatformOptions = Pick<
+  AppPlatform,
+  'apiUrl' | 'paymentGateway' | 'push'
+>;
+
+export function createNativePlatform(
+  options: NativePlatformOptions,
+): AppPlatform {
+  return {
+    ...options,
+    crashReporter: createCrashReporter(),
+    tokenStorage,
+    cacheStorage: createAsyncStorage('cache'),
+    connectivity: createConnectivity(options.apiUrl),
+    location: createLocationProvider(),
+    camera,
+    CourierMap,
+    TimePicker,
+    createUploadPart: uri =>
+      Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
