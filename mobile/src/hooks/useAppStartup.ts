@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { AppPlatform } from '@/platform/types';
 import { configureApiClient } from '@/services/apiClient';
+import { getUserByToken } from '@/services/authService';
 import { monitorConnectivity } from '@/services/connectivityMonitor';
 import { appStore } from '@/store/appStore';
 import {
@@ -11,6 +12,7 @@ import {
   saveClockOffset,
 } from '@/store/serverClock';
 import { restoreSession } from '@/store/session';
+import { reportUnexpectedError } from '@/utils/errors';
 
 /** Connects the data layer to `platform`. Returns true once the stored state is restored. */
 export function useAppStartup(platform: AppPlatform): boolean {
@@ -18,11 +20,13 @@ export function useAppStartup(platform: AppPlatform): boolean {
 
   useEffect(() => {
     const { cacheStorage, connectivity, crashReporter } = platform;
+    const handleError = (error: unknown): void =>
+      reportUnexpectedError(crashReporter, error);
     const subscriptions = [
       configureApiClient(platform),
       monitorConnectivity(connectivity),
       appStore.sub(clockOffsetMsAtom, () => {
-        saveClockOffset(cacheStorage).catch(crashReporter.recordError);
+        saveClockOffset(cacheStorage).catch(handleError);
       }),
     ];
     focusManager.setEventListener(setFocused => {
@@ -32,8 +36,8 @@ export function useAppStartup(platform: AppPlatform): boolean {
       return () => subscription.remove();
     });
     void Promise.all([
-      restoreSession(platform).catch(crashReporter.recordError),
-      restoreClockOffset(cacheStorage).catch(crashReporter.recordError),
+      restoreSession(platform, getUserByToken).catch(handleError),
+      restoreClockOffset(cacheStorage).catch(handleError),
     ]).then(() => setIsReady(true));
 
     return () => subscriptions.forEach(unsubscribe => unsubscribe());

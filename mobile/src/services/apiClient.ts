@@ -3,11 +3,10 @@ import { ERROR_STATUS_BY_CODE } from '@noonplate/contracts/constants';
 import axios, { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 import type { AppPlatform, Unsubscribe } from '@/platform/types';
 import { appStore } from '@/store/appStore';
-import { isServerReachableAtom } from '@/store/connectivity';
+import { serverStatusAtom } from '@/store/connectivity';
 import { recordServerTime } from '@/store/serverClock';
 import { endSession, sessionAtom } from '@/store/session';
 import { ApiError } from '@/types/ApiError';
-import { hasErrorCode } from '@/utils/errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
@@ -49,7 +48,7 @@ export function configureApiClient(
   apiClient.defaults.baseURL = platform.apiUrl;
 
   apiClient.interceptors.request.use(config => {
-    config.headers.Authorization = getAuthorizationHeader();
+    config.headers.Authorization ??= getAuthorizationHeader();
     // Without a body, axios declares a form content type in React Native, which the API rejects.
     if (config.method === 'post' || config.method === 'put') {
       config.data ??= {};
@@ -59,7 +58,7 @@ export function configureApiClient(
 
   apiClient.interceptors.response.use(
     (response: AxiosResponse<{ serverTime?: string } | null>) => {
-      appStore.set(isServerReachableAtom, true);
+      appStore.set(serverStatusAtom, 'reachable');
       if (response.data?.serverTime) {
         recordServerTime(response.data.serverTime);
       }
@@ -73,10 +72,16 @@ export function configureApiClient(
         throw error;
       }
       const apiError = createApiError(error);
-      appStore.set(
-        isServerReachableAtom,
-        !hasErrorCode(apiError, 'network', 'timeout'),
-      );
+      if (apiError.code === 'timeout') {
+        appStore.set(serverStatusAtom, status =>
+          status === 'reachable' ? 'unknown' : status,
+        );
+      } else {
+        appStore.set(
+          serverStatusAtom,
+          apiError.code === 'network' ? 'unreachable' : 'reachable',
+        );
+      }
       // A late 401 for an earlier token must not end the current session.
       if (
         apiError.code === 'unauthenticated' &&

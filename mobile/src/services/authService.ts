@@ -12,3 +12,8 @@ export async function signOut(): Promise<void> {
 export async function getCurrentUser(signal: AbortSignal): Promise<User> {
   return (await apiClient.get<User>('/me', { signal })).data;
 }
+
+export async function getUserByToken(token: string): Promise<User> {
+  const headers = { Authorization: `Bearer ${token}` };
+  return (await apiClient.get<User>('/me', { headers })).data;
+}

@@ -4,8 +4,9 @@ import { appStore } from '@/store/appStore';
 import {
   isDeviceOnlineAtom,
   isOnlineAtom,
-  isServerReachableAtom,
+  serverStatusAtom,
 } from '@/store/connectivity';
+import { hasErrorCode } from '@/utils/errors';
 import { checkHealth } from './systemService';
 
 const HEALTH_CHECK_INTERVAL_MS = 3_000;
@@ -14,17 +15,21 @@ const HEALTH_CHECK_INTERVAL_MS = 3_000;
 export function monitorConnectivity(connectivity: Connectivity): Unsubscribe {
   let isCheckPending = false;
 
-  async function checkUnreachableServer(): Promise<void> {
+  async function checkServerStatus(): Promise<void> {
     if (
       isCheckPending ||
       !appStore.get(isDeviceOnlineAtom) ||
-      appStore.get(isServerReachableAtom)
+      appStore.get(serverStatusAtom) === 'reachable'
     ) {
       return;
     }
     isCheckPending = true;
-    // The response interceptor records either outcome.
-    await Promise.allSettled([checkHealth()]);
+    await checkHealth().catch((error: unknown) => {
+      // The response interceptor records every other outcome.
+      if (hasErrorCode(error, 'timeout')) {
+        appStore.set(serverStatusAtom, 'unreachable');
+      }
+    });
     isCheckPending = false;
   }
 
@@ -37,10 +42,10 @@ export function monitorConnectivity(connectivity: Connectivity): Unsubscribe {
   });
   const unsubscribe = connectivity.subscribe(isOnline => {
     appStore.set(isDeviceOnlineAtom, isOnline);
-    void checkUnreachableServer();
+    void checkServerStatus();
   });
   const intervalId = setInterval(
-    () => void checkUnreachableServer(),
+    () => void checkServerStatus(),
     HEALTH_CHECK_INTERVAL_MS,
   );
 

@@ -5,21 +5,17 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 import { milliseconds } from 'date-fns/milliseconds';
 import type { CacheStorage, CrashReporter } from '@/platform/types';
 import { getQueryCacheKey, isCurrentToken } from '@/store/session';
-import { ApiError } from '@/types/ApiError';
+import { reportUnexpectedError } from '@/utils/errors';
 
 const CACHE_MAX_AGE_MS = milliseconds({ days: 7 });
 /** Increment when the shape of a persisted response changes. */
 const CACHE_VERSION = '1';
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
-  function reportUnexpectedError(error: Error): void {
-    if (!(error instanceof ApiError)) {
-      crashReporter.recordError(error);
-    }
-  }
-
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache({
+      onError: error => reportUnexpectedError(crashReporter, error),
+    }),
     defaultOptions: {
       // A failed query is fetched again on reconnection or by the user's Retry.
       queries: { gcTime: CACHE_MAX_AGE_MS, retry: false },

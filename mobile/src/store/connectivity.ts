@@ -1,7 +1,10 @@
 import { atom } from 'jotai';
 
 export const isDeviceOnlineAtom = atom(true);
-export const isServerReachableAtom = atom(true);
+/** `unknown` follows a timeout, until a health check tells a slow route from a lost connection. */
+export const serverStatusAtom = atom<'reachable' | 'unknown' | 'unreachable'>(
+  'reachable',
+);
 export const isOnlineAtom = atom(
-  get => get(isDeviceOnlineAtom) && get(isServerReachableAtom),
+  get => get(isDeviceOnlineAtom) && get(serverStatusAtom) !== 'unreachable',
 );

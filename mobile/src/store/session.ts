@@ -21,16 +21,20 @@ export function isCurrentToken(token: string): boolean {
   return appStore.get(sessionAtom)?.token === token;
 }
 
-/** A token without a stored user is ignored: the iOS keychain survives an uninstall. */
-export async function restoreSession(storage: SessionStorage): Promise<void> {
+/** Calls `fetchUser` only when a token is stored without its user. */
+export async function restoreSession(
+  storage: SessionStorage,
+  fetchUser: (token: string) => Promise<User>,
+): Promise<void> {
   const [token, userJson] = await Promise.all([
     storage.tokenStorage.readToken(),
     storage.cacheStorage.getItem(USER_STORAGE_KEY),
   ]);
-  appStore.set(
-    sessionAtom,
-    token && userJson ? { token, user: JSON.parse(userJson) as User } : null,
-  );
+  if (token && userJson) {
+    appStore.set(sessionAtom, { token, user: JSON.parse(userJson) as User });
+  } else if (token) {
+    await startSession(storage, { token, user: await fetchUser(token) });
+  }
 }
 
 export async function startSession(

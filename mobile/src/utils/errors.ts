@@ -1,4 +1,5 @@
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import type { CrashReporter } from '@/platform/types';
 import { ApiError, type ApiErrorCode } from '@/types/ApiError';
 
 /** The sentence to show for any thrown value. Never the server's own message. */
@@ -13,4 +14,14 @@ export function hasErrorCode(
   ...codes: ApiErrorCode[]
 ): boolean {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** An `ApiError` is an expected outcome, and is not reported. */
+export function reportUnexpectedError(
+  crashReporter: CrashReporter,
+  error: unknown,
+): void {
+  if (error instanceof Error && !(error instanceof ApiError)) {
+    crashReporter.recordError(error);
+  }
 }

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage, hasErrorCode } from '@/utils/errors';
+import { getErrorMessage } from '@/utils/errors';
 import { EmptyView } from './EmptyView';
 import { LoadingView } from './LoadingView';
 
@@ -21,7 +21,7 @@ export function QueryView<Data>({
   if (data !== undefined) {
     return children(data);
   }
-  if (!isOnline && !hasErrorCode(error, 'timeout')) {
+  if (!isOnline) {
     return (
       <EmptyView
         icon="wifi-off"

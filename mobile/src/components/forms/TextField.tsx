@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
     paddingBottom: spacing.gutter,
   },
-  leadingInset: { paddingLeft: sizes.control },
-  trailingInset: { paddingRight: sizes.control },
+  leadingInset: { marginLeft: spacing.xl },
+  trailingInset: { marginRight: spacing.xl },
   leading: {
     position: 'absolute',
     width: sizes.control,

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
@@ -36,7 +36,7 @@ export function ScreenLayout({
   contentStyle,
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = Boolean(useContext(TabBarLayoutContext));
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
