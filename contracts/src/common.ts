@@ -1,11 +1,10 @@
 import Type, {
   type Static,
-  type TNull,
   type TObject,
   type TArray,
   type TSchema,
   type TString,
-  type TUnion,
+  type TUnsafe,
 } from 'typebox';
 import {
   EMAIL_PATTERN,
@@ -35,18 +34,26 @@ export const EmailInput = Type.String({
   pattern: EMAIL_PATTERN.source,
 });
 
-export function Nullable<T extends TSchema>(schema: T): TUnion<[T, TNull]> {
-  return Type.Union([schema, Type.Null()]);
+/** Uses a type array: the response serializer would run a validator for each `anyOf`. */
+export function Nullable<T extends TSchema>(
+  schema: T,
+): TUnsafe<Static<T> | null> {
+  const keywords: { type?: string; enum?: unknown[] } = { ...schema };
+  return Type.Unsafe<Static<T> | null>(
+    keywords.enum
+      ? { enum: [...keywords.enum, null] }
+      : { ...keywords, type: [keywords.type, 'null'] },
+  );
 }
 
-/** A string with at least one non-whitespace character. */
+/** A string with at least one visible character. */
 export function RequiredText(maxLength: number): TString {
-  return Type.String({ maxLength, pattern: '\\S' });
+  return Type.String({ maxLength, pattern: '[^\\s\\p{C}]' });
 }
 
 export function Page<T extends TSchema>(
   item: T,
-): TObject<{ items: TArray<T>; nextCursor: TUnion<[TString, TNull]> }> {
+): TObject<{ items: TArray<T>; nextCursor: TUnsafe<string | null> }> {
   return Type.Object({
     items: Type.Array(item),
     nextCursor: Nullable(Type.String()),

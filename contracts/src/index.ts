@@ -8,6 +8,7 @@ export * from './favorites';
 export * from './notifications';
 export * from './orders';
 export * from './paymentMethods';
+export * from './photos';
 export * from './preferences';
 export * from './ratings';
 export * from './schedule';

@@ -14,6 +14,7 @@ export const LIMITS = {
   windowMinutes: { min: 60 },
   addressCount: 10,
   cardCount: 10,
+  favoriteCount: 200,
   stars: { min: 1, max: 5 },
   ratingCommentLength: 1000,
   providerTokenLength: 255,

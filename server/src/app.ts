@@ -1,0 +1,43 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
+import { LIMITS } from '@noonplate/contracts';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import type { AppContext } from './context';
+import { registerAuthentication } from './http/authentication';
+import { registerErrorHandling } from './http/errorHandling';
+import type { App } from './http/types';
+import { registerValidation } from './http/validation';
+import { registerRoutes } from './routes';
+
+export async function createApp(context: AppContext): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.jsonBodyBytes,
+  }).withTypeProvider<TypeBoxTypeProvider>();
+  // Photos are embedded from other origins.
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(multipart);
+  // The route's pattern is logged in place of the URL, which can hold a signature or a ZIP.
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
+      'request completed',
+    );
+    done();
+  });
+  registerErrorHandling(app);
+  registerValidation(app);
+  registerAuthentication(app, context);
+  registerRoutes(app, context);
+  return app;
+}

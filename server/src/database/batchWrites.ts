@@ -1,0 +1,102 @@
+import { chunk } from 'es-toolkit';
+import {
+  type InsertObject,
+  type RawBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
+import type { Database } from './connection';
+import { toIdList } from './idList';
+import type { DB } from './tables';
+
+type ColumnName<Table extends keyof DB> = keyof DB[Table] & string;
+
+const INSERT_CHUNK_SIZE = 2000;
+// A CASE expression is evaluated linearly for each row, so an update costs the square of this size.
+const UPDATE_CHUNK_SIZE = 250;
+
+/** Inserts one row and returns its generated id. */
+export async function insertRow<Table extends keyof DB>(
+  database: Database,
+  table: Table,
+  row: InsertObject<DB, Table>,
+): Promise<string> {
+  const { insertId } = await database
+    .insertInto(table)
+    .values(row)
+    .executeTakeFirstOrThrow();
+  return String(insertId);
+}
+
+export async function insertRows<Table extends keyof DB>(
+  database: Database,
+  table: Table,
+  rows: InsertObject<DB, Table>[],
+): Promise<void> {
+  for (const rowChunk of chunk(rows, INSERT_CHUNK_SIZE)) {
+    await database.insertInto(table).values(rowChunk).execute();
+  }
+}
+
+function buildCaseExpression(
+  keyColumn: string,
+  values: [string, unknown][],
+  defaultValue: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const branches = values.map(
+    ([key, value]) => sql`WHEN ${Number(key)} THEN ${value}`,
+  );
+  return sql`CASE ${sql.ref(keyColumn)} ${sql.join(branches, sql` `)} ELSE ${defaultValue} END`;
+}
+
+/** Sets different values on many rows, in one statement per chunk. An undefined value leaves its column unchanged. */
+export async function updateRows<Table extends keyof DB>(
+  database: Database,
+  table: Table,
+  keyColumn: ColumnName<Table>,
+  updates: [key: string, values: Updateable<DB[Table]>][],
+): Promise<void> {
+  for (const updateChunk of chunk(updates, UPDATE_CHUNK_SIZE)) {
+    const valuesByColumn: Record<string, [string, unknown][]> = {};
+    for (const [key, values] of updateChunk) {
+      for (const [column, value] of Object.entries(values)) {
+        if (value !== undefined)
+          (valuesByColumn[column] ??= []).push([key, value]);
+      }
+    }
+    const assignments = Object.entries(valuesByColumn).map(
+      ([column, values]) => {
+        const firstValue = values[0]?.[1];
+        const isUniform =
+          values.length === updateChunk.length &&
+          values.every(([, value]) => value === firstValue);
+        return sql`${sql.ref(column)} = ${isUniform ? firstValue : buildCaseExpression(keyColumn, values, sql.ref(column))}`;
+      },
+    );
+    if (assignments.length === 0) continue;
+    const keys = toIdList(updateChunk.map(([key]) => key));
+    await sql`UPDATE ${sql.table(table)} SET ${sql.join(assignments)} WHERE ${sql.ref(keyColumn)} IN ${keys}`.execute(
+      database,
+    );
+  }
+}
+
+/** Adds a signed amount to `column` of each row. Amounts of one key are summed. */
+export async function incrementRows<Table extends keyof DB>(
+  database: Database,
+  table: Table,
+  keyColumn: ColumnName<Table>,
+  column: ColumnName<Table>,
+  increments: [key: string, amount: number][],
+): Promise<void> {
+  const totals = new Map<string, number>();
+  for (const [key, amount] of increments)
+    totals.set(key, (totals.get(key) ?? 0) + amount);
+  for (const totalChunk of chunk([...totals], UPDATE_CHUNK_SIZE)) {
+    const amount = buildCaseExpression(keyColumn, totalChunk, sql`0`);
+    const keys = toIdList(totalChunk.map(([key]) => key));
+    await sql`UPDATE ${sql.table(table)} SET ${sql.ref(column)} = ${sql.ref(column)} + ${amount} WHERE ${sql.ref(keyColumn)} IN ${keys}`.execute(
+      database,
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import type {
+  Allergen,
+  DeliveryAddress,
+  Diet,
+  Dish,
+  NotificationKind,
+  RatingTag,
+  ScheduleDay,
+} from '@noonplate/contracts';
+import type { JSONColumnType } from 'kysely';
+
+export type {
+  CoinSource,
+  FailReason,
+  NotificationKind,
+  OrderState,
+  PaymentStatus,
+  PickReason,
+  Role,
+  SkipReason,
+  WalletTransactionType,
+} from '@noonplate/contracts';
+
+/** The immutable content of one dish revision. */
+export interface DishContent extends Omit<
+  Dish,
+  'id' | 'chefId' | 'photoUrl' | 'thumbnailUrl' | 'active' | 'version'
+> {
+  photoKey: string | null;
+}
+
+/**
+ * `abandoned`: the order ended while the result was unknown, so the charge is looked up but never sent again.
+ * `void`: an abandoned attempt for which no charge appeared.
+ */
+export type PaymentAttemptStatus =
+  'pending' | 'succeeded' | 'declined' | 'abandoned' | 'void';
+export type CardRefundStatus = 'pending' | 'succeeded' | 'rejected';
+export type MessageChannel = 'push' | 'mail';
+export type MessageKind = NotificationKind | 'schedule_terms';
+
+export type AddressColumn = JSONColumnType<DeliveryAddress>;
+export type AllergensColumn = JSONColumnType<Allergen[]>;
+export type DietsColumn = JSONColumnType<Diet[]>;
+export type DishColumn = JSONColumnType<DishContent>;
+export type RatingTagsColumn = JSONColumnType<RatingTag[]>;
+export type ScheduleDaysColumn = JSONColumnType<ScheduleDay[]>;
+export type StringsColumn = JSONColumnType<string[]>;

@@ -1,0 +1,40 @@
+import { CompiledQuery, Kysely, MysqlDialect, sql } from 'kysely';
+import { createPool } from 'mysql2';
+import { RowMappingPlugin } from './rowMapping';
+import type { DB } from './tables';
+
+export type Database = Kysely<DB>;
+
+const DEFAULT_POOL_SIZE = 16;
+
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize = DEFAULT_POOL_SIZE,
+): Database {
+  const pool = createPool({
+    uri: databaseUrl,
+    connectionLimit: poolSize,
+    charset: 'utf8mb4_unicode_ci',
+    timezone: 'Z',
+    dateStrings: ['DATE'],
+    decimalNumbers: true,
+  });
+  return new Kysely<DB>({
+    dialect: new MysqlDialect({
+      pool,
+      // READ COMMITTED takes no gap locks, which would deadlock concurrent inserts.
+      async onCreateConnection(connection): Promise<void> {
+        await connection.executeQuery(
+          CompiledQuery.raw(
+            'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+          ),
+        );
+      },
+    }),
+    plugins: [new RowMappingPlugin()],
+  });
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await sql`SELECT 1`.execute(database);
+}

@@ -1,0 +1,31 @@
+import { type Migration, Migrator } from 'kysely';
+import type { Database } from './connection';
+import { accountsMigration } from './migrations/0001_accounts';
+import { ordersMigration } from './migrations/0002_orders';
+import { paymentsMigration } from './migrations/0003_payments';
+import { deliveriesMigration } from './migrations/0004_deliveries';
+import { notificationsMigration } from './migrations/0005_notifications';
+
+const MIGRATIONS: Record<string, Migration> = {
+  '0001_accounts': accountsMigration,
+  '0002_orders': ordersMigration,
+  '0003_payments': paymentsMigration,
+  '0004_deliveries': deliveriesMigration,
+  '0005_notifications': notificationsMigration,
+};
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(database: Database): Promise<string[]> {
+  const migrator = new Migrator({
+    db: database.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error(
+      `migration ${results.at(-1)?.migrationName ?? 'setup'} failed`,
+      { cause: error },
+    );
+  }
+  return results.map(result => result.migrationName);
+}

@@ -1,0 +1,97 @@
+import { defineMigration, defineTable } from './defineMigration';
+
+export const accountsMigration = defineMigration([
+  defineTable(
+    'metros',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    name VARCHAR(255) NOT NULL UNIQUE,
+    timezone VARCHAR(64) NOT NULL,
+    kitchen_zip CHAR(5) NOT NULL,
+    kitchen_lat DOUBLE NOT NULL,
+    kitchen_lng DOUBLE NOT NULL,
+    delivery_start CHAR(5) NOT NULL DEFAULT '11:00',
+    delivery_end CHAR(5) NOT NULL DEFAULT '20:00',
+    is_active BOOLEAN NOT NULL DEFAULT TRUE`,
+  ),
+  defineTable(
+    'service_zips',
+    `
+    zip CHAR(5) NOT NULL PRIMARY KEY,
+    metro_id BIGINT NOT NULL,
+    is_active BOOLEAN NOT NULL DEFAULT TRUE,
+    FOREIGN KEY (metro_id) REFERENCES metros (id)`,
+  ),
+  defineTable(
+    'users',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    role VARCHAR(16) NOT NULL,
+    email VARCHAR(512) COLLATE utf8mb4_bin NOT NULL UNIQUE,
+    phone VARCHAR(16) NULL UNIQUE,
+    name VARCHAR(255) NOT NULL,
+    password_hash VARCHAR(255) NULL,
+    referral_code VARCHAR(16) COLLATE utf8mb4_bin NOT NULL UNIQUE,
+    referrer_id BIGINT NULL,
+    metro_id BIGINT NULL COMMENT 'Set for chefs and couriers.',
+    zip CHAR(5) NULL,
+    timezone VARCHAR(64) NOT NULL COMMENT 'Determines the current date: the zone of the default address, or of the metro for staff.',
+    created_at DATETIME(3) NOT NULL,
+    deleted_at DATETIME(3) NULL,
+    FOREIGN KEY (referrer_id) REFERENCES users (id),
+    FOREIGN KEY (metro_id) REFERENCES metros (id)`,
+  ),
+  defineTable(
+    'auth_tokens',
+    `
+    token_hash BINARY(32) NOT NULL PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    expires_at DATETIME(3) NOT NULL,
+    INDEX (expires_at),
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'preferences',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    diets JSON NOT NULL,
+    allergens JSON NOT NULL,
+    other_allergies JSON NOT NULL,
+    dislikes JSON NOT NULL,
+    calorie_target SMALLINT NULL,
+    meals_per_day SMALLINT NOT NULL,
+    version INT NOT NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'address_revisions',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    content JSON NOT NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'addresses',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    metro_id BIGINT NOT NULL,
+    revision_id BIGINT NOT NULL,
+    is_default BOOLEAN NOT NULL,
+    deleted_at DATETIME(3) NULL,
+    INDEX (metro_id, user_id),
+    FOREIGN KEY (user_id) REFERENCES users (id),
+    FOREIGN KEY (metro_id) REFERENCES metros (id),
+    FOREIGN KEY (revision_id) REFERENCES address_revisions (id)`,
+  ),
+  defineTable(
+    'schedules',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    days JSON NOT NULL,
+    start_date DATE NOT NULL,
+    consented_at DATETIME(3) NOT NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+]);

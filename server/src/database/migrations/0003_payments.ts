@@ -1,0 +1,85 @@
+import { defineMigration, defineTable } from './defineMigration';
+
+export const paymentsMigration = defineMigration([
+  defineTable(
+    'wallets',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    cash_cents INT NOT NULL DEFAULT 0,
+    FOREIGN KEY (user_id) REFERENCES users (id),
+    CONSTRAINT cash_not_negative CHECK (cash_cents >= 0)`,
+  ),
+  defineTable(
+    'coin_lots',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    amount INT NOT NULL,
+    remaining INT NOT NULL DEFAULT 0,
+    source VARCHAR(16) NOT NULL,
+    earned_at DATETIME(3) NOT NULL,
+    expires_at DATETIME(3) NOT NULL,
+    INDEX (user_id, expires_at),
+    FOREIGN KEY (user_id) REFERENCES users (id),
+    CONSTRAINT remaining_within_amount CHECK (remaining BETWEEN 0 AND amount)`,
+  ),
+  defineTable(
+    'wallet_transactions',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    type VARCHAR(16) NOT NULL,
+    amount_cents INT NULL,
+    coins INT NULL,
+    coin_lot_id BIGINT NULL,
+    order_id BIGINT NULL,
+    created_at DATETIME(3) NOT NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id),
+    FOREIGN KEY (order_id) REFERENCES orders (id)`,
+  ),
+  defineTable(
+    'payment_methods',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    provider_token VARCHAR(255) COLLATE utf8mb4_bin NOT NULL,
+    fingerprint VARCHAR(255) COLLATE utf8mb4_bin NOT NULL,
+    brand VARCHAR(64) NOT NULL,
+    last4 CHAR(4) NOT NULL,
+    exp_month SMALLINT NOT NULL,
+    exp_year SMALLINT NOT NULL,
+    is_default BOOLEAN NOT NULL,
+    removed_at DATETIME(3) NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'payment_attempts',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    order_id BIGINT NOT NULL UNIQUE,
+    provider_token VARCHAR(255) NOT NULL,
+    idempotency_key CHAR(36) NOT NULL,
+    amount_cents INT NOT NULL,
+    status VARCHAR(16) COLLATE ascii_bin NOT NULL,
+    charge_id VARCHAR(255) NULL,
+    due_at DATETIME(3) NULL COMMENT 'Time of the next gateway call; null once the result is final.',
+    created_at DATETIME(3) NOT NULL,
+    INDEX status_due (status, due_at),
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'card_refunds',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    payment_attempt_id BIGINT NOT NULL,
+    charge_id VARCHAR(255) NOT NULL,
+    idempotency_key CHAR(36) NOT NULL,
+    amount_cents INT NOT NULL,
+    status VARCHAR(16) COLLATE ascii_bin NOT NULL,
+    due_at DATETIME(3) NULL,
+    created_at DATETIME(3) NOT NULL,
+    INDEX status_due (status, due_at),
+    FOREIGN KEY (payment_attempt_id) REFERENCES payment_attempts (id)`,
+  ),
+]);

@@ -1,0 +1,39 @@
+import { LIMITS, type Page, type PageQuery } from '@noonplate/contracts';
+import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+
+/** Reads one page in descending order of `idColumn`, which the rows must select as `id`. */
+export async function readPage<
+  Schema,
+  Table extends keyof Schema,
+  Row extends { id: string },
+>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  idColumn: StringReference<Schema, Table>,
+  { cursor, limit = LIMITS.pageSize.default }: PageQuery,
+): Promise<Page<Row>> {
+  const remainder =
+    cursor === undefined
+      ? query
+      : query.where(sql.ref(idColumn), '<', Number(cursor));
+  const rows = (await remainder
+    .orderBy(sql.ref(idColumn), 'desc')
+    .limit(limit + 1)
+    .execute()) as Row[];
+  const items = rows.slice(0, limit);
+  return {
+    items,
+    nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null,
+  };
+}
+
+export function mapPage<Input, Output>(
+  page: Page<Input>,
+  mapItem: (item: Input) => Output,
+): Page<Output> {
+  return { items: page.items.map(mapItem), nextCursor: page.nextCursor };
+}
+
+/** Wraps a list whose length is bounded by a limit. */
+export function toSinglePage<T>(items: T[]): Page<T> {
+  return { items, nextCursor: null };
+}

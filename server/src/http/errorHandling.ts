@@ -1,0 +1,29 @@
+import { ERROR_STATUS_BY_CODE, type ErrorResponse } from '@noonplate/contracts';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { ApiError } from '../errors';
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413)
+    return new ApiError('payload_too_large', error.message);
+  if (error.statusCode !== undefined && error.statusCode < 500)
+    return new ApiError('invalid_input', error.message);
+  return new ApiError('internal_error', 'the request failed unexpectedly');
+}
+
+export function registerErrorHandling(app: FastifyInstance): void {
+  app.setNotFoundHandler(request => {
+    throw new ApiError(
+      'not_found',
+      `no route matches this ${request.method} request`,
+    );
+  });
+  app.setErrorHandler((error: FastifyError | ApiError, request, reply) => {
+    const { code, message, fields } = toApiError(error);
+    if (code === 'internal_error')
+      request.log.error({ err: error }, 'request failed');
+    return reply
+      .status(ERROR_STATUS_BY_CODE[code])
+      .send({ code, message, fields } satisfies ErrorResponse);
+  });
+}

@@ -1,0 +1,84 @@
+import type { FieldErrorCode } from '@noonplate/contracts';
+import { Ajv } from 'ajv';
+import addFormats from 'ajv-formats';
+import type { FastifyInstance, FastifySchemaValidationError } from 'fastify';
+import { ApiError } from '../errors';
+
+const FIELD_CODES_BY_KEYWORD: Record<string, FieldErrorCode> = {
+  required: 'required',
+  minItems: 'required',
+  minLength: 'too_short',
+  maxLength: 'too_long',
+  maxItems: 'too_many',
+  minimum: 'out_of_range',
+  maximum: 'out_of_range',
+};
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+function getFieldPath({
+  instancePath,
+  params,
+}: FastifySchemaValidationError): string {
+  return [...instancePath.split('/'), params.missingProperty]
+    .filter(Boolean)
+    .join('.');
+}
+
+function formatValidationErrors(
+  allErrors: FastifySchemaValidationError[],
+  requestPart: string,
+): ApiError {
+  const errors = allErrors
+    .slice(0, MAX_REPORTED_ERROR_COUNT)
+    .map(error => ({ ...error, path: getFieldPath(error) || requestPart }));
+  const message = errors
+    .map(
+      error =>
+        `${error.path} ${error.keyword === 'required' ? 'is required' : (error.message ?? 'is invalid')}`,
+    )
+    .join('; ');
+  // A malformed id in the path names no entity.
+  if (
+    requestPart === 'params' &&
+    errors.every(error => /(^id|Id|Name)$/.test(error.path))
+  )
+    return new ApiError('not_found', message);
+  return new ApiError(
+    'invalid_input',
+    message,
+    Object.fromEntries(
+      errors
+        .toReversed()
+        .map(error => [
+          error.path,
+          FIELD_CODES_BY_KEYWORD[error.keyword] ?? 'invalid',
+        ]),
+    ),
+  );
+}
+
+function createValidator(coerceTypes: boolean): Ajv {
+  return addFormats(
+    new Ajv({ coerceTypes, allErrors: true, allowUnionTypes: true }),
+  );
+}
+
+export function registerValidation(app: FastifyInstance): void {
+  // Only text parts are coerced: in a JSON body, `true` must not pass as 1.
+  const bodyValidator = createValidator(false);
+  const textValidator = createValidator(true);
+  app.setValidatorCompiler(({ schema, httpPart }) =>
+    (httpPart === 'body' ? bodyValidator : textValidator).compile(schema),
+  );
+  app.setSchemaErrorFormatter(formatValidationErrors);
+
+  // Many clients send a JSON content type on every request, also without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body: string, done) => {
+      void parseJson(request, body || '{}', done);
+    },
+  );
+}

@@ -1,0 +1,54 @@
+import type { AppContext } from '../context';
+import { lockDueOrders } from '../modules/billing/lockDueOrders';
+import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
+import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
+import { failOverdueOrders } from '../modules/deliveries/failOverdueOrders';
+import { sendOutboxMessages } from '../modules/notifications/sendOutboxMessages';
+import { reconcileAbandonedAttempts } from '../modules/payments/reconcileAbandonedAttempts';
+import { sendCardRefunds } from '../modules/payments/sendCardRefunds';
+import {
+  planQueuedCustomers,
+  startPlanningRun,
+} from '../modules/planning/eveningPlanning';
+
+export interface Job {
+  name: string;
+  /** How often the job looks for due rows. The rows, not this interval, determine when work is due. */
+  intervalSeconds: number;
+  /** Processes one batch and returns its size; 0 means that nothing is due. */
+  runBatch: (context: AppContext) => Promise<number>;
+}
+
+/** In the order in which one job's output is the next one's input. */
+export const JOBS: Job[] = [
+  { name: 'start-planning', intervalSeconds: 5, runBatch: startPlanningRun },
+  { name: 'plan-customers', intervalSeconds: 2, runBatch: planQueuedCustomers },
+  { name: 'lock-orders', intervalSeconds: 1, runBatch: lockDueOrders },
+  {
+    name: 'settle-payments',
+    intervalSeconds: 1,
+    runBatch: settlePendingPayments,
+  },
+  {
+    name: 'fail-overdue-orders',
+    intervalSeconds: 60,
+    runBatch: failOverdueOrders,
+  },
+  { name: 'dispatch-orders', intervalSeconds: 10, runBatch: dispatchOrders },
+  {
+    name: 'reconcile-payments',
+    intervalSeconds: 10,
+    runBatch: reconcileAbandonedAttempts,
+  },
+  { name: 'send-refunds', intervalSeconds: 10, runBatch: sendCardRefunds },
+  {
+    name: 'send-pushes',
+    intervalSeconds: 1,
+    runBatch: context => sendOutboxMessages(context, 'push'),
+  },
+  {
+    name: 'send-mail',
+    intervalSeconds: 1,
+    runBatch: context => sendOutboxMessages(context, 'mail'),
+  },
+];

@@ -1,0 +1,62 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
+import type { AppContext } from '../context';
+import { type Job, JOBS } from './jobs';
+
+export interface Scheduler {
+  /** Resolves when the running batches have finished. */
+  stop: () => Promise<void>;
+}
+
+/** Runs batches until none is due, and returns the number of items processed. */
+async function drainJob(
+  context: AppContext,
+  job: Job,
+  signal?: AbortSignal,
+): Promise<number> {
+  let itemCount = 0;
+  while (!signal?.aborted) {
+    const batchSize = await job.runBatch(context);
+    if (batchSize === 0) break;
+    itemCount += batchSize;
+  }
+  if (itemCount > 0)
+    context.logger.info({ job: job.name, itemCount }, 'job completed');
+  return itemCount;
+}
+
+/** Runs every job in turn until none has work left. */
+export async function runDueJobs(context: AppContext): Promise<void> {
+  let itemCount: number;
+  do {
+    itemCount = 0;
+    for (const job of JOBS) itemCount += await drainJob(context, job);
+  } while (itemCount > 0);
+}
+
+async function pollJob(
+  context: AppContext,
+  job: Job,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await drainJob(context, job, signal);
+    } catch (error) {
+      context.logger.error({ err: error, job: job.name }, 'job failed');
+    }
+    await delay(job.intervalSeconds * 1000, undefined, { signal }).catch(noop);
+  }
+}
+
+/** Polls each job independently, so that a slow provider delays only the job that calls it. */
+export function startScheduler(context: AppContext): Scheduler {
+  const controller = new AbortController();
+  const loops = JOBS.map(job => pollJob(context, job, controller.signal));
+  return {
+    async stop(): Promise<void> {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { type FailReason, PAYMENT_FAIL_REASONS } from '@noonplate/contracts';
+import { partition } from 'es-toolkit';
+import type { Transaction } from '../../database/transaction';
+import { enqueueNotifications } from '../notifications/enqueue';
+import {
+  getSubtotalCents,
+  type OrderPatch,
+  type OrderRecord,
+} from '../orders/orderRepository';
+import { assertTransition } from '../orders/orderStates';
+import { applyOrderChanges } from '../orders/orderWrites';
+import { abandonPendingAttempts } from '../payments/attemptRepository';
+import { creditCash } from '../wallet/credits';
+import { reverseOrderDebits } from '../wallet/orderDebits';
+import { buildFailureNotification } from './billingNotifications';
+
+export interface OrderFailure {
+  /** The row as read under its lock. */
+  order: OrderRecord;
+  reason: FailReason;
+}
+
+function buildFailurePatch({ order, reason }: OrderFailure): OrderPatch {
+  return order.paymentStatus === 'paid'
+    ? {
+        state: 'failed',
+        failReason: reason,
+        refundedCents: getSubtotalCents(order),
+      }
+    : {
+        state: 'failed',
+        failReason: reason,
+        paymentStatus: 'failed',
+        coinsUsed: 0,
+        walletCents: 0,
+        cardCents: 0,
+      };
+}
+
+/**
+ * The only way to fail orders. A paid order returns its subtotal as wallet cash. An unpaid order
+ * returns its cash and coins, and its card attempt is never sent again.
+ */
+export async function failOrders(
+  transaction: Transaction,
+  failures: OrderFailure[],
+  actorId: string | null,
+  now: Date,
+): Promise<void> {
+  if (failures.length === 0) return;
+  const orders = failures.map(failure => failure.order);
+  // Rejects an order that has already failed, which would be refunded twice.
+  for (const order of orders) assertTransition(order.state, 'failed');
+  await applyOrderChanges(
+    transaction,
+    failures.map(failure => ({
+      order: failure.order,
+      patch: buildFailurePatch(failure),
+    })),
+    actorId,
+    now,
+  );
+
+  const [paidOrders, unpaidOrders] = partition(
+    orders,
+    order => order.paymentStatus === 'paid',
+  );
+  const unpaidOrderIds = unpaidOrders.map(order => order.id);
+  await abandonPendingAttempts(transaction, unpaidOrderIds, now);
+  await reverseOrderDebits(transaction, unpaidOrderIds, now);
+  await creditCash(
+    transaction,
+    paidOrders.map(order => ({
+      userId: order.userId,
+      orderId: order.id,
+      type: 'refund',
+      amountCents: getSubtotalCents(order),
+    })),
+    now,
+  );
+  await enqueueNotifications(
+    transaction,
+    failures.map(({ order, reason }) =>
+      buildFailureNotification(
+        order,
+        reason,
+        PAYMENT_FAIL_REASONS.some(paymentReason => paymentReason === reason),
+      ),
+    ),
+    now,
+  );
+}

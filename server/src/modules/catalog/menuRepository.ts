@@ -1,0 +1,101 @@
+import { type Insertable, type Selectable, sql, type SqlBool } from 'kysely';
+import { insertRows } from '../../database/batchWrites';
+import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+import { precompileQuery } from '../../database/precompiledQuery';
+import type { MenuDays } from '../../database/tables';
+import {
+  ConcurrentUpdateError,
+  type Transaction,
+} from '../../database/transaction';
+import { groupToMap } from '../../utils/collections';
+
+export type MenuEntry = Selectable<MenuDays>;
+
+export interface PortionChange {
+  date: string;
+  dishId: string;
+  /** Positive to reserve, negative to release. */
+  portionCount: number;
+  /** The revision whose eligibility was checked. */
+  checkedRevisionId?: string | undefined;
+}
+
+export function insertMenuDays(
+  database: Database,
+  menuDays: Insertable<MenuDays>[],
+): Promise<void> {
+  return insertRows(database, 'menuDays', menuDays);
+}
+
+export function listMenuEntries(
+  database: Database,
+  metroIds: Iterable<string>,
+  firstDate: string,
+  lastDate: string,
+): Promise<MenuEntry[]> {
+  return database
+    .selectFrom('menuDays')
+    .selectAll()
+    .where('metroId', 'in', toIdList(metroIds))
+    .where('date', '>=', firstDate)
+    .where('date', '<=', lastDate)
+    .execute();
+}
+
+export const selectMenuEntry = precompileQuery(
+  (database, key: { metroId: string; date: string; dishId: string }) =>
+    database
+      .selectFrom('menuDays')
+      .innerJoin('dishRevisions', 'dishRevisions.id', 'menuDays.dishRevisionId')
+      .selectAll('menuDays')
+      .select('content')
+      .where('date', '=', key.date)
+      .where('dishId', '=', key.dishId)
+      .where('metroId', '=', key.metroId),
+);
+
+/**
+ * Applies all changes in one conditional UPDATE, in key order to prevent deadlocks. Call it last in the
+ * transaction: every order of a dish contends for its row. The caller has read the menu without a lock,
+ * so a cap or revision that changed since then restarts the transaction.
+ */
+export async function applyPortionChanges(
+  transaction: Transaction,
+  changes: PortionChange[],
+): Promise<void> {
+  const totals = [
+    ...groupToMap(
+      changes,
+      change => `${change.date} ${change.dishId}`,
+    ).values(),
+  ]
+    .map(group => ({
+      ...group[0],
+      portionCount: group.reduce((sum, change) => sum + change.portionCount, 0),
+      checkedRevisionId: group.find(change => change.checkedRevisionId)
+        ?.checkedRevisionId,
+    }))
+    .filter(total => total.portionCount !== 0 || total.checkedRevisionId);
+  if (totals.length === 0) return;
+
+  const branches = totals.map(
+    total =>
+      sql`WHEN date = ${total.date} AND dish_id = ${total.dishId} THEN ${total.portionCount}`,
+  );
+  const conditions = totals.map(
+    total => sql<SqlBool>`(date = ${total.date} AND dish_id = ${total.dishId}
+      AND portions_taken + ${total.portionCount} <= portion_cap
+      AND dish_revision_id = COALESCE(${total.checkedRevisionId ?? null}, dish_revision_id))`,
+  );
+  const { numAffectedRows } = await sql`
+    UPDATE menu_days FORCE INDEX (PRIMARY) SET portions_taken = portions_taken + CASE ${sql.join(branches, sql` `)} END
+    WHERE ${sql.join(conditions, sql` OR `)} ORDER BY date, dish_id`.execute(
+    transaction,
+  );
+  if (Number(numAffectedRows) !== totals.length) {
+    throw new ConcurrentUpdateError(
+      `expected to update ${String(totals.length)} menu_days rows, matched ${String(numAffectedRows)}`,
+    );
+  }
+}

@@ -1,0 +1,68 @@
+import type { Address, DeliveryAddress } from '@noonplate/contracts';
+import { insertRow } from '../../database/batchWrites';
+import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+
+export interface AddressRecord extends Address {
+  metroId: string;
+  revisionId: string;
+}
+
+/** Returns the users' current addresses, oldest first. */
+export async function listAddresses(
+  database: Database,
+  userIds: string[],
+): Promise<AddressRecord[]> {
+  const rows = await database
+    .selectFrom('addresses')
+    .innerJoin(
+      'addressRevisions',
+      'addressRevisions.id',
+      'addresses.revisionId',
+    )
+    .select([
+      'addresses.id',
+      'addresses.userId',
+      'metroId',
+      'revisionId',
+      'isDefault',
+      'content',
+    ])
+    .where('addresses.userId', 'in', toIdList(userIds))
+    .where('deletedAt', 'is', null)
+    .execute();
+  return rows
+    .map(({ content, ...address }) => Object.assign(address, content))
+    .sort((first, second) => Number(first.id) - Number(second.id));
+}
+
+export async function insertAddress(
+  database: Database,
+  address: Pick<AddressRecord, 'userId' | 'metroId' | 'isDefault'>,
+  content: DeliveryAddress,
+): Promise<AddressRecord> {
+  const revisionId = await insertRow(database, 'addressRevisions', {
+    userId: address.userId,
+    content: JSON.stringify(content),
+  });
+  const id = await insertRow(database, 'addresses', { ...address, revisionId });
+  return { id, revisionId, ...address, ...content };
+}
+
+/** Pages through the customers who have an address in the metro. */
+export async function listMetroCustomerIds(
+  database: Database,
+  metroId: string,
+  afterUserId: string,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('addresses')
+    .select('userId')
+    .where('metroId', '=', metroId)
+    .where('userId', '>', afterUserId)
+    .orderBy('userId')
+    .limit(limit)
+    .execute();
+  return [...new Set(rows.map(row => row.userId))];
+}

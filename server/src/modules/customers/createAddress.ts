@@ -1,0 +1,33 @@
+import { type AddressRequest, LIMITS } from '@noonplate/contracts';
+import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transaction';
+import { ApiError } from '../../errors';
+import { lockUser, updateUser } from '../users/userRepository';
+import {
+  type AddressRecord,
+  insertAddress,
+  listAddresses,
+} from './addressRepository';
+import { resolveAddress } from './resolveAddress';
+
+export async function createAddress(
+  database: Database,
+  userId: string,
+  request: AddressRequest,
+): Promise<AddressRecord> {
+  const { metroId, content } = await resolveAddress(database, request);
+  return runTransaction(database, async transaction => {
+    await lockUser(transaction, userId);
+    const addressCount = (await listAddresses(transaction, [userId])).length;
+    if (addressCount >= LIMITS.addressCount) {
+      throw new ApiError(
+        'limit_reached',
+        `a customer can have at most ${String(LIMITS.addressCount)} addresses`,
+      );
+    }
+    const isDefault = addressCount === 0;
+    if (isDefault)
+      await updateUser(transaction, userId, { timezone: content.timezone });
+    return insertAddress(transaction, { userId, metroId, isDefault }, content);
+  });
+}

@@ -1,0 +1,117 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { insertRows, updateRows } from '../../database/batchWrites';
+import type { Database } from '../../database/connection';
+import type { Deliveries } from '../../database/tables';
+import type { Transaction } from '../../database/transaction';
+import { FULFILLMENT_STATES } from '../orders/orderStates';
+import {
+  type OrderView,
+  selectOrderViews,
+} from '../orders/orderViewRepository';
+
+export interface MetroDate {
+  metroId: string;
+  date: string;
+}
+
+/** Lists the metro days that have a paid, unassigned order and a courier on duty. */
+export function listDispatchableDays(database: Database): Promise<MetroDate[]> {
+  return database
+    .selectFrom('orders')
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select(['orders.metroId', 'orders.date'])
+    .distinct()
+    .where('state', 'in', ['locked', 'preparing'])
+    .where('paymentStatus', '=', 'paid')
+    .where('deliveries.orderId', 'is', null)
+    .where(
+      'orders.metroId',
+      'in',
+      database
+        .selectFrom('couriers')
+        .select('couriers.metroId')
+        .where('isOnDuty', '=', true),
+    )
+    .execute();
+}
+
+export function listPaidOrders(
+  database: Database,
+  { metroId, date }: MetroDate,
+): Promise<OrderView[]> {
+  return selectOrderViews(database)
+    .where('orders.metroId', '=', metroId)
+    .where('orders.date', '=', date)
+    .where('paymentStatus', '=', 'paid')
+    .execute();
+}
+
+export function listRunOrders(
+  database: Database,
+  courierId: string,
+  date: string,
+): Promise<OrderView[]> {
+  return selectOrderViews(database)
+    .where('deliveries.courierId', '=', courierId)
+    .where('deliveries.date', '=', date)
+    .orderBy('deliveries.stopNumber')
+    .orderBy('orders.id')
+    .execute();
+}
+
+export async function hasStartedOrder(
+  database: Database,
+  courierId: string,
+  date: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('deliveries')
+    .innerJoin('orders', 'orders.id', 'deliveries.orderId')
+    .select('orders.id')
+    .where('courierId', '=', courierId)
+    .where('deliveries.date', '=', date)
+    .where('state', '=', 'out_for_delivery')
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export function listUnfinishedOrders(
+  database: Database,
+  cutoffBefore: Date,
+): Promise<{ id: string; date: string; timezone: string }[]> {
+  return database
+    .selectFrom('orders')
+    .innerJoin('metros', 'metros.id', 'orders.metroId')
+    .select(['orders.id', 'date', 'timezone'])
+    .where('state', 'in', FULFILLMENT_STATES)
+    .where('cutoffAt', '<', cutoffBefore)
+    .execute();
+}
+
+export function findDelivery(
+  database: Database,
+  courierId: string,
+  orderId: string,
+): Promise<Selectable<Deliveries> | undefined> {
+  return database
+    .selectFrom('deliveries')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .where('courierId', '=', courierId)
+    .executeTakeFirst();
+}
+
+export function insertDeliveries(
+  transaction: Transaction,
+  deliveries: Insertable<Deliveries>[],
+): Promise<void> {
+  return insertRows(transaction, 'deliveries', deliveries);
+}
+
+export function updateDeliveries(
+  transaction: Transaction,
+  updates: [orderId: string, Updateable<Deliveries>][],
+): Promise<void> {
+  return updateRows(transaction, 'deliveries', 'orderId', updates);
+}

@@ -1,0 +1,110 @@
+import {
+  LOCATION_DELAY_THRESHOLD_MS,
+  type Tracking,
+} from '@noonplate/contracts';
+import { addMinutes } from 'date-fns';
+import { uniqBy } from 'es-toolkit';
+import type { AppContext } from '../../context';
+import { roundCoordinates } from '../../utils/geo';
+import { toLocalTime } from '../../utils/time';
+import { getMetro } from '../metros/metroRepository';
+import { getCustomerOrderView } from '../orders/orderReads';
+import { listOrderEvents } from '../orders/orderRepository';
+import { FULFILLMENT_STATES } from '../orders/orderStates';
+import type { OrderView } from '../orders/orderViewRepository';
+import { toCustomerOrder } from '../orders/toOrder';
+import { findLatestPing } from './courierRepository';
+import { listRunOrders } from './deliveryRepository';
+import { estimateArrival } from './estimateArrival';
+
+type LiveTracking = Pick<
+  Tracking,
+  'courierPosition' | 'eta' | 'stopsAhead' | 'isLocationDelayed'
+>;
+
+const APPROXIMATE_POSITION_METERS = 300;
+const NO_LIVE_TRACKING: LiveTracking = {
+  courierPosition: null,
+  eta: null,
+  stopsAhead: null,
+  isLocationDelayed: false,
+};
+
+async function getLiveTracking(
+  { database, clock }: AppContext,
+  order: OrderView,
+  courierId: string,
+  startedAt: Date,
+): Promise<LiveTracking> {
+  const [ping, runOrders, metro] = await Promise.all([
+    findLatestPing(database, courierId, order.cutoffAt),
+    listRunOrders(database, courierId, order.date),
+    getMetro(database, order.metroId),
+  ]);
+  const earlierOrders = runOrders.filter(
+    ({ state, stopNumber }) =>
+      FULFILLMENT_STATES.includes(state) &&
+      Number(stopNumber) < Number(order.stopNumber),
+  );
+  const earlierStops = uniqBy(
+    earlierOrders,
+    earlierOrder => earlierOrder.stopNumber,
+  );
+  const isApproximate = earlierStops.length > 0;
+
+  const now = clock.now();
+  const origin = ping ?? { lat: metro.kitchenLat, lng: metro.kitchenLng };
+  const { earliestMinutes, latestMinutes } = estimateArrival(
+    origin,
+    [...earlierStops, order].map(stop => stop.address),
+  );
+  const earliestAt = addMinutes(now, earliestMinutes);
+  const latestAt = addMinutes(now, latestMinutes);
+  const { lat, lng } = isApproximate
+    ? roundCoordinates(origin, APPROXIMATE_POSITION_METERS)
+    : origin;
+  return {
+    courierPosition: ping
+      ? { lat, lng, at: ping.capturedAt.toISOString(), isApproximate }
+      : null,
+    eta: {
+      earliestAt: earliestAt.toISOString(),
+      latestAt: latestAt.toISOString(),
+      earliestLocalTime: toLocalTime(earliestAt, order.address.timezone),
+      latestLocalTime: toLocalTime(latestAt, order.address.timezone),
+    },
+    stopsAhead: earlierStops.length,
+    isLocationDelayed:
+      now.getTime() - (ping?.capturedAt ?? startedAt).getTime() >=
+      LOCATION_DELAY_THRESHOLD_MS,
+  };
+}
+
+export async function getTracking(
+  context: AppContext,
+  userId: string,
+  orderId: string,
+): Promise<Tracking> {
+  const view = await getCustomerOrderView(context.database, userId, orderId);
+  const events = (await listOrderEvents(context.database, orderId)).filter(
+    event => event.occurredAt >= view.cutoffAt,
+  );
+  const { state, proofPhotoUrl, courierId } = toCustomerOrder(context, view);
+  const startEvent = events.find(event => event.state === 'out_for_delivery');
+  const isLive =
+    state === 'out_for_delivery' &&
+    courierId !== null &&
+    startEvent !== undefined;
+  return {
+    state,
+    proofPhotoUrl,
+    timeline: events.map(event => ({
+      state: event.state,
+      at: event.occurredAt.toISOString(),
+      localTime: toLocalTime(event.occurredAt, view.address.timezone),
+    })),
+    ...(isLive
+      ? await getLiveTracking(context, view, courierId, startEvent.occurredAt)
+      : NO_LIVE_TRACKING),
+  };
+}

@@ -1,0 +1,132 @@
+import type { OrderState } from '@noonplate/contracts';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql } from 'kysely';
+import { insertRows, updateRows } from '../../database/batchWrites';
+import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+import type { OrderEvents, Orders } from '../../database/tables';
+import type { Transaction } from '../../database/transaction';
+
+export type OrderRecord = Selectable<Orders>;
+export type NewOrder = Insertable<Orders>;
+export type OrderPatch = Omit<
+  Updateable<Orders>,
+  'id' | 'userId' | 'date' | 'createdAt'
+>;
+
+export function getSubtotalCents(
+  order: Pick<OrderRecord, 'quantity' | 'unitPriceCents'>,
+): number {
+  return order.quantity * order.unitPriceCents;
+}
+
+export function findCustomerOrder(
+  database: Database,
+  userId: string,
+  orderId: string,
+): Promise<OrderRecord | undefined> {
+  return database
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', orderId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+export function lockCustomerOrderBy(
+  transaction: Transaction,
+  userId: string,
+  column: 'id' | 'date',
+  value: string,
+): Promise<OrderRecord | undefined> {
+  return transaction
+    .selectFrom('orders')
+    .selectAll()
+    .where(column, '=', value)
+    .where('userId', '=', userId)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function lockOrders(
+  transaction: Transaction,
+  orderIds: string[],
+): Promise<OrderRecord[]> {
+  return transaction
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', 'in', toIdList(orderIds))
+    .forUpdate()
+    .execute();
+}
+
+/** Claims along the index without ORDER BY: a filesort would lock every due row. */
+export async function claimOrdersPastCutoff(
+  transaction: Transaction,
+  states: readonly OrderState[],
+  cutoffAt: Date,
+  limit: number,
+): Promise<OrderRecord[]> {
+  const { rows } = await sql<OrderRecord>`
+    SELECT * FROM orders FORCE INDEX (state_cutoff) WHERE state IN (${states}) AND cutoff_at <= ${cutoffAt}
+    LIMIT ${limit} FOR UPDATE SKIP LOCKED`.execute(transaction);
+  return rows;
+}
+
+export type OrderSummary = Pick<
+  OrderRecord,
+  'userId' | 'date' | 'dishId' | 'state'
+>;
+
+export function listOrderSummaries(
+  database: Database,
+  userIds: string[],
+  firstDate: string,
+): Promise<OrderSummary[]> {
+  return database
+    .selectFrom('orders')
+    .select(['userId', 'date', 'dishId', 'state'])
+    .where('userId', 'in', toIdList(userIds))
+    .where('date', '>=', firstDate)
+    .execute();
+}
+
+export function insertOrderRows(
+  transaction: Transaction,
+  orders: NewOrder[],
+): Promise<void> {
+  return insertRows(transaction, 'orders', orders);
+}
+
+export function updateOrderRows(
+  transaction: Transaction,
+  patches: [orderId: string, OrderPatch][],
+): Promise<void> {
+  return updateRows(transaction, 'orders', 'id', patches);
+}
+
+export async function deleteOrderRow(
+  transaction: Transaction,
+  orderId: string,
+): Promise<void> {
+  await transaction.deleteFrom('orders').where('id', '=', orderId).execute();
+}
+
+export function insertOrderEvents(
+  transaction: Transaction,
+  events: Insertable<OrderEvents>[],
+): Promise<void> {
+  return insertRows(transaction, 'orderEvents', events);
+}
+
+export function listOrderEvents(
+  database: Database,
+  orderId: string,
+): Promise<Selectable<OrderEvents>[]> {
+  return database
+    .selectFrom('orderEvents')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .orderBy('id')
+    .execute();
+}

@@ -1,0 +1,40 @@
+import pMap from 'p-map';
+import type { AppContext, Settings } from '../../context';
+import { ApiError } from '../../errors';
+import { callProvider } from '../../providers/callProvider';
+import type { PaymentGateway } from '../../providers/types';
+
+// A batch must finish within its lease even when every call times out.
+const CALLS_PER_SLOT = 8;
+
+export function getGatewayBatchSize(settings: Settings): number {
+  return settings.paymentConcurrency * CALLS_PER_SLOT;
+}
+
+export function requireGateway({ paymentGateway }: AppContext): PaymentGateway {
+  if (!paymentGateway)
+    throw new ApiError(
+      'payments_unavailable',
+      'no payment gateway is configured',
+    );
+  return paymentGateway;
+}
+
+/** Calls the gateway once per item, within the concurrency limit. Never call it inside a transaction. */
+export function callGatewayForEach<Item, Result>(
+  context: AppContext,
+  operationName: keyof PaymentGateway,
+  items: Item[],
+  operation: (gateway: PaymentGateway, item: Item) => Promise<Result>,
+): Promise<{ item: Item; result: Result | 'unknown' }[]> {
+  return pMap(
+    items,
+    async item => ({
+      item,
+      result: await callProvider(context.logger, operationName, () =>
+        operation(requireGateway(context), item),
+      ),
+    }),
+    { concurrency: context.settings.paymentConcurrency },
+  );
+}

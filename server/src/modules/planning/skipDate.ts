@@ -1,0 +1,112 @@
+import { type Day, PLANNING_DAY_COUNT } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { ApiError, createFieldError, requireFound } from '../../errors';
+import { shiftDate, toLocalDate } from '../../utils/time';
+import { listAddresses } from '../customers/addressRepository';
+import {
+  lockPreferences,
+  requirePreferences,
+} from '../customers/preferenceRepository';
+import { listSchedules } from '../customers/scheduleRepository';
+import { getDay } from '../orders/orderReads';
+import { deleteOrderRow, lockCustomerOrderBy } from '../orders/orderRepository';
+import { assertOrderOpen } from '../orders/orderStates';
+import {
+  applyOrderChanges,
+  buildSkipPatch,
+  createOrders,
+} from '../orders/orderWrites';
+import type { Actor } from '../users/types';
+import { planOrders } from './planOrders';
+import { resolveScheduledDay } from './scheduledDays';
+
+/** Skips a date whether or not it is planned yet. */
+export async function skipDate(
+  context: AppContext,
+  { id: userId, timezone }: Actor,
+  date: string,
+): Promise<Day> {
+  const lastDate = shiftDate(
+    toLocalDate(context.clock.now(), timezone),
+    PLANNING_DAY_COUNT,
+  );
+  if (date > lastDate)
+    throw createFieldError(
+      'date',
+      'out_of_range',
+      `must not follow ${lastDate}, received ${date}`,
+    );
+
+  await runTransaction(context.database, async transaction => {
+    const preferences = requirePreferences(
+      (await lockPreferences(transaction, [userId]))[0],
+    );
+    const order = await lockCustomerOrderBy(transaction, userId, 'date', date);
+    const now = context.clock.now();
+    if (order) {
+      assertOrderOpen(order, now);
+      await applyOrderChanges(
+        transaction,
+        [{ order, patch: { state: 'skipped', skipReason: 'customer' } }],
+        userId,
+        now,
+      );
+      return;
+    }
+    const [schedule] = await listSchedules(transaction, [userId]);
+    const day = resolveScheduledDay(
+      { schedule, addresses: await listAddresses(transaction, [userId]) },
+      date,
+    );
+    if (!day)
+      throw createFieldError(
+        'date',
+        'out_of_range',
+        `must not precede the start of the schedule, received ${date}`,
+      );
+    const { address, cutoffAt } = day;
+    assertOrderOpen({ cutoffAt, paymentStatus: null }, now);
+    await createOrders(transaction, [
+      {
+        order: {
+          userId,
+          date,
+          metroId: address.metroId,
+          addressId: address.id,
+          cutoffAt,
+          quantity: preferences.mealsPerDay,
+          createdAt: now,
+          ...buildSkipPatch('customer'),
+        },
+      },
+    ]);
+  });
+  return getDay(context, userId, date);
+}
+
+/** Reverses the skip of a date that has no dish, and leaves the date to the schedule again. */
+export async function unskipDate(
+  context: AppContext,
+  userId: string,
+  date: string,
+): Promise<Day> {
+  await runTransaction(context.database, async transaction => {
+    await lockPreferences(transaction, [userId]);
+    const order = requireFound(
+      await lockCustomerOrderBy(transaction, userId, 'date', date),
+      `order for ${date}`,
+    );
+    const now = context.clock.now();
+    assertOrderOpen(order, now);
+    if (order.skipReason !== 'customer' || order.dishId !== null) {
+      throw new ApiError(
+        'invalid_state',
+        `order ${order.id} is not a customer's skip without a dish; confirm it instead`,
+      );
+    }
+    await deleteOrderRow(transaction, order.id);
+    await planOrders(transaction, [userId], date, date, now);
+  });
+  return getDay(context, userId, date);
+}
