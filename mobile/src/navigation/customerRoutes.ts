@@ -3,15 +3,27 @@ import type {
   CompositeScreenProps,
   NavigatorScreenParams,
 } from '@react-navigation/native';
-import type { StackScreenProps } from '@react-navigation/stack';
+import type {
+  StackNavigationProp,
+  StackScreenProps,
+} from '@react-navigation/stack';
 
 export type CustomerTabParams = {
+  Today: undefined;
+  Week: undefined;
   Account: undefined;
 };
 
 export type CustomerStackParams = {
   Tabs: NavigatorScreenParams<CustomerTabParams> | undefined;
+  Day: { date: string };
+  Checkout: { orderId: string };
+  Tracking: { orderId: string };
+  RateMeal: { orderId: string };
+  AddAddress: undefined;
 };
+
+export type CustomerNavigation = StackNavigationProp<CustomerStackParams>;
 
 export type CustomerScreenProps<Name extends keyof CustomerStackParams> =
   StackScreenProps<CustomerStackParams, Name>;

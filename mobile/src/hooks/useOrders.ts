@@ -1,0 +1,98 @@
+import type {
+  Alternative,
+  CheckoutQuote,
+  Day,
+  Order,
+  Today,
+  Week,
+} from '@noonplate/contracts';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  changeOrder,
+  getCheckoutQuote,
+  getOrder,
+  listAlternatives,
+  type OrderAction,
+} from '@/services/orderService';
+import { showErrorToast } from '@/store/toasts';
+
+/** The prefix of every query whose data depends on an order. */
+export const ORDERS_QUERY_KEY = ['orders'] as const;
+export const TODAY_QUERY_KEY = [...ORDERS_QUERY_KEY, 'today'] as const;
+export const WEEK_QUERY_KEY = [...ORDERS_QUERY_KEY, 'week'] as const;
+
+function getOrderQueryKey(orderId: string): string[] {
+  return [...ORDERS_QUERY_KEY, orderId];
+}
+
+export function invalidateOrders(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ORDERS_QUERY_KEY });
+}
+
+/** Writes a mutation's response to every cached query that holds `day.date`. */
+export function updateCachedDay(queryClient: QueryClient, day: Day): void {
+  queryClient.setQueryData<Today>(TODAY_QUERY_KEY, today =>
+    today?.date === day.date ? { ...today, ...day } : undefined,
+  );
+  queryClient.setQueryData<Week>(
+    WEEK_QUERY_KEY,
+    week =>
+      week && {
+        days: week.days.map(item => (item.date === day.date ? day : item)),
+      },
+  );
+  if (day.order) {
+    queryClient.setQueryData(getOrderQueryKey(day.order.id), day.order);
+  }
+}
+
+export function useOrder(orderId: string): UseQueryResult<Order> {
+  return useQuery({
+    queryKey: getOrderQueryKey(orderId),
+    queryFn: ({ signal }) => getOrder(orderId, signal),
+  });
+}
+
+export function useAlternatives(
+  orderId: string,
+): UseQueryResult<Alternative[]> {
+  return useQuery({
+    queryKey: [...getOrderQueryKey(orderId), 'alternatives'],
+    queryFn: () => listAlternatives(orderId),
+    // One tap swaps, so a cached list must not be replaced after it is shown.
+    gcTime: 0,
+  });
+}
+
+export function useCheckoutQuote(
+  orderId: string,
+): UseQueryResult<CheckoutQuote> {
+  return useQuery({
+    queryKey: [...getOrderQueryKey(orderId), 'checkout'],
+    queryFn: () => getCheckoutQuote(orderId),
+    // A cached quote can belong to the order's previous dish.
+    gcTime: 0,
+  });
+}
+
+/** A rejection shows its reason and reloads the orders. */
+export function useChangeOrder(
+  orderId: string,
+): UseMutationResult<Order, Error, OrderAction> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: action => changeOrder(orderId, action),
+    onSuccess: order =>
+      updateCachedDay(queryClient, { date: order.date, order }),
+    onError: showErrorToast,
+    // Not awaited: an offline refetch stays pending until reconnection.
+    onSettled: () => void invalidateOrders(queryClient),
+  });
+}
