@@ -3,7 +3,6 @@
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 52px);
-  overflow: hidden;
   border: 10px solid var(--text);
   border-radius: 52px;
   background: white;
@@ -14,6 +13,7 @@
     width: 100%;
     height: 100%;
     border: 0;
+    border-radius: 42px;
   }
 }
 
@@ -50,5 +50,15 @@
   height: 5px;
   border-radius: 3px;
   background: var(--text);
+  pointer-events: none;
+}
+
+/* Covers the antialiased edge of the clipped iframe. */
+.phone::after {
+  position: absolute;
+  inset: -1px;
+  border: 2px solid var(--text);
+  border-radius: 43px;
+  content: '';
   pointer-events: none;
 }
