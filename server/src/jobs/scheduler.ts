@@ -50,9 +50,9 @@ async function pollJob(
 }
 
 /** Polls each job independently, so that a slow provider delays only the job that calls it. */
-export function startScheduler(context: AppContext): Scheduler {
+export function startScheduler(context: AppContext, jobs = JOBS): Scheduler {
   const controller = new AbortController();
-  const loops = JOBS.map(job => pollJob(context, job, controller.signal));
+  const loops = jobs.map(job => pollJob(context, job, controller.signal));
   return {
     async stop(): Promise<void> {
       controller.abort();

@@ -3,13 +3,12 @@ import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
 import { failOrders } from '../billing/failOrders';
-import { enqueueNotifications } from '../notifications/enqueue';
 import { lockOrders, type OrderRecord } from '../orders/orderRepository';
 import { assertTransition } from '../orders/orderStates';
-import { applyOrderChanges } from '../orders/orderWrites';
 import { removePhoto, storePhoto } from '../photos/photoFiles';
 import { getCourierOrder } from './courierRun';
 import { findDelivery, updateDeliveries } from './deliveryRepository';
+import { markDelivered, markOutForDelivery } from './deliveryTransitions';
 
 interface AssignedOrder {
   transaction: Transaction;
@@ -53,26 +52,8 @@ export async function startDelivery(
     courierId,
     orderId,
     async ({ transaction, order, now }) => {
-      if (order.state === 'out_for_delivery') return;
-      await applyOrderChanges(
-        transaction,
-        [{ order, patch: { state: 'out_for_delivery' } }],
-        courierId,
-        now,
-      );
-      await enqueueNotifications(
-        transaction,
-        [
-          {
-            userId: order.userId,
-            orderId,
-            kind: 'out_for_delivery',
-            title: 'Your meal is on the way',
-            text: 'Follow your courier on the map.',
-          },
-        ],
-        now,
-      );
+      if (order.state !== 'out_for_delivery')
+        await markOutForDelivery(transaction, [order], courierId, now);
     },
   );
   return getCourierOrder(context, courierId, orderId);
@@ -136,26 +117,7 @@ export async function completeDelivery(
           'photo_required',
           `order ${orderId} has no proof photo`,
         );
-      await applyOrderChanges(
-        transaction,
-        [{ order, patch: { state: 'delivered' } }],
-        courierId,
-        now,
-      );
-      await updateDeliveries(transaction, [[orderId, { deliveredAt: now }]]);
-      await enqueueNotifications(
-        transaction,
-        [
-          {
-            userId: order.userId,
-            orderId,
-            kind: 'delivered',
-            title: 'Your meal is here',
-            text: 'See the photo of where we left it. Enjoy!',
-          },
-        ],
-        now,
-      );
+      await markDelivered(transaction, [order], courierId, now);
     },
   );
   return getCourierOrder(context, courierId, orderId);

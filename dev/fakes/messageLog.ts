@@ -1,0 +1,35 @@
+import type { Database } from '@noonplate/server/database/connection';
+import type { Selectable } from 'kysely';
+import { type DevTables, withDevTables } from './devTables';
+
+export type LoggedMessage = Selectable<DevTables['devMessages']>;
+
+export async function logMessage(
+  database: Database,
+  message: Omit<LoggedMessage, 'id'>,
+): Promise<void> {
+  await withDevTables(database)
+    .insertInto('devMessages')
+    .values({ ...message, deviceTokens: JSON.stringify(message.deviceTokens) })
+    .execute();
+}
+
+/** Oldest first. */
+export async function listLoggedMessages(
+  database: Database,
+  {
+    deviceToken,
+    afterId = '0',
+  }: { deviceToken?: string; afterId?: string } = {},
+): Promise<LoggedMessage[]> {
+  const messages = await withDevTables(database)
+    .selectFrom('devMessages')
+    .selectAll()
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .execute();
+  return messages.filter(
+    message =>
+      deviceToken === undefined || message.deviceTokens.includes(deviceToken),
+  );
+}

@@ -1,0 +1,96 @@
+import type { Role } from '@noonplate/contracts';
+import type { Database } from '@noonplate/server/database/connection';
+import { kebabCase } from 'es-toolkit';
+import { SEED_CUSTOMERS } from './data/customers';
+import { SEED_METROS } from './data/metros';
+
+export interface SeedAccount {
+  role: Role;
+  metro: string | null;
+  name: string;
+  email: string;
+}
+
+export const SEED_PASSWORD = 'noonplate-dev-password';
+export const MAIN_METRO_NAME = 'New York';
+
+export const SEED_STAFF: SeedAccount[] = [
+  {
+    role: 'chef',
+    metro: MAIN_METRO_NAME,
+    name: 'Lucia Ferrante',
+    email: 'chef@example.com',
+  },
+  {
+    role: 'courier',
+    metro: MAIN_METRO_NAME,
+    name: 'Devon Clarke',
+    email: 'courier@example.com',
+  },
+  {
+    role: 'courier',
+    metro: MAIN_METRO_NAME,
+    name: 'Mina Okafor',
+    email: 'courier2@example.com',
+  },
+  {
+    role: 'courier',
+    metro: MAIN_METRO_NAME,
+    name: 'Tomás Rivera',
+    email: 'courier3@example.com',
+  },
+  {
+    role: 'admin',
+    metro: null,
+    name: 'Robin Castellano',
+    email: 'admin@example.com',
+  },
+  ...SEED_METROS.filter(({ name }) => name !== MAIN_METRO_NAME).flatMap(
+    ({ name }): SeedAccount[] => [
+      {
+        role: 'chef',
+        metro: name,
+        name: `${name} Chef`,
+        email: `chef.${kebabCase(name)}@example.com`,
+      },
+      {
+        role: 'courier',
+        metro: name,
+        name: `${name} Courier`,
+        email: `courier.${kebabCase(name)}@example.com`,
+      },
+    ],
+  ),
+];
+
+/** Lists the test logins that exist in the database. */
+export async function listSeedAccounts(
+  database: Database,
+): Promise<(SeedAccount & { password: string; note: string | null })[]> {
+  const accounts = [
+    ...SEED_CUSTOMERS.map(({ name, email }): SeedAccount => ({
+      role: 'customer',
+      metro: MAIN_METRO_NAME,
+      name,
+      email,
+    })),
+    ...SEED_STAFF,
+  ];
+  const users = await database
+    .selectFrom('users')
+    .select('email')
+    .where(
+      'email',
+      'in',
+      accounts.map(account => account.email),
+    )
+    .where('deletedAt', 'is', null)
+    .execute();
+  return accounts
+    .map((account, index) => ({
+      ...account,
+      password: SEED_PASSWORD,
+      note: index === 0 ? 'A month of history, coins and cash' : null,
+    }))
+    .filter(account => users.some(user => user.email === account.email));
+}

@@ -1,0 +1,79 @@
+import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
+import type { Database } from '@noonplate/server/database/connection';
+import { runTransaction } from '@noonplate/server/database/transaction';
+import { listDishesBy } from '@noonplate/server/modules/catalog/dishRepository';
+import {
+  insertMenuDays,
+  listMenuEntries,
+} from '@noonplate/server/modules/catalog/menuRepository';
+import {
+  listDates,
+  shiftDate,
+  toDayNumber,
+  toLocalDate,
+} from '@noonplate/server/utils/time';
+import { sortBy } from 'es-toolkit';
+import { SEED_DISHES } from './data/dishes';
+import { SEED_STAFF } from './accounts';
+
+const MENU_SIZE = 16;
+const PORTION_CAP = 150;
+
+/** Rotates through the seed dishes. Both strides are coprime to their number. */
+export function isOnSeedMenu(dishIndex: number, date: string): boolean {
+  return (
+    (dishIndex * 13 + toDayNumber(date) * 11) % SEED_DISHES.length < MENU_SIZE
+  );
+}
+
+/** Gives each seeded metro a menu for every date without one, from today to a week ahead. Returns the number of entries added. */
+export function publishSeedMenus(
+  database: Database,
+  now: Date,
+): Promise<number> {
+  return runTransaction(database, async transaction => {
+    const chefEmails = SEED_STAFF.filter(
+      account => account.role === 'chef',
+    ).map(account => account.email);
+    // The lock serializes concurrent calls.
+    const chefs = await transaction
+      .selectFrom('users')
+      .select(['metroId', 'timezone'])
+      .where('email', 'in', chefEmails)
+      .$narrowType<{ metroId: string }>()
+      .forUpdate()
+      .execute();
+    let entryCount = 0;
+    for (const { metroId, timezone } of chefs) {
+      const today = toLocalDate(now, timezone);
+      const entries = await listMenuEntries(
+        transaction,
+        [metroId],
+        today,
+        shiftDate(today, PLANNING_DAY_COUNT),
+      );
+      const missingDates = listDates(today, PLANNING_DAY_COUNT + 1).filter(
+        date => !entries.some(entry => entry.date === date),
+      );
+      if (missingDates.length === 0) continue;
+      const dishes = sortBy(
+        await listDishesBy(transaction, 'metroId', [metroId]),
+        [dish => Number(dish.id)],
+      ).slice(0, SEED_DISHES.length);
+      const menuDays = missingDates.flatMap(date =>
+        dishes
+          .filter((dish, index) => dish.isActive && isOnSeedMenu(index, date))
+          .map(dish => ({
+            date,
+            metroId,
+            dishId: dish.id,
+            dishRevisionId: dish.revisionId,
+            portionCap: PORTION_CAP,
+          })),
+      );
+      await insertMenuDays(transaction, menuDays);
+      entryCount += menuDays.length;
+    }
+    return entryCount;
+  });
+}

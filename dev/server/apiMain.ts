@@ -1,0 +1,4 @@
+// Entry point of `npm run dev:server`.
+import { startFromEnvironment } from './startFromEnvironment';
+
+await startFromEnvironment();

@@ -1,0 +1,121 @@
+import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  connectDatabase,
+  type Database,
+} from '@noonplate/server/database/connection';
+import { migrateDatabase } from '@noonplate/server/database/migrate';
+import { type RawBuilder, sql } from 'kysely';
+import { createDevTables } from '../fakes/devTables';
+
+/** A problem that the developer can fix. It is printed without a stack trace. */
+export class DevSetupError extends Error {}
+
+export function getDevDatabaseUrl(): string {
+  return (
+    process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306/noonplate_dev'
+  );
+}
+
+/** Returns the URL of a database with a new name on the dev database's server. */
+export function createTemporaryDatabaseUrl(purpose: string): string {
+  const url = new URL(getDevDatabaseUrl());
+  url.pathname = `noonplate_${purpose}_${randomBytes(6).toString('hex')}`;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  const name = URL.parse(databaseUrl)?.pathname.slice(1) ?? '';
+  if (!/^[\w-]+$/.test(name))
+    throw new DevSetupError(
+      'DATABASE_URL must have the form mysql://user:password@host:port/database.',
+    );
+  return name;
+}
+
+export function getPhotoDirectory(databaseUrl: string): string {
+  return join(
+    import.meta.dirname,
+    '../.data/photos',
+    getDatabaseName(databaseUrl),
+  );
+}
+
+async function executeOnServer(
+  databaseUrl: string,
+  statement: RawBuilder<unknown>,
+): Promise<void> {
+  const url = new URL(databaseUrl);
+  url.pathname = '';
+  const server = connectDatabase(url.href);
+  try {
+    await statement.execute(server);
+  } catch (error) {
+    const { code = 'unknown error' } = error as { code?: string };
+    throw new DevSetupError(
+      code.includes('ACCESS_DENIED')
+        ? `MySQL at ${url.host} refused user "${url.username}" (${code}). Set DATABASE_URL to a login that may create databases.`
+        : `MySQL at ${url.host} is not reachable (${code}). Start it, or set DATABASE_URL to its address.`,
+    );
+  } finally {
+    await server.destroy();
+  }
+}
+
+async function listTableNames(database: Database): Promise<string[]> {
+  const { rows } = await sql<{
+    name: string;
+  }>`SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE()`.execute(
+    database,
+  );
+  return rows.map(row => row.name);
+}
+
+/** Creates and migrates the database as needed. Refuses one that holds tables from anywhere else. */
+export async function openDevDatabase(databaseUrl: string): Promise<Database> {
+  const name = getDatabaseName(databaseUrl);
+  await executeOnServer(
+    databaseUrl,
+    sql.raw(`CREATE DATABASE IF NOT EXISTS \`${name}\``),
+  );
+  const database = connectDatabase(databaseUrl);
+  const tableNames = await listTableNames(database);
+  if (tableNames.length > 0 && !tableNames.includes('dev_settings')) {
+    await database.destroy();
+    throw new DevSetupError(
+      `Database "${name}" was not set up by the dev server, so it is left untouched. Set DATABASE_URL to a new database name.`,
+    );
+  }
+  await createDevTables(database);
+  await migrateDatabase(database);
+  return database;
+}
+
+/** Deletes every row and photo, and keeps the schema and the dev settings. */
+export async function clearDevDatabase(
+  database: Database,
+  databaseUrl: string,
+): Promise<void> {
+  const tableNames = (await listTableNames(database)).filter(
+    name => !/^(kysely_|dev_settings)/.test(name),
+  );
+  await database.transaction().execute(async transaction => {
+    await sql`SET foreign_key_checks = 0`.execute(transaction);
+    try {
+      for (const name of tableNames)
+        await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
+    } finally {
+      await sql`SET foreign_key_checks = 1`.execute(transaction);
+    }
+  });
+  await rm(getPhotoDirectory(databaseUrl), { recursive: true, force: true });
+}
+
+export async function dropDevDatabase(databaseUrl: string): Promise<void> {
+  await executeOnServer(
+    databaseUrl,
+    sql.raw(`DROP DATABASE IF EXISTS \`${getDatabaseName(databaseUrl)}\``),
+  );
+  await rm(getPhotoDirectory(databaseUrl), { recursive: true, force: true });
+}
