@@ -3,7 +3,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
+import { useLocationSharing } from '@/hooks/useLocationSharing';
 import { AccountScreen } from '@/screens/account/AccountScreen';
+import { DeliveryScreen } from '@/screens/courier/DeliveryScreen';
+import { ProofCameraScreen } from '@/screens/courier/ProofCameraScreen';
+import { RunScreen } from '@/screens/courier/RunScreen';
 import type { CourierStackParams, CourierTabParams } from './courierRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
 
@@ -11,6 +15,7 @@ const Stack = createStackNavigator<CourierStackParams>();
 const Tab = createBottomTabNavigator<CourierTabParams>();
 
 const TAB_ICONS: Record<keyof CourierTabParams, IconName> = {
+  Run: 'list',
   Account: 'user',
 };
 
@@ -19,15 +24,19 @@ function CourierTabs(): ReactElement {
     <Tab.Navigator
       screenOptions={TAB_SCREEN_OPTIONS}
       tabBar={props => <TabBar {...props} icons={TAB_ICONS} />}>
+      <Tab.Screen name="Run" component={RunScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }
 
 export function CourierNavigator(): ReactElement {
+  useLocationSharing();
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={CourierTabs} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
+      <Stack.Screen name="ProofCamera" component={ProofCameraScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,11 +6,15 @@ import type {
 import type { StackScreenProps } from '@react-navigation/stack';
 
 export type CourierTabParams = {
+  Run: undefined;
   Account: undefined;
 };
 
 export type CourierStackParams = {
   Tabs: NavigatorScreenParams<CourierTabParams> | undefined;
+  /** `orderId` is any order of the stop: stop numbers change when orders are inserted. */
+  Delivery: { orderId: string };
+  ProofCamera: { orderId: string };
 };
 
 export type CourierScreenProps<Name extends keyof CourierStackParams> =

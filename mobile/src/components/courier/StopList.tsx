@@ -1,0 +1,83 @@
+import type { CourierOrder } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Notice } from '@/components/feedback/Notice';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { TitledSection } from '@/components/layout/TitledSection';
+import { spacing } from '@/theme';
+import { isInProgress } from '@/utils/deliveryStates';
+import { countDelivered, groupStops } from '@/utils/stops';
+import { formatCount } from '@/utils/text';
+import { StopCard } from './StopCard';
+
+interface StopListProps {
+  orders: CourierOrder[];
+  /** Receives the id of one of the stop's orders. */
+  onOpenStop: (orderId: string) => void;
+}
+
+export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
+  const stops = groupStops(orders);
+  const openStops = stops.filter(stop => stop.orders.some(isInProgress));
+  const sections = [
+    { title: 'Next', stops: openStops.slice(0, 1) },
+    { title: 'Later', stops: openStops.slice(1) },
+    { title: 'Done', stops: stops.filter(stop => !openStops.includes(stop)) },
+  ].filter(section => section.stops.length > 0);
+
+  return (
+    <>
+      <View style={styles.progress}>
+        <View style={styles.counts}>
+          <AppText variant="heading">
+            {countDelivered(orders)} of {orders.length} delivered
+          </AppText>
+          {openStops.length > 0 && (
+            <AppText color="textSecondary">
+              {formatCount(openStops.length, 'stop')} left
+            </AppText>
+          )}
+        </View>
+        <ProgressBar
+          label="Orders finished"
+          value={orders.filter(order => !isInProgress(order)).length}
+          max={orders.length}
+        />
+      </View>
+      {openStops.length === 0 && (
+        <Notice
+          tone="success"
+          title="That's every stop"
+          message="Your location is no longer shared."
+        />
+      )}
+      {sections.map(section => (
+        <TitledSection
+          key={section.title}
+          title={section.title}
+          gap={spacing.sm}>
+          {section.stops.map(stop => (
+            <StopCard
+              key={stop.orders[0].id}
+              stop={stop}
+              isNext={stop === openStops[0]}
+              onPress={() => onOpenStop(stop.orders[0].id)}
+            />
+          ))}
+        </TitledSection>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,72 @@
+import type { CourierOrder } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { DishPhoto } from '@/components/dish/DishPhoto';
+import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
+import { radii, spacing } from '@/theme';
+import { isInProgress } from '@/utils/deliveryStates';
+import { formatLocalTime } from '@/utils/localTime';
+import { StopBadge } from './StopBadge';
+
+interface StopOrderCardProps {
+  order: CourierOrder;
+  isHighlighted: boolean;
+  onPress?: () => void;
+}
+
+export function StopOrderCard({
+  order,
+  isHighlighted,
+  onPress,
+}: StopOrderCardProps): ReactElement {
+  const { address, dish, failReason, deliveredLocalTime } = order;
+  return (
+    <Card
+      variant={isHighlighted ? 'highlighted' : 'outlined'}
+      padding="compact"
+      onPress={onPress}
+      style={styles.card}>
+      <View style={styles.row}>
+        <DishPhoto url={dish?.thumbnailUrl ?? null} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">
+            {order.quantity} × {dish?.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {order.customerName}
+          </AppText>
+          {!!address.unit && (
+            <AppText variant="captionStrong">{address.unit}</AppText>
+          )}
+        </View>
+        <AppText variant="heading">{order.code}</AppText>
+      </View>
+      {isInProgress(order) ? (
+        !!address.instructions && (
+          <Card variant="filled" padding="compact">
+            <AppText variant="bodyStrong">Instructions</AppText>
+            <AppText>{address.instructions}</AppText>
+          </Card>
+        )
+      ) : (
+        <View style={styles.row}>
+          <StopBadge orders={[order]} />
+          <AppText variant="caption" color="textSecondary" style={styles.text}>
+            {deliveredLocalTime
+              ? formatLocalTime(deliveredLocalTime)
+              : failReason && COURIER_FAIL_REASON_LABELS[failReason]}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.tile },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,92 @@
+import type { Tracking } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import type { IconName } from '@/components/base/Icon';
+import { IconCircle } from '@/components/base/IconCircle';
+import { usePlatform } from '@/platform/PlatformContext';
+import { colors, radii, spacing } from '@/theme';
+import {
+  isAwaitingStart,
+  isInProgress,
+  isOutForDelivery,
+} from '@/utils/deliveryStates';
+import { ProofPhoto } from './ProofPhoto';
+
+const WINDOW_HEIGHT_RATIO = 0.35;
+
+function getPlaceholder(tracking: Tracking): {
+  icon: IconName;
+  message: string;
+} {
+  if (isOutForDelivery(tracking)) {
+    return { icon: 'truck', message: "Waiting for your courier's location." };
+  }
+  return isAwaitingStart(tracking)
+    ? { icon: 'map', message: 'The map appears once your courier sets off.' }
+    : { icon: 'package', message: "We're sorry this meal didn't reach you." };
+}
+
+/** The proof photo, the map, or a placeholder when there is neither. */
+export function TrackingHero({
+  tracking,
+}: {
+  tracking: Tracking;
+}): ReactElement {
+  const { CourierMap } = usePlatform();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const { state, courierPosition, proofPhotoUrl } = tracking;
+
+  if (state === 'delivered' && proofPhotoUrl) {
+    return <ProofPhoto url={proofPhotoUrl} style={{ height }} />;
+  }
+  if (courierPosition) {
+    return (
+      <View style={{ height }}>
+        <CourierMap
+          position={courierPosition}
+          isApproximate={courierPosition.isApproximate}
+        />
+      </View>
+    );
+  }
+  const { icon, message } = getPlaceholder(tracking);
+  const isActive = isInProgress(tracking);
+  return (
+    <View
+      style={[
+        styles.placeholder,
+        isActive && styles.activePlaceholder,
+        { minHeight: height },
+      ]}>
+      <View style={styles.iconRing}>
+        <IconCircle
+          icon={icon}
+          size={64}
+          color="white"
+          backgroundColor={isActive ? 'brand' : 'textSecondary'}
+        />
+      </View>
+      <AppText variant="label" align="center">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    padding: spacing.lg,
+    paddingBottom: spacing.lg + radii.card,
+    backgroundColor: colors.surface,
+  },
+  activePlaceholder: { backgroundColor: colors.brandTint },
+  iconRing: {
+    padding: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,41 @@
+import type { Order, Tracking } from '@noonplate/contracts';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getTracking } from '@/services/trackingService';
+import { isInProgress } from '@/utils/deliveryStates';
+import { invalidateOrders, ORDERS_QUERY_KEY, useOrder } from './useOrders';
+
+const TRACKING_POLL_INTERVAL_MS = 5_000;
+
+interface TrackedOrder {
+  orderQuery: UseQueryResult<Order>;
+  trackingQuery: UseQueryResult<Tracking>;
+}
+
+/** Polls the tracking while the order is in progress, and reloads the order when their states differ. */
+export function useTrackedOrder(orderId: string): TrackedOrder {
+  const queryClient = useQueryClient();
+  const orderQuery = useOrder(orderId);
+  const trackingQuery = useQuery({
+    queryKey: [...ORDERS_QUERY_KEY, orderId, 'tracking'],
+    queryFn: ({ signal }) => getTracking(orderId, signal),
+    refetchInterval: ({ state: { data } }) =>
+      data && isInProgress(data) ? TRACKING_POLL_INTERVAL_MS : false,
+    // A cached position would be shown as live.
+    gcTime: 0,
+  });
+
+  const orderState = orderQuery.data?.state;
+  const trackingState = trackingQuery.data?.state;
+  useEffect(() => {
+    if (orderState && trackingState && orderState !== trackingState) {
+      void invalidateOrders(queryClient);
+    }
+  }, [orderState, trackingState, queryClient]);
+
+  return { orderQuery, trackingQuery };
+}

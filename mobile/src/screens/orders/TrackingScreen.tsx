@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
+import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { DeliveryStatus } from '@/components/tracking/DeliveryStatus';
+import { DeliveryTimeline } from '@/components/tracking/DeliveryTimeline';
+import { TrackingHero } from '@/components/tracking/TrackingHero';
+import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
+import { useTrackedOrder } from '@/hooks/useTracking';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+import { colors, radii, spacing } from '@/theme';
+import { formatCount } from '@/utils/text';
+
+export function TrackingScreen({
+  navigation,
+  route,
+}: CustomerScreenProps<'Tracking'>): ReactElement {
+  const { orderId } = route.params;
+  const { orderQuery, trackingQuery } = useTrackedOrder(orderId);
+  const isRated = Boolean(orderQuery.data?.rating);
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title="Your delivery"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        orderQuery.data?.state === 'delivered' && (
+          <AppButton
+            variant={isRated ? 'outline' : 'filled'}
+            label={isRated ? 'See your rating' : 'Rate meal'}
+            onPress={() => navigation.navigate('RateMeal', { orderId })}
+          />
+        )
+      }
+      onRefresh={() =>
+        Promise.all([orderQuery.refetch(), trackingQuery.refetch()])
+      }
+      offlineMessage="You're offline. Tracking resumes when you reconnect."
+      contentStyle={styles.content}>
+      <QueryView query={orderQuery}>
+        {order => (
+          <QueryView query={trackingQuery}>
+            {tracking => (
+              <View>
+                <TrackingHero tracking={tracking} />
+                <View style={styles.details}>
+                  <DeliveryStatus
+                    order={order}
+                    tracking={tracking}
+                    hasRefetchFailed={trackingQuery.isError}
+                  />
+                  <DeliveryTimeline order={order} tracking={tracking} />
+                  {order.dish && (
+                    <DishSummaryRow
+                      thumbnailUrl={order.dish.thumbnailUrl}
+                      title={order.dish.name}
+                      subtitle={`Order ${order.code} · ${formatCount(order.quantity, 'meal')} · ${ADDRESS_LABEL_NAMES[order.address.label]}`}
+                    />
+                  )}
+                </View>
+              </View>
+            )}
+          </QueryView>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 0, paddingTop: 0 },
+  details: {
+    gap: spacing.md,
+    marginTop: -radii.card,
+    padding: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+});
