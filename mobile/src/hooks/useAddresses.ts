@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createAddress, listAddresses } from '@/services/addressService';
+import { isSameAddress } from '@/utils/addressForm';
 
 const ADDRESSES_QUERY_KEY = ['addresses'] as const;
 
@@ -14,14 +15,18 @@ export function useAddresses(): UseQueryResult<Address[]> {
   return useQuery({ queryKey: ADDRESSES_QUERY_KEY, queryFn: listAddresses });
 }
 
-export function useCreateAddress(): UseMutationResult<
+/** An identical saved address is reused, so a retry after a lost response adds no duplicate. */
+export function useSaveAddress(): UseMutationResult<
   Address,
   Error,
   AddressRequest
 > {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: createAddress,
+    mutationFn: async request =>
+      (await listAddresses()).find(address =>
+        isSameAddress(address, request),
+      ) ?? createAddress(request),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: ADDRESSES_QUERY_KEY }),
   });

@@ -1,9 +1,18 @@
-import type { Session, SignInRequest } from '@noonplate/contracts';
+import type {
+  Session,
+  SignInRequest,
+  SignUpRequest,
+} from '@noonplate/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '@/platform/PlatformContext';
-import { signIn, signOut } from '@/services/authService';
+import { signIn, signOut, signUp } from '@/services/authService';
 import { endSession } from '@/store/session';
 import { useStartSession } from './useSession';
+
+export function useSignUp(): UseMutationResult<Session, Error, SignUpRequest> {
+  const startSession = useStartSession();
+  return useMutation({ mutationFn: signUp, onSuccess: startSession });
+}
 
 export function useSignIn(): UseMutationResult<Session, Error, SignInRequest> {
   const startSession = useStartSession();

@@ -1,14 +1,22 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useSessionEndReason } from '@/hooks/useSession';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import type { AuthStackParams } from './authRoutes';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 
 const Stack = createStackNavigator<AuthStackParams>();
 
 export function AuthNavigator(): ReactElement {
+  const hasSessionEnded = useSessionEndReason() !== null;
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator
+      initialRouteName={hasSessionEnded ? 'SignIn' : 'Welcome'}
+      screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </Stack.Navigator>
   );

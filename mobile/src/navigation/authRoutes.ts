@@ -1,6 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
 export type AuthStackParams = {
+  Welcome: undefined;
+  SignUp: { zip: string };
   SignIn: undefined;
 };
 

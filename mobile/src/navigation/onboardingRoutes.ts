@@ -1,8 +1,17 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
-export type OnboardingStackParams = {
-  Account: undefined;
-};
+/** In step order. */
+export const ONBOARDING_ROUTE_NAMES = [
+  'Diets',
+  'Allergies',
+  'Meals',
+  'Address',
+  'Payment',
+  'Consent',
+] as const;
+export type OnboardingRouteName = (typeof ONBOARDING_ROUTE_NAMES)[number];
 
-export type OnboardingScreenProps<Name extends keyof OnboardingStackParams> =
+export type OnboardingStackParams = Record<OnboardingRouteName, undefined>;
+
+export type OnboardingScreenProps<Name extends OnboardingRouteName> =
   StackScreenProps<OnboardingStackParams, Name>;

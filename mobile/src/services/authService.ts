@@ -1,5 +1,14 @@
-import type { Session, SignInRequest, User } from '@noonplate/contracts';
+import type {
+  Session,
+  SignInRequest,
+  SignUpRequest,
+  User,
+} from '@noonplate/contracts';
 import { apiClient } from './apiClient';
+
+export async function signUp(request: SignUpRequest): Promise<Session> {
+  return (await apiClient.post<Session>('/auth/signup', request)).data;
+}
 
 export async function signIn(request: SignInRequest): Promise<Session> {
   return (await apiClient.post<Session>('/auth/signin', request)).data;

@@ -13,11 +13,14 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | undefined>;
+  /** Applied only to text that was appended, so that an edit elsewhere keeps its cursor position. */
+  formatText?: (text: string) => string;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  formatText,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -29,7 +32,13 @@ export function FormTextField<Values extends FieldValues, Output>({
           {...fieldProps}
           ref={field.ref}
           value={field.value ?? ''}
-          onChangeText={field.onChange}
+          onChangeText={text =>
+            field.onChange(
+              formatText && text.startsWith(field.value ?? '')
+                ? formatText(text)
+                : text,
+            )
+          }
           onBlur={field.onBlur}
           errorMessage={fieldState.error?.message}
         />

@@ -13,6 +13,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSessionEndReason } from '@/hooks/useSession';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
 import { emailSchema, passwordSchema } from '@/utils/fieldSchemas';
+import { AuthLink } from './AuthLink';
 
 const signInSchema = object({ email: emailSchema, password: passwordSchema });
 
@@ -63,6 +64,11 @@ export function SignInScreen({
         label="Sign in"
         isLoading={isSubmitting}
         onPress={submitForm}
+      />
+      <AuthLink
+        prompt="New here?"
+        label="Get started"
+        onPress={() => navigation.popTo('Welcome')}
       />
     </AuthLayout>
   );

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { AppButton } from './AppButton';
+import { FormError } from './FormError';
+
+interface FormSubmitProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  label: string;
+  onPress: () => void;
+}
+
+/** A form's submit button, below the error that belongs to no field. */
+export function FormSubmit<Values extends FieldValues, Output>({
+  control,
+  label,
+  onPress,
+}: FormSubmitProps<Values, Output>): ReactElement {
+  const { isSubmitting } = useFormState({ control });
+  return (
+    <>
+      <FormError control={control} />
+      <AppButton label={label} isLoading={isSubmitting} onPress={onPress} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { Icon } from '@/components/base/Icon';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { spacing } from '@/theme';
+import {
+  type CardValues,
+  formatCardNumber,
+  formatExpiry,
+} from '@/utils/cardForm';
+
+interface CardFieldsProps {
+  form: UseFormReturn<CardValues>;
+  onSubmit: () => void;
+}
+
+export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="number"
+        label="Card number"
+        icon="credit-card"
+        formatText={formatCardNumber}
+        inputMode="numeric"
+        autoComplete="cc-number"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('expiry')}
+      />
+      <View style={styles.row}>
+        <FormTextField
+          control={form.control}
+          name="expiry"
+          label="Expiry date"
+          icon="calendar"
+          placeholder="MM/YY"
+          formatText={formatExpiry}
+          inputMode="numeric"
+          autoComplete="cc-exp"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('cvc')}
+          style={styles.fill}
+        />
+        <FormTextField
+          control={form.control}
+          name="cvc"
+          label="Security code"
+          icon="lock"
+          placeholder="CVC"
+          inputMode="numeric"
+          autoComplete="cc-csc"
+          enterKeyHint="done"
+          onSubmitEditing={onSubmit}
+          style={styles.fill}
+        />
+      </View>
+      <Card
+        variant="filled"
+        padding="compact"
+        style={[styles.row, styles.note]}>
+        <Icon name="shield" color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" style={styles.fill}>
+          Your card goes straight to our payment processor. Noonplate never
+          stores the full number.
+        </AppText>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.gutter },
+  fill: { flex: 1 },
+  note: { alignItems: 'center', marginTop: spacing.xs },
+});

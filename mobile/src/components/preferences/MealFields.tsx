@@ -1,0 +1,75 @@
+import { LIMITS } from '@noonplate/contracts/constants';
+import type { ReactElement } from 'react';
+import { type Control, Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Stepper } from '@/components/forms/Stepper';
+import { spacing } from '@/theme';
+import type { PreferenceValues } from '@/utils/preferenceForm';
+import { FoodTermsField } from './FoodTermsField';
+
+const SUGGESTED_DISLIKES = [
+  'Cilantro',
+  'Mushrooms',
+  'Olives',
+  'Onions',
+  'Eggplant',
+];
+
+export function MealFields({
+  control,
+}: {
+  control: Control<PreferenceValues>;
+}): ReactElement {
+  return (
+    <>
+      <FoodTermsField
+        control={control}
+        name="dislikes"
+        label="Ingredients you dislike"
+        suggestions={SUGGESTED_DISLIKES}
+      />
+      <FormTextField
+        control={control}
+        name="calorieTarget"
+        label="Calories per meal (optional)"
+        icon="target"
+        placeholder={`${LIMITS.calorieTarget.min} to ${LIMITS.calorieTarget.max}`}
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
+      <Card style={styles.household}>
+        <View style={styles.householdText}>
+          <AppText variant="rowTitle">Meals per day</AppText>
+          <AppText variant="caption" color="textSecondary">
+            One for each person
+          </AppText>
+        </View>
+        <Controller
+          control={control}
+          name="mealsPerDay"
+          render={({ field }) => (
+            <Stepper
+              label="meals per day"
+              value={field.value}
+              onChange={field.onChange}
+              {...LIMITS.quantity}
+            />
+          )}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  household: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  householdText: { flex: 1 },
+});

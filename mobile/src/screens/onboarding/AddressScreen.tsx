@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { AddressFields } from '@/components/address/AddressFields';
+import { FormSubmit } from '@/components/forms/FormSubmit';
+import { useSaveAddress } from '@/hooks/useAddresses';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
+import { useOnboarding } from './OnboardingContext';
+import { StepLayout } from './StepLayout';
+
+export function AddressScreen({
+  navigation,
+}: OnboardingScreenProps<'Address'>): ReactElement {
+  const { addressForm: form, setSavedAddress } = useOnboarding();
+  const saveAddress = useSaveAddress();
+  const submitForm = useFormSubmit(form, async values => {
+    setSavedAddress(await saveAddress.mutateAsync(values));
+    navigation.navigate('Payment');
+  });
+
+  return (
+    <StepLayout
+      title="Where should we deliver?"
+      description="You can add more addresses later, and switch for any day."
+      footer={
+        <FormSubmit
+          control={form.control}
+          label="Continue"
+          onPress={submitForm}
+        />
+      }>
+      <AddressFields form={form} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,29 @@
+import type {
+  Schedule,
+  ScheduleRequest,
+  ScheduleTerms,
+} from '@noonplate/contracts';
+import { hasErrorCode } from '@/utils/errors';
+import { apiClient } from './apiClient';
+
+export async function getSchedule(): Promise<Schedule> {
+  return (await apiClient.get<Schedule>('/schedule')).data;
+}
+
+export async function getScheduleTerms(): Promise<ScheduleTerms> {
+  return (await apiClient.get<ScheduleTerms>('/schedule/terms')).data;
+}
+
+/** Resolves to the stored schedule when an earlier request has already started it. */
+export async function startSchedule(
+  request: ScheduleRequest,
+): Promise<Schedule> {
+  try {
+    return (await apiClient.post<Schedule>('/schedule', request)).data;
+  } catch (error) {
+    if (hasErrorCode(error, 'invalid_state')) {
+      return getSchedule();
+    }
+    throw error;
+  }
+}
