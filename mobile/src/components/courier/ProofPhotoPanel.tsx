@@ -49,7 +49,7 @@ export function ProofPhotoPanel({
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 3 / 2, borderRadius: radii.card },
+  photo: { aspectRatio: 9 / 8, borderRadius: radii.card },
   placeholder: {
     alignItems: 'center',
     gap: spacing.sm,

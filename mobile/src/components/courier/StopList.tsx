@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { spacing } from '@/theme';
-import { isInProgress } from '@/utils/deliveryStates';
+import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
 import { countDelivered, groupStops } from '@/utils/stops';
 import { formatCount } from '@/utils/text';
 import { StopCard } from './StopCard';
@@ -20,9 +20,11 @@ interface StopListProps {
 export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
   const stops = groupStops(orders);
   const openStops = stops.filter(stop => stop.orders.some(isInProgress));
+  const nextStop =
+    openStops.find(stop => stop.orders.some(isOutForDelivery)) ?? openStops[0];
   const sections = [
-    { title: 'Next', stops: openStops.slice(0, 1) },
-    { title: 'Later', stops: openStops.slice(1) },
+    { title: 'Next', stops: openStops.filter(stop => stop === nextStop) },
+    { title: 'Later', stops: openStops.filter(stop => stop !== nextStop) },
     { title: 'Done', stops: stops.filter(stop => !openStops.includes(stop)) },
   ].filter(section => section.stops.length > 0);
 
@@ -61,7 +63,7 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
             <StopCard
               key={stop.orders[0].id}
               stop={stop}
-              isNext={stop === openStops[0]}
+              isNext={stop === nextStop}
               onPress={() => onOpenStop(stop.orders[0].id)}
             />
           ))}

@@ -12,19 +12,22 @@ import { StopBadge } from './StopBadge';
 
 interface StopOrderCardProps {
   order: CourierOrder;
-  isHighlighted: boolean;
+  /** False for a stop's only order, whose unit is in the heading. */
+  isSharedStop: boolean;
+  isSelected: boolean;
   onPress?: () => void;
 }
 
 export function StopOrderCard({
   order,
-  isHighlighted,
+  isSharedStop,
+  isSelected,
   onPress,
 }: StopOrderCardProps): ReactElement {
   const { address, dish, failReason, deliveredLocalTime } = order;
   return (
     <Card
-      variant={isHighlighted ? 'highlighted' : 'outlined'}
+      variant={isSharedStop && isSelected ? 'highlighted' : 'outlined'}
       padding="compact"
       onPress={onPress}
       style={styles.card}>
@@ -37,7 +40,7 @@ export function StopOrderCard({
           <AppText variant="caption" color="textSecondary">
             {order.customerName}
           </AppText>
-          {!!address.unit && (
+          {isSharedStop && !!address.unit && (
             <AppText variant="captionStrong">{address.unit}</AppText>
           )}
         </View>

@@ -38,7 +38,7 @@ export function TrackingHero({
   const { state, courierPosition, proofPhotoUrl } = tracking;
 
   if (state === 'delivered' && proofPhotoUrl) {
-    return <ProofPhoto url={proofPhotoUrl} style={{ height }} />;
+    return <ProofPhoto url={proofPhotoUrl} style={styles.photo} />;
   }
   if (courierPosition) {
     return (
@@ -75,6 +75,7 @@ export function TrackingHero({
 }
 
 const styles = StyleSheet.create({
+  photo: { aspectRatio: 1 },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import type { CourierOrder } from '@noonplate/contracts';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
+import { SettingsRow } from '@/components/base/SettingsRow';
 import { DeliveryActions } from '@/components/courier/DeliveryActions';
 import { ProofPhotoPanel } from '@/components/courier/ProofPhotoPanel';
 import { StopHeading } from '@/components/courier/StopHeading';
@@ -15,7 +16,11 @@ import { useCourierRun } from '@/hooks/useCourierRun';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
 import { showToast } from '@/store/toasts';
 import { radii } from '@/theme';
-import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
+import {
+  isAwaitingStart,
+  isInProgress,
+  isOutForDelivery,
+} from '@/utils/deliveryStates';
 import { groupStops } from '@/utils/stops';
 
 export function DeliveryScreen({
@@ -91,7 +96,8 @@ export function DeliveryScreen({
         <Fragment key={order.id}>
           <StopOrderCard
             order={order}
-            isHighlighted={stop.orders.length > 1 && order === selectedOrder}
+            isSharedStop={stop.orders.length > 1}
+            isSelected={order === selectedOrder}
             onPress={
               hasSeveralOpenOrders && isInProgress(order)
                 ? () => setSelectedId(order.id)
@@ -111,6 +117,13 @@ export function DeliveryScreen({
           )}
         </Fragment>
       ))}
+      {selectedOrder && isAwaitingStart(selectedOrder) && (
+        <SettingsRow
+          icon="radio"
+          title="Start when you set off"
+          subtitle="We'll tell the customer and share your location until you're done."
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,270 @@
+import { PING_INTERVAL_MS } from '@noonplate/contracts/constants';
+import {
+  test as base,
+  expect,
+  openApp,
+  refetchApp,
+  saveScreenshot,
+  setDeviceSettings,
+} from './support';
+import {
+  deliverOrder,
+  expectProofPhoto,
+  getButton,
+  openStop,
+  openTracking,
+  startStop,
+  takeProofPhoto,
+} from './support/deliverySteps';
+import type { TestAccounts } from './support/testAccounts';
+import type { TestClock } from './support/testClock';
+
+const ADDRESS = {
+  street: '77 W 29th St',
+  unit: 'Floor 21',
+  instructions: 'Leave at the front desk on 21.',
+};
+
+async function createDelivery(accounts: TestAccounts, clock: TestClock) {
+  const customer = await accounts.createCustomer({ address: ADDRESS });
+  await clock.advanceTo('09:30');
+  await clock.advanceTo('11:50');
+  const { order } = await customer.get('/today');
+  const courier = await accounts.signInAsCourier(order.courierId);
+  return { customer, order, courier };
+}
+
+const test = base.extend<{
+  /** A paid order that is assigned to a courier and not yet started. */
+  delivery: Awaited<ReturnType<typeof createDelivery>>;
+}>({
+  delivery: async ({ accounts, clock }, use) =>
+    use(await createDelivery(accounts, clock)),
+});
+
+test('acceptance 9: Mark delivered needs a photo, which the customer then sees', async ({
+  page,
+  context,
+  delivery: { customer, courier, order },
+}) => {
+  const customerPage = await openApp(await context.newPage(), customer);
+  await openTracking(customerPage);
+  await expect(customerPage.getByText('Order locked and paid')).toBeVisible();
+  await saveScreenshot(customerPage, 'tracking-locked');
+
+  await openApp(page, courier);
+  await openStop(page, courier, order);
+  await expect(page.getByText(ADDRESS.instructions)).toBeVisible();
+  await saveScreenshot(page, 'stop-ready');
+  await startStop(page);
+  await expect(getButton(page, 'Mark delivered')).toBeDisabled();
+  await saveScreenshot(page, 'stop-started');
+
+  await takeProofPhoto(page);
+  await expect(getButton(page, 'Mark delivered')).toBeEnabled();
+  await saveScreenshot(page, 'stop-photo');
+  await getButton(page, 'Mark delivered').click();
+  await expect(page.getByText(/^1 of \d+ delivered$/)).toBeVisible();
+  await saveScreenshot(page, 'run');
+
+  await expectProofPhoto(customerPage);
+  await expect(getButton(customerPage, 'Rate meal')).toBeVisible();
+  await saveScreenshot(customerPage, 'tracking-delivered');
+});
+
+test('acceptance 10: a 4-star rating is saved, and a second rating is rejected', async ({
+  page,
+  context,
+  delivery: { customer, courier, order },
+}) => {
+  await deliverOrder(await openApp(page, courier), courier, order);
+  const secondPage = await context.newPage();
+  for (const customerPage of [secondPage, page]) {
+    await openTracking(await openApp(customerPage, customer));
+    await getButton(customerPage, 'Rate meal').click();
+  }
+
+  await getButton(page, 'Send rating').click();
+  await expect(page.getByText('Tap a star to rate this meal.')).toBeVisible();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('checkbox', { name: 'Loved it' }).click();
+  await page.getByRole('textbox').fill(' More sauce, please. ');
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch', { checked: true })).toBeEnabled();
+  await saveScreenshot(page, 'rating-form');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Send rating').click();
+  await expect(page.getByRole('img', { name: '4 of 5 stars' })).toBeVisible();
+
+  await secondPage.getByRole('radio', { name: '1 star' }).click();
+  await getButton(secondPage, 'Send rating').click();
+  await expect(
+    secondPage.getByRole('img', { name: '4 of 5 stars' }),
+  ).toBeVisible();
+  await expect(
+    secondPage.getByText("You've already rated this meal."),
+  ).toBeVisible();
+  await saveScreenshot(secondPage, 'rating-rejected');
+  expect((await customer.get(`/orders/${order.id}`)).rating).toMatchObject({
+    stars: 4,
+    tags: ['loved_it'],
+    comment: 'More sauce, please.',
+  });
+  expect((await customer.get('/favorites')).items).toMatchObject([
+    { dishId: order.dishId },
+  ]);
+});
+
+test('a failed delivery needs a reason and a confirmation, and is refunded to the wallet', async ({
+  page,
+  context,
+  delivery: { customer, courier, order },
+}) => {
+  const customerPage = await openApp(await context.newPage(), customer);
+  await openTracking(customerPage);
+  await openStop(await openApp(page, courier), courier, order);
+  await startStop(page);
+  await getButton(page, "Couldn't deliver").click();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
+  await page.getByRole('radio', { name: 'into the building' }).click();
+  await saveScreenshot(page, 'stop-fail-reason');
+  await getButton(page, 'Continue').click();
+  expect((await customer.get('/today')).order.state).toBe('out_for_delivery');
+  await saveScreenshot(page, 'stop-fail-confirmation');
+  await getButton(page, 'Mark as failed').click();
+  await expect(
+    page.getByRole('button', { name: ADDRESS.street }),
+  ).toContainText('Failed');
+
+  const expectedRefund = `$${(order.subtotalCents / 100).toFixed(2)} refunded to your wallet`;
+  await expect(customerPage.getByText(expectedRefund).last()).toBeVisible();
+  await expect(
+    customerPage
+      .getByText("Your courier couldn't get into the building.")
+      .last(),
+  ).toBeVisible();
+  await expect(getButton(customerPage, 'Rate meal')).toBeHidden();
+  await saveScreenshot(customerPage, 'tracking-failed');
+  expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);
+});
+
+test('denied location blocks Start until the permission is granted', async ({
+  page,
+  delivery: { customer, courier, order },
+}) => {
+  await openApp(page, courier, { location: 'blocked' });
+  await openStop(page, courier, order);
+  await getButton(page, 'Start delivery').click();
+  await expect(page.getByText('use your precise location')).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await saveScreenshot(page, 'stop-location-denied');
+  expect((await customer.get('/today')).order.state).toBe('locked');
+
+  await setDeviceSettings(page, { location: 'granted' });
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Mark delivered')).toBeVisible();
+
+  await setDeviceSettings(page, { location: 'blocked' });
+  await page.reload();
+  await expect(page.getByText('Location is off')).toBeVisible();
+  await saveScreenshot(page, 'run-location-denied');
+});
+
+test('denied camera links to Settings and requests the permission again', async ({
+  page,
+  delivery: { courier, order },
+}) => {
+  await openApp(page, courier, { camera: 'denied' });
+  await openStop(page, courier, order);
+  await startStop(page);
+  await getButton(page, /^Take photo/).click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getButton(page, 'Capture photo')).toBeHidden();
+
+  await setDeviceSettings(page, { camera: 'granted' });
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Capture photo').click();
+  await saveScreenshot(page, 'stop-photo-preview');
+  await getButton(page, 'Retake').click();
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Mark delivered')).toBeDisabled();
+});
+
+test('pings continue on every screen and stop after the last delivery', async ({
+  page,
+  delivery: { courier, order },
+}) => {
+  let pingCount = 0;
+  page.on('request', request => {
+    pingCount += Number(request.url().endsWith('/courier/pings'));
+  });
+  await page.clock.install();
+  await openStop(await openApp(page, courier), courier, order);
+  expect(pingCount).toBe(0);
+  await startStop(page);
+  await expect.poll(() => pingCount).toBeGreaterThan(0);
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  pingCount = 0;
+  await page.clock.fastForward(PING_INTERVAL_MS);
+  await expect.poll(() => pingCount).toBeGreaterThan(0);
+
+  await page.getByRole('tab', { name: 'Run' }).click();
+  await openStop(page, courier, order);
+  await takeProofPhoto(page);
+  await getButton(page, 'Mark delivered').click();
+  await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+  pingCount = 0;
+  const runPoll = page.waitForResponse('**/courier/run');
+  await page.clock.fastForward(PING_INTERVAL_MS * 3);
+  await runPoll;
+  expect(pingCount).toBe(0);
+});
+
+test('Tracking is live after a ping, and delayed after 2 minutes without one', async ({
+  page,
+  clock,
+  delivery: { customer, courier, order },
+}) => {
+  await openStop(await openApp(page, courier), courier, order);
+  const firstPing = page.waitForResponse('**/courier/pings');
+  await startStop(page);
+  await firstPing;
+
+  await openTracking(await openApp(page, customer));
+  await expect(page.getByLabel('Courier location')).toBeVisible();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await saveScreenshot(page, 'tracking-live');
+  await clock.setTime('11:55');
+  await expect(page.getByText('Location delayed')).toBeVisible();
+});
+
+test('orders at one street address share a stop, and each needs its own photo', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const neighbor = await accounts.createCustomer({
+    name: 'Alexandria Montgomery-Okafor',
+    address: { street: ADDRESS.street, unit: 'Suite 900' },
+  });
+  const { courier, order } = await createDelivery(accounts, clock);
+  await deliverOrder(await openApp(page, courier), courier, order);
+
+  const { order: neighborOrder } = await neighbor.get('/today');
+  expect(neighborOrder.state).toBe('out_for_delivery');
+  await expect(page.getByText(`Selected: ${neighborOrder.code}`)).toBeVisible();
+  await expect(getButton(page, 'Mark delivered')).toBeDisabled();
+  await saveScreenshot(page, 'stop-shared');
+});
+
+test('the run is empty until the cutoff', async ({ page, accounts, clock }) => {
+  await openApp(page, await accounts.signInAs('courier'));
+  await expect(page.getByText('Orders close at 9:30 AM')).toBeVisible();
+  await saveScreenshot(page, 'run-empty');
+  await clock.advanceTo('09:31');
+  await refetchApp(page);
+  await expect(page.getByRole('heading', { name: 'Next' })).toBeVisible();
+});

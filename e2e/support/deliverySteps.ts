@@ -1,0 +1,66 @@
+import type { Order } from '@noonplate/contracts';
+import { expect, type Page } from '@playwright/test';
+import { saveScreenshot } from './appPage';
+import type { TestSession } from './testAccounts';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Opens the stop of `order` from the run list. */
+export async function openStop(page: Page, courier: TestSession, order: Order) {
+  const run = await courier.get('/courier/run');
+  const { stopNumber } = run.items.find(({ id }: Order) => id === order.id);
+  await page
+    .getByRole('button', { name: new RegExp(`^${stopNumber} `) })
+    .click();
+  await expect(page.getByText(order.code, { exact: true })).toBeVisible();
+}
+
+export async function startStop(page: Page) {
+  await getButton(page, /^Start /).click();
+  await expect(getButton(page, 'Mark delivered')).toBeVisible();
+}
+
+export async function takeProofPhoto(page: Page) {
+  await getButton(page, /^Take photo/).click();
+  await getButton(page, 'Capture photo').click();
+  await getButton(page, 'Use photo').click();
+  await expect(getButton(page, 'Retake photo')).toBeVisible();
+}
+
+/** Delivers `order` through the courier's screens, starting at the run list. */
+export async function deliverOrder(
+  page: Page,
+  courier: TestSession,
+  order: Order,
+) {
+  await openStop(page, courier, order);
+  await startStop(page);
+  // Selects the order when its stop has several.
+  await page.getByText(order.code, { exact: true }).click();
+  await takeProofPhoto(page);
+  const response = page.waitForResponse(`**/orders/${order.id}/deliver`);
+  await getButton(page, 'Mark delivered').click();
+  expect((await response).status()).toBe(200);
+}
+
+/** Opens Tracking from Today. */
+export async function openTracking(page: Page) {
+  await getButton(page, /^Track|See the photo/).click();
+  await expect(page.getByRole('list', { name: 'Timeline' })).toBeVisible();
+}
+
+/** Opens the proof photo, asserts that the browser decoded the stored file, and closes it. */
+export async function expectProofPhoto(page: Page) {
+  await getButton(page, 'View delivery photo').click();
+  const image = page.getByRole('dialog').locator('img');
+  await expect(image).toHaveAttribute('src', /\/photos\/proofs.*signature=/);
+  await expect
+    .poll(() =>
+      image.evaluate((element: HTMLImageElement) => element.naturalWidth),
+    )
+    .toBeGreaterThan(0);
+  await saveScreenshot(page, 'proof-photo');
+  await getButton(page, 'Close photo').click();
+}
