@@ -37,7 +37,7 @@ export function invalidateOrders(queryClient: QueryClient): Promise<void> {
 }
 
 /** Writes a mutation's response to every cached query that holds `day.date`. */
-export function updateCachedDay(queryClient: QueryClient, day: Day): void {
+function updateCachedDay(queryClient: QueryClient, day: Day): void {
   queryClient.setQueryData<Today>(TODAY_QUERY_KEY, today =>
     today?.date === day.date ? { ...today, ...day } : undefined,
   );
@@ -82,17 +82,36 @@ export function useCheckoutQuote(
   });
 }
 
-/** A rejection shows its reason and reloads the orders. */
-export function useChangeOrder(
-  orderId: string,
-): UseMutationResult<Order, Error, OrderAction> {
+/**
+ * A rejection shows its reason and reloads the orders. Unlike a callback passed to `mutate`,
+ * `onSuccess` runs even when the change unmounts the caller.
+ */
+export function useDayMutation<Result extends Day, Variables>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+  onSuccess?: (day: Result) => void,
+): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: action => changeOrder(orderId, action),
-    onSuccess: order =>
-      updateCachedDay(queryClient, { date: order.date, order }),
+    mutationFn,
+    onSuccess: day => {
+      updateCachedDay(queryClient, day);
+      onSuccess?.(day);
+    },
     onError: showErrorToast,
     // Not awaited: an offline refetch stays pending until reconnection.
     onSettled: () => void invalidateOrders(queryClient),
   });
+}
+
+export function useChangeOrder(
+  orderId: string,
+  onSuccess?: (order: Order) => void,
+): UseMutationResult<Day, Error, OrderAction> {
+  return useDayMutation(
+    async (action: OrderAction) => {
+      const order = await changeOrder(orderId, action);
+      return { date: order.date, order };
+    },
+    ({ order }) => onSuccess?.(order),
+  );
 }

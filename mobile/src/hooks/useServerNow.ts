@@ -1,20 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { appStore } from '@/store/appStore';
 import { clockOffsetMsAtom, getServerNowMs } from '@/store/serverClock';
 
+const DEFAULT_INTERVAL_MS = 1_000;
+
+function subscribeToClock(
+  listener: () => void,
+  intervalMs = DEFAULT_INTERVAL_MS,
+): () => void {
+  const intervalId = setInterval(listener, intervalMs);
+  const unsubscribe = appStore.sub(clockOffsetMsAtom, listener);
+  return () => {
+    clearInterval(intervalId);
+    unsubscribe();
+  };
+}
+
 /** Server time in epoch milliseconds, updated every `intervalMs` and when the offset changes. */
-export function useServerNow(intervalMs = 1_000): number {
+export function useServerNow(intervalMs?: number): number {
   const [nowMs, setNowMs] = useState(getServerNowMs);
-
-  useEffect(() => {
-    const updateNow = (): void => setNowMs(getServerNowMs());
-    const intervalId = setInterval(updateNow, intervalMs);
-    const unsubscribe = appStore.sub(clockOffsetMsAtom, updateNow);
-    return () => {
-      clearInterval(intervalId);
-      unsubscribe();
-    };
-  }, [intervalMs]);
-
+  useEffect(
+    () => subscribeToClock(() => setNowMs(getServerNowMs()), intervalMs),
+    [intervalMs],
+  );
   return nowMs;
+}
+
+/** Whether server time has reached `timeMs`. Renders the caller again only when the result changes. */
+export function useHasTimePassed(timeMs: number): boolean {
+  return useSyncExternalStore(
+    subscribeToClock,
+    () => getServerNowMs() >= timeMs,
+  );
 }

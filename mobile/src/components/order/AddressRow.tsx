@@ -1,9 +1,7 @@
 import type { DeliveryAddress } from '@noonplate/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
-import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
-import { formatStreetLine } from '@/utils/address';
-import { formatTimeWindow } from '@/utils/localTime';
+import { formatAddressTitle, formatStreetLine } from '@/utils/address';
 
 interface AddressRowProps {
   address: DeliveryAddress;
@@ -19,7 +17,7 @@ export function AddressRow({
   return (
     <SettingsRow
       icon="map-pin"
-      title={`${ADDRESS_LABEL_NAMES[address.label]} · ${formatTimeWindow(address.windowStart, address.windowEnd)}`}
+      title={formatAddressTitle(address)}
       subtitle={formatStreetLine(address)}
       {...rowProps}
     />

@@ -1,0 +1,111 @@
+import { expect, openApp, saveScreenshot, test } from './support';
+
+test('a Week day opens its meal, and the list shows the swap', async ({
+  page,
+  accounts,
+}) => {
+  const customer = await accounts.createCustomer({
+    preferences: { mealsPerDay: 2 },
+  });
+  const { days } = await customer.get('/week');
+  const { order } = days[1];
+  const [{ dish }] = (await customer.get(`/orders/${order.id}/alternatives`))
+    .items;
+  await openApp(page, customer);
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await page.getByRole('button', { name: `Thu 4 ${order.dish.name}` }).click();
+  await expect(page.getByText('Thursday, March 4')).toBeVisible();
+  await saveScreenshot(page, 'day');
+  await page.getByRole('button', { name: 'Swap' }).click();
+  await page.getByRole('button', { name: dish.name }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(
+    page.getByRole('button', { name: `Thu 4 ${dish.name}` }),
+  ).toContainText('Confirmed');
+  const expectedTotalCents = days.reduce(
+    (sum, day) => sum + day.order.subtotalCents,
+    2 * dish.priceCents - order.subtotalCents,
+  );
+  await expect(
+    page.getByText(
+      `14 meals planned · $${(expectedTotalCents / 100).toFixed(2)}`,
+    ),
+  ).toBeVisible();
+});
+
+test('a day off can be ordered', async ({ page, accounts }) => {
+  await openApp(page, await accounts.signInAs('customer'));
+  await page.getByRole('tab', { name: 'Week' }).click();
+  const saturday = page.getByRole('button', { name: 'Sat 6' });
+  await expect(saturday).toContainText('Day off');
+  await saveScreenshot(page, 'week');
+  await saturday.click();
+  await expect(page.getByText("isn't one of your delivery days")).toBeVisible();
+  await saveScreenshot(page, 'day-off');
+  await page.getByRole('button', { name: 'Add a meal', exact: true }).click();
+  await page
+    .getByRole('button', { name: /\d+ cal/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(saturday).toContainText('Confirmed');
+});
+
+test('an unplanned date can be skipped and unskipped', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const customer = await accounts.createCustomer();
+  await clock.setTime('08:00', 1);
+  await openApp(page, customer);
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await page.getByRole('button', { name: 'Wed 10 Not planned yet' }).click();
+  const skipButton = page.getByRole('button', { name: 'Skip Wednesday' });
+  await expect(skipButton).toBeVisible();
+  await saveScreenshot(page, 'day-unplanned');
+  await skipButton.click();
+  await expect(page.getByText('You skipped this day.')).toBeVisible();
+  expect((await customer.get('/week')).days[6].order.state).toBe('skipped');
+
+  await page.getByRole('button', { name: 'Put this day back' }).click();
+  await expect(page.getByText('You skipped this day.')).toBeHidden();
+  expect((await customer.get('/week')).days[6].order?.state).not.toBe(
+    'skipped',
+  );
+});
+
+test('before startDate, Today names the first delivery day and links to its meal', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  await clock.setTime('13:00');
+  await openApp(page, await accounts.createCustomer());
+
+  await expect(
+    page.getByText('Your first delivery day is Wednesday, March 3.'),
+  ).toBeVisible();
+  await saveScreenshot(page, 'today-before-start');
+  await page.getByRole('button', { name: 'Wed 3' }).click();
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+});
+
+test('a day without an eligible dish reads "No safe meal today" and offers no dish', async ({
+  page,
+  accounts,
+}) => {
+  await openApp(
+    page,
+    await accounts.createCustomer({
+      preferences: { diets: ['vegan', 'keto'], dislikes: ['avocado', 'tofu'] },
+    }),
+  );
+
+  await expect(page.getByText('No safe meal today')).toBeVisible();
+  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await expect(page.getByText('Nothing to choose from')).toBeVisible();
+  await saveScreenshot(page, 'today-no-safe-meal');
+});

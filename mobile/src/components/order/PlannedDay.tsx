@@ -1,0 +1,78 @@
+import type { Dish, Order } from '@noonplate/contracts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { AppButton } from '@/components/forms/AppButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
+import type { CustomerNavigation } from '@/navigation/customerRoutes';
+import { spacing } from '@/theme';
+import { formatCutoffTime } from '@/utils/cutoff';
+import { formatCents } from '@/utils/money';
+import { isInProgress } from '@/utils/deliveryStates';
+import { AddressRow } from './AddressRow';
+import { MealCard } from './MealCard';
+import { OrderActionTiles } from './OrderActionTiles';
+import { OrderStatus } from './OrderStatus';
+import { PaymentSplit } from './PaymentSplit';
+
+interface PlannedDayProps {
+  order: Order;
+  dish: Dish;
+  dayName: string;
+}
+
+export function PlannedDay({
+  order: cachedOrder,
+  dish,
+  dayName,
+}: PlannedDayProps): ReactElement {
+  const navigation = useNavigation<CustomerNavigation>();
+  const isOnline = useIsOnline();
+  const isOpen = useIsOrderOpen(cachedOrder);
+  // Like the server, read a closed order that the cutoff job has not processed as locked.
+  const order: Order =
+    !isOpen && cachedOrder.paymentStatus === null
+      ? { ...cachedOrder, state: 'locked' }
+      : cachedOrder;
+  const isConfirmed = order.state === 'confirmed';
+  const cutoffTime = formatCutoffTime(order);
+
+  return (
+    <>
+      {!isOpen && <OrderStatus order={order} />}
+      <View style={styles.meal}>
+        <MealCard order={order} dish={dish} />
+        <AddressRow address={order.address} />
+        {isOpen && (
+          <AppButton
+            variant={isConfirmed ? 'outline' : 'filled'}
+            label={isConfirmed ? 'Review payment' : 'Review and confirm'}
+            isDisabled={!isOnline}
+            onPress={() =>
+              navigation.navigate('Checkout', { orderId: order.id })
+            }
+          />
+        )}
+      </View>
+      {(isOpen || isInProgress(order)) && (
+        <>
+          <OrderActionTiles order={order} dayName={dayName} isOpen={isOpen} />
+          <AppText variant="caption" color="textSecondary" align="center">
+            {isOpen
+              ? `We charge ${formatCents(order.subtotalCents)} at ${cutoffTime} unless you skip or cancel.`
+              : `Changes closed at ${cutoffTime}.`}
+          </AppText>
+        </>
+      )}
+      {order.paymentStatus === 'paid' && (
+        <PaymentSplit title="How you paid" split={order} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  meal: { gap: spacing.xs },
+});

@@ -1,0 +1,98 @@
+import type { Order, Preferences } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { DishCard } from '@/components/dish/DishCard';
+import { FavoriteButton } from '@/components/dish/FavoriteButton';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ModalSheet } from '@/components/modals/ModalSheet';
+import { ALLERGEN_LABELS } from '@/constants/labels';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAlternatives, useChangeOrder } from '@/hooks/useOrders';
+import { usePreferences } from '@/hooks/usePreferences';
+import { showToast } from '@/store/toasts';
+import { isSkippedOrCancelled } from '@/utils/orderState';
+import { formatPickReason } from '@/utils/pickReason';
+
+interface SwapSheetProps {
+  order: Order;
+  dayName: string;
+  onClose: () => void;
+}
+
+function formatSubtitle(
+  preferences: Preferences | null | undefined,
+  instruction: string,
+): string {
+  const allergyNames = preferences
+    ? [
+        ...preferences.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
+        ...preferences.otherAllergies,
+      ]
+    : [];
+  const allergyList = [
+    allergyNames.slice(0, -1).join(', '),
+    allergyNames.at(-1),
+  ]
+    .filter(Boolean)
+    .join(' or ');
+  return allergyList
+    ? `None of these lists ${allergyList.toLowerCase()}. ${instruction}`
+    : instruction;
+}
+
+/** Also picks the dish of a skipped or cancelled order, which confirms it. */
+export function SwapSheet({
+  order,
+  dayName,
+  onClose,
+}: SwapSheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  const alternativesQuery = useAlternatives(order.id);
+  const { data: preferences } = usePreferences();
+  const changeOrder = useChangeOrder(order.id, () => {
+    onClose();
+    showToast({
+      tone: 'success',
+      message: `Your new meal for ${dayName} is set.`,
+    });
+  });
+  const verb = isSkippedOrCancelled(order) ? 'Order' : 'Swap';
+
+  return (
+    <ModalSheet
+      isVisible
+      title={`${verb} ${dayName}'s meal`}
+      subtitle={
+        alternativesQuery.data?.length
+          ? formatSubtitle(preferences, `Tap one to ${verb.toLowerCase()}.`)
+          : undefined
+      }
+      onClose={onClose}>
+      <QueryView query={alternativesQuery}>
+        {alternatives =>
+          alternatives.length === 0 ? (
+            <EmptyView
+              icon="search"
+              title="Nothing to choose from"
+              message="No other dish that fits your diet and allergies is available for this day. Check back later."
+            />
+          ) : (
+            alternatives.map(({ dish, reason, reasonTag, averageStars }) => (
+              <DishCard
+                key={dish.id}
+                dish={dish}
+                caption={formatPickReason(reason, reasonTag)}
+                averageStars={averageStars}
+                favoriteButton={<FavoriteButton dish={dish} />}
+                isDisabled={!isOnline || changeOrder.isPending}
+                onPress={() =>
+                  changeOrder.mutate({ type: 'swap', dishId: dish.id })
+                }
+              />
+            ))
+          )
+        }
+      </QueryView>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,142 @@
+import type { Order } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
+import { Notice } from '@/components/feedback/Notice';
+import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { AddressRow } from '@/components/order/AddressRow';
+import { AddressSheet } from '@/components/order/AddressSheet';
+import { PaymentSplit } from '@/components/order/PaymentSplit';
+import { PriceBreakdown } from '@/components/order/PriceBreakdown';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { useToday } from '@/hooks/useDays';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
+import { useChangeOrder, useCheckoutQuote, useOrder } from '@/hooks/useOrders';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+import { showToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+import { formatCutoffTime } from '@/utils/cutoff';
+import { formatLocalDate, formatRelativeDate } from '@/utils/localDate';
+import { formatCount } from '@/utils/text';
+
+function QuotedPayment({ orderId }: { orderId: string }): ReactElement {
+  const quoteQuery = useCheckoutQuote(orderId);
+  return (
+    <QueryView query={quoteQuery}>
+      {quote => (
+        <>
+          <PaymentSplit title="How you'll pay" split={quote} />
+          {quote.cardCents > 0 && !quote.card && (
+            <Notice
+              tone="warning"
+              message="There's no card on your account, and your coins and wallet don't cover this meal."
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+interface OrderCheckoutProps {
+  order: Order;
+  onBack: () => void;
+}
+
+function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
+  const [isAddressSheetVisible, setIsAddressSheetVisible] = useState(false);
+  const isOnline = useIsOnline();
+  const isOpen = useIsOrderOpen(order);
+  const { data: today } = useToday();
+  const changeOrder = useChangeOrder(order.id, () =>
+    showToast({ tone: 'success', message: 'Your meal is confirmed.' }),
+  );
+  // `isSuccess` keeps the title and button unchanged during the closing transition.
+  const canConfirm =
+    (isOpen && order.state !== 'confirmed') || changeOrder.isSuccess;
+  const dateLabel = today
+    ? formatRelativeDate(order.date, today.date)
+    : formatLocalDate(order.date);
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={canConfirm ? 'Confirm your meal' : 'Your meal'}
+          onBack={onBack}
+        />
+      }
+      contentStyle={styles.content}
+      footer={
+        <>
+          {isOpen ? (
+            <AppText variant="caption" color="textSecondary" align="center">
+              Nothing is charged until {formatCutoffTime(order)}
+              {order.date !== today?.date &&
+                ` on ${formatLocalDate(order.date, 'monthDay')}`}
+              .
+            </AppText>
+          ) : (
+            <Notice icon="lock" message={ERROR_MESSAGES.cutoff_passed} />
+          )}
+          {canConfirm ? (
+            <AppButton
+              label="Confirm meal"
+              isLoading={changeOrder.isPending || changeOrder.isSuccess}
+              isDisabled={!isOnline}
+              onPress={() =>
+                changeOrder.mutate({ type: 'confirm' }, { onSuccess: onBack })
+              }
+            />
+          ) : (
+            <AppButton variant="outline" label="Done" onPress={onBack} />
+          )}
+        </>
+      }>
+      {order.dish && (
+        <DishSummaryRow
+          thumbnailUrl={order.dish.thumbnailUrl}
+          title={order.dish.name}
+          subtitle={`${dateLabel} · ${formatCount(order.quantity, 'meal')}`}
+        />
+      )}
+      <AddressRow
+        address={order.address}
+        isDisabled={!isOnline}
+        onPress={isOpen ? () => setIsAddressSheetVisible(true) : undefined}
+      />
+      <PriceBreakdown order={order} />
+      {isOpen && <QuotedPayment orderId={order.id} />}
+      {isOpen && isAddressSheetVisible && (
+        <AddressSheet
+          order={order}
+          onClose={() => setIsAddressSheetVisible(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function CheckoutScreen({
+  navigation,
+  route,
+}: CustomerScreenProps<'Checkout'>): ReactElement {
+  const orderQuery = useOrder(route.params.orderId);
+  const goBack = (): void => navigation.goBack();
+  return orderQuery.data ? (
+    <OrderCheckout order={orderQuery.data} onBack={goBack} />
+  ) : (
+    <ScreenLayout header={<ScreenHeader title="Your meal" onBack={goBack} />}>
+      <QueryView query={orderQuery}>{() => null}</QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+});

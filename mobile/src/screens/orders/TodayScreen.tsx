@@ -1,0 +1,44 @@
+import type { Today } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { DayView } from '@/components/order/DayView';
+import { useToday } from '@/hooks/useDays';
+import { useOrderDeadline } from '@/hooks/useOrderDeadline';
+import { useHasTimePassed } from '@/hooks/useServerNow';
+import { computeTimeOfDayMs } from '@/utils/cutoff';
+
+function useGreeting(dayEndsAt: string): string {
+  const isAfternoon = useHasTimePassed(computeTimeOfDayMs(dayEndsAt, '12:00'));
+  const isEvening = useHasTimePassed(computeTimeOfDayMs(dayEndsAt, '17:00'));
+  if (isEvening) {
+    return 'Good evening';
+  }
+  return isAfternoon ? 'Good afternoon' : 'Good morning';
+}
+
+function TodayContent({ today }: { today: Today }): ReactElement {
+  const greeting = useGreeting(today.dayEndsAt);
+  useOrderDeadline(today.dayEndsAt);
+  return <DayView title={greeting} day={today} today={today} />;
+}
+
+export function TodayScreen(): ReactElement {
+  const todayQuery = useToday();
+  return (
+    <ScreenLayout
+      header={<ScreenHeader />}
+      onRefresh={todayQuery.refetch}
+      contentStyle={styles.content}>
+      <QueryView query={todayQuery}>
+        {today => <TodayContent today={today} />}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

@@ -1,0 +1,57 @@
+import type { PickReason } from '@noonplate/contracts/constants';
+
+const PICK_REASON_LABELS: Record<PickReason, string> = {
+  favorite: 'One of your favorites',
+  rated_highly: 'You rated this dish highly',
+  liked_tag: 'Like other dishes you rate highly',
+  popular: 'Popular with other customers',
+  calorie_match: 'Close to your calorie target',
+  variety: 'Something different this week',
+  preference_match: 'Fits your preferences',
+  chef_choice: 'Chosen for you by the chef',
+  customer_choice: 'You chose this dish',
+};
+
+/** Flavor tags are stored in lowercase. These are proper adjectives. */
+const CUISINE_NAMES = [
+  'American',
+  'Argentine',
+  'Brazilian',
+  'Cajun',
+  'Californian',
+  'Caribbean',
+  'Chinese',
+  'Cuban',
+  'Ethiopian',
+  'Filipino',
+  'French',
+  'Greek',
+  'Hawaiian',
+  'Indian',
+  'Italian',
+  'Japanese',
+  'Korean',
+  'Lebanese',
+  'Mediterranean',
+  'Mexican',
+  'Middle Eastern',
+  'Moroccan',
+  'Peruvian',
+  'Spanish',
+  'Thai',
+  'Turkish',
+  'Vietnamese',
+  'West African',
+];
+
+export function formatPickReason(
+  reason: PickReason,
+  reasonTag: string | null,
+): string {
+  if (reason !== 'liked_tag' || reasonTag === null) {
+    return PICK_REASON_LABELS[reason];
+  }
+  const tagName =
+    CUISINE_NAMES.find(name => name.toLowerCase() === reasonTag) ?? reasonTag;
+  return `You rate ${tagName} dishes highly`;
+}
