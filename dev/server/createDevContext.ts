@@ -12,6 +12,7 @@ import { getPhotoDirectory } from './devDatabase';
 
 export interface DevContext {
   context: AppContext;
+  smtpUrl: string;
   close: () => Promise<void>;
 }
 
@@ -38,6 +39,7 @@ export async function createDevContext(
   };
   return {
     context,
+    smtpUrl: smtpListener.url,
     close(): Promise<void> {
       context.mailer.close();
       return smtpListener.close();

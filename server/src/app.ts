@@ -6,6 +6,7 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { AppContext } from './context';
 import { registerAuthentication } from './http/authentication';
 import { registerErrorHandling } from './http/errorHandling';
+import { RequestLogController } from './http/requestLogging';
 import type { App } from './http/types';
 import { registerValidation } from './http/validation';
 import { registerRoutes } from './routes';
@@ -14,7 +15,7 @@ export async function createApp(context: AppContext): Promise<App> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    logController: new RequestLogController(),
     bodyLimit: LIMITS.jsonBodyBytes,
   }).withTypeProvider<TypeBoxTypeProvider>();
   // Photos are embedded from other origins.
@@ -22,19 +23,6 @@ export async function createApp(context: AppContext): Promise<App> {
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   await app.register(multipart);
-  // The route's pattern is logged in place of the URL, which can hold a signature or a ZIP.
-  app.addHook('onResponse', (request, reply, done) => {
-    request.log.info(
-      {
-        method: request.method,
-        route: request.routeOptions.url,
-        status: reply.statusCode,
-        durationMs: Math.round(reply.elapsedTime),
-      },
-      'request completed',
-    );
-    done();
-  });
   registerErrorHandling(app);
   registerValidation(app);
   registerAuthentication(app, context);

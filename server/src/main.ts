@@ -35,6 +35,7 @@ const context: AppContext = {
 const app = processType === 'worker' ? null : await createApp(context);
 await app?.listen({ host: config.HOST, port: config.PORT });
 const scheduler = processType === 'api' ? null : startScheduler(context);
+logger.info({ processType }, 'process started');
 
 async function shutDown(): Promise<void> {
   await Promise.all([app?.close(), scheduler?.stop()]);

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
 import type { AppContext } from '../context';
@@ -52,6 +53,7 @@ async function pollJob(
 /** Polls each job independently, so that a slow provider delays only the job that calls it. */
 export function startScheduler(context: AppContext, jobs = JOBS): Scheduler {
   const controller = new AbortController();
+  setMaxListeners(jobs.length, controller.signal);
   const loops = jobs.map(job => pollJob(context, job, controller.signal));
   return {
     async stop(): Promise<void> {
