@@ -61,6 +61,21 @@ test.describe('at desktop width', () => {
     ).toBeEnabled();
     expect((await devApi.getTime()).toISOString()).toMatch(/^2027-03-03T13:15/);
   });
+
+  test('a clock button makes the open app refetch', async ({
+    page,
+    accounts,
+  }) => {
+    const app = page.frameLocator('iframe');
+    // A push would also make the app refetch.
+    await openApp(page, await accounts.signInAs('customer'), {
+      notifications: 'denied',
+    });
+    await expect(app.getByText('Tuesday, March 2')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Next morning' }).click();
+    await expect(app.getByText('Wednesday, March 3')).toBeVisible();
+  });
 });
 
 test('at phone width the app has no panel, and airplane mode takes it offline', async ({

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { subHours } from 'date-fns';
 import { preview } from 'vite';
 import { createDevApi, type DevApi } from '../../dev/client/devApi';
+import { dropDevDatabase } from '../../dev/server/devDatabase';
 import { startDevServer } from '../../dev/server/startDevServer';
 import { createApiProxy } from '../../dev/vite.config';
 import {
@@ -41,14 +42,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
       const url = createTemporaryDatabaseUrl();
-      const server = await startServer(url);
       try {
+        const server = await startServer(url);
         await server.close();
         const snapshot = await createDatabaseSnapshot(url);
         await use({ url, restore: snapshot.restore });
         await snapshot.close();
       } finally {
-        await server.dropDatabase();
+        await dropDevDatabase(url);
       }
     },
     { scope: 'worker', timeout: SEED_TIMEOUT_MS },

@@ -23,6 +23,7 @@ export function AccountsSection({
       axios.post<Session>(`${API_URL}/auth/signin`, { email, password }),
     onSuccess: ({ data }) => onSignIn(data),
   });
+  const passwords = [...new Set(accounts.map(account => account.password))];
 
   return (
     <PanelSection title="Test logins" error={error ?? signIn.error}>
@@ -42,9 +43,7 @@ export function AccountsSection({
               <div>
                 <strong>{account.name}</strong>
                 <small>{account.note ?? account.metro}</small>
-                <small>
-                  {account.email} · {account.password}
-                </small>
+                <small>{account.email}</small>
               </div>
               <button
                 type="button"
@@ -57,6 +56,7 @@ export function AccountsSection({
             </li>
           ))}
       </ul>
+      {passwords.length > 0 && <small>Password: {passwords.join(', ')}</small>}
     </PanelSection>
   );
 }
