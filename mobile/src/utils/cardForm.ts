@@ -72,7 +72,7 @@ export function formatCardNumber(text: string): string {
 
 /** Inserts the slash that a number pad lacks. */
 export function formatExpiry(text: string): string {
-  return text.replace(/^(0[1-9]|1[0-2])(\d+)$/, '$1/$2');
+  return text.replace(/^(0[1-9]|1[0-2]|[2-9])(\d+)$/, '$1/$2');
 }
 
 /** `values` must have passed `cardSchema`. */

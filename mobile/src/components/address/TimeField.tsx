@@ -4,7 +4,7 @@ import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { usePlatform } from '@/platform/PlatformContext';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, fontFamilies, radii, sizes, spacing } from '@/theme';
 import { formatLocalTime } from '@/utils/localTime';
 
 interface TimeFieldProps {
@@ -36,7 +36,9 @@ export function TimeField({
         }}
         style={[styles.control, isInvalid && styles.invalid]}>
         <Icon name="clock" color="textSecondary" />
-        <AppText style={styles.value}>{formatLocalTime(value)}</AppText>
+        <AppText variant="rowTitle" style={styles.value}>
+          {formatLocalTime(value)}
+        </AppText>
       </AppPressable>
       <TimePicker
         isVisible={isPickerVisible}
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   invalid: { borderColor: colors.error },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, fontFamily: fontFamilies.regular },
 });

@@ -10,13 +10,7 @@ import { spacing } from '@/theme';
 import type { PreferenceValues } from '@/utils/preferenceForm';
 import { FoodTermsField } from './FoodTermsField';
 
-const SUGGESTED_DISLIKES = [
-  'Cilantro',
-  'Mushrooms',
-  'Olives',
-  'Onions',
-  'Eggplant',
-];
+const SUGGESTED_DISLIKES = ['Cilantro', 'Mushrooms', 'Olives', 'Onions'];
 
 export function MealFields({
   control,
@@ -25,21 +19,6 @@ export function MealFields({
 }): ReactElement {
   return (
     <>
-      <FoodTermsField
-        control={control}
-        name="dislikes"
-        label="Ingredients you dislike"
-        suggestions={SUGGESTED_DISLIKES}
-      />
-      <FormTextField
-        control={control}
-        name="calorieTarget"
-        label="Calories per meal (optional)"
-        icon="target"
-        placeholder={`${LIMITS.calorieTarget.min} to ${LIMITS.calorieTarget.max}`}
-        inputMode="numeric"
-        enterKeyHint="done"
-      />
       <Card style={styles.household}>
         <View style={styles.householdText}>
           <AppText variant="rowTitle">Meals per day</AppText>
@@ -60,6 +39,21 @@ export function MealFields({
           )}
         />
       </Card>
+      <FoodTermsField
+        control={control}
+        name="dislikes"
+        label="Ingredients you dislike"
+        suggestions={SUGGESTED_DISLIKES}
+      />
+      <FormTextField
+        control={control}
+        name="calorieTarget"
+        label="Calories per meal (optional)"
+        icon="target"
+        placeholder={`${LIMITS.calorieTarget.min} to ${LIMITS.calorieTarget.max}`}
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
     </>
   );
 }
@@ -69,7 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    marginVertical: spacing.xs,
   },
   householdText: { flex: 1 },
 });

@@ -42,7 +42,8 @@ export function SignUpScreen({
     {
       email: { taken: ERROR_MESSAGES.email_taken },
       referralCode: {
-        unknown: "We don't recognize this code. Check it, or leave it empty.",
+        unknown:
+          "We don't recognize this code. Check it for typos, or leave it empty.",
       },
     },
   );

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { object } from 'yup';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
@@ -15,11 +15,15 @@ import { formatZipLocation } from '@/utils/zip';
 import welcomeImage from '../../../assets/images/welcome.png';
 import { AuthLink } from './AuthLink';
 
+/** In a shorter window the picture would push the button off the screen. */
+const MIN_HERO_WINDOW_HEIGHT = 660;
+
 const welcomeSchema = object({ zip: zipSchema });
 
 export function WelcomeScreen({
   navigation,
 }: AuthScreenProps<'Welcome'>): ReactElement {
+  const isHeroVisible = useWindowDimensions().height >= MIN_HERO_WINDOW_HEIGHT;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(welcomeSchema),
     defaultValues: { zip: '' },
@@ -44,9 +48,11 @@ export function WelcomeScreen({
       title="Where do you eat?"
       tagline={'One fresh meal a day,\npicked for you by a chef.'}
       hero={
-        <View aria-hidden style={styles.hero}>
-          <Image source={welcomeImage} style={styles.image} />
-        </View>
+        isHeroVisible && (
+          <View aria-hidden style={styles.hero}>
+            <Image source={welcomeImage} style={styles.image} />
+          </View>
+        )
       }>
       <FormTextField
         control={control}

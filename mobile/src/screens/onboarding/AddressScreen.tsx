@@ -20,7 +20,7 @@ export function AddressScreen({
   return (
     <StepLayout
       title="Where should we deliver?"
-      description="You can add more addresses later, and switch for any day."
+      description="Start with where you eat most days. You can add more addresses later."
       footer={
         <FormSubmit
           control={form.control}
