@@ -1,3 +1,4 @@
+import { openAsBlob } from 'node:fs';
 import type { Page } from '@playwright/test';
 import {
   expect,
@@ -181,4 +182,41 @@ test('without notifications, Today polls a delivery and shows its refund', async
     ),
   ).toBeVisible();
   await saveScreenshot(page, 'today-refunded');
+});
+
+test('a delivered order shows its time and photo, then its rating', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const customer = await accounts.createCustomer();
+  await clock.advanceTo('09:31');
+  const { order } = await customer.get('/today');
+  const courier = await accounts.signInAsCourier(order.courierId);
+  const photoForm = new FormData();
+  photoForm.set(
+    'photo',
+    await openAsBlob(
+      `${import.meta.dirname}/../dev/seed/pictures/proof-photo.jpg`,
+    ),
+  );
+  await courier.post(`/courier/orders/${order.id}/start`);
+  await courier.post(`/courier/orders/${order.id}/photo`, photoForm);
+  await clock.setTime('12:14');
+  await courier.post(`/courier/orders/${order.id}/deliver`);
+  await openApp(page, customer);
+
+  await expect(
+    page.getByRole('button', { name: 'Delivered at 12:14 PM' }).locator('img'),
+  ).toHaveAttribute('src', /photos\/proofs/);
+  await expect(page.getByRole('button', { name: 'Rate meal' })).toBeEnabled();
+  await saveScreenshot(page, 'today-delivered');
+
+  await customer.post('/ratings', { orderId: order.id, stars: 4 });
+  await page.reload();
+  await expect(
+    page.getByLabel('You rated this meal 4 of 5 stars'),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Rate meal' })).toBeHidden();
+  await saveScreenshot(page, 'today-rated');
 });

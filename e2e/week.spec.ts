@@ -1,3 +1,4 @@
+import { SEED_CUSTOMERS } from '../dev/seed/data/customers';
 import { expect, openApp, saveScreenshot, test } from './support';
 
 test('a Week day opens its meal, and the list shows the swap', async ({
@@ -35,7 +36,10 @@ test('a Week day opens its meal, and the list shows the swap', async ({
 });
 
 test('a day off can be ordered', async ({ page, accounts }) => {
-  await openApp(page, await accounts.signInAs('customer'));
+  const index = SEED_CUSTOMERS.findIndex(
+    ({ weekdays }) => !weekdays.includes(6),
+  );
+  await openApp(page, await accounts.signInAs('customer', index));
   await page.getByRole('tab', { name: 'Week' }).click();
   const saturday = page.getByRole('button', { name: 'Sat 6' });
   await expect(saturday).toContainText('Day off');
@@ -105,7 +109,7 @@ test('a day without an eligible dish reads "No safe meal today" and offers no di
   );
 
   await expect(page.getByText('No safe meal today')).toBeVisible();
-  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await page.getByRole('button', { name: 'Check for a dish' }).click();
   await expect(page.getByText('Nothing to choose from')).toBeVisible();
   await saveScreenshot(page, 'today-no-safe-meal');
 });

@@ -91,7 +91,7 @@ export function useDayMutation<Result extends Day, Variables>(
   onSuccess?: (day: Result) => void,
 ): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useMutation<Result, Error, Variables>({
     mutationFn,
     onSuccess: day => {
       updateCachedDay(queryClient, day);

@@ -36,7 +36,7 @@ export function DishCard({
         style={styles.card}>
         <View style={styles.details}>
           <AppText variant="bodyStrong">{dish.name}</AppText>
-          <DishBadges dish={dish} maxDietCount={2} />
+          <DishBadges dish={dish} maxDietCount={2} isCompact />
           {!!caption && (
             <AppText variant="caption" color="textSecondary">
               {caption}

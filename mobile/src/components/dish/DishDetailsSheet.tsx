@@ -1,10 +1,10 @@
 import type { Dish } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
-import { Notice } from '@/components/feedback/Notice';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { DishBadges } from './DishBadges';
+import { SharedKitchenNotice } from './SharedKitchenNotice';
 
 interface DishDetailsSheetProps {
   dish: Dish;
@@ -34,11 +34,7 @@ export function DishDetailsSheet({
           <AppText>The recipe lists none of the nine major allergens.</AppText>
         )}
       </TitledSection>
-      <Notice
-        tone="warning"
-        icon="info"
-        message="Our kitchens handle all nine allergens, so traces are possible."
-      />
+      <SharedKitchenNotice />
     </ModalSheet>
   );
 }

@@ -80,7 +80,15 @@ export function MealCard({ order, dish }: MealCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9 },
-  state: { position: 'absolute', top: spacing.gutter, left: spacing.gutter },
+  // The border separates the badge from a photo of the same hue.
+  state: {
+    position: 'absolute',
+    top: spacing.gutter,
+    left: spacing.gutter,
+    borderWidth: 1,
+    borderColor: colors.background,
+    borderRadius: radii.badge + 1,
+  },
   favorite: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   detailsLabel: {
     position: 'absolute',

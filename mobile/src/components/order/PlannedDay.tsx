@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
+import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { AppButton } from '@/components/forms/AppButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
@@ -13,7 +14,9 @@ import { formatCents } from '@/utils/money';
 import { isInProgress } from '@/utils/deliveryStates';
 import { AddressRow } from './AddressRow';
 import { MealCard } from './MealCard';
+import { NextMeal } from './NextMeal';
 import { OrderActionTiles } from './OrderActionTiles';
+import { OrderStateBadge } from './OrderStateBadge';
 import { OrderStatus } from './OrderStatus';
 import { PaymentSplit } from './PaymentSplit';
 
@@ -38,6 +41,23 @@ export function PlannedDay({
       : cachedOrder;
   const isConfirmed = order.state === 'confirmed';
   const cutoffTime = formatCutoffTime(order);
+  const chargeTime =
+    dayName === 'today' ? `at ${cutoffTime}` : `on ${dayName} at ${cutoffTime}`;
+
+  if (order.state === 'failed') {
+    return (
+      <>
+        <OrderStatus order={order} />
+        <DishSummaryRow
+          thumbnailUrl={dish.thumbnailUrl}
+          title={dish.name}
+          subtitle={`Order ${order.code}`}
+          badge={<OrderStateBadge state={order.state} />}
+        />
+        <NextMeal />
+      </>
+    );
+  }
 
   return (
     <>
@@ -61,7 +81,7 @@ export function PlannedDay({
           <OrderActionTiles order={order} dayName={dayName} isOpen={isOpen} />
           <AppText variant="caption" color="textSecondary" align="center">
             {isOpen
-              ? `We charge ${formatCents(order.subtotalCents)} at ${cutoffTime} unless you skip or cancel.`
+              ? `We charge ${formatCents(order.subtotalCents)} ${chargeTime} unless you skip or cancel.`
               : `Changes closed at ${cutoffTime}.`}
           </AppText>
         </>

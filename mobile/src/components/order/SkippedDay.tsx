@@ -28,9 +28,13 @@ function ReorderActions({ order, dayName }: SkippedDayProps): ReactElement {
   const changeOrder = useChangeOrder(order.id, dismissToast);
   const setDateSkipped = useSetDateSkipped(order.date, dismissToast);
   const isOnline = useIsOnline();
-  const { dish } = order;
+  const { dish, skipReason } = order;
+  const addLabel =
+    skipReason === 'day_off' || skipReason === 'paused'
+      ? 'Add a meal'
+      : 'Check for a dish';
 
-  if (!dish && order.skipReason === 'customer') {
+  if (!dish && skipReason === 'customer') {
     return (
       <AppButton
         label="Put this day back"
@@ -59,7 +63,7 @@ function ReorderActions({ order, dayName }: SkippedDayProps): ReactElement {
       )}
       <AppButton
         variant={dish ? 'outline' : 'filled'}
-        label={dish ? 'Choose another dish' : 'Add a meal'}
+        label={dish ? 'Choose another dish' : addLabel}
         isDisabled={!isOnline}
         onPress={() => setIsSheetVisible(true)}
       />

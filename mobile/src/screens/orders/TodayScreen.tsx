@@ -1,6 +1,5 @@
 import type { Today } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
@@ -28,17 +27,10 @@ function TodayContent({ today }: { today: Today }): ReactElement {
 export function TodayScreen(): ReactElement {
   const todayQuery = useToday();
   return (
-    <ScreenLayout
-      header={<ScreenHeader />}
-      onRefresh={todayQuery.refetch}
-      contentStyle={styles.content}>
+    <ScreenLayout header={<ScreenHeader />} onRefresh={todayQuery.refetch}>
       <QueryView query={todayQuery}>
         {today => <TodayContent today={today} />}
       </QueryView>
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
-});

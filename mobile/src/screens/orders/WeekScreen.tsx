@@ -48,5 +48,5 @@ export function WeekScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: 0 },
+  content: { gap: spacing.sm },
 });
