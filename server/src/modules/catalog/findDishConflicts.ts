@@ -1,4 +1,5 @@
 import type { Diet, Dish, Preferences } from '@noonplate/contracts';
+import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
 import { splitWords } from '../../utils/text';
@@ -24,17 +25,31 @@ const STRICTER_DIETS: Partial<Record<Diet, Diet[]>> = {
   pescatarian: ['vegan', 'vegetarian'],
 };
 
-const singularWordCache = new LRUCache<string, string[]>({
+/** `pluralize` alone misses plurals such as "chilies" and "quiches", so the regular suffixes are removed too. */
+function listSingularCandidates(word: string): string[] {
+  return uniq([
+    word,
+    pluralize.singular(word),
+    word.replace(/s$/, ''),
+    word.replace(/es$/, ''),
+  ]);
+}
+
+const wordCandidateCache = new LRUCache<string, string[][]>({
   max: 20_000,
-  memoMethod: text => splitWords(text).map(word => pluralize.singular(word)),
+  memoMethod: text => splitWords(text).map(listSingularCandidates),
 });
 
 /** A term matches an ingredient that has each of its words, so "red pepper" matches "red bell peppers". */
 function hasIngredient(dish: DishComposition, term: string): boolean {
-  const termWords = singularWordCache.memo(term);
+  const termWords = wordCandidateCache.memo(term);
   return dish.ingredients.some(ingredient => {
-    const ingredientWords = singularWordCache.memo(ingredient);
-    return termWords.every(word => ingredientWords.includes(word));
+    const ingredientWords = wordCandidateCache.memo(ingredient);
+    return termWords.every(termCandidates =>
+      ingredientWords.some(candidates =>
+        candidates.some(word => termCandidates.includes(word)),
+      ),
+    );
   });
 }
 
