@@ -1,5 +1,10 @@
 import { ERROR_STATUS_BY_CODE, type ErrorResponse } from '@noonplate/contracts';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type {
+  FastifyError,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import { ApiError } from '../errors';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
@@ -11,6 +16,19 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal_error', 'the request failed unexpectedly');
 }
 
+export function sendErrorResponse(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, fields } = toApiError(error);
+  if (code === 'internal_error')
+    request.log.error({ err: error }, 'request failed');
+  void reply
+    .status(ERROR_STATUS_BY_CODE[code])
+    .send({ code, message, fields } satisfies ErrorResponse);
+}
+
 export function registerErrorHandling(app: FastifyInstance): void {
   app.setNotFoundHandler(request => {
     throw new ApiError(
@@ -18,12 +36,5 @@ export function registerErrorHandling(app: FastifyInstance): void {
       `no route matches this ${request.method} request`,
     );
   });
-  app.setErrorHandler((error: FastifyError | ApiError, request, reply) => {
-    const { code, message, fields } = toApiError(error);
-    if (code === 'internal_error')
-      request.log.error({ err: error }, 'request failed');
-    return reply
-      .status(ERROR_STATUS_BY_CODE[code])
-      .send({ code, message, fields } satisfies ErrorResponse);
-  });
+  app.setErrorHandler(sendErrorResponse);
 }

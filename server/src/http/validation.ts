@@ -14,6 +14,7 @@ const FIELD_CODES_BY_KEYWORD: Record<string, FieldErrorCode> = {
   maximum: 'out_of_range',
 };
 const MAX_REPORTED_ERROR_COUNT = 20;
+const YEAR_RANGE = { min: 1970, max: 2999 };
 
 function getFieldPath({
   instancePath,
@@ -57,19 +58,40 @@ function formatValidationErrors(
   );
 }
 
+/** RFC 3339 allows values that `Date` or MySQL rejects, such as a leap second or the year 0. */
+function isSupportedDate(text: string): boolean {
+  const year = new Date(text).getUTCFullYear();
+  return year >= YEAR_RANGE.min && year <= YEAR_RANGE.max;
+}
+
 function createValidator(coerceTypes: boolean): Ajv {
-  return addFormats(
-    new Ajv({ coerceTypes, allErrors: true, allowUnionTypes: true }),
-  );
+  const validator = new Ajv({
+    coerceTypes,
+    allErrors: true,
+    allowUnionTypes: true,
+  });
+  const formatValidator = addFormats(new Ajv());
+  for (const format of ['date', 'date-time']) {
+    const hasFormat = formatValidator.compile({ type: 'string', format });
+    validator.addFormat(
+      format,
+      text => hasFormat(text) && isSupportedDate(text),
+    );
+  }
+  return validator;
 }
 
 export function registerValidation(app: FastifyInstance): void {
   // Only text parts are coerced: in a JSON body, `true` must not pass as 1.
   const bodyValidator = createValidator(false);
   const textValidator = createValidator(true);
-  app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === 'body' ? bodyValidator : textValidator).compile(schema),
-  );
+  app.setValidatorCompiler(({ schema, httpPart }) => {
+    if (httpPart === 'body') return bodyValidator.compile(schema);
+    const validate = textValidator.compile(schema);
+    // Ajv coerces "Infinity" to a number that skips the range checks. The second pass rejects that number.
+    return (data: unknown) =>
+      (validate(data) && validate(data)) || { error: validate.errors ?? [] };
+  });
   app.setSchemaErrorFormatter(formatValidationErrors);
 
   // Many clients send a JSON content type on every request, also without a body.
@@ -81,4 +103,12 @@ export function registerValidation(app: FastifyInstance): void {
       void parseJson(request, body || '{}', done);
     },
   );
+  // axios sends a form content type with a POST that has no body.
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_, body, done) => {
+    if (body === '') done(null, {});
+    else
+      done(
+        new ApiError('invalid_input', 'Content-Type must be application/json'),
+      );
+  });
 }

@@ -20,8 +20,9 @@ export function normalizeOptionalText(
   );
 }
 
+/** Also removes the invisible direction marks and zero-width characters that a pasted address can contain. */
 export function normalizeEmail(email: string): string {
-  return normalizeLine(email).toLowerCase();
+  return normalizeLine(email.replace(/\p{Cf}/gu, '')).toLowerCase();
 }
 
 /** Splits text into lowercase words without accents or punctuation. */

@@ -1,12 +1,27 @@
+import { EMAIL_PATTERN, LIMITS } from '@noonplate/contracts';
 import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Users } from '../../database/tables';
-import { ApiError, isDuplicateKeyError } from '../../errors';
+import { ApiError, createFieldError, isDuplicateKeyError } from '../../errors';
 import { generateCode } from '../../utils/codes';
 import { normalizeEmail, normalizeLine } from '../../utils/text';
 import { insertUser } from './userRepository';
 
 const REFERRAL_CODE_LENGTH = 8;
+
+/** Normalization can lengthen an address or invalidate it, so its result is validated again. */
+function parseEmail(emailInput: string): string {
+  const email = normalizeEmail(emailInput);
+  if (email.length > LIMITS.emailLength)
+    throw createFieldError(
+      'email',
+      'too_long',
+      `must have at most ${LIMITS.emailLength} characters`,
+    );
+  if (!EMAIL_PATTERN.test(email))
+    throw createFieldError('email', 'invalid', 'must be an email address');
+  return email;
+}
 
 /** Returns the new user's id. */
 export async function createUser(
@@ -17,7 +32,7 @@ export async function createUser(
     return await insertUser(database, {
       ...user,
       name: normalizeLine(user.name),
-      email: normalizeEmail(user.email),
+      email: parseEmail(user.email),
       referralCode: generateCode(REFERRAL_CODE_LENGTH),
     });
   } catch (error) {
