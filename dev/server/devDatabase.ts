@@ -42,6 +42,14 @@ export function getPhotoDirectory(databaseUrl: string): string {
   );
 }
 
+function formatConnectionError({ host, username }: URL, code: string): string {
+  if (code.includes('ACCESS_DENIED'))
+    return `MySQL at ${host} refused user "${username}" (${code}). Set DATABASE_URL to a login that may create databases.`;
+  if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED')
+    return `MySQL at ${host} needs TLS to check a password. Add ?ssl={} to DATABASE_URL.`;
+  return `MySQL at ${host} is not reachable (${code}). Start it, or set DATABASE_URL to its address.`;
+}
+
 async function executeOnServer(
   databaseUrl: string,
   statement: RawBuilder<unknown>,
@@ -53,11 +61,7 @@ async function executeOnServer(
     await statement.execute(server);
   } catch (error) {
     const { code = 'unknown error' } = error as { code?: string };
-    throw new DevSetupError(
-      code.includes('ACCESS_DENIED')
-        ? `MySQL at ${url.host} refused user "${url.username}" (${code}). Set DATABASE_URL to a login that may create databases.`
-        : `MySQL at ${url.host} is not reachable (${code}). Start it, or set DATABASE_URL to its address.`,
-    );
+    throw new DevSetupError(formatConnectionError(url, code));
   } finally {
     await server.destroy();
   }

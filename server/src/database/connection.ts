@@ -6,6 +6,7 @@ import type { DB } from './tables';
 export type Database = Kysely<DB>;
 
 const DEFAULT_POOL_SIZE = 16;
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 
 export function connectDatabase(
   databaseUrl: string,
@@ -18,6 +19,10 @@ export function connectDatabase(
     timezone: 'Z',
     dateStrings: ['DATE'],
     decimalNumbers: true,
+    // Without TLS, a password login needs the server's RSA key, which is safe to request only over loopback.
+    ...(LOOPBACK_HOSTS.includes(new URL(databaseUrl).hostname) && {
+      allowPublicKeyRetrieval: true,
+    }),
   });
   return new Kysely<DB>({
     dialect: new MysqlDialect({
