@@ -1,16 +1,10 @@
 import { Id, Instant } from '@noonplate/contracts';
 import type { AppContext } from '@noonplate/server/context';
-import { runTransaction } from '@noonplate/server/database/transaction';
-import { createFieldError, requireFound } from '@noonplate/server/errors';
+import { createFieldError } from '@noonplate/server/errors';
 import { PUBLIC } from '@noonplate/server/http/access';
 import type { App } from '@noonplate/server/http/types';
 import { runDueJobs } from '@noonplate/server/jobs/scheduler';
-import {
-  creditCash,
-  grantCoins,
-} from '@noonplate/server/modules/wallet/credits';
 import { getBalances } from '@noonplate/server/modules/wallet/walletReads';
-import { lockWallets } from '@noonplate/server/modules/wallet/walletRepository';
 import { subSeconds } from 'date-fns';
 import Type from 'typebox';
 import {
@@ -24,6 +18,7 @@ import { listLoggedMessages } from '../fakes/messageLog';
 import type { OffsetClock } from '../fakes/offsetClock';
 import { listSeedAccounts } from '../seed/accounts';
 import { publishSeedMenus } from '../seed/menus';
+import { creditWallet } from './creditWallet';
 
 // The clock runs, so a time that a client has just computed can already be slightly in the past.
 const CLOCK_TOLERANCE_SECONDS = 60;
@@ -136,32 +131,9 @@ export function registerControlRoutes(
   app.post(
     '/dev/wallet-credits',
     { config, schema: { body: CreditRequest } },
-    async ({ body: { userId, cashCents, coins, expiresAt } }) => {
-      const now = clock.now();
-      await runTransaction(database, async transaction => {
-        requireFound(
-          (await lockWallets(transaction, [userId]))[0],
-          `wallet of user ${userId}`,
-        );
-        if (cashCents)
-          await creditCash(
-            transaction,
-            [{ userId, type: 'topup', amountCents: cashCents, orderId: null }],
-            now,
-          );
-        if (coins)
-          await grantCoins(
-            transaction,
-            {
-              userId,
-              coins,
-              source: 'loyalty',
-              expiresAt: expiresAt ? new Date(expiresAt) : undefined,
-            },
-            now,
-          );
-      });
-      return getBalances(database, userId, now);
+    async ({ body: { userId, ...credit } }) => {
+      await creditWallet(context, userId, credit);
+      return getBalances(database, userId, clock.now());
     },
   );
 

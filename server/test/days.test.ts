@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { listDates } from '../src/utils/time';
+import {
+  createTestCustomer,
+  createTestKitchen,
+  createTestMetro,
+  expectError,
+  expectSuccess,
+  listWeekOrders,
+  LOS_ANGELES,
+  publishTestMenu,
+  runJobsAt,
+  setLocalTime,
+  setUpTestServer,
+  TODAY,
+  TOMORROW,
+} from './support';
+
+const server = setUpTestServer();
+
+test('GET /today is March 10 in Los Angeles at 2027-03-11T02:00Z', async () => {
+  await createTestKitchen(server, { location: LOS_ANGELES });
+  const customer = await createTestCustomer(server, { zip: LOS_ANGELES.zip });
+  server.clock.setTime('2027-03-11T02:00Z');
+  expect((await customer.get('/today')).body).toMatchObject({
+    date: '2027-03-10',
+    serverTime: '2027-03-11T02:00:00.000Z',
+    dayEndsAt: '2027-03-11T08:00:00.000Z',
+    order: { date: '2027-03-10', timezoneLabel: 'PT' },
+  });
+  expect((await customer.get('/week')).body.days.map(day => day.date)).toEqual(
+    listDates('2027-03-11', 7),
+  );
+});
+
+test('New York cutoffs are 14:30Z before and 13:30Z after the start of daylight saving time', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  expect(
+    (await listWeekOrders(customer)).slice(4, 6).map(order => order.cutoffAt),
+  ).toEqual(['2027-03-13T14:30:00.000Z', '2027-03-14T13:30:00.000Z']);
+});
+
+test('the skip of an unplanned date survives planning, and its reversal plans the date', async () => {
+  const { dishes } = await createTestKitchen(server, { dates: [] });
+  const customer = await createTestCustomer(server);
+  expect((await listWeekOrders(customer))[0]).toBeNull();
+  await expectSuccess(customer.post(`/days/${TOMORROW}/skip`));
+  await publishTestMenu(server, dishes);
+  await runJobsAt(server, '18:00');
+  expect((await listWeekOrders(customer)).slice(0, 2)).toMatchObject([
+    { state: 'skipped', skipReason: 'customer', dish: null },
+    { state: 'recommended' },
+  ]);
+  expect(
+    (await customer.delete(`/days/${TOMORROW}/skip`)).body.order,
+  ).toMatchObject({ state: 'recommended', dishId: dishes[0].id });
+});
+
+test('POST /days/:date/skip rejects a closed date and a date after the week', async () => {
+  await createTestMetro(server);
+  const customer = await createTestCustomer(server);
+  setLocalTime(server, '09:30');
+  await expectError(customer.post(`/days/${TODAY}/skip`), 'cutoff_passed');
+  await expectError(customer.post('/days/2027-03-16/skip'), 'invalid_input', {
+    date: 'out_of_range',
+  });
+});
