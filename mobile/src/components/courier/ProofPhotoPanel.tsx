@@ -36,7 +36,7 @@ export function ProofPhotoPanel({
         <AppPressable
           onPress={() => void cameraGuard.runAction()}
           style={styles.placeholder}>
-          <IconCircle icon="camera" size={56} />
+          <IconCircle icon="camera" size={48} />
           <AppText variant="bodyStrong">Take photo</AppText>
           <AppText variant="caption" color="textSecondary" align="center">
             Needed before you can mark it delivered
@@ -52,9 +52,8 @@ const styles = StyleSheet.create({
   photo: { aspectRatio: 9 / 8, borderRadius: radii.card },
   placeholder: {
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.lg,
+    gap: spacing.xs,
+    padding: spacing.md,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,

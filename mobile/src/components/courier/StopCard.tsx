@@ -19,9 +19,14 @@ function formatSubtitle({ address, orders }: Stop): string {
     .flatMap(order => order.deliveredLocalTime ?? [])
     .sort()
     .pop();
+  // A no-break space keeps the count and its noun on one line.
+  const orderCountText = formatCount(orders.length, 'order').replace(
+    ' ',
+    '\u00A0',
+  );
   return lastDeliveryTime && getStopStatus(orders) === 'delivered'
     ? `Delivered ${formatLocalTime(lastDeliveryTime)}`
-    : `${formatTimeWindow(address.windowStart, address.windowEnd)} · ${formatCount(orders.length, 'order')}`;
+    : `${formatTimeWindow(address.windowStart, address.windowEnd)} · ${orderCountText}`;
 }
 
 export function StopCard({

@@ -24,7 +24,7 @@ export function RatingSummary({
           {dishName}
         </AppText>
         <AppText color="textSecondary" align="center">
-          Thanks! Your rating shapes what we pick next.
+          Thanks! This shapes what we pick next.
         </AppText>
       </View>
       <StarRating value={rating.stars} />

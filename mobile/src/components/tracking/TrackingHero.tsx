@@ -23,7 +23,7 @@ function getPlaceholder(tracking: Tracking): {
     return { icon: 'truck', message: "Waiting for your courier's location." };
   }
   return isAwaitingStart(tracking)
-    ? { icon: 'map', message: 'The map appears once your courier sets off.' }
+    ? { icon: 'map', message: 'Tracking starts when we set off.' }
     : { icon: 'package', message: "We're sorry this meal didn't reach you." };
 }
 

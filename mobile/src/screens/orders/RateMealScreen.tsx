@@ -1,25 +1,20 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { FormError } from '@/components/forms/FormError';
+import { FormSubmit } from '@/components/forms/FormSubmit';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { DiscardSheet } from '@/components/modals/DiscardSheet';
 import { FavoriteSwitch } from '@/components/rating/FavoriteSwitch';
 import { RatingFields } from '@/components/rating/RatingFields';
 import { ratingSchema } from '@/components/rating/ratingSchema';
 import { RatingSummary } from '@/components/rating/RatingSummary';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOrder } from '@/hooks/useOrders';
 import { useRateOrder } from '@/hooks/useRatings';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
@@ -33,7 +28,6 @@ export function RateMealScreen({
   const { orderId } = route.params;
   const orderQuery = useOrder(orderId);
   const rateOrder = useRateOrder();
-  const isOnline = useIsOnline();
   const form = useForm({
     resolver: yupResolver(ratingSchema),
     defaultValues: { stars: 0, tags: [], comment: '' },
@@ -41,26 +35,17 @@ export function RateMealScreen({
   const submitForm = useFormSubmit(form, values =>
     rateOrder.mutateAsync({ orderId, ...values }),
   );
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields } = form.formState;
   const rating = orderQuery.data?.rating ?? rateOrder.data;
-
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(!rating && Boolean(dirtyFields.comment), ({ data }) =>
-    setBlockedAction(data.action),
-  );
 
   const footer = rating ? (
     <AppButton label="Done" onPress={() => navigation.popToTop()} />
   ) : (
-    <>
-      <FormError control={form.control} />
-      <AppButton
-        label="Send rating"
-        isLoading={isSubmitting}
-        isDisabled={!isOnline}
-        onPress={submitForm}
-      />
-    </>
+    <FormSubmit
+      control={form.control}
+      label="Send rating"
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -94,19 +79,10 @@ export function RateMealScreen({
           )
         }
       </QueryView>
-      <ConfirmSheet
-        isVisible={blockedAction !== undefined}
+      <DiscardSheet
+        hasUnsavedInput={!rating && Boolean(dirtyFields.comment)}
         title="Discard your rating?"
         message="Your stars and your note haven't been sent yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={() => {
-          setBlockedAction(undefined);
-          if (blockedAction) {
-            navigation.dispatch(blockedAction);
-          }
-        }}
-        onClose={() => setBlockedAction(undefined)}
       />
     </ScreenLayout>
   );
