@@ -8,7 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   // Playwright empties outputDir at start, so concurrent runs need one each.
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
-  globalSetup: './support/buildPreview.ts',
+  globalSetup: ['./support/buildPreview.ts', './support/seededDatabase.ts'],
   fullyParallel: true,
   workers: 2,
   retries: 0,

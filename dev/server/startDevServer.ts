@@ -11,11 +11,7 @@ import { publishSeedMenus } from '../seed/menus';
 import { seedBusiness } from '../seed/seedBusiness';
 import { registerControlRoutes } from './controlRoutes';
 import { createDevContext } from './createDevContext';
-import {
-  clearDevDatabase,
-  dropDevDatabase,
-  openDevDatabase,
-} from './devDatabase';
+import { clearDevDatabase, openDevDatabase } from './devDatabase';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -30,7 +26,6 @@ export interface DevServerOptions {
 export interface DevServer {
   url: string;
   close: () => Promise<void>;
-  dropDatabase: () => Promise<void>;
 }
 
 const SEED_MENU_JOB: Job = {
@@ -91,6 +86,5 @@ export async function startDevServer({
       await closeContext();
       await database.destroy();
     },
-    dropDatabase: () => dropDevDatabase(databaseUrl),
   };
 }

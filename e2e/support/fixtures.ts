@@ -1,18 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { subHours } from 'date-fns';
 import { preview } from 'vite';
 import { createDevApi, type DevApi } from '../../dev/client/devApi';
-import { dropDevDatabase } from '../../dev/server/devDatabase';
-import { startDevServer } from '../../dev/server/startDevServer';
 import { createApiProxy } from '../../dev/vite.config';
-import {
-  createDatabaseSnapshot,
-  createTemporaryDatabaseUrl,
-} from './databaseSnapshot';
+import { createWorkerDatabase, startTestServer } from './seededDatabase';
 import { createTestAccounts, type TestAccounts } from './testAccounts';
 import { createTestClock, START_TIME, type TestClock } from './testClock';
-
-const SEED_TIMEOUT_MS = 120_000;
 
 interface TestFixtures {
   /** The dev API, started for this test on the seeded data. */
@@ -26,39 +18,21 @@ interface WorkerFixtures {
   database: { url: string; restore: () => Promise<void> };
 }
 
-function startServer(databaseUrl: string) {
-  return startDevServer({
-    databaseUrl,
-    port: 0,
-    // The dev clock runs on between tests and only moves forward, so the seed precedes START_TIME.
-    startTime: subHours(START_TIME, 1),
-    isSchedulerEnabled: false,
-    seed: 'full',
-  });
-}
-
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   database: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
-      const url = createTemporaryDatabaseUrl();
-      try {
-        const server = await startServer(url);
-        await server.close();
-        const snapshot = await createDatabaseSnapshot(url);
-        await use({ url, restore: snapshot.restore });
-        await snapshot.close();
-      } finally {
-        await dropDevDatabase(url);
-      }
+      const database = await createWorkerDatabase();
+      await use(database);
+      await database.drop();
     },
-    { scope: 'worker', timeout: SEED_TIMEOUT_MS },
+    { scope: 'worker' },
   ],
 
   // A new server per test, so that no in-memory cache outlives the data.
   apiUrl: async ({ database }, use) => {
     await database.restore();
-    const server = await startServer(database.url);
+    const server = await startTestServer(database.url);
     await createDevApi(server.url).setTime(START_TIME);
     await use(server.url);
     await server.close();

@@ -5,12 +5,12 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
-import { SessionQueryProvider } from '@/components/providers/SessionQueryProvider';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSession } from '@/hooks/useSession';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { PlatformContext } from '@/platform/PlatformContext';
 import type { AppPlatform } from '@/platform/types';
+import { SessionQueryProvider } from '@/SessionQueryProvider';
 import { colors, paperTheme } from '@/theme';
 
 export function App({ platform }: { platform: AppPlatform }): ReactElement {

@@ -5,7 +5,7 @@ import { LIMITS } from '@noonplate/contracts';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { AppContext } from './context';
 import { registerAuthentication } from './http/authentication';
-import { registerErrorHandling } from './http/errorHandling';
+import { registerErrorHandling, sendErrorResponse } from './http/errorHandling';
 import { RequestLogController } from './http/requestLogging';
 import type { App } from './http/types';
 import { registerValidation } from './http/validation';
@@ -16,6 +16,7 @@ export async function createApp(context: AppContext): Promise<App> {
   const app = Fastify({
     loggerInstance,
     logController: new RequestLogController(),
+    frameworkErrors: sendErrorResponse,
     bodyLimit: LIMITS.jsonBodyBytes,
   }).withTypeProvider<TypeBoxTypeProvider>();
   // Photos are embedded from other origins.

@@ -1,5 +1,5 @@
 import { CompiledQuery, Kysely, MysqlDialect, sql } from 'kysely';
-import { createPool } from 'mysql2';
+import { type ConnectionOptions, createPool } from 'mysql2';
 import { RowMappingPlugin } from './rowMapping';
 import type { DB } from './tables';
 
@@ -8,13 +8,9 @@ export type Database = Kysely<DB>;
 const DEFAULT_POOL_SIZE = 16;
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 
-export function connectDatabase(
-  databaseUrl: string,
-  poolSize = DEFAULT_POOL_SIZE,
-): Database {
-  const pool = createPool({
+export function getConnectionOptions(databaseUrl: string): ConnectionOptions {
+  return {
     uri: databaseUrl,
-    connectionLimit: poolSize,
     charset: 'utf8mb4_unicode_ci',
     timezone: 'Z',
     dateStrings: ['DATE'],
@@ -23,6 +19,16 @@ export function connectDatabase(
     ...(LOOPBACK_HOSTS.includes(new URL(databaseUrl).hostname) && {
       allowPublicKeyRetrieval: true,
     }),
+  };
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize = DEFAULT_POOL_SIZE,
+): Database {
+  const pool = createPool({
+    ...getConnectionOptions(databaseUrl),
+    connectionLimit: poolSize,
   });
   return new Kysely<DB>({
     dialect: new MysqlDialect({
