@@ -1,6 +1,7 @@
 import type { Role } from '@noonplate/contracts';
 import type { Database } from '@noonplate/server/database/connection';
-import { kebabCase } from 'es-toolkit';
+import { FULFILLMENT_STATES } from '@noonplate/server/modules/orders/orderStates';
+import { groupBy, kebabCase, mapValues } from 'es-toolkit';
 import { SEED_CUSTOMERS } from './data/customers';
 import { SEED_METROS } from './data/metros';
 
@@ -63,6 +64,35 @@ export const SEED_STAFF: SeedAccount[] = [
   ),
 ];
 
+/** Describes the pending stops of the main customer and of unseeded customers, keyed by courier email. */
+async function getCourierNotes(
+  database: Database,
+): Promise<Partial<Record<string, string>>> {
+  const stops = await database
+    .selectFrom('deliveries')
+    .innerJoin('orders', 'orders.id', 'deliveries.orderId')
+    .innerJoin('users as customer', 'customer.id', 'orders.userId')
+    .innerJoin('users as courier', 'courier.id', 'deliveries.courierId')
+    .select([
+      'courier.email as courierEmail',
+      'customer.name as customerName',
+      'deliveries.stopNumber',
+    ])
+    .where('orders.state', 'in', FULFILLMENT_STATES)
+    .where(
+      'customer.email',
+      'not in',
+      SEED_CUSTOMERS.slice(1).map(customer => customer.email),
+    )
+    .orderBy('deliveries.stopNumber')
+    .execute();
+  return mapValues(
+    groupBy(stops, stop => stop.courierEmail),
+    courierStops =>
+      `Delivers to ${courierStops.map(stop => `${stop.customerName} (stop ${stop.stopNumber})`).join(', ')}`,
+  );
+}
+
 /** Lists the test logins that exist in the database. */
 export async function listSeedAccounts(
   database: Database,
@@ -86,11 +116,15 @@ export async function listSeedAccounts(
     )
     .where('deletedAt', 'is', null)
     .execute();
+  const courierNotes = await getCourierNotes(database);
   return accounts
     .map((account, index) => ({
       ...account,
       password: SEED_PASSWORD,
-      note: index === 0 ? 'A month of history, coins and cash' : null,
+      note:
+        index === 0
+          ? 'A month of history, coins and cash'
+          : (courierNotes[account.email] ?? null),
     }))
     .filter(account => users.some(user => user.email === account.email));
 }

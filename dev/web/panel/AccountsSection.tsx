@@ -57,6 +57,7 @@ export function AccountsSection({
           ))}
       </ul>
       {passwords.length > 0 && <small>Password: {passwords.join(', ')}</small>}
+      <small>Each browser tab keeps its own login.</small>
     </PanelSection>
   );
 }
