@@ -33,7 +33,9 @@ export const browserPlatform: AppPlatform = {
   },
   CourierMap: SchematicMap,
   TimePicker: BrowserTimePicker,
-  createUploadPart: async photoUri => (await fetch(photoUri)).blob(),
+  appendPhoto: async (form, fieldName, photoUri) => {
+    form.append(fieldName, await (await fetch(photoUri)).blob());
+  },
   openSystemSettings: () => {
     window.parent.document.getElementById('device-settings')?.focus();
     return Promise.resolve();

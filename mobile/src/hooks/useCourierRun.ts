@@ -66,9 +66,9 @@ export function useStartDeliveries(): RunMutation<string[]> {
 }
 
 export function useUploadProofPhoto(orderId: string): RunMutation<string> {
-  const { createUploadPart } = usePlatform();
+  const platform = usePlatform();
   return useRunMutation(async photoUri => [
-    await uploadProofPhoto(orderId, await createUploadPart(photoUri)),
+    await uploadProofPhoto(platform, orderId, photoUri),
   ]);
 }
 

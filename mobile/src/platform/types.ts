@@ -77,7 +77,7 @@ export interface LocationProvider {
 }
 
 export interface CameraCaptureProps {
-  /** Receives the URI of a JPEG that `Image` can show and `createUploadPart` accepts. */
+  /** Receives the URI of a JPEG that `Image` can show and `appendPhoto` accepts. */
   onCapture: (photoUri: string) => void;
   onCancel: () => void;
   onError: (error: Error) => void;
@@ -88,9 +88,6 @@ export interface Camera {
   /** Fills its parent with a viewfinder and its controls. */
   CaptureView: ComponentType<CameraCaptureProps>;
 }
-
-/** A `FormData` value: React Native uploads a file by reference, a browser by content. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export interface CourierMapProps {
   position: Coordinates;
@@ -122,6 +119,11 @@ export interface AppPlatform {
   /** Fills its parent. */
   CourierMap: ComponentType<CourierMapProps>;
   TimePicker: ComponentType<TimePickerProps>;
-  createUploadPart: (photoUri: string) => Promise<UploadPart>;
+  /** React Native appends the file by reference, a browser by content. */
+  appendPhoto: (
+    form: FormData,
+    fieldName: string,
+    photoUri: string,
+  ) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }

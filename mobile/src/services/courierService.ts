@@ -4,7 +4,7 @@ import type {
   FailDeliveryRequest,
   PingRequest,
 } from '@noonplate/contracts';
-import type { UploadPart } from '@/platform/types';
+import type { AppPlatform } from '@/platform/types';
 import { apiClient } from './apiClient';
 
 export async function getCourierRun(signal: AbortSignal): Promise<CourierRun> {
@@ -17,12 +17,13 @@ export async function startDelivery(orderId: string): Promise<CourierOrder> {
 }
 
 export async function uploadProofPhoto(
+  platform: Pick<AppPlatform, 'appendPhoto'>,
   orderId: string,
-  photo: UploadPart,
+  photoUri: string,
 ): Promise<CourierOrder> {
   const url = `/courier/orders/${orderId}/photo`;
   const form = new FormData();
-  form.append('photo', photo);
+  await platform.appendPhoto(form, 'photo', photoUri);
   return (await apiClient.post<CourierOrder>(url, form)).data;
 }
 

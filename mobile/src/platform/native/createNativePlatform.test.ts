@@ -16,8 +16,13 @@ test('cacheStorage returns a stored value until removeItem', async () => {
   expect(await platform.cacheStorage.getItem('key')).toBeNull();
 });
 
-test('createUploadPart references the photo as a JPEG file', async () => {
-  expect(await platform.createUploadPart('file:///cache/1.jpg')).toEqual({
+test('appendPhoto references the photo as a JPEG file', async () => {
+  const form = new FormData();
+  const appendSpy = jest.spyOn(form, 'append');
+
+  await platform.appendPhoto(form, 'photo', 'file:///cache/1.jpg');
+
+  expect(appendSpy).toHaveBeenCalledWith('photo', {
     uri: 'file:///cache/1.jpg',
     name: 'photo.jpg',
     type: 'image/jpeg',

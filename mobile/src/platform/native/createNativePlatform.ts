@@ -27,8 +27,10 @@ export function createNativePlatform(
     camera,
     CourierMap,
     TimePicker,
-    createUploadPart: uri =>
-      Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+    appendPhoto: (form, fieldName, uri) => {
+      form.append(fieldName, { uri, name: 'photo.jpg', type: 'image/jpeg' });
+      return Promise.resolve();
+    },
     openSystemSettings: () => Linking.openSettings(),
   };
 }
