@@ -2,7 +2,7 @@ import type { Preferences } from '@noonplate/contracts';
 import { type Allergen, ALLERGENS } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { Notice } from '@/components/feedback/Notice';
+import { SharedKitchenNotice } from '@/components/dish/SharedKitchenNotice';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ALLERGEN_LABELS } from '@/constants/labels';
 import type { PreferenceValues } from '@/utils/preferenceForm';
@@ -81,11 +81,7 @@ export function AllergyFields({
           },
         ]}
       />
-      <Notice
-        tone="warning"
-        icon="info"
-        message="Our kitchens handle all nine allergens, so traces are possible."
-      />
+      <SharedKitchenNotice />
       <FoodTermsField
         control={control}
         name="otherAllergies"

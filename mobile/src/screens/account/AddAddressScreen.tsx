@@ -1,15 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { AddressFields } from '@/components/address/AddressFields';
 import { FormSubmit } from '@/components/forms/FormSubmit';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { DiscardSheet } from '@/components/modals/DiscardSheet';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useSaveAddress } from '@/hooks/useAddresses';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -26,13 +22,6 @@ export function AddAddressScreen(): ReactElement {
     defaultValues: createAddressValues(user.zip),
   });
   const submitForm = useFormSubmit(form, saveAddress);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
-    setBlockedAction(data.action),
-  );
 
   useEffect(() => {
     if (isSaved) {
@@ -54,19 +43,10 @@ export function AddAddressScreen(): ReactElement {
         />
       }>
       <AddressFields form={form} />
-      <ConfirmSheet
-        isVisible={blockedAction !== null}
+      <DiscardSheet
+        hasUnsavedInput={form.formState.isDirty && !isSaved}
         title="Discard this address?"
         message="What you entered hasn't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={() => {
-          setBlockedAction(null);
-          if (blockedAction) {
-            navigation.dispatch(blockedAction);
-          }
-        }}
-        onClose={() => setBlockedAction(null)}
       />
     </ScreenLayout>
   );
