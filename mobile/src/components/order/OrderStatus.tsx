@@ -22,18 +22,18 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
   const openTracking = (): void =>
     navigation.navigate('Tracking', { orderId: order.id });
+  const isPaid = order.paymentStatus === 'paid';
   const arrivalMessage = `Delivery window: ${formatTimeWindow(order.address.windowStart, order.address.windowEnd)}`;
 
   if (order.state === 'failed') {
     return (
       <Notice
         tone="error"
-        title={
-          order.paymentStatus === 'paid'
-            ? "This meal didn't reach you"
-            : 'No meal is coming'
-        }
+        title={isPaid ? "This meal didn't reach you" : 'No meal is coming'}
         message={formatFailureMessage(order)}
+        action={
+          isPaid ? { label: 'Details', onPress: openTracking } : undefined
+        }
       />
     );
   }
@@ -62,7 +62,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
       </>
     );
   }
-  if (order.paymentStatus !== 'paid') {
+  if (!isPaid) {
     return (
       <Notice
         icon="clock"
