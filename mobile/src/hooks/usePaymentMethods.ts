@@ -30,7 +30,7 @@ export function useIsCardPaymentAvailable(): boolean {
 }
 
 /** Moves an error of `providerToken` to the card field that caused it. */
-function toCardFieldError(error: unknown): unknown {
+function convertToCardFieldError(error: unknown): unknown {
   if (!(error instanceof ApiError) || !error.fields.providerToken) {
     return error;
   }
@@ -59,7 +59,7 @@ export function useAddCard(): (card: CardInput) => Promise<void> {
     try {
       await createPaymentMethod({ providerToken });
     } catch (error) {
-      throw toCardFieldError(error);
+      throw convertToCardFieldError(error);
     }
     await queryClient.invalidateQueries({
       queryKey: PAYMENT_METHODS_QUERY_KEY,

@@ -29,7 +29,7 @@ export function createAddressValues(zip: string | null): AddressValues {
   };
 }
 
-export function toAddressValues(address: AddressRequest): AddressValues {
+export function convertToAddressValues(address: AddressRequest): AddressValues {
   return {
     label: address.label,
     street: address.street,
@@ -44,7 +44,7 @@ export function toAddressValues(address: AddressRequest): AddressValues {
 // The server collapses whitespace when it saves an address.
 function serializeAddress(address: AddressRequest): string {
   return JSON.stringify(
-    Object.values(toAddressValues(address)).map(value =>
+    Object.values(convertToAddressValues(address)).map(value =>
       value.replace(/\s+/g, ' '),
     ),
   );

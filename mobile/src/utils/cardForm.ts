@@ -76,7 +76,7 @@ export function formatExpiry(text: string): string {
 }
 
 /** `values` must have passed `cardSchema`. */
-export function toCardInput({ number, expiry, cvc }: CardValues): CardInput {
+export function buildCardInput({ number, expiry, cvc }: CardValues): CardInput {
   const { month, year } = parseExpiry(expiry);
   return {
     number: removeSeparators(number),

@@ -54,7 +54,7 @@ export const preferenceSchema = object({
 });
 export type PreferenceValues = InferType<typeof preferenceSchema>;
 
-export function toPreferenceValues(
+export function createPreferenceValues(
   preferences: Preferences | null,
 ): PreferenceValues {
   return {
@@ -68,7 +68,7 @@ export function toPreferenceValues(
   };
 }
 
-export function toPreferencesRequest(
+export function buildPreferencesRequest(
   values: PreferenceValues,
 ): PreferencesRequest {
   return {

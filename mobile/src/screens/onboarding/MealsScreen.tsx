@@ -4,7 +4,7 @@ import { MealFields } from '@/components/preferences/MealFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSavePreferences } from '@/hooks/usePreferences';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
-import { toPreferencesRequest } from '@/utils/preferenceForm';
+import { buildPreferencesRequest } from '@/utils/preferenceForm';
 import { useOnboarding } from './OnboardingContext';
 import { StepLayout } from './StepLayout';
 
@@ -14,7 +14,7 @@ export function MealsScreen({
   const { preferenceForm: form } = useOnboarding();
   const savePreferences = useSavePreferences();
   const submitForm = useFormSubmit(form, async values => {
-    await savePreferences.mutateAsync(toPreferencesRequest(values));
+    await savePreferences.mutateAsync(buildPreferencesRequest(values));
     navigation.navigate('Address');
   });
 

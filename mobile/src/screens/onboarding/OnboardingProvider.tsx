@@ -11,10 +11,13 @@ import { usePreferences } from '@/hooks/usePreferences';
 import {
   addressSchema,
   createAddressValues,
-  toAddressValues,
+  convertToAddressValues,
 } from '@/utils/addressForm';
 import { cardSchema, EMPTY_CARD_VALUES } from '@/utils/cardForm';
-import { preferenceSchema, toPreferenceValues } from '@/utils/preferenceForm';
+import {
+  preferenceSchema,
+  createPreferenceValues,
+} from '@/utils/preferenceForm';
 import { scheduleSchema, WORKWEEK_DAYS } from '@/utils/schedule';
 import { OnboardingContext } from './OnboardingContext';
 import { SignOutButton } from './SignOutButton';
@@ -36,13 +39,13 @@ function FormsProvider({
     resolver: yupResolver(preferenceSchema),
     mode: 'onTouched',
     // A newer stored version replaces the form's values, so an old form cannot remove an allergen.
-    values: toPreferenceValues(savedPreferences),
+    values: createPreferenceValues(savedPreferences),
     resetOptions: { keepErrors: true },
   });
   const addressForm = useForm({
     resolver: yupResolver(addressSchema),
     defaultValues: initialAddress
-      ? toAddressValues(initialAddress)
+      ? convertToAddressValues(initialAddress)
       : createAddressValues(user.zip),
   });
   const cardForm = useForm({

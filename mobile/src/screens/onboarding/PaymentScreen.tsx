@@ -12,7 +12,7 @@ import {
   usePaymentMethods,
 } from '@/hooks/usePaymentMethods';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
-import { toCardInput } from '@/utils/cardForm';
+import { buildCardInput } from '@/utils/cardForm';
 import { useOnboarding } from './OnboardingContext';
 import { StepLayout } from './StepLayout';
 
@@ -25,7 +25,7 @@ export function PaymentScreen({
   const addCard = useAddCard();
   const savedCard = paymentMethodsQuery.data?.find(card => card.isDefault);
   const submitForm = useFormSubmit(form, async values => {
-    await addCard(toCardInput(values));
+    await addCard(buildCardInput(values));
     form.reset();
     navigation.navigate('Consent');
   });
