@@ -1,9 +1,8 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { getButton, getField } from './support/locators';
 import {
   expectStep,
   fillFields,
-  getButton,
-  getField,
   goToStep,
   submitSignIn,
 } from './support/onboardingSteps';

@@ -1,10 +1,10 @@
 import { expect, openApp, saveScreenshot, test } from './support';
+import { getButton } from './support/locators';
 import {
   advanceToConsent,
   completeAddress,
   completeConsent,
   completePayment,
-  getButton,
   goToStep,
 } from './support/onboardingSteps';
 

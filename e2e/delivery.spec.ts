@@ -7,10 +7,10 @@ import {
   saveScreenshot,
   setDeviceSettings,
 } from './support';
+import { getButton } from './support/locators';
 import {
   deliverOrder,
   expectProofPhoto,
-  getButton,
   openStop,
   openTracking,
   startStop,
@@ -147,6 +147,12 @@ test('a failed delivery needs a reason and a confirmation, and is refunded to th
   await expect(getButton(customerPage, 'Rate meal')).toBeHidden();
   await saveScreenshot(customerPage, 'tracking-failed');
   expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);
+
+  await getButton(customerPage, 'Back').click();
+  await getButton(customerPage, 'Details').click();
+  await expect(
+    customerPage.getByRole('heading', { name: 'Not delivered' }),
+  ).toBeVisible();
 });
 
 test('denied location blocks Start until the permission is granted', async ({

@@ -1,9 +1,9 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { getButton } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
   deliverOrder,
   expectProofPhoto,
-  getButton,
   openTracking,
 } from './support/deliverySteps';
 import {

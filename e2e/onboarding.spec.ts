@@ -1,4 +1,5 @@
 import { expect, openApp, saveScreenshot, test } from './support';
+import { getButton, getField } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
   completeAddress,
@@ -8,8 +9,6 @@ import {
   completeSignUp,
   expectStep,
   fillFields,
-  getButton,
-  getField,
   goToStep,
   submitSignIn,
 } from './support/onboardingSteps';

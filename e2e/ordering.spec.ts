@@ -7,13 +7,10 @@ import {
   test,
   type TestSession,
 } from './support';
+import { getButton } from './support/locators';
 import { listSeedDishes } from './support/seedDishes';
 
 const TILE_NAMES = ['Swap', 'Address', 'Skip today', 'Cancel'];
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getAlternatives(page: Page) {
   return page.getByRole('dialog').getByRole('button', { name: /\d+ cal/ });

@@ -1,11 +1,8 @@
 import type { Order } from '@noonplate/contracts';
 import { expect, type Page } from '@playwright/test';
 import { saveScreenshot } from './appPage';
+import { getButton } from './locators';
 import type { TestSession } from './testAccounts';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Opens the stop of `order` from the run list. */
 export async function openStop(page: Page, courier: TestSession, order: Order) {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_CARD_NUMBERS } from '../../dev/client/testCards';
+import { getButton, getField } from './locators';
 
 export const NEW_CUSTOMER = {
   name: 'Riley Chen',
@@ -8,15 +9,6 @@ export const NEW_CUSTOMER = {
   zip: '10118',
   referralCode: '',
 };
-
-// Role locators exclude the inactive screens that a stack keeps mounted.
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** `values` is keyed by field label. */
 export async function fillFields(page: Page, values: Record<string, string>) {
