@@ -9,6 +9,7 @@ export * from './notifications';
 export * from './orders';
 export * from './paymentMethods';
 export * from './photos';
+export * from './planChanges';
 export * from './preferences';
 export * from './ratings';
 export * from './schedule';

@@ -20,6 +20,8 @@ export const Order = Type.Object({
   date: LocalDate,
   state: Type.Enum(ORDER_STATES),
   skipReason: Nullable(Type.Enum(SKIP_REASONS)),
+  /** True on a `no_safe_meal` or `sold_out` day for which a dish has since become available. */
+  hasAvailableDish: Type.Boolean(),
   failReason: Nullable(Type.Enum(FAIL_REASONS)),
   cutoffAt: Instant,
   /** Abbreviation of the address's zone, such as "ET". */
@@ -76,6 +78,7 @@ export const Alternative = Type.Object({
 export type Alternative = Static<typeof Alternative>;
 
 export const SwapRequest = Type.Object({ dishId: Id });
+export const OrderQuantityRequest = Type.Object({ quantity: Quantity });
 export const OrderAddressRequest = Type.Object({ addressId: Id });
 
 /** How the order would be paid with the current balances. */

@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
 import { Id, Instant, LocalDate, Nullable, Quantity } from './common';
+import { PAUSE_REASONS } from './constants';
 
 export const ScheduleDay = Type.Object({
   /** 1 is Monday, 7 is Sunday. */
@@ -14,10 +15,30 @@ export const ScheduleRequest = Type.Object({
 });
 export type ScheduleRequest = Static<typeof ScheduleRequest>;
 
+export const ScheduleDaysRequest = Type.Object({
+  days: ScheduleRequest.properties.days,
+});
+
+export const PauseRequest = Type.Object({
+  /** Defaults to today. An order past its cutoff is not affected. */
+  startDate: Type.Optional(LocalDate),
+  /** The last paused date. Omit it to pause until resumed. */
+  endDate: Type.Optional(Nullable(LocalDate)),
+});
+export type PauseRequest = Static<typeof PauseRequest>;
+
 export const Schedule = Type.Object({
   days: Type.Array(ScheduleDay),
   startDate: LocalDate,
   consentedAt: Instant,
+  /** The current or upcoming pause. Both dates are paused; a null `endDate` lasts until the customer resumes. */
+  pause: Nullable(
+    Type.Object({
+      startDate: LocalDate,
+      endDate: Nullable(LocalDate),
+      reason: Type.Enum(PAUSE_REASONS),
+    }),
+  ),
 });
 export type Schedule = Static<typeof Schedule>;
 

@@ -79,6 +79,7 @@ export const FAIL_REASONS = [
   ...COURIER_FAIL_REASONS,
   ...PAYMENT_FAIL_REASONS,
   'not_delivered',
+  'allergen_conflict',
 ] as const;
 export type FailReason = (typeof FAIL_REASONS)[number];
 
@@ -122,5 +123,26 @@ export const NOTIFICATION_KINDS = [
   'out_for_delivery',
   'delivered',
   'delivery_failed',
+  'dish_replaced',
+  'dish_available',
+  'allergen_alert',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const PAUSE_REASONS = ['customer'] as const;
+export type PauseReason = (typeof PAUSE_REASONS)[number];
+
+/**
+ * `do_not_eat`: an order past its cutoff conflicts with an allergy. `planned`: a skipped day got a dish.
+ * `dish_available`: the day stays skipped, but can now be ordered.
+ */
+export const ORDER_CHANGE_KINDS = [
+  'do_not_eat',
+  'skipped',
+  'planned',
+  'dish_replaced',
+  'dish_available',
+  'quantity_changed',
+  'address_changed',
+] as const;
+export type OrderChangeKind = (typeof ORDER_CHANGE_KINDS)[number];

@@ -14,6 +14,8 @@ export const ERROR_STATUS_BY_CODE = {
   limit_reached: 409,
   onboarding_incomplete: 409,
   cutoff_passed: 409,
+  destination_cutoff_passed: 409,
+  last_address: 409,
   sold_out: 409,
   dish_ineligible: 409,
   no_safe_meal: 409,

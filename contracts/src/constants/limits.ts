@@ -13,6 +13,7 @@ export const LIMITS = {
   instructionsLength: 300,
   windowMinutes: { min: 60 },
   addressCount: 10,
+  pauseHorizonDays: 365,
   cardCount: 10,
   favoriteCount: 200,
   stars: { min: 1, max: 5 },
