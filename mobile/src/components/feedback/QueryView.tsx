@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/utils/errors';
@@ -6,7 +5,11 @@ import { EmptyView } from './EmptyView';
 import { LoadingView } from './LoadingView';
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: {
+    data: Data | undefined;
+    error: Error | null;
+    refetch: () => Promise<unknown>;
+  };
   children: (data: Data) => ReactNode;
 }
 
