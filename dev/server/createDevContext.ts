@@ -7,6 +7,7 @@ import type { Clock } from '@noonplate/server/providers/types';
 import { getDevSettings } from '../fakes/devTables';
 import { createFakePaymentGateway } from '../fakes/fakePaymentGateway';
 import { createFakePush } from '../fakes/fakePush';
+import { createFakeSmsSender } from '../fakes/fakeSmsSender';
 import { startSmtpListener } from '../fakes/smtpListener';
 import { getPhotoDirectory } from './devDatabase';
 
@@ -35,6 +36,7 @@ export async function createDevContext(
     photoStore: createFilePhotoStore(getPhotoDirectory(databaseUrl)),
     paymentGateway: createFakePaymentGateway(database),
     push: createFakePush(database, clock),
+    smsSender: createFakeSmsSender(database, clock),
     settings: { publicUrl: '', urlSigningSecret, paymentConcurrency: 64 },
   };
   return {

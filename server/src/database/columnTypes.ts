@@ -36,7 +36,7 @@ export interface DishContent extends Omit<
 export type PaymentAttemptStatus =
   'pending' | 'succeeded' | 'declined' | 'abandoned' | 'void';
 export type CardRefundStatus = 'pending' | 'succeeded' | 'rejected';
-export type MessageChannel = 'push' | 'mail';
+export type MessageChannel = 'push' | 'mail' | 'sms';
 export type MessageKind = NotificationKind | 'schedule_terms';
 
 export type AddressColumn = JSONColumnType<DeliveryAddress>;

@@ -51,4 +51,9 @@ export const JOBS: Job[] = [
     intervalSeconds: 1,
     runBatch: context => sendOutboxMessages(context, 'mail'),
   },
+  {
+    name: 'send-sms',
+    intervalSeconds: 1,
+    runBatch: context => sendOutboxMessages(context, 'sms'),
+  },
 ];

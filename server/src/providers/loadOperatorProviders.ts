@@ -7,13 +7,16 @@ export async function loadOperatorProviders(
   modulePath: string | undefined,
   logger: Logger,
 ): Promise<OperatorProviders> {
-  const { paymentGateway = null, push = null } =
-    modulePath === undefined
-      ? {}
-      : ((await import(
-          pathToFileURL(modulePath).href
-        )) as Partial<OperatorProviders>);
-  const providers = { paymentGateway, push };
+  const {
+    paymentGateway = null,
+    push = null,
+    smsSender = null,
+  } = modulePath === undefined
+    ? {}
+    : ((await import(
+        pathToFileURL(modulePath).href
+      )) as Partial<OperatorProviders>);
+  const providers = { paymentGateway, push, smsSender };
   for (const [name, provider] of Object.entries(providers)) {
     if (provider === null)
       logger.warn(

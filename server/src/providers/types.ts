@@ -72,8 +72,21 @@ export interface Push {
   ) => Promise<void>;
 }
 
+export interface Sms {
+  /** E.164. */
+  to: string;
+  text: string;
+  kind: string;
+  userId: string | null;
+}
+
+export interface SmsSender {
+  send: (sms: Sms) => Promise<void>;
+}
+
 /** Services for which the project ships no implementation. Each is null unless the operator supplies it. */
 export interface OperatorProviders {
   paymentGateway: PaymentGateway | null;
   push: Push | null;
+  smsSender: SmsSender | null;
 }

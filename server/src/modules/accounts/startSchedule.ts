@@ -10,7 +10,7 @@ import { shiftDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { insertSchedule, listSchedules } from '../customers/scheduleRepository';
 import { toSchedule, validateScheduleDays } from '../customers/schedules';
-import { enqueueMail } from '../notifications/enqueue';
+import { enqueueMessages } from '../notifications/enqueue';
 import { planOrders } from '../planning/planOrders';
 import { formatScheduleTerms, getScheduleTerms } from './scheduleTerms';
 
@@ -44,14 +44,17 @@ export function startSchedule(
     }
     const schedule = { userId, days, startDate, consentedAt: now };
     await insertSchedule(transaction, schedule);
-    await enqueueMail(
+    await enqueueMessages(
       transaction,
-      {
-        userId,
-        kind: 'schedule_terms',
-        title: 'Your Noonplate meal plan',
-        text: formatScheduleTerms(terms, schedule),
-      },
+      [
+        {
+          channel: 'mail',
+          userId,
+          kind: 'schedule_terms',
+          title: 'Your Noonplate meal plan',
+          text: formatScheduleTerms(terms, schedule),
+        },
+      ],
       now,
     );
     await planOrders(

@@ -14,12 +14,18 @@ export interface NewNotification {
   text: string;
 }
 
-export interface NewMail {
-  userId: string;
+/** `recipient` is an email address or an E.164 number. Mail without it goes to the user's email. */
+type MessageDestination =
+  | { channel: 'mail' | 'sms'; recipient: string; userId: string | null }
+  | { channel: 'mail'; userId: string };
+
+type NewMessage = MessageDestination & {
   kind: MessageKind;
   title: string;
   text: string;
-}
+  /** From this instant the message is dropped unsent. */
+  expiresAt?: Date;
+};
 
 const MAILED_KINDS: ReadonlySet<NotificationKind> = new Set(['payment_failed']);
 
@@ -50,12 +56,14 @@ export async function enqueueNotifications(
   );
 }
 
-export function enqueueMail(
+/** Queues mail and SMS that have no entry in the in-app list. */
+export function enqueueMessages(
   transaction: Transaction,
-  mail: NewMail,
+  messages: NewMessage[],
   now: Date,
 ): Promise<void> {
-  return insertOutboxMessages(transaction, [
-    { ...mail, channel: 'mail', dueAt: now, createdAt: now },
-  ]);
+  return insertOutboxMessages(
+    transaction,
+    messages.map(message => ({ ...message, dueAt: now, createdAt: now })),
+  );
 }

@@ -32,6 +32,7 @@ async function createPushSender(
   );
   // Without a push provider, the in-app list is the only channel and the message is dropped.
   return async ({ userId, kind, orderId, title, text }) => {
+    if (userId === null) return;
     const deviceTokens =
       devicesByUserId.get(userId)?.map(device => device.token) ?? [];
     await push?.send(userId, kind, orderId, { title, text, deviceTokens });
@@ -46,22 +47,35 @@ async function createMailSender(
     await listEmails(database, userIds),
     user => user.id,
   );
-  return ({ userId, kind, orderId, title, text }) =>
-    mailer.send({
-      to: getRequired(usersById, userId).email,
+  return async ({ userId, recipient, kind, orderId, title, text }) => {
+    const to =
+      recipient ??
+      (userId === null ? null : getRequired(usersById, userId).email);
+    if (to === null) return;
+    await mailer.send({
+      to,
       subject: title,
       text,
       headers: {
         'X-Noonplate-Kind': kind,
-        'X-Noonplate-User': userId,
+        ...(userId !== null && { 'X-Noonplate-User': userId }),
         ...(orderId !== null && { 'X-Noonplate-Order': orderId }),
       },
     });
+  };
+}
+
+function createSmsSender({ smsSender }: AppContext): Sender {
+  return async ({ recipient, text, kind, userId }) => {
+    if (recipient !== null)
+      await smsSender?.send({ to: recipient, text, kind, userId });
+  };
 }
 
 const CHANNELS = {
   push: { createSender: createPushSender, concurrency: 50 },
   mail: { createSender: createMailSender, concurrency: 5 },
+  sms: { createSender: createSmsSender, concurrency: 5 },
 } satisfies Record<MessageChannel, unknown>;
 
 /** Sends one batch of due messages, at least once each. Returns the batch size. */
@@ -81,13 +95,16 @@ export async function sendOutboxMessages(
 
   const send = await createSender(
     context,
-    messages.map(message => message.userId),
+    messages.flatMap(message => message.userId ?? []),
   );
   const outcomes = await pMap(
     messages,
     async message => ({
       message,
-      result: await callProvider(logger, channel, () => send(message)),
+      result:
+        message.expiresAt !== null && message.expiresAt <= clock.now()
+          ? 'expired'
+          : await callProvider(logger, channel, () => send(message)),
     }),
     { concurrency },
   );
