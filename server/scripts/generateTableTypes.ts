@@ -27,6 +27,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'preferences.other_allergies': 'StringsColumn',
   'ratings.tags': 'RatingTagsColumn',
   'schedules.days': 'ScheduleDaysColumn',
+  'schedules.pause_reason': 'PauseReason | null',
   'users.role': 'Role',
   'wallet_transactions.type': 'WalletTransactionType',
 };

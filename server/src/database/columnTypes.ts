@@ -14,6 +14,7 @@ export type {
   FailReason,
   NotificationKind,
   OrderState,
+  PauseReason,
   PaymentStatus,
   PickReason,
   Role,

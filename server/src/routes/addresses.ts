@@ -1,8 +1,20 @@
-import { Address, AddressRequest, Page } from '@noonplate/contracts';
+import {
+  Address,
+  AddressRequest,
+  IdParams,
+  Page,
+  PlanChanges,
+  SavedAddress,
+} from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
 import { toSinglePage } from '../database/pagination';
+import {
+  deleteAddress,
+  setDefaultAddress,
+  updateAddress,
+} from '../modules/accounts/addressEdits';
 import { listAddresses } from '../modules/customers/addressRepository';
 import { createAddress } from '../modules/customers/createAddress';
 
@@ -21,5 +33,37 @@ export function registerAddressRoutes(app: App, context: AppContext): void {
       schema: { body: AddressRequest, response: { 200: Address } },
     },
     ({ actor, body }) => createAddress(context.database, actor.id, body),
+  );
+
+  app.put(
+    '/addresses/:id',
+    {
+      config: CUSTOMER,
+      schema: {
+        params: IdParams,
+        body: AddressRequest,
+        response: { 200: SavedAddress },
+      },
+    },
+    ({ actor, params, body }) =>
+      updateAddress(context, actor.id, params.id, body),
+  );
+
+  app.post(
+    '/addresses/:id/default',
+    {
+      config: CUSTOMER,
+      schema: { params: IdParams, response: { 200: SavedAddress } },
+    },
+    ({ actor, params }) => setDefaultAddress(context, actor.id, params.id),
+  );
+
+  app.delete(
+    '/addresses/:id',
+    {
+      config: CUSTOMER,
+      schema: { params: IdParams, response: { 200: PlanChanges } },
+    },
+    ({ actor, params }) => deleteAddress(context, actor.id, params.id),
   );
 }

@@ -4,6 +4,7 @@ import {
   IdParams,
   Order,
   OrderAddressRequest,
+  OrderQuantityRequest,
   Page,
   SwapRequest,
 } from '@noonplate/contracts';
@@ -17,6 +18,7 @@ import { listAlternatives } from '../modules/planning/listAlternatives';
 import {
   cancelOrder,
   changeOrderAddress,
+  changeOrderQuantity,
   confirmOrder,
   skipOrder,
   swapOrder,
@@ -79,5 +81,12 @@ export function registerOrderRoutes(app: App, context: AppContext): void {
     '/orders/:id/cancel',
     { config: CUSTOMER, schema },
     ({ actor, params }) => cancelOrder(context, actor.id, params.id),
+  );
+
+  app.post(
+    '/orders/:id/quantity',
+    { config: CUSTOMER, schema: { ...schema, body: OrderQuantityRequest } },
+    ({ actor, params, body }) =>
+      changeOrderQuantity(context, actor.id, params.id, body.quantity),
   );
 }

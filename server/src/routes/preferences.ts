@@ -1,4 +1,8 @@
-import { Preferences, PreferencesRequest } from '@noonplate/contracts';
+import {
+  Preferences,
+  PreferencesRequest,
+  SavedPreferences,
+} from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
@@ -21,7 +25,7 @@ export function registerPreferenceRoutes(app: App, context: AppContext): void {
     '/preferences',
     {
       config: CUSTOMER,
-      schema: { body: PreferencesRequest, response: { 200: Preferences } },
+      schema: { body: PreferencesRequest, response: { 200: SavedPreferences } },
     },
     ({ actor, body }) => updatePreferences(context, actor.id, body),
   );

@@ -1,7 +1,19 @@
-import { Schedule, ScheduleRequest, ScheduleTerms } from '@noonplate/contracts';
+import {
+  PauseRequest,
+  SavedSchedule,
+  Schedule,
+  ScheduleDaysRequest,
+  ScheduleRequest,
+  ScheduleTerms,
+} from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
+import {
+  changeScheduleDays,
+  pauseSchedule,
+  resumeSchedule,
+} from '../modules/accounts/scheduleEdits';
 import { getScheduleTerms } from '../modules/accounts/scheduleTerms';
 import { startSchedule } from '../modules/accounts/startSchedule';
 import { getSchedule } from '../modules/customers/schedules';
@@ -10,7 +22,7 @@ export function registerScheduleRoutes(app: App, context: AppContext): void {
   app.get(
     '/schedule',
     { config: CUSTOMER, schema: { response: { 200: Schedule } } },
-    ({ actor }) => getSchedule(context.database, actor.id),
+    ({ actor }) => getSchedule(context, actor),
   );
 
   app.get(
@@ -27,5 +39,25 @@ export function registerScheduleRoutes(app: App, context: AppContext): void {
       schema: { body: ScheduleRequest, response: { 200: Schedule } },
     },
     ({ actor, body }) => startSchedule(context, actor.id, body),
+  );
+
+  const response = { 200: SavedSchedule };
+
+  app.put(
+    '/schedule',
+    { config: CUSTOMER, schema: { body: ScheduleDaysRequest, response } },
+    ({ actor, body }) => changeScheduleDays(context, actor, body.days),
+  );
+
+  app.post(
+    '/schedule/pause',
+    { config: CUSTOMER, schema: { body: PauseRequest, response } },
+    ({ actor, body }) => pauseSchedule(context, actor, body),
+  );
+
+  app.post(
+    '/schedule/resume',
+    { config: CUSTOMER, schema: { response } },
+    ({ actor }) => resumeSchedule(context, actor),
   );
 }

@@ -38,6 +38,7 @@ export const accountsMigration = defineMigration([
     timezone VARCHAR(64) NOT NULL COMMENT 'Determines the current date: the zone of the default address, or of the metro for staff.',
     created_at DATETIME(3) NOT NULL,
     deleted_at DATETIME(3) NULL,
+    INDEX (role),
     FOREIGN KEY (referrer_id) REFERENCES users (id),
     FOREIGN KEY (metro_id) REFERENCES metros (id)`,
   ),
@@ -49,6 +50,32 @@ export const accountsMigration = defineMigration([
     expires_at DATETIME(3) NOT NULL,
     INDEX (expires_at),
     FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'verification_codes',
+    `
+    key_hash BINARY(32) NOT NULL PRIMARY KEY COMMENT 'HMAC of the purpose and the recipient.',
+    code_hash BINARY(32) NOT NULL,
+    failure_count SMALLINT NOT NULL,
+    expires_at DATETIME(3) NOT NULL,
+    INDEX (expires_at)`,
+  ),
+  defineTable(
+    'rate_limits',
+    `
+    key_hash BINARY(32) NOT NULL PRIMARY KEY COMMENT 'HMAC of the limit name and its subject.',
+    hit_count INT NOT NULL,
+    expires_at DATETIME(3) NOT NULL,
+    INDEX (expires_at)`,
+  ),
+  defineTable(
+    'waitlist_entries',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    email VARCHAR(512) COLLATE utf8mb4_bin NOT NULL,
+    zip CHAR(5) NOT NULL,
+    created_at DATETIME(3) NOT NULL,
+    UNIQUE zip_email (zip, email)`,
   ),
   defineTable(
     'preferences',
@@ -92,6 +119,9 @@ export const accountsMigration = defineMigration([
     days JSON NOT NULL,
     start_date DATE NOT NULL,
     consented_at DATETIME(3) NOT NULL,
+    pause_start_date DATE NULL,
+    pause_end_date DATE NULL,
+    pause_reason VARCHAR(32) NULL,
     FOREIGN KEY (user_id) REFERENCES users (id)`,
   ),
 ]);

@@ -9,7 +9,7 @@ import { ApiError, createFieldError } from '../../errors';
 import { shiftDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { insertSchedule, listSchedules } from '../customers/scheduleRepository';
-import { toSchedule, validateScheduleDays } from '../customers/schedules';
+import { validateScheduleDays } from '../customers/schedules';
 import { enqueueMessages } from '../notifications/enqueue';
 import { planOrders } from '../planning/planOrders';
 import { formatScheduleTerms, getScheduleTerms } from './scheduleTerms';
@@ -64,6 +64,6 @@ export function startSchedule(
       shiftDate(terms.today, PLANNING_DAY_COUNT),
       now,
     );
-    return toSchedule(schedule);
+    return { days, startDate, consentedAt: now.toISOString(), pause: null };
   });
 }

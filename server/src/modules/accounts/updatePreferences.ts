@@ -1,14 +1,55 @@
-import type { Preferences, PreferencesRequest } from '@noonplate/contracts';
+import type {
+  PreferencesRequest,
+  SavedPreferences,
+} from '@noonplate/contracts';
+import { isEqual } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
+import { findPreferences } from '../customers/preferenceRepository';
 import { savePreferences } from '../customers/savePreferences';
+import {
+  getReplanDate,
+  revalidateOrders,
+  toPlanChanges,
+} from '../planning/revalidateOrders';
 
-export function updatePreferences(
-  { database }: AppContext,
+/** The fields that affect which dish is best. The household size does not. */
+const TASTE_FIELDS = [
+  'diets',
+  'allergens',
+  'otherAllergies',
+  'dislikes',
+  'calorieTarget',
+] as const;
+
+export async function updatePreferences(
+  context: AppContext,
   userId: string,
   request: PreferencesRequest,
-): Promise<Preferences> {
-  return runTransaction(database, transaction =>
-    savePreferences(transaction, userId, request),
+): Promise<SavedPreferences> {
+  const { database, clock } = context;
+  const { preferences, changes } = await runTransaction(
+    database,
+    async transaction => {
+      const previous = await findPreferences(transaction, userId);
+      const saved = await savePreferences(transaction, userId, request);
+      const hasTasteChanged = TASTE_FIELDS.some(
+        field => !isEqual(saved[field], previous?.[field]),
+      );
+      const replanFromDate = hasTasteChanged
+        ? await getReplanDate(transaction, userId, clock.now())
+        : undefined;
+      return {
+        preferences: saved,
+        changes: await revalidateOrders(
+          transaction,
+          [userId],
+          { replanFromDate },
+          userId,
+          clock.now(),
+        ),
+      };
+    },
   );
+  return { ...preferences, ...(await toPlanChanges(context, changes)) };
 }

@@ -1,4 +1,4 @@
-import type { FailReason } from '@noonplate/contracts';
+import { type FailReason, PAYMENT_FAIL_REASONS } from '@noonplate/contracts';
 import { formatDate, formatMoney } from '../../utils/format';
 import type { NewNotification } from '../notifications/enqueue';
 import { getSubtotalCents, type OrderRecord } from '../orders/orderRepository';
@@ -22,6 +22,8 @@ const FAIL_SENTENCES: Record<FailReason, string> = {
   damaged: 'Your meal was damaged on the way.',
   other: 'Something went wrong on the way.',
   not_delivered: "Your meal didn't reach you.",
+  allergen_conflict:
+    "It contains something you're allergic to, so we stopped the delivery. If it still reaches you, don't eat it.",
 };
 
 export function buildPaidNotification(order: OrderRecord): NewNotification {
@@ -47,22 +49,43 @@ export function buildCutoffSkipNotification(
   };
 }
 
+export function buildDoNotEatNotification(
+  order: OrderRecord,
+  text: string,
+): NewNotification {
+  return {
+    userId: order.userId,
+    orderId: order.id,
+    kind: 'allergen_alert',
+    title: "Do not eat today's meal",
+    text,
+  };
+}
+
 export function buildFailureNotification(
   order: OrderRecord,
   reason: FailReason,
-  isPaymentFailure: boolean,
 ): NewNotification {
+  const recipient = { userId: order.userId, orderId: order.id };
+  if (PAYMENT_FAIL_REASONS.some(paymentReason => paymentReason === reason)) {
+    return {
+      ...recipient,
+      kind: 'payment_failed',
+      title: "Your payment didn't go through",
+      text: `${FAIL_SENTENCES[reason]} No meal is coming on ${formatDate(order.date)}.`,
+    };
+  }
   const refundSentence =
     order.paymentStatus === 'paid'
       ? `We put ${formatMoney(getSubtotalCents(order))} back in your wallet.`
       : "You weren't charged.";
-  return {
-    userId: order.userId,
-    orderId: order.id,
-    kind: isPaymentFailure ? 'payment_failed' : 'delivery_failed',
-    title: isPaymentFailure
-      ? "Your payment didn't go through"
-      : "We couldn't deliver your meal",
-    text: `${FAIL_SENTENCES[reason]} ${isPaymentFailure ? `No meal is coming on ${formatDate(order.date)}.` : refundSentence}`,
-  };
+  const text = `${FAIL_SENTENCES[reason]} ${refundSentence}`;
+  return reason === 'allergen_conflict'
+    ? buildDoNotEatNotification(order, text)
+    : {
+        ...recipient,
+        kind: 'delivery_failed',
+        title: "We couldn't deliver your meal",
+        text,
+      };
 }

@@ -1,4 +1,4 @@
-import { type FailReason, PAYMENT_FAIL_REASONS } from '@noonplate/contracts';
+import type { FailReason } from '@noonplate/contracts';
 import { partition } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -81,11 +81,7 @@ export async function failOrders(
   await enqueueNotifications(
     transaction,
     failures.map(({ order, reason }) =>
-      buildFailureNotification(
-        order,
-        reason,
-        PAYMENT_FAIL_REASONS.some(paymentReason => paymentReason === reason),
-      ),
+      buildFailureNotification(order, reason),
     ),
     now,
   );

@@ -5,12 +5,12 @@ import { getRequired, indexBy } from '../../utils/collections';
 import { toInstant } from '../../utils/time';
 import { listDishesBy } from '../catalog/dishRepository';
 import { isDishEligible } from '../catalog/findDishConflicts';
-import { listAddresses } from '../customers/addressRepository';
 import { listPreferences } from '../customers/preferenceRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import {
   claimOrdersPastCutoff,
   getSubtotalCents,
+  listOrderAddresses,
   type OrderPatch,
   type OrderRecord,
 } from '../orders/orderRepository';
@@ -55,9 +55,12 @@ async function validateOrders(
     await listPreferences(transaction, userIds),
     preferences => preferences.userId,
   );
-  const addressesById = indexBy(
-    await listAddresses(transaction, userIds),
-    address => address.id,
+  const addressesByOrderId = indexBy(
+    await listOrderAddresses(
+      transaction,
+      orders.map(order => order.id),
+    ),
+    address => address.orderId,
   );
   const dishesById = indexBy(
     await listDishesBy(
@@ -70,7 +73,10 @@ async function validateOrders(
 
   const result: ValidatedOrders = { accepted: [], rejected: [] };
   for (const order of orders) {
-    const address = getRequired(addressesById, order.addressId);
+    const { revisionId, content: address } = getRequired(
+      addressesByOrderId,
+      order.id,
+    );
     const dish = getRequired(dishesById, order.dishId);
     if (
       differenceInMinutes(
@@ -89,7 +95,7 @@ async function validateOrders(
     } else {
       result.accepted.push({
         order,
-        addressRevisionId: address.revisionId,
+        addressRevisionId: revisionId,
         dishRevisionId: dish.revisionId,
       });
     }

@@ -1,4 +1,5 @@
 import type { Address, DeliveryAddress } from '@noonplate/contracts';
+import { sql } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
@@ -65,4 +66,45 @@ export async function listMetroCustomerIds(
     .limit(limit)
     .execute();
   return [...new Set(rows.map(row => row.userId))];
+}
+
+export async function reviseAddress(
+  database: Database,
+  address: AddressRecord,
+  metroId: string,
+  content: DeliveryAddress,
+): Promise<AddressRecord> {
+  const revisionId = await insertRow(database, 'addressRevisions', {
+    userId: address.userId,
+    content: JSON.stringify(content),
+  });
+  await database
+    .updateTable('addresses')
+    .set({ metroId, revisionId })
+    .where('id', '=', address.id)
+    .execute();
+  return { ...address, ...content, metroId, revisionId };
+}
+
+export async function markAddressDeleted(
+  database: Database,
+  addressId: string,
+  deletedAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('addresses')
+    .set({ deletedAt, isDefault: false })
+    .where('id', '=', addressId)
+    .execute();
+}
+
+export async function markAddressDefault(
+  database: Database,
+  { id, userId }: AddressRecord,
+): Promise<void> {
+  await database
+    .updateTable('addresses')
+    .set({ isDefault: sql`id = ${id}` })
+    .where('userId', '=', userId)
+    .execute();
 }

@@ -1,4 +1,4 @@
-import type { OrderState } from '@noonplate/contracts';
+import type { DeliveryAddress, OrderState } from '@noonplate/contracts';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { sql } from 'kysely';
 import { insertRows, updateRows } from '../../database/batchWrites';
@@ -128,5 +128,59 @@ export function listOrderEvents(
     .selectAll()
     .where('orderId', '=', orderId)
     .orderBy('id')
+    .execute();
+}
+
+export function lockOrdersFromDate(
+  transaction: Transaction,
+  userIds: string[],
+  firstDate: string,
+): Promise<OrderRecord[]> {
+  return transaction
+    .selectFrom('orders')
+    .selectAll()
+    .where('userId', 'in', toIdList(userIds))
+    .where('date', '>=', firstDate)
+    .forUpdate()
+    .execute();
+}
+
+/** Pins an address's revision on the orders past their cutoff that the cutoff job has not locked. */
+export async function pinAddressRevision(
+  transaction: Transaction,
+  address: { id: string; userId: string; revisionId: string },
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('orders')
+    .set({ addressRevisionId: address.revisionId })
+    .where('userId', '=', address.userId)
+    .where('addressId', '=', address.id)
+    .where('addressRevisionId', 'is', null)
+    .where('cutoffAt', '<=', now)
+    .execute();
+}
+
+/** Returns the address revision that each order shows. */
+export function listOrderAddresses(
+  database: Database,
+  orderIds: string[],
+): Promise<
+  { orderId: string; revisionId: string; content: DeliveryAddress }[]
+> {
+  return database
+    .selectFrom('orders')
+    .innerJoin('addresses', 'addresses.id', 'orders.addressId')
+    .innerJoin('addressRevisions', join =>
+      join.on('addressRevisions.id', '=', builder =>
+        builder.fn.coalesce('orders.addressRevisionId', 'addresses.revisionId'),
+      ),
+    )
+    .select([
+      'orders.id as orderId',
+      'addressRevisions.id as revisionId',
+      'content',
+    ])
+    .where('orders.id', 'in', toIdList(orderIds))
     .execute();
 }

@@ -2,6 +2,7 @@ import type { DeliveryAddress, RatingTag } from '@noonplate/contracts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { DishContent } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
 import type { DB } from '../../database/tables';
 import type { OrderRecord } from './orderRepository';
@@ -79,3 +80,12 @@ export const selectOrderViewsAfterDate = precompileQuery(
       .where('orders.userId', '=', userId)
       .where('orders.date', '>', date),
 );
+
+export function listOrderViews(
+  database: Database,
+  orderIds: string[],
+): Promise<OrderView[]> {
+  return selectOrderViews(database)
+    .where('orders.id', 'in', toIdList(orderIds))
+    .execute();
+}

@@ -5,7 +5,7 @@ import { getTimezoneLabel, toLocalTime } from '../../utils/time';
 import { toDish } from '../catalog/toDish';
 import { getProofPhotoUrl } from '../photos/photoUrls';
 import { getSubtotalCents } from './orderRepository';
-import { getVisibleState } from './orderStates';
+import { getVisibleState, isOrderOpen } from './orderStates';
 import type { OrderView } from './orderViewRepository';
 
 const ORDER_CODE_LENGTH = 4;
@@ -66,6 +66,7 @@ export function toOrder(context: AppContext, view: OrderView): Order {
     date: view.date,
     state: getVisibleState(view, now),
     skipReason: view.skipReason,
+    hasAvailableDish: view.hasAvailableDish && isOrderOpen(view, now),
     failReason: view.failReason,
     cutoffAt: view.cutoffAt.toISOString(),
     timezoneLabel: getTimezoneLabel(view.address.timezone, now),

@@ -11,6 +11,13 @@ import { NO_DISH } from '../orders/orderWrites';
 import { changeOpenOrder } from './changeOpenOrder';
 import { requireBestDish, requireOrderableDish } from './dishChecks';
 
+const CONFIRMATION = {
+  state: 'confirmed',
+  skipReason: null,
+  hasAvailableDish: false,
+  isRequested: true,
+} as const;
+
 export function swapOrder(
   context: AppContext,
   userId: string,
@@ -28,8 +35,7 @@ export function swapOrder(
         : priceCents;
     return {
       patch: {
-        state: 'confirmed',
-        skipReason: null,
+        ...CONFIRMATION,
         dishId,
         unitPriceCents,
         reason: 'customer_choice',
@@ -53,7 +59,7 @@ export function confirmOrder(
         ? await requireBestDish(openOrder, metroId)
         : { patch: {}, ...(await requireOrderableDish(openOrder, dishId)) };
     return {
-      patch: { ...patch, state: 'confirmed', skipReason: null },
+      patch: { ...patch, ...CONFIRMATION },
       checkedRevisionId,
     };
   });
@@ -104,5 +110,24 @@ export function changeOrderAddress(
     if (!holdsPortions(order.state)) return { patch: { ...patch, ...NO_DISH } };
     const pick = await requireBestDish(openOrder, metroId);
     return { ...pick, patch: { ...patch, ...pick.patch } };
+  });
+}
+
+export function changeOrderQuantity(
+  context: AppContext,
+  userId: string,
+  orderId: string,
+  quantity: number,
+): Promise<Order> {
+  return changeOpenOrder(context, userId, orderId, async openOrder => {
+    const { dishId, state } = openOrder.order;
+    const dishCheck =
+      dishId !== null && holdsPortions(state)
+        ? await requireOrderableDish(openOrder, dishId, quantity)
+        : null;
+    return {
+      patch: { quantity, hasCustomQuantity: true },
+      checkedRevisionId: dishCheck?.checkedRevisionId,
+    };
   });
 }

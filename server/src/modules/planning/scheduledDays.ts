@@ -1,6 +1,7 @@
 import type { SkipReason } from '@noonplate/contracts';
 import { getWeekday } from '../../utils/time';
 import type { AddressRecord } from '../customers/addressRepository';
+import type { ScheduleRecord } from '../customers/scheduleRepository';
 import { computeCutoffTime } from '../orders/orderStates';
 import { listEligibleOptions } from './pickDish';
 import type {
@@ -9,7 +10,7 @@ import type {
   PlanningData,
 } from './planningData';
 
-interface ScheduledDay {
+export interface ScheduledDay {
   address: AddressRecord;
   cutoffAt: Date;
   /** Null on a delivery day. */
@@ -19,6 +20,17 @@ interface ScheduledDay {
 export interface UnplannedDay extends ScheduledDay {
   customer: PlanningCustomer;
   eligibleOptions: MenuOption[];
+}
+
+function isPaused(
+  { pauseStartDate, pauseEndDate }: ScheduleRecord,
+  date: string,
+): boolean {
+  return (
+    pauseStartDate !== null &&
+    date >= pauseStartDate &&
+    date <= (pauseEndDate ?? date)
+  );
 }
 
 /** Returns what the customer's schedule says of a date, or null before it starts. */
@@ -36,7 +48,11 @@ export function resolveScheduledDay(
   return {
     address,
     cutoffAt: computeCutoffTime(date, address.timezone),
-    skipReason: scheduleDay ? null : 'day_off',
+    skipReason: isPaused(schedule, date)
+      ? 'paused'
+      : scheduleDay
+        ? null
+        : 'day_off',
   };
 }
 

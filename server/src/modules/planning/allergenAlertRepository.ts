@@ -1,0 +1,32 @@
+import type { Role } from '@noonplate/contracts';
+import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+
+/** Returns every admin, and the chefs of these metros. */
+export function listAlertedStaff(
+  database: Database,
+  metroIds: string[],
+): Promise<{ id: string; role: Role; metroId: string | null }[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'role', 'metroId'])
+    .where('role', 'in', ['admin', 'chef'])
+    .where(builder =>
+      builder('role', '=', 'admin').or('metroId', 'in', toIdList(metroIds)),
+    )
+    .where('deletedAt', 'is', null)
+    .execute();
+}
+
+export async function listAlertedOrderIds(
+  database: Database,
+  userIds: string[],
+): Promise<Set<string | null>> {
+  const rows = await database
+    .selectFrom('notifications')
+    .select('orderId')
+    .where('userId', 'in', toIdList(userIds))
+    .where('kind', '=', 'allergen_alert')
+    .execute();
+  return new Set(rows.map(row => row.orderId));
+}

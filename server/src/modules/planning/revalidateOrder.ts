@@ -1,0 +1,203 @@
+import type { OrderChangeKind } from '@noonplate/contracts';
+import { ApiError } from '../../errors';
+import { toDayNumber } from '../../utils/time';
+import type { OrderPatch, OrderRecord } from '../orders/orderRepository';
+import { computeCutoffTime, holdsPortions } from '../orders/orderStates';
+import {
+  buildSkipPatch,
+  NO_DISH,
+  type OrderDecision,
+} from '../orders/orderWrites';
+import { hasPortions, listEligibleOptions, pickDish } from './pickDish';
+import type {
+  MenuOption,
+  PlanningCustomer,
+  PlanningData,
+} from './planningData';
+import { resolveScheduledDay, type ScheduledDay } from './scheduledDays';
+
+export interface RevalidationOptions {
+  /** The kitchen caused the change, so a substitute costs at most the old price. */
+  isKitchenEdit?: boolean;
+  /** A pause has just begun, which also skips the dates that the customer ordered. */
+  isPauseStart?: boolean;
+  /** Recommended orders from this date on get a new pick, except the chef's overrides. */
+  replanFromDate?: string | undefined;
+}
+
+export interface Revalidation extends OrderDecision {
+  /** The order lost a dish that it can no longer have. */
+  isDishRevoked?: boolean;
+}
+
+export function isDueForReplanning(
+  order: OrderRecord,
+  { replanFromDate }: RevalidationOptions,
+): boolean {
+  return (
+    replanFromDate !== undefined &&
+    order.date >= replanFromDate &&
+    order.state === 'recommended' &&
+    order.reason !== 'chef_choice'
+  );
+}
+
+/** Follows the schedule unless the customer chose this day's address, or the scheduled address's cutoff has passed. */
+function resolveDestination(
+  order: OrderRecord,
+  customer: PlanningCustomer,
+  day: ScheduledDay,
+  now: Date,
+): Pick<
+  OrderRecord,
+  'addressId' | 'metroId' | 'cutoffAt' | 'hasCustomAddress'
+> {
+  const currentAddress = customer.addresses.find(
+    address => address.id === order.addressId,
+  );
+  const address =
+    currentAddress && (order.hasCustomAddress || now >= day.cutoffAt)
+      ? currentAddress
+      : day.address;
+  const cutoffAt = computeCutoffTime(order.date, address.timezone);
+  if (now >= cutoffAt && holdsPortions(order.state)) {
+    throw new ApiError(
+      'destination_cutoff_passed',
+      `order ${order.id} cannot move to ${address.timezone}, where its cutoff has passed`,
+    );
+  }
+  return {
+    addressId: address.id,
+    metroId: address.metroId,
+    cutoffAt,
+    hasCustomAddress: order.hasCustomAddress && address === currentAddress,
+  };
+}
+
+function revalidatePlannedDish(
+  order: OrderRecord,
+  customer: PlanningCustomer,
+  eligibleOptions: MenuOption[],
+  quantity: number,
+  options: RevalidationOptions,
+): Revalidation {
+  const current = eligibleOptions.find(
+    option => option.dishId === order.dishId,
+  );
+  if (current && !isDueForReplanning(order, options)) {
+    const hasEnough = hasPortions(current, quantity);
+    // A confirmed dish stays, at its old quantity if the new one does not fit.
+    if (
+      hasEnough ||
+      (order.state === 'confirmed' && hasPortions(current, order.quantity))
+    ) {
+      const keptQuantity = hasEnough ? quantity : order.quantity;
+      current.portionsTaken += keptQuantity;
+      return { patch: { quantity: keptQuantity } };
+    }
+  }
+  const { patch, checkedRevisionId } = pickDish(
+    eligibleOptions,
+    customer,
+    order.date,
+    quantity,
+  );
+  if (patch.dishId === order.dishId)
+    patch.unitPriceCents = order.unitPriceCents;
+  else if (options.isKitchenEdit)
+    patch.unitPriceCents = Math.min(patch.unitPriceCents, order.unitPriceCents);
+  return {
+    patch,
+    checkedRevisionId,
+    isDishRevoked:
+      !current || patch.dishId === null || options.isKitchenEdit === true,
+  };
+}
+
+/**
+ * Decides what an open order becomes under the current preferences, addresses, schedule and menu, and updates
+ * the loaded portion counts. Returns `unplanned` for a delivery day that was skipped by the schedule and has no menu.
+ */
+export function revalidateOrder(
+  order: OrderRecord,
+  customer: PlanningCustomer,
+  data: PlanningData,
+  options: RevalidationOptions,
+  now: Date,
+): Revalidation | 'unplanned' {
+  const day = resolveScheduledDay(customer, order.date);
+  if (!day) return { patch: {} };
+  const destination = resolveDestination(order, customer, day, now);
+  const quantity = order.hasCustomQuantity
+    ? order.quantity
+    : customer.preferences.mealsPerDay;
+  const isRequested =
+    order.isRequested && !(options.isPauseStart && day.skipReason === 'paused');
+  const patch: OrderPatch = {
+    ...destination,
+    quantity,
+    isRequested,
+    hasAvailableDish: false,
+  };
+
+  if (order.state === 'cancelled' || order.skipReason === 'customer') {
+    return {
+      patch: {
+        ...patch,
+        ...(destination.metroId !== order.metroId && NO_DISH),
+      },
+    };
+  }
+  const heldOption = data
+    .getMenu(order.metroId, order.date)
+    .find(option => option.dishId === order.dishId);
+  if (heldOption) heldOption.portionsTaken -= order.quantity;
+  if (day.skipReason && !isRequested) {
+    customer.dishIdsByDay.delete(toDayNumber(order.date));
+    return { patch: { ...patch, ...buildSkipPatch(day.skipReason) } };
+  }
+
+  const menu = data.getMenu(destination.metroId, order.date);
+  const eligibleOptions = listEligibleOptions(menu, customer);
+  if (order.skipReason === 'no_safe_meal' || order.skipReason === 'sold_out') {
+    return {
+      patch: {
+        ...patch,
+        hasAvailableDish: eligibleOptions.some(option =>
+          hasPortions(option, quantity),
+        ),
+      },
+    };
+  }
+  if (order.state === 'skipped' && menu.length === 0) return 'unplanned';
+  // A skipped order can have moved to a zone whose cutoff has passed.
+  if (now >= destination.cutoffAt) return { patch };
+  const decision =
+    order.state === 'skipped'
+      ? pickDish(eligibleOptions, customer, order.date, quantity)
+      : revalidatePlannedDish(
+          order,
+          customer,
+          eligibleOptions,
+          quantity,
+          options,
+        );
+  return { ...decision, patch: { ...patch, ...decision.patch } };
+}
+
+/** Returns null for a change that the customer need not see. */
+export function classifyChange(
+  before: OrderRecord,
+  after: OrderRecord,
+): OrderChangeKind | null {
+  if (!holdsPortions(after.state)) {
+    if (holdsPortions(before.state)) return 'skipped';
+    return after.hasAvailableDish && !before.hasAvailableDish
+      ? 'dish_available'
+      : null;
+  }
+  if (!holdsPortions(before.state)) return 'planned';
+  if (after.dishId !== before.dishId) return 'dish_replaced';
+  if (after.quantity !== before.quantity) return 'quantity_changed';
+  return after.addressId === before.addressId ? null : 'address_changed';
+}

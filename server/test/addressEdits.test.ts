@@ -1,0 +1,140 @@
+import { expect, test } from 'vitest';
+import {
+  addTestAddress,
+  buildAddressRequest,
+  createTestCustomer,
+  createTestKitchen,
+  expectError,
+  expectSuccess,
+  getTodayOrder,
+  listWeekOrders,
+  LOS_ANGELES,
+  runJobs,
+  setLocalTime,
+  setUpTestServer,
+} from './support';
+
+const server = setUpTestServer();
+
+test.each([true, false])(
+  'an edit after the cutoff leaves the order and the run at the old street (cutoff job has run: %s)',
+  async hasJobRun => {
+    const { courier } = await createTestKitchen(server);
+    const customer = await createTestCustomer(server);
+    const addressId = await addTestAddress(customer, {
+      label: 'office',
+      street: '5 Old St',
+    });
+    setLocalTime(server, '09:00');
+    await expectSuccess(
+      customer.post(`/orders/${(await getTodayOrder(customer)).id}/address`, {
+        addressId,
+      }),
+    );
+
+    setLocalTime(server, '10:00');
+    if (hasJobRun) await runJobs(server);
+    await expectSuccess(
+      customer.put(
+        `/addresses/${addressId}`,
+        buildAddressRequest({ label: 'office', street: '9 New St' }),
+      ),
+    );
+    await runJobs(server);
+
+    expect((await getTodayOrder(customer)).address.street).toBe('5 Old St');
+    expect(
+      (await expectSuccess(courier.get('/courier/run'))).items[0].address
+        .street,
+    ).toBe('5 Old St');
+  },
+);
+
+test('open orders follow an edit, and the response lists them', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const { changedOrders } = await expectSuccess(
+    customer.put(
+      `/addresses/${customer.addressId}`,
+      buildAddressRequest({ street: '9 New St' }),
+    ),
+  );
+  expect(
+    changedOrders.map(order => [order.change, order.address.street]),
+  ).toEqual(Array(8).fill(['address_changed', '9 New St']));
+});
+
+test('an edit into another metro picks dishes there and moves the cutoff', async () => {
+  await createTestKitchen(server);
+  const { dishes } = await createTestKitchen(server, { location: LOS_ANGELES });
+  const customer = await createTestCustomer(server);
+
+  await expectSuccess(
+    customer.put(
+      `/addresses/${customer.addressId}`,
+      buildAddressRequest({ zip: LOS_ANGELES.zip }),
+    ),
+  );
+
+  expect(await getTodayOrder(customer)).toMatchObject({
+    dishId: dishes[0].id,
+    cutoffAt: '2027-03-08T17:30:00.000Z',
+  });
+});
+
+test("an edit into a zone past its cutoff is refused until today's order is skipped", async () => {
+  await createTestKitchen(server);
+  await createTestKitchen(server, { location: LOS_ANGELES });
+  const customer = await createTestCustomer(server, { zip: LOS_ANGELES.zip });
+  const moveToNewYork = () =>
+    customer.put(`/addresses/${customer.addressId}`, buildAddressRequest());
+  setLocalTime(server, '10:00');
+
+  await expectError(moveToNewYork(), 'destination_cutoff_passed');
+  await expectSuccess(
+    customer.post(`/orders/${(await getTodayOrder(customer)).id}/skip`),
+  );
+  await expectSuccess(moveToNewYork());
+});
+
+test('deleting the default address promotes another and moves the schedule, but not an order past its cutoff', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await expectError(
+    customer.delete(`/addresses/${customer.addressId}`),
+    'last_address',
+  );
+  const officeId = await addTestAddress(customer, { label: 'office' });
+  setLocalTime(server, '09:31');
+
+  await expectSuccess(customer.delete(`/addresses/${customer.addressId}`));
+  await runJobs(server);
+
+  expect((await expectSuccess(customer.get('/addresses'))).items).toMatchObject(
+    [{ id: officeId, isDefault: true }],
+  );
+  expect(
+    (await expectSuccess(customer.get('/schedule'))).days.map(
+      day => day.addressId,
+    ),
+  ).toEqual(Array(7).fill(officeId));
+  expect(
+    (await listWeekOrders(customer)).map(order => order.addressId),
+  ).toEqual(Array(7).fill(officeId));
+  expect(await getTodayOrder(customer)).toMatchObject({
+    paymentStatus: 'paid',
+    address: { label: 'home' },
+  });
+});
+
+test("another customer's address gives 404", async () => {
+  await createTestKitchen(server);
+  const [owner, other] = [
+    await createTestCustomer(server),
+    await createTestCustomer(server),
+  ];
+  const path = `/addresses/${owner.addressId}`;
+  await expectError(other.put(path, buildAddressRequest()), 'not_found');
+  await expectError(other.post(`${path}/default`), 'not_found');
+  await expectError(other.delete(path), 'not_found');
+});
