@@ -20,6 +20,12 @@ export const RatingRequest = Type.Object({
 });
 export type RatingRequest = Static<typeof RatingRequest>;
 
+export const RatingParams = Type.Object({ orderId: Id });
+
+/** An omitted field keeps its value. */
+export const RatingPatch = Type.Partial(Type.Omit(RatingRequest, ['orderId']));
+export type RatingPatch = Static<typeof RatingPatch>;
+
 export const Rating = Type.Object({
   orderId: Id,
   userId: Id,

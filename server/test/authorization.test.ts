@@ -32,6 +32,7 @@ const OWN_ORDER_ROUTES = [
   'POST /orders/:id/cancel',
   'GET /tracking/:id',
   'POST /ratings',
+  'PATCH /ratings/:id',
 ];
 const ASSIGNED_ORDER_ROUTES = [
   'POST /courier/orders/:id/start',
@@ -54,6 +55,8 @@ const ROUTES_BY_ROLE = {
     'GET /schedule',
     'GET /schedule/terms',
     'POST /schedule',
+    'GET /orders',
+    'GET /dishes/:id/reorder-options',
     'GET /favorites',
     'PUT /favorites/:id',
     'DELETE /favorites/:id',

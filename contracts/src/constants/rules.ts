@@ -2,6 +2,8 @@
 export const CUTOFF_LOCAL_TIME = '09:30';
 export const PLANNING_DAY_COUNT = 7;
 export const MAX_ALTERNATIVE_COUNT = 3;
+/** Counted in 24-hour periods from the rating's `createdAt`. */
+export const RATING_EDIT_DAYS = 7;
 
 /** One coin pays one cent, up to this share of the subtotal. */
 export const MAX_COIN_SHARE = 0.5;
@@ -9,3 +11,5 @@ export const COIN_VALIDITY_DAYS = 180;
 
 export const PING_INTERVAL_MS = 15_000;
 export const LOCATION_DELAY_THRESHOLD_MS = 120_000;
+
+export const VERIFICATION_CODE_MINUTES = 10;

@@ -2,6 +2,7 @@ import {
   CUTOFF_LOCAL_TIME,
   type FieldErrorCode,
   LIMITS,
+  RATING_EDIT_DAYS,
 } from '@noonplate/contracts/constants';
 import type { ApiErrorCode } from '@/types/ApiError';
 import { formatLocalTime } from '@/utils/localTime';
@@ -20,12 +21,18 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   photo_url_invalid: 'This photo link has expired. Refresh to see it again.',
   not_found: "We couldn't find that. It may have been removed.",
   email_taken: 'That email already has an account. Try signing in.',
+  phone_taken: 'That number already has an account. Try signing in.',
+  last_sign_in_method: 'Set a password first, so you can still sign in.',
+  sms_unavailable: "We can't send text messages right now. Use your email.",
+  zip_already_served: 'Good news: we deliver there now. Go back to sign up.',
   zip_not_served: "We don't deliver to that ZIP code yet.",
   stale_version:
     'This was changed on another device. Review the latest and save again.',
   limit_reached: "You can't add any more. Remove one first.",
   onboarding_incomplete: 'Finish setting up your account first.',
   cutoff_passed: `It's past ${formatLocalTime(CUTOFF_LOCAL_TIME)}, so this meal can't be changed.`,
+  destination_cutoff_passed: `Today's meal would move to an address where it's already past ${formatLocalTime(CUTOFF_LOCAL_TIME)}. Skip today's meal first, or wait until it's locked.`,
+  last_address: 'This is your only address. Add another before you delete it.',
   sold_out: 'That dish just sold out. Please pick another.',
   dish_ineligible:
     "That dish doesn't fit your diet, allergies or dislikes. Please pick another.",
@@ -35,10 +42,11 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_state: "This order has changed, so that's no longer possible.",
   photo_required: 'Take a photo before you mark this delivered.',
   already_rated: "You've already rated this meal.",
+  rating_edit_expired: `A rating can only be changed for ${RATING_EDIT_DAYS} days.`,
   payments_unavailable:
     "Card payments aren't available right now. Please try again later.",
   payload_too_large: "That's too large to send.",
-  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  rate_limited: 'Too many attempts. Please try again later.',
   internal_error: 'Something went wrong on our end. Please try again.',
   service_unavailable:
     'Noonplate is briefly unavailable. Please try again in a moment.',

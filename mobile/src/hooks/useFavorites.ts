@@ -1,31 +1,41 @@
+import type { Favorite } from '@noonplate/contracts';
 import {
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import {
   addFavorite,
   listFavorites,
   removeFavorite,
 } from '@/services/favoriteService';
+import { WEEK_QUERY_KEY } from './useOrders';
 
 const FAVORITES_QUERY_KEY = ['favorites'] as const;
+// Every mounted FavoriteButton observes the query, so without this each list row would refetch it.
+const FAVORITES_STALE_TIME_MS = 10_000;
 
 interface FavoriteChange {
   dishId: string;
   isFavorite: boolean;
 }
 
-/** False until the favorites have loaded. */
-export function useIsFavorite(dishId: string): boolean {
-  const { data } = useQuery({
+export function useFavorites(): UseQueryResult<Favorite[]> {
+  return useQuery({
     queryKey: FAVORITES_QUERY_KEY,
     queryFn: listFavorites,
-    select: favorites => favorites.some(favorite => favorite.dishId === dishId),
+    staleTime: FAVORITES_STALE_TIME_MS,
     meta: { isPersisted: true },
   });
-  return data ?? false;
+}
+
+/** False until the favorites have loaded. */
+export function useIsFavorite(dishId: string): boolean {
+  return (
+    useFavorites().data?.some(favorite => favorite.dishId === dishId) ?? false
+  );
 }
 
 export function useSetFavorite(): UseMutationResult<
@@ -37,7 +47,10 @@ export function useSetFavorite(): UseMutationResult<
   return useMutation({
     mutationFn: ({ dishId, isFavorite }) =>
       isFavorite ? addFavorite(dishId) : removeFavorite(dishId),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: FAVORITES_QUERY_KEY }),
+    onSuccess: () => {
+      // The server re-plans the week's recommendations.
+      void queryClient.invalidateQueries({ queryKey: WEEK_QUERY_KEY });
+      return queryClient.invalidateQueries({ queryKey: FAVORITES_QUERY_KEY });
+    },
   });
 }

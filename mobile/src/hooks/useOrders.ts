@@ -21,7 +21,7 @@ import {
   listAlternatives,
   type OrderAction,
 } from '@/services/orderService';
-import { showErrorToast } from '@/store/toasts';
+import { showRetryableErrorToast } from '@/store/toasts';
 
 /** The prefix of every query whose data depends on an order. */
 export const ORDERS_QUERY_KEY = ['orders'] as const;
@@ -91,16 +91,18 @@ export function useDayMutation<Result extends Day, Variables>(
   onSuccess?: (day: Result) => void,
 ): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
-  return useMutation<Result, Error, Variables>({
+  const mutation: UseMutationResult<Result, Error, Variables> = useMutation({
     mutationFn,
     onSuccess: day => {
       updateCachedDay(queryClient, day);
       onSuccess?.(day);
     },
-    onError: showErrorToast,
+    onError: (error, variables) =>
+      showRetryableErrorToast(error, () => mutation.mutate(variables)),
     // Not awaited: an offline refetch stays pending until reconnection.
     onSettled: () => void invalidateOrders(queryClient),
   });
+  return mutation;
 }
 
 export function useChangeOrder(

@@ -31,8 +31,10 @@ export function usePagedQuery<Item>({
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage(pageParam ?? undefined, signal),
+    // Unlike undefined, null is unchanged by JSON persistence.
+    initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
   });

@@ -26,10 +26,14 @@ export function useServerNow(intervalMs?: number): number {
   return nowMs;
 }
 
-/** Whether server time has reached `timeMs`. Renders the caller again only when the result changes. */
+/** Calls `select` every second, and renders the caller again only when its result changes. */
+export function useServerTimeSelector<Value extends boolean | number | string>(
+  select: (nowMs: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribeToClock, () => select(getServerNowMs()));
+}
+
+/** Whether server time has reached `timeMs`. */
 export function useHasTimePassed(timeMs: number): boolean {
-  return useSyncExternalStore(
-    subscribeToClock,
-    () => getServerNowMs() >= timeMs,
-  );
+  return useServerTimeSelector(nowMs => nowMs >= timeMs);
 }

@@ -3,14 +3,22 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
+import { PlanChangesSheet } from '@/components/schedule/PlanChangesSheet';
 import { AccountScreen } from '@/screens/account/AccountScreen';
-import { AddAddressScreen } from '@/screens/account/AddAddressScreen';
+import { FavoritesScreen } from '@/screens/history/FavoritesScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { OrderDetailScreen } from '@/screens/history/OrderDetailScreen';
 import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
 import { DayScreen } from '@/screens/orders/DayScreen';
 import { RateMealScreen } from '@/screens/orders/RateMealScreen';
 import { TodayScreen } from '@/screens/orders/TodayScreen';
 import { TrackingScreen } from '@/screens/orders/TrackingScreen';
 import { WeekScreen } from '@/screens/orders/WeekScreen';
+import { AddAddressScreen } from '@/screens/plan/AddAddressScreen';
+import { AddressesScreen } from '@/screens/plan/AddressesScreen';
+import { DeliveryDaysScreen } from '@/screens/plan/DeliveryDaysScreen';
+import { EditAddressScreen } from '@/screens/plan/EditAddressScreen';
+import { PreferencesScreen } from '@/screens/plan/PreferencesScreen';
 import type { CustomerStackParams, CustomerTabParams } from './customerRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
 
@@ -20,6 +28,7 @@ const Tab = createBottomTabNavigator<CustomerTabParams>();
 const TAB_ICONS: Record<keyof CustomerTabParams, IconName> = {
   Today: 'sun',
   Week: 'calendar',
+  History: 'clock',
   Account: 'user',
 };
 
@@ -30,6 +39,7 @@ function CustomerTabs(): ReactElement {
       tabBar={props => <TabBar {...props} icons={TAB_ICONS} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Week" component={WeekScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
@@ -37,13 +47,22 @@ function CustomerTabs(): ReactElement {
 
 export function CustomerNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={CustomerTabs} />
-      <Stack.Screen name="Day" component={DayScreen} />
-      <Stack.Screen name="Checkout" component={CheckoutScreen} />
-      <Stack.Screen name="Tracking" component={TrackingScreen} />
-      <Stack.Screen name="RateMeal" component={RateMealScreen} />
-      <Stack.Screen name="AddAddress" component={AddAddressScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={CustomerTabs} />
+        <Stack.Screen name="Day" component={DayScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Tracking" component={TrackingScreen} />
+        <Stack.Screen name="RateMeal" component={RateMealScreen} />
+        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+        <Stack.Screen name="Favorites" component={FavoritesScreen} />
+        <Stack.Screen name="DeliveryDays" component={DeliveryDaysScreen} />
+        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen name="Addresses" component={AddressesScreen} />
+        <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+        <Stack.Screen name="AddAddress" component={AddAddressScreen} />
+      </Stack.Navigator>
+      <PlanChangesSheet />
+    </>
   );
 }

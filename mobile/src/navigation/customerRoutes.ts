@@ -11,6 +11,7 @@ import type {
 export type CustomerTabParams = {
   Today: undefined;
   Week: undefined;
+  History: undefined;
   Account: undefined;
 };
 
@@ -20,7 +21,13 @@ export type CustomerStackParams = {
   Checkout: { orderId: string };
   Tracking: { orderId: string };
   RateMeal: { orderId: string };
+  OrderDetail: { orderId: string };
+  Favorites: undefined;
+  DeliveryDays: undefined;
+  Preferences: undefined;
+  Addresses: undefined;
   AddAddress: undefined;
+  EditAddress: { addressId: string };
 };
 
 export type CustomerNavigation = StackNavigationProp<CustomerStackParams>;

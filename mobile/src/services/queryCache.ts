@@ -1,6 +1,10 @@
 import type { Session } from '@noonplate/contracts';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { CacheStorage, CrashReporter } from '@/platform/types';
@@ -24,6 +28,17 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Bounds the stored size of a paged list, and the requests that refresh it after a cold start. */
+function truncateToFirstPage(data: unknown): unknown {
+  return isPagedData(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
 }
 
 /** Nothing is persisted when `session` is null. */
@@ -50,6 +65,7 @@ export function createPersistOptions(
       // Unlike the default predicate, this keeps data whose latest refetch failed.
       shouldDehydrateQuery: query =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
+      serializeData: truncateToFirstPage,
       shouldDehydrateMutation: () => false,
     },
   };

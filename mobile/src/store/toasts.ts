@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import type { LabeledAction } from '@/types/actions';
-import { getErrorMessage } from '@/utils/errors';
+import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { appStore } from './appStore';
 
 interface Toast {
@@ -21,6 +21,20 @@ export function showToast(toast: Toast): void {
 
 export function showErrorToast(error: unknown): void {
   showToast({ tone: 'error', message: getErrorMessage(error) });
+}
+
+/** Offers Retry after a timeout. `retry` must be idempotent: the first request may have succeeded. */
+export function showRetryableErrorToast(
+  error: unknown,
+  retry: () => void,
+): void {
+  showToast({
+    tone: 'error',
+    message: getErrorMessage(error),
+    action: hasErrorCode(error, 'timeout')
+      ? { label: 'Retry', onPress: retry }
+      : undefined,
+  });
 }
 
 export function dismissToast(): void {

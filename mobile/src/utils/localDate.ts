@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -5,6 +6,8 @@ import { parseISO } from 'date-fns/parseISO';
 const DATE_PATTERNS = {
   full: 'EEEE, MMMM d',
   short: 'EEE, MMM d',
+  shortWithYear: 'EEE, MMM d, yyyy',
+  monthYear: 'MMMM yyyy',
   monthDay: 'MMMM d',
   weekday: 'EEEE',
   shortWeekday: 'EEE',
@@ -32,4 +35,13 @@ export function formatRelativeDate(date: string, today: string): string {
       differenceInCalendarDays(parseISO(date), parseISO(today))
     ] ?? formatLocalDate(date)
   );
+}
+
+/** YYYY-MM-DD of `date` in the device's zone: the inverse of `parseISO`. */
+export function serializeLocalDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function shiftLocalDate(date: string, dayCount: number): string {
+  return serializeLocalDate(addDays(parseISO(date), dayCount));
 }

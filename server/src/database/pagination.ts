@@ -19,10 +19,20 @@ export async function readPage<
     .orderBy(sql.ref(idColumn), 'desc')
     .limit(limit + 1)
     .execute()) as Row[];
+  return toPage(rows, limit, row => row.id);
+}
+
+/** `rows` must be read with `limit + 1`: the extra row shows that another page exists. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  getCursor: (row: Row) => string,
+): Page<Row> {
   const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
   return {
     items,
-    nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null,
+    nextCursor: lastItem && rows.length > limit ? getCursor(lastItem) : null,
   };
 }
 

@@ -8,8 +8,11 @@ import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
 import { toSinglePage } from '../database/pagination';
-import { deleteFavorite } from '../modules/ratings/favoriteRepository';
-import { addFavorite, listFavorites } from '../modules/ratings/favorites';
+import {
+  addFavorite,
+  listFavorites,
+  removeFavorite,
+} from '../modules/ratings/favorites';
 
 export function registerFavoriteRoutes(app: App, context: AppContext): void {
   app.get(
@@ -34,7 +37,7 @@ export function registerFavoriteRoutes(app: App, context: AppContext): void {
       schema: { params: FavoriteParams, response: { 204: NoContent } },
     },
     async ({ actor, params }, reply) => {
-      await deleteFavorite(context.database, actor.id, params.dishId);
+      await removeFavorite(context, actor.id, params.dishId);
       return reply.status(204).send(null);
     },
   );

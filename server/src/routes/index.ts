@@ -6,6 +6,7 @@ import { registerCourierRoutes } from './courier';
 import { registerDayRoutes } from './days';
 import { registerDeviceRoutes } from './devices';
 import { registerFavoriteRoutes } from './favorites';
+import { registerHistoryRoutes } from './history';
 import { registerMeRoutes } from './me';
 import { registerOrderRoutes } from './orders';
 import { registerPaymentMethodRoutes } from './paymentMethods';
@@ -15,6 +16,7 @@ import { registerRatingRoutes } from './ratings';
 import { registerScheduleRoutes } from './schedule';
 import { registerSystemRoutes } from './system';
 import { registerTrackingRoutes } from './tracking';
+import { registerWaitlistRoutes } from './waitlist';
 import { registerWalletRoutes } from './wallet';
 import { registerZipRoutes } from './zips';
 
@@ -25,6 +27,7 @@ export function registerRoutes(app: App, context: AppContext): void {
   registerDayRoutes(app, context);
   registerDeviceRoutes(app, context);
   registerFavoriteRoutes(app, context);
+  registerHistoryRoutes(app, context);
   registerMeRoutes(app, context);
   registerOrderRoutes(app, context);
   registerPaymentMethodRoutes(app, context);
@@ -34,6 +37,7 @@ export function registerRoutes(app: App, context: AppContext): void {
   registerScheduleRoutes(app, context);
   registerSystemRoutes(app, context);
   registerTrackingRoutes(app, context);
+  registerWaitlistRoutes(app, context);
   registerWalletRoutes(app, context);
   registerZipRoutes(app, context);
 }

@@ -34,6 +34,7 @@ export function createApiClient(app: App, token?: string) {
     get: bindMethod('GET'),
     post: bindMethod('POST'),
     put: bindMethod('PUT'),
+    patch: bindMethod('PATCH'),
     delete: bindMethod('DELETE'),
   };
 }

@@ -10,8 +10,11 @@ import { colors, radii } from '@/theme';
 
 export function FavoriteButton({
   dish,
+  onRemoved,
 }: {
   dish: Pick<Dish, 'id' | 'name'>;
+  /** Runs even when the removal unmounts the button. */
+  onRemoved?: () => void;
 }): ReactElement {
   const isOnline = useIsOnline();
   const isStoredFavorite = useIsFavorite(dish.id);
@@ -22,10 +25,9 @@ export function FavoriteButton({
 
   function toggleFavorite(): void {
     if (!setFavorite.isPending) {
-      setFavorite.mutate(
-        { dishId: dish.id, isFavorite: !isFavorite },
-        { onError: showErrorToast },
-      );
+      setFavorite
+        .mutateAsync({ dishId: dish.id, isFavorite: !isFavorite })
+        .then(isFavorite ? onRemoved : undefined, showErrorToast);
     }
   }
 

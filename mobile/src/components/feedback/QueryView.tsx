@@ -1,15 +1,13 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { CachedQuery } from '@/types/queries';
 import { getErrorMessage } from '@/utils/errors';
 import { EmptyView } from './EmptyView';
 import { LoadingView } from './LoadingView';
 
 interface QueryViewProps<Data> {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    refetch: () => Promise<unknown>;
-  };
+  query: Pick<CachedQuery<Data>, 'data' | 'error' | 'refetch'>;
   children: (data: Data) => ReactNode;
 }
 
@@ -19,12 +17,13 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const isOnline = useIsOnline();
+  const isRestoring = useIsRestoring();
   const { data, error, refetch } = query;
 
   if (data !== undefined) {
     return children(data);
   }
-  if (!isOnline) {
+  if (!isOnline && !isRestoring) {
     return (
       <EmptyView
         icon="wifi-off"

@@ -30,7 +30,10 @@ export function RatingFields({
     <>
       <View style={styles.question}>
         <AppText role="heading" variant="heading" align="center">
-          How was the {dishName}?
+          {dishName}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          How was your meal?
         </AppText>
         <StarRating value={stars.value} onChange={stars.onChange} />
         <FieldError message={fieldState.error?.message} />

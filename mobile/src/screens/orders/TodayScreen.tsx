@@ -1,11 +1,11 @@
 import type { Today } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { DayView } from '@/components/order/DayView';
-import { useToday } from '@/hooks/useDays';
-import { useOrderDeadline } from '@/hooks/useOrderDeadline';
+import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import { computeTimeOfDayMs } from '@/utils/cutoff';
 
@@ -20,14 +20,14 @@ function useGreeting(dayEndsAt: string): string {
 
 function TodayContent({ today }: { today: Today }): ReactElement {
   const greeting = useGreeting(today.dayEndsAt);
-  useOrderDeadline(today.dayEndsAt);
   return <DayView title={greeting} day={today} today={today} />;
 }
 
 export function TodayScreen(): ReactElement {
-  const todayQuery = useToday();
+  const todayQuery = useCurrentDay();
   return (
     <ScreenLayout header={<ScreenHeader />} onRefresh={todayQuery.refetch}>
+      <StaleDataNotice query={todayQuery} />
       <QueryView query={todayQuery}>
         {today => <TodayContent today={today} />}
       </QueryView>

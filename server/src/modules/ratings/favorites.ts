@@ -4,7 +4,12 @@ import { ApiError, requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
 import { listDishesBy } from '../catalog/dishRepository';
 import { toDish } from '../catalog/toDish';
-import { insertFavorite, listFavoriteRecords } from './favoriteRepository';
+import { replanAfterTasteChange } from '../planning/revalidateOrders';
+import {
+  deleteFavorite,
+  insertFavorite,
+  listFavoriteRecords,
+} from './favoriteRepository';
 
 export async function listFavorites(
   { database, settings }: AppContext,
@@ -28,10 +33,11 @@ export async function listFavorites(
 }
 
 export async function addFavorite(
-  { database, clock, settings }: AppContext,
+  context: AppContext,
   userId: string,
   dishId: string,
 ): Promise<Favorite> {
+  const { database, clock, settings } = context;
   const dish = requireFound(
     (await listDishesBy(database, 'id', [dishId]))[0],
     `dish ${dishId}`,
@@ -46,10 +52,20 @@ export async function addFavorite(
   }
   const createdAt = existingRecord?.createdAt ?? clock.now();
   await insertFavorite(database, { userId, dishId, createdAt });
+  if (!existingRecord) await replanAfterTasteChange(context, userId);
   return {
     userId,
     dishId,
     createdAt: createdAt.toISOString(),
     dish: toDish(settings, dish),
   };
+}
+
+export async function removeFavorite(
+  context: AppContext,
+  userId: string,
+  dishId: string,
+): Promise<void> {
+  await deleteFavorite(context.database, userId, dishId);
+  await replanAfterTasteChange(context, userId);
 }

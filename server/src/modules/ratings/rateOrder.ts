@@ -5,18 +5,19 @@ import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
 import { normalizeOptionalText } from '../../utils/text';
 import { lockCustomerOrderBy } from '../orders/orderRepository';
+import { replanAfterTasteChange } from '../planning/revalidateOrders';
 import {
   addToRatingTotals,
   findRating,
   insertRating,
 } from './ratingRepository';
 
-export function rateOrder(
-  { database, clock }: AppContext,
+export async function rateOrder(
+  context: AppContext,
   userId: string,
   { orderId, stars, tags = [], comment }: RatingRequest,
 ): Promise<Rating> {
-  return runTransaction(database, async transaction => {
+  const rating = await runTransaction(context.database, async transaction => {
     const { state, dishId } = requireFound(
       await lockCustomerOrderBy(transaction, userId, 'id', orderId),
       `order ${orderId}`,
@@ -31,17 +32,19 @@ export function rateOrder(
         'already_rated',
         `order ${orderId} already has a rating`,
       );
-    const rating = {
+    const record = {
       orderId,
       userId,
       dishId,
       stars,
       tags: uniq(tags),
       comment: normalizeOptionalText(comment),
-      createdAt: clock.now(),
+      createdAt: context.clock.now(),
     };
-    await insertRating(transaction, rating);
+    await insertRating(transaction, record);
     await addToRatingTotals(transaction, dishId, 1, stars);
-    return { ...rating, createdAt: rating.createdAt.toISOString() };
+    return record;
   });
+  await replanAfterTasteChange(context, userId);
+  return { ...rating, createdAt: rating.createdAt.toISOString() };
 }

@@ -25,6 +25,17 @@ export async function insertRating(
     .execute();
 }
 
+export async function updateRating(
+  transaction: Transaction,
+  { orderId, stars, tags, comment }: RatingRecord,
+): Promise<void> {
+  await transaction
+    .updateTable('ratings')
+    .set({ stars, tags: JSON.stringify(tags), comment })
+    .where('orderId', '=', orderId)
+    .execute();
+}
+
 export async function addToRatingTotals(
   transaction: Transaction,
   dishId: string,

@@ -1,0 +1,95 @@
+import type { Order } from '@noonplate/contracts';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { IconButton } from '@/components/base/IconButton';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
+import { HistoryRow } from '@/components/history/HistoryRow';
+import { PagedList } from '@/components/layout/PagedList';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useOrderHistory } from '@/hooks/useHistory';
+import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
+import { spacing } from '@/theme';
+import { formatLocalDate } from '@/utils/localDate';
+
+export function HistoryScreen({
+  navigation,
+}: CustomerTabScreenProps<'History'>): ReactElement {
+  const historyQuery = useOrderHistory();
+  const { refetch } = historyQuery;
+  // The tab stays mounted while today's order advances.
+  useEffect(
+    () =>
+      navigation.addListener(
+        'tabPress',
+        () => void refetch({ cancelRefetch: false }),
+      ),
+    [navigation, refetch],
+  );
+
+  function renderOrder(
+    order: Order,
+    previousOrder: Order | undefined,
+  ): ReactElement {
+    const month = formatLocalDate(order.date, 'monthYear');
+    const isFirstOfMonth =
+      !previousOrder ||
+      formatLocalDate(previousOrder.date, 'monthYear') !== month;
+    return (
+      <>
+        {isFirstOfMonth && (
+          <AppText role="heading" variant="subheading" style={styles.month}>
+            {month}
+          </AppText>
+        )}
+        <HistoryRow
+          order={order}
+          onPress={() =>
+            navigation.navigate('OrderDetail', { orderId: order.id })
+          }
+        />
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="History"
+          trailing={
+            <IconButton
+              icon="heart"
+              label="Favorites"
+              onPress={() => navigation.navigate('Favorites')}
+            />
+          }
+        />
+      }>
+      <PagedList
+        query={historyQuery}
+        getItemKey={order => order.id}
+        renderItem={renderOrder}
+        header={<StaleDataNotice query={historyQuery} />}
+        emptyView={
+          <EmptyView
+            icon="clock"
+            title="No orders yet"
+            message="Each meal appears here once it's sent to the kitchen."
+            action={{
+              label: 'See your week',
+              onPress: () => navigation.navigate('Week'),
+            }}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingVertical: spacing.sm },
+});
