@@ -1,6 +1,7 @@
 import type {
   FailReason,
   OrderState,
+  PauseReason,
   SkipReason,
 } from '@noonplate/contracts/constants';
 
@@ -27,6 +28,10 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
     "A problem on our end kept this meal from being made in time. We're sorry.",
 };
 
+export const PAUSE_REASON_MESSAGES: Record<PauseReason, string> = {
+  customer: 'You paused your meals.',
+};
+
 /** Addressed to the customer. */
 export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   customer_unavailable: "Your courier couldn't reach you.",
@@ -37,5 +42,7 @@ export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   card_declined: 'Your card was declined.',
   no_card: 'There was no card on your account to charge.',
   payment_timeout: "We couldn't confirm your payment in time.",
+  allergen_conflict:
+    "Don't eat this meal. It contains something you're allergic to, so we stopped the order.",
   not_delivered: "This meal wasn't delivered.",
 };

@@ -1,4 +1,8 @@
-import type { Preferences, PreferencesRequest } from '@noonplate/contracts';
+import type {
+  Preferences,
+  PreferencesRequest,
+  SavedPreferences,
+} from '@noonplate/contracts';
 import {
   useMutation,
   type UseMutationResult,
@@ -7,6 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { findPreferences, savePreferences } from '@/services/preferenceService';
+import { invalidateOrders } from './useOrders';
 
 const PREFERENCES_QUERY_KEY = ['preferences'] as const;
 
@@ -19,7 +24,7 @@ export function usePreferences(): UseQueryResult<Preferences | null> {
 }
 
 export function useSavePreferences(): UseMutationResult<
-  Preferences,
+  SavedPreferences,
   Error,
   PreferencesRequest
 > {
@@ -31,5 +36,6 @@ export function useSavePreferences(): UseMutationResult<
     // The stored version is newer after `stale_version`, and can be after a lost response.
     onError: () =>
       void queryClient.invalidateQueries({ queryKey: PREFERENCES_QUERY_KEY }),
+    onSettled: () => void invalidateOrders(queryClient),
   });
 }

@@ -1,9 +1,13 @@
 import type {
+  PauseRequest,
+  SavedSchedule,
   Schedule,
+  ScheduleDay,
   ScheduleRequest,
   ScheduleTerms,
 } from '@noonplate/contracts';
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -13,11 +17,16 @@ import {
 import {
   getSchedule,
   getScheduleTerms,
+  pauseSchedule,
+  resumeSchedule,
+  saveScheduleDays,
   startSchedule,
 } from '@/services/scheduleService';
+import { showPlanChanges } from '@/store/planChanges';
 import { showToast } from '@/store/toasts';
 import { formatSchedule } from '@/utils/schedule';
 import { CURRENT_USER_QUERY_KEY } from './useCurrentUser';
+import { invalidateOrders } from './useOrders';
 
 const SCHEDULE_QUERY_KEY = ['schedule'] as const;
 const TERMS_QUERY_KEY = ['scheduleTerms'] as const;
@@ -64,4 +73,43 @@ export function useStartSchedule(): UseMutationResult<
     onError: () =>
       void queryClient.invalidateQueries({ queryKey: TERMS_QUERY_KEY }),
   });
+}
+
+/** Reloads the schedule and the orders in the background. */
+export function invalidatePlan(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: SCHEDULE_QUERY_KEY });
+  void invalidateOrders(queryClient);
+}
+
+type ScheduleMutation<Variables> = UseMutationResult<
+  SavedSchedule,
+  Error,
+  Variables
+>;
+
+function useScheduleMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<SavedSchedule>,
+  successTitle: string,
+): ScheduleMutation<Variables> {
+  const queryClient = useQueryClient();
+  return useMutation<SavedSchedule, Error, Variables>({
+    mutationFn,
+    onSuccess: ({ changedOrders, ...schedule }) => {
+      queryClient.setQueryData(SCHEDULE_QUERY_KEY, schedule);
+      showPlanChanges(successTitle, { changedOrders });
+    },
+    onSettled: () => invalidatePlan(queryClient),
+  });
+}
+
+export function useSaveScheduleDays(): ScheduleMutation<ScheduleDay[]> {
+  return useScheduleMutation(saveScheduleDays, 'Delivery days saved');
+}
+
+export function usePauseSchedule(): ScheduleMutation<PauseRequest> {
+  return useScheduleMutation(pauseSchedule, 'Pause saved');
+}
+
+export function useResumeSchedule(): ScheduleMutation<void> {
+  return useScheduleMutation(resumeSchedule, 'Meals resumed');
 }

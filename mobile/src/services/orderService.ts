@@ -9,6 +9,7 @@ import { apiClient } from './apiClient';
 export type OrderAction =
   | { type: 'confirm' | 'skip' | 'cancel' }
   | { type: 'swap'; dishId: string }
+  | { type: 'quantity'; quantity: number }
   | { type: 'address'; addressId: string };
 
 export async function getOrder(

@@ -1,4 +1,8 @@
-import type { Preferences, PreferencesRequest } from '@noonplate/contracts';
+import type {
+  Preferences,
+  PreferencesRequest,
+  SavedPreferences,
+} from '@noonplate/contracts';
 import { hasErrorCode } from '@/utils/errors';
 import { apiClient } from './apiClient';
 
@@ -16,6 +20,6 @@ export async function findPreferences(): Promise<Preferences | null> {
 
 export async function savePreferences(
   request: PreferencesRequest,
-): Promise<Preferences> {
-  return (await apiClient.put<Preferences>('/preferences', request)).data;
+): Promise<SavedPreferences> {
+  return (await apiClient.put<SavedPreferences>('/preferences', request)).data;
 }

@@ -1,5 +1,8 @@
 import type {
+  PauseRequest,
+  SavedSchedule,
   Schedule,
+  ScheduleDay,
   ScheduleRequest,
   ScheduleTerms,
 } from '@noonplate/contracts';
@@ -26,4 +29,20 @@ export async function startSchedule(
     }
     throw error;
   }
+}
+
+export async function saveScheduleDays(
+  days: ScheduleDay[],
+): Promise<SavedSchedule> {
+  return (await apiClient.put<SavedSchedule>('/schedule', { days })).data;
+}
+
+export async function pauseSchedule(
+  request: PauseRequest,
+): Promise<SavedSchedule> {
+  return (await apiClient.post<SavedSchedule>('/schedule/pause', request)).data;
+}
+
+export async function resumeSchedule(): Promise<SavedSchedule> {
+  return (await apiClient.post<SavedSchedule>('/schedule/resume', {})).data;
 }

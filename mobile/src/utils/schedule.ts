@@ -1,19 +1,32 @@
-import type { ScheduleRequest, ScheduleTerms } from '@noonplate/contracts';
-import { addDays } from 'date-fns/addDays';
+import type {
+  ScheduleDay,
+  ScheduleRequest,
+  ScheduleTerms,
+} from '@noonplate/contracts';
 import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
-import { array, type InferType, number, object, string } from 'yup';
-import { formatLocalDate } from './localDate';
+import { array, type InferType, mixed, number, object, string } from 'yup';
+import { formatLocalDate, shiftLocalDate } from './localDate';
 
 export const WORKWEEK_DAYS = [1, 2, 3, 4, 5];
 export const WEEKEND_DAYS = [6, 7];
 
-export const scheduleSchema = object({
-  weekdays: array(number().defined())
+const NO_DAYS_MESSAGE = 'Choose at least one delivery day.';
+
+export const deliveryDaysSchema = object({
+  days: mixed<ScheduleDay[]>()
     .defined()
-    .min(1, 'Choose at least one delivery day.'),
+    .test(
+      'nonEmpty',
+      `${NO_DAYS_MESSAGE} To stop all meals, pause them from your week.`,
+      days => days.length > 0,
+    ),
+});
+
+export const scheduleSchema = object({
+  weekdays: array(number().defined()).defined().min(1, NO_DAYS_MESSAGE),
   /** Null until the customer selects a date. */
   startDate: string().nullable().defined(),
 });
@@ -54,5 +67,19 @@ export function computeFirstDeliveryDate(
   const dayOffsets = weekdays.map(
     weekday => (weekday - getISODay(start) + 7) % 7,
   );
-  return format(addDays(start, Math.min(...dayOffsets)), 'yyyy-MM-dd');
+  return shiftLocalDate(startDate, Math.min(...dayOffsets));
+}
+
+/** Both dates are inclusive; a null `endDate` is an open-ended pause. */
+export function formatPauseDates(
+  startDate: string,
+  endDate: string | null,
+): string {
+  const startText = formatLocalDate(startDate, 'short');
+  if (endDate === null) {
+    return `From ${startText} until you resume`;
+  }
+  return endDate === startDate
+    ? startText
+    : `${startText} through ${formatLocalDate(endDate, 'short')}`;
 }

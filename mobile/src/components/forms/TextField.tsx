@@ -10,7 +10,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
-import { sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends Omit<
@@ -43,6 +43,7 @@ export function TextField({
       <View>
         <TextInput
           mode="outlined"
+          activeOutlineColor={colors.text}
           aria-label={label}
           aria-invalid={!!errorMessage}
           error={!!errorMessage}

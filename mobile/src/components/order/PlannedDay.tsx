@@ -19,6 +19,7 @@ import { OrderActionTiles } from './OrderActionTiles';
 import { OrderStateBadge } from './OrderStateBadge';
 import { OrderStatus } from './OrderStatus';
 import { PaymentSplit } from './PaymentSplit';
+import { QuantityRow } from './QuantityRow';
 
 interface PlannedDayProps {
   order: Order;
@@ -79,6 +80,7 @@ export function PlannedDay({
       {(isOpen || isInProgress(order)) && (
         <>
           <OrderActionTiles order={order} dayName={dayName} isOpen={isOpen} />
+          {isOpen && <QuantityRow order={order} />}
           <AppText variant="caption" color="textSecondary" align="center">
             {isOpen
               ? `We charge ${formatCents(order.subtotalCents)} ${chargeTime} unless you skip or cancel.`

@@ -1,15 +1,18 @@
 import type { Order } from '@noonplate/contracts';
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
+import { PauseNotice } from '@/components/schedule/PauseNotice';
 import { SKIP_REASON_MESSAGES } from '@/constants/orderLabels';
 import { useSetDateSkipped } from '@/hooks/useDays';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import { useChangeOrder } from '@/hooks/useOrders';
+import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { dismissToast } from '@/store/toasts';
 import { formatCutoffTime } from '@/utils/cutoff';
 import { formatCents } from '@/utils/money';
@@ -23,17 +26,26 @@ interface SkippedDayProps {
   dayName: string;
 }
 
-function ReorderActions({ order, dayName }: SkippedDayProps): ReactElement {
+function ReorderActions({ order, dayName }: SkippedDayProps): ReactNode {
+  const navigation = useNavigation<CustomerNavigation>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const changeOrder = useChangeOrder(order.id, dismissToast);
   const setDateSkipped = useSetDateSkipped(order.date, dismissToast);
   const isOnline = useIsOnline();
   const { dish, skipReason } = order;
-  const addLabel =
-    skipReason === 'day_off' || skipReason === 'paused'
-      ? 'Add a meal'
-      : 'Check for a dish';
 
+  if (skipReason === 'sold_out' && !order.hasAvailableDish) {
+    return null;
+  }
+  if (skipReason === 'no_safe_meal' && !order.hasAvailableDish) {
+    return (
+      <AppButton
+        variant="outline"
+        label="Review diet and dislikes"
+        onPress={() => navigation.navigate('Preferences')}
+      />
+    );
+  }
   if (!dish && skipReason === 'customer') {
     return (
       <AppButton
@@ -63,7 +75,7 @@ function ReorderActions({ order, dayName }: SkippedDayProps): ReactElement {
       )}
       <AppButton
         variant={dish ? 'outline' : 'filled'}
-        label={dish ? 'Choose another dish' : addLabel}
+        label={dish ? 'Choose another dish' : 'Add a meal'}
         isDisabled={!isOnline}
         onPress={() => setIsSheetVisible(true)}
       />
@@ -90,9 +102,14 @@ export function SkippedDay({ order, dayName }: SkippedDayProps): ReactElement {
       <Card padding="none">
         <EmptyView
           {...getNoMealLabel(order)}
-          message={`${reason} There's no charge.`}
+          message={
+            order.hasAvailableDish
+              ? "The menu now has a dish that suits you. There's no charge unless you add it."
+              : `${reason} There's no charge.`
+          }
         />
       </Card>
+      {order.skipReason === 'paused' && <PauseNotice />}
       {isOpen ? (
         <ReorderActions order={order} dayName={dayName} />
       ) : (

@@ -25,5 +25,7 @@ const NO_MEAL_LABELS: Record<SkipReason | 'cancelled', NoMealLabel> = {
 
 /** `order` must be skipped or cancelled. */
 export function getNoMealLabel(order: Order): NoMealLabel {
-  return NO_MEAL_LABELS[order.skipReason ?? 'cancelled'];
+  return order.hasAvailableDish
+    ? { icon: 'plus-circle', title: 'A dish is now available' }
+    : NO_MEAL_LABELS[order.skipReason ?? 'cancelled'];
 }

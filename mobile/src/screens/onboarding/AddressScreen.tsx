@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AddressFields } from '@/components/address/AddressFields';
 import { FormSubmit } from '@/components/forms/FormSubmit';
-import { useSaveAddress } from '@/hooks/useAddresses';
+import { useSaveAddress, useUpdateAddress } from '@/hooks/useAddresses';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 import { useOnboarding } from './OnboardingContext';
@@ -10,10 +10,15 @@ import { StepLayout } from './StepLayout';
 export function AddressScreen({
   navigation,
 }: OnboardingScreenProps<'Address'>): ReactElement {
-  const { addressForm: form, setSavedAddress } = useOnboarding();
+  const { addressForm: form, savedAddress, setSavedAddress } = useOnboarding();
   const saveAddress = useSaveAddress();
+  const updateAddress = useUpdateAddress();
   const submitForm = useFormSubmit(form, async values => {
-    setSavedAddress(await saveAddress.mutateAsync(values));
+    setSavedAddress(
+      savedAddress
+        ? await updateAddress.mutateAsync({ ...values, id: savedAddress.id })
+        : await saveAddress.mutateAsync(values),
+    );
     navigation.navigate('Payment');
   });
 

@@ -1,0 +1,121 @@
+import { expect, openApp, saveScreenshot, test } from './support';
+import { getButton, getField } from './support/locators';
+
+test('delivery days use the office on Tuesday to Thursday and home otherwise', async ({
+  page,
+  accounts,
+}) => {
+  const customer = await accounts.createCustomer({
+    address: { label: 'home' },
+  });
+  await openApp(page, customer);
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await getButton(page, 'Delivery days').click();
+  await getButton(page, /^Tuesday/).click();
+  await getButton(page, 'Add address').click();
+  await page.getByRole('radio', { name: 'Office' }).click();
+  await getField(page, 'Street address').fill('350 Fifth Ave');
+  await getButton(page, 'Save address').click();
+  const officeChoice = page.getByRole('radio', { name: '350 Fifth Ave' });
+  await expect(officeChoice).toBeVisible();
+  await saveScreenshot(page, 'delivery-day-sheet');
+  await officeChoice.click();
+  for (const weekdayPattern of [/^Wednesday/, /^Thursday/]) {
+    await getButton(page, weekdayPattern).click();
+    await officeChoice.click();
+  }
+  await getButton(page, /^Sunday/).click();
+  await page.getByRole('radio', { name: 'Day off' }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await saveScreenshot(page, 'delivery-days');
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('dialog')).toContainText('5 days changed');
+  await saveScreenshot(page, 'delivery-days-changes');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /^\w{3} \d /)).toContainText([
+    'Office',
+    'Office',
+    'Home',
+    'Home',
+    'Day off',
+    'Home',
+    'Office',
+  ]);
+  expect((await customer.get('/today')).order.address.label).toBe('office');
+});
+
+test('a two-week pause takes two taps and creates no charge', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+}) => {
+  // No seeded customer has this card.
+  const cardNumber = '4000056655665556';
+  const customer = await accounts.createCustomer({ cardNumber });
+  await customer.post(
+    `/orders/${(await customer.get('/today')).order.id}/confirm`,
+  );
+  await openApp(page, customer);
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await getButton(page, 'Pause meals').click();
+  await saveScreenshot(page, 'pause-sheet');
+  await getButton(page, /^2 weeks/).click();
+  await expect(page.getByText('8 days changed')).toBeVisible();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('No meals planned')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText([
+    'Tue, Mar 2 through Mon, Mar 15',
+  ]);
+  await saveScreenshot(page, 'week-paused');
+
+  // The cutoffs of the first and the last paused date, and the planning run between them.
+  await clock.advanceTo('09:31');
+  await clock.advanceTo('18:01', 12);
+  await clock.advanceTo('09:31', 1);
+  expect((await customer.get('/today')).order).toMatchObject({
+    date: '2027-03-15',
+    skipReason: 'paused',
+  });
+  expect((await customer.get('/week')).days[0].order.state).toBe('recommended');
+  expect(
+    (await devApi.listCharges()).filter(({ last4 }) =>
+      cardNumber.endsWith(last4),
+    ),
+  ).toEqual([]);
+});
+
+test('a pause with selected dates skips only those, and Resume plans them again', async ({
+  page,
+  accounts,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, await accounts.createCustomer());
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await getButton(page, 'Pause meals').click();
+  await getButton(page, /^Choose dates/).click();
+  await page.getByRole('checkbox', { name: 'Friday, March 5' }).click();
+  await page.getByRole('checkbox', { name: 'Monday, March 8' }).click();
+  await saveScreenshot(page, 'pause-dates-320');
+  await getButton(page, 'Pause these days').click();
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /Paused/)).toContainText([
+    'Fri',
+    'Sat',
+    'Sun',
+    'Mon',
+  ]);
+  await saveScreenshot(page, 'week-paused-320');
+
+  await getButton(page, /^Fri 5/).click();
+  await saveScreenshot(page, 'day-paused-320');
+  await getButton(page, 'Resume').click();
+  await expect(page.getByText('Meal added')).toHaveCount(4);
+  await saveScreenshot(page, 'resume-changes-320');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Increase meals').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'day-320');
+  await expect(getButton(page, 'Review and confirm')).toBeVisible();
+});

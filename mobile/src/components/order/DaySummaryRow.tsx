@@ -1,0 +1,64 @@
+import type { Day, Order } from '@noonplate/contracts';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
+import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatCents } from '@/utils/money';
+import { isSkippedOrCancelled } from '@/utils/orderState';
+import { formatCount } from '@/utils/text';
+import { getNoMealLabel, UNPLANNED_LABEL } from './noMealLabels';
+
+type SummaryProps = ComponentProps<typeof DishSummaryRow>;
+
+function getSummaryProps(order: Order | null): SummaryProps {
+  if (order?.dish && !isSkippedOrCancelled(order)) {
+    return {
+      thumbnailUrl: order.dish.thumbnailUrl,
+      title: order.dish.name,
+      subtitle: [
+        ADDRESS_LABEL_NAMES[order.address.label],
+        ...(order.quantity > 1 ? [formatCount(order.quantity, 'meal')] : []),
+        formatCents(order.subtotalCents),
+      ].join(' · '),
+    };
+  }
+  const { icon, title } = order ? getNoMealLabel(order) : UNPLANNED_LABEL;
+  const skippedSubtitle =
+    order?.skipReason === 'day_off' || order?.hasAvailableDish
+      ? 'Tap to add a meal'
+      : 'You will not be charged';
+  return {
+    thumbnailUrl: null,
+    placeholderIcon: icon,
+    title,
+    subtitle: order ? skippedSubtitle : 'Check back soon',
+  };
+}
+
+export function DaySummaryRow({
+  day: { date, order },
+  ...rowProps
+}: { day: Day } & Partial<SummaryProps>): ReactElement {
+  return (
+    <DishSummaryRow
+      {...getSummaryProps(order)}
+      leading={
+        <View style={styles.date}>
+          <AppText variant="caption" color="textSecondary">
+            {formatLocalDate(date, 'shortWeekday')}
+          </AppText>
+          <AppText variant="heading">
+            {formatLocalDate(date, 'dayOfMonth')}
+          </AppText>
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { minWidth: 30, alignItems: 'center' },
+});

@@ -1,0 +1,53 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/feedback/Notice';
+import { AppButton } from '@/components/forms/AppButton';
+import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { dismissPlanChanges, planChangesAtom } from '@/store/planChanges';
+import { formatCount } from '@/utils/text';
+import { ChangedOrderRow } from './ChangedOrderRow';
+
+/** Renders `showPlanChanges`. With a `do_not_eat` change, only its button closes it. */
+export function PlanChangesSheet(): ReactNode {
+  const planChanges = useAtomValue(planChangesAtom);
+  const { data: user } = useCurrentUser();
+  // The atom outlives a session, and a response can arrive after sign-out.
+  if (!planChanges?.changedOrders.every(order => order.userId === user.id)) {
+    return null;
+  }
+  const { title, changedOrders } = planChanges;
+  const unsafeOrders = changedOrders.filter(
+    order => order.change === 'do_not_eat',
+  );
+  const hasUnsafeOrder = unsafeOrders.length > 0;
+  const summary = `${formatCount(changedOrders.length, 'day')} changed.`;
+
+  return (
+    <ModalSheet
+      isVisible
+      title={hasUnsafeOrder ? 'Allergy warning' : title}
+      subtitle={hasUnsafeOrder ? `${title}. ${summary}` : summary}
+      isDismissible={!hasUnsafeOrder}
+      onClose={dismissPlanChanges}
+      footer={
+        <AppButton
+          label={hasUnsafeOrder ? "I won't eat it" : 'Done'}
+          onPress={dismissPlanChanges}
+        />
+      }>
+      {unsafeOrders.map(order => (
+        <Notice
+          key={order.id}
+          tone="error"
+          icon="alert-octagon"
+          title={`Do not eat the ${order.dish?.name ?? 'meal'}`}
+          message="It contains something you're allergic to. If you ate it and feel unwell, call 911."
+        />
+      ))}
+      {changedOrders.map(order => (
+        <ChangedOrderRow key={order.id} order={order} />
+      ))}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { Address } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { AddressFields } from '@/components/address/AddressFields';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { QueryView } from '@/components/feedback/QueryView';
+import { useAddresses, useUpdateAddress } from '@/hooks/useAddresses';
+import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+import { showPlanChanges } from '@/store/planChanges';
+import { addressSchema, convertToAddressValues } from '@/utils/addressForm';
+import { PlanFormLayout } from './PlanFormLayout';
+import { PlanLayout } from './PlanLayout';
+
+const TITLE = 'Edit address';
+
+function EditAddressForm({ address }: { address: Address }): ReactElement {
+  const updateAddress = useUpdateAddress();
+  const form = useForm({
+    resolver: yupResolver(addressSchema),
+    defaultValues: convertToAddressValues(address),
+  });
+  useSyncPristineForm(form, address, convertToAddressValues);
+
+  return (
+    <PlanFormLayout
+      title={TITLE}
+      form={form}
+      onSave={async values =>
+        showPlanChanges(
+          'Address saved',
+          await updateAddress.mutateAsync({ ...values, id: address.id }),
+        )
+      }>
+      <AddressFields form={form} />
+    </PlanFormLayout>
+  );
+}
+
+export function EditAddressScreen({
+  route,
+}: CustomerScreenProps<'EditAddress'>): ReactElement {
+  const addressesQuery = useAddresses();
+  const address = addressesQuery.data?.find(
+    ({ id }) => id === route.params.addressId,
+  );
+
+  return address ? (
+    <EditAddressForm address={address} />
+  ) : (
+    <PlanLayout title={TITLE}>
+      <QueryView query={addressesQuery}>
+        {() => (
+          <EmptyView
+            icon="map-pin"
+            title="This address was deleted"
+            message="Go back to see your other addresses."
+          />
+        )}
+      </QueryView>
+    </PlanLayout>
+  );
+}

@@ -1,0 +1,94 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { Preferences } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Notice } from '@/components/feedback/Notice';
+import { QueryView } from '@/components/feedback/QueryView';
+import { TitledSection } from '@/components/layout/TitledSection';
+import { AllergyFields } from '@/components/preferences/AllergyFields';
+import { DietField } from '@/components/preferences/DietField';
+import { MealFields } from '@/components/preferences/MealFields';
+import { usePreferences, useSavePreferences } from '@/hooks/usePreferences';
+import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
+import { showPlanChanges } from '@/store/planChanges';
+import { spacing } from '@/theme';
+import { hasErrorCode } from '@/utils/errors';
+import {
+  buildPreferencesRequest,
+  createPreferenceValues,
+  preferenceSchema,
+  type PreferenceValues,
+} from '@/utils/preferenceForm';
+import { PlanFormLayout } from './PlanFormLayout';
+import { PlanLayout } from './PlanLayout';
+
+const TITLE = 'Diet and allergies';
+
+interface PreferencesFormProps {
+  preferences: Preferences | null;
+  refetchPreferences: ReturnType<typeof usePreferences>['refetch'];
+}
+
+function PreferencesForm({
+  preferences,
+  refetchPreferences,
+}: PreferencesFormProps): ReactElement {
+  const savePreferences = useSavePreferences();
+  const form = useForm({
+    resolver: yupResolver(preferenceSchema),
+    defaultValues: createPreferenceValues(preferences),
+  });
+  useSyncPristineForm(form, preferences, createPreferenceValues);
+  const allergenMessage = form.formState.errors.allergens?.message;
+
+  async function saveValues(values: PreferenceValues): Promise<void> {
+    try {
+      showPlanChanges(
+        'Preferences saved',
+        await savePreferences.mutateAsync(buildPreferencesRequest(values)),
+      );
+    } catch (error) {
+      if (hasErrorCode(error, 'stale_version')) {
+        const { data = null } = await refetchPreferences({
+          throwOnError: true,
+        });
+        form.reset(createPreferenceValues(data));
+      }
+      throw error;
+    }
+  }
+
+  return (
+    <PlanFormLayout
+      title={TITLE}
+      form={form}
+      notice={
+        !!allergenMessage && <Notice tone="error" message={allergenMessage} />
+      }
+      onSave={saveValues}>
+      <TitledSection title="Allergies" gap={spacing.gutter}>
+        <AllergyFields control={form.control} savedPreferences={preferences} />
+      </TitledSection>
+      <TitledSection title="Diet">
+        <DietField control={form.control} />
+      </TitledSection>
+      <TitledSection title="Meals" gap={spacing.gutter}>
+        <MealFields control={form.control} />
+      </TitledSection>
+    </PlanFormLayout>
+  );
+}
+
+export function PreferencesScreen(): ReactElement {
+  const preferencesQuery = usePreferences();
+  return preferencesQuery.data === undefined ? (
+    <PlanLayout title={TITLE}>
+      <QueryView query={preferencesQuery}>{() => null}</QueryView>
+    </PlanLayout>
+  ) : (
+    <PreferencesForm
+      preferences={preferencesQuery.data}
+      refetchPreferences={preferencesQuery.refetch}
+    />
+  );
+}
