@@ -18,12 +18,14 @@ export interface DevMessage {
   id: string;
   channel: 'push' | 'sms' | 'mail';
   userId: string | null;
+  userName: string | null;
   kind: NotificationKind | null;
   orderId: string | null;
   title: string;
   text: string;
   /** Mail address or phone number. */
   recipient: string | null;
+  deviceTokens: string[];
   sentAt: string;
 }
 

@@ -6,13 +6,18 @@ const POLL_INTERVAL_MS = 1_000;
 
 interface FakePushOptions {
   apiUrl: string;
+  getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
+  /** The source of simulated taps in the system's notification area. */
+  subscribeToOpenedPushes?: Push['onMessage'];
 }
 
 /** Delivers the pushes that the server's fake sent to this device's token. */
 export function createFakePush({
   apiUrl,
+  getPermission,
   requestPermission,
+  subscribeToOpenedPushes,
 }: FakePushOptions): Push {
   const devApi = createDevApi(apiUrl);
   const deviceToken = `device-${Math.random().toString(36).slice(2)}`;
@@ -25,9 +30,10 @@ export function createFakePush({
       return;
     }
     const messages = await devApi.listMessages({ deviceToken, afterId });
+    const isGranted = (await getPermission()) === 'granted';
     for (const { id, kind, orderId, title, text } of messages) {
       afterId = id;
-      if (kind) {
+      if (kind && isGranted) {
         for (const listener of listeners) {
           listener({ kind, orderId, title, text, isOpened: false });
         }
@@ -36,6 +42,7 @@ export function createFakePush({
   }, POLL_INTERVAL_MS);
 
   return {
+    getPermission,
     register: async () => {
       const permission = await requestPermission();
       isRegistered = permission === 'granted';
@@ -43,7 +50,9 @@ export function createFakePush({
     },
     onMessage: listener => {
       listeners.add(listener);
+      const unsubscribe = subscribeToOpenedPushes?.(listener);
       return () => {
+        unsubscribe?.();
         listeners.delete(listener);
       };
     },

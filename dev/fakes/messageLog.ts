@@ -1,5 +1,5 @@
 import type { Database } from '@noonplate/server/database/connection';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { type DevTables, withDevTables } from './devTables';
 
 export type LoggedMessage = Selectable<DevTables['devMessages']>;
@@ -21,10 +21,17 @@ export async function listLoggedMessages(
     deviceToken,
     afterId = '0',
   }: { deviceToken?: string; afterId?: string } = {},
-): Promise<LoggedMessage[]> {
+): Promise<(LoggedMessage & { userName: string | null })[]> {
   const messages = await withDevTables(database)
     .selectFrom('devMessages')
     .selectAll()
+    .select(
+      sql<
+        string | null
+      >`(SELECT name FROM users WHERE users.id = dev_messages.user_id)`.as(
+        'userName',
+      ),
+    )
     .where('id', '>', afterId)
     .orderBy('id')
     .execute();

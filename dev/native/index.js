@@ -3,7 +3,10 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '@/App';
 import { createNativePlatform } from '@/platform/native/createNativePlatform';
-import { requestNotificationPermission } from '@/platform/native/push';
+import {
+  getNotificationPermission,
+  requestNotificationPermission,
+} from '@/platform/native/push';
 import { name as appName } from '../../mobile/app.json';
 import { createFakePaymentGateway } from '../client/fakePaymentGateway';
 import { createFakePush } from '../client/fakePush';
@@ -14,6 +17,7 @@ const platform = createNativePlatform({
   paymentGateway: createFakePaymentGateway(API_URL),
   push: createFakePush({
     apiUrl: API_URL,
+    getPermission: getNotificationPermission,
     requestPermission: requestNotificationPermission,
   }),
 });

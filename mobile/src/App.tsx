@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
+import { ReminderScheduler } from '@/components/notifications/ReminderScheduler';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSession } from '@/hooks/useSession';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -26,6 +27,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement {
               {isReady && (
                 <SessionQueryProvider key={session?.token} session={session}>
                   <RootNavigator />
+                  <ReminderScheduler />
                   <ToastHost />
                 </SessionQueryProvider>
               )}

@@ -60,6 +60,8 @@ const ROUTES_BY_ROLE = {
     'GET /favorites',
     'PUT /favorites/:id',
     'DELETE /favorites/:id',
+    'GET /notification-settings',
+    'PATCH /notification-settings',
     'GET /wallet',
     'GET /wallet/transactions',
   ],
@@ -83,6 +85,9 @@ test.each([undefined, 'unknown-token'])(
       ...Object.values(ROUTES_BY_ROLE).flat(),
       'GET /me',
       'POST /devices',
+      'GET /notifications',
+      'GET /notifications/unread-count',
+      'POST /notifications/read',
       'POST /auth/signout',
     ])
       await expectError(

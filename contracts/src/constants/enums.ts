@@ -117,6 +117,7 @@ export const COIN_SOURCES = ['referral', 'loyalty'] as const;
 export type CoinSource = (typeof COIN_SOURCES)[number];
 
 export const NOTIFICATION_KINDS = [
+  'meal_reminder',
   'order_paid',
   'payment_failed',
   'order_skipped',
@@ -128,6 +129,13 @@ export const NOTIFICATION_KINDS = [
   'allergen_alert',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const NOTIFICATION_CATEGORIES = [
+  'reminders',
+  'orderUpdates',
+  'deliveryUpdates',
+] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 export const PAUSE_REASONS = ['customer'] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { formatNewYorkTime } from '../../client/newYorkTime';
+import { writeOpenedPush } from '../openedPush';
 import { PanelSection } from './PanelSection';
 import { messagesQuery } from './queries';
 import { SegmentedControl } from './SegmentedControl';
@@ -38,7 +39,19 @@ export function MessagesSection(): ReactElement {
               <small>{formatNewYorkTime(message.sentAt, 'EEE HH:mm')}</small>
             </div>
             <p>{message.text}</p>
-            <small>To {message.recipient ?? <>user {message.userId}</>}</small>
+            <div className="row">
+              <small>
+                To{' '}
+                {[message.userName, message.recipient]
+                  .filter(Boolean)
+                  .join(', ')}
+              </small>
+              {message.deviceTokens.length > 0 && (
+                <button type="button" onClick={() => writeOpenedPush(message)}>
+                  Tap push
+                </button>
+              )}
+            </div>
           </li>
         ))}
       </ul>

@@ -3,9 +3,11 @@ import { createFakePaymentGateway } from '../../client/fakePaymentGateway';
 import { createFakePush } from '../../client/fakePush';
 import { API_URL } from '../apiUrl';
 import { readPermission } from '../deviceSettings';
+import { subscribeToOpenedPushes } from '../openedPush';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { connectivity } from './connectivity';
 import { FakeCaptureView } from './FakeCaptureView';
+import { subscribeToLinks } from './links';
 import { SchematicMap } from './SchematicMap';
 import { watchSimulatedPosition } from './simulatedPosition';
 import { cacheStorage, tokenStorage } from './storage';
@@ -21,7 +23,9 @@ export const browserPlatform: AppPlatform = {
   paymentGateway: createFakePaymentGateway(API_URL),
   push: createFakePush({
     apiUrl: API_URL,
+    getPermission: () => readPermission('notifications'),
     requestPermission: () => readPermission('notifications'),
+    subscribeToOpenedPushes,
   }),
   location: {
     requestPermission: () => readPermission('location'),
@@ -36,6 +40,7 @@ export const browserPlatform: AppPlatform = {
   appendPhoto: async (form, fieldName, photoUri) => {
     form.append(fieldName, await (await fetch(photoUri)).blob());
   },
+  subscribeToLinks,
   openSystemSettings: () => {
     window.parent.document.getElementById('device-settings')?.focus();
     return Promise.resolve();

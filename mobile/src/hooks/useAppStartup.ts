@@ -6,6 +6,7 @@ import { configureApiClient } from '@/services/apiClient';
 import { getUserByToken } from '@/services/authService';
 import { monitorConnectivity } from '@/services/connectivityMonitor';
 import { appStore } from '@/store/appStore';
+import { openUrl } from '@/store/links';
 import {
   clockOffsetMsAtom,
   restoreClockOffset,
@@ -25,6 +26,7 @@ export function useAppStartup(platform: AppPlatform): boolean {
     const subscriptions = [
       configureApiClient(platform),
       monitorConnectivity(connectivity),
+      platform.subscribeToLinks(openUrl),
       appStore.sub(clockOffsetMsAtom, () => {
         saveClockOffset(cacheStorage).catch(handleError);
       }),

@@ -1,21 +1,46 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { User } from '@noonplate/contracts';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { getLinkAction } from '@/navigation/links';
 import { usePlatform } from '@/platform/PlatformContext';
+import type { PushRegistration } from '@/platform/types';
 import { registerDevice } from '@/services/deviceService';
+import { openPath } from '@/store/links';
 import { showToast } from '@/store/toasts';
+import { getNotificationPath } from '@/utils/notificationKinds';
+import { useMarkNotificationsRead } from './useNotifications';
 
-/** Registers the device once per session, and shows incoming messages, while `isEnabled`. */
-export function usePushNotifications(isEnabled: boolean): void {
+/** Prompts once per session. A return to the foreground picks up a change in the system settings. */
+export function usePushRegistration(
+  isEnabled = true,
+): UseQueryResult<PushRegistration> {
+  const { push } = usePlatform();
+  return useQuery({
+    queryKey: ['pushRegistration'],
+    queryFn: async ({ client, queryKey }): Promise<PushRegistration> => {
+      const hasPrompted = client.getQueryData(queryKey) !== undefined;
+      const permission = await push.getPermission();
+      return hasPrompted && permission !== 'granted'
+        ? { permission, deviceToken: null }
+        : push.register();
+    },
+    enabled: isEnabled,
+    networkMode: 'always',
+  });
+}
+
+/** Once `user` is onboarded, registers the device and handles incoming and opened messages. */
+export function usePushNotifications({ role, onboardingStep }: User): void {
+  const isEnabled = onboardingStep === null;
   const { push } = usePlatform();
   const queryClient = useQueryClient();
-
-  const { data: registration } = useQuery({
-    queryKey: ['pushRegistration'],
-    queryFn: () => push.register(),
-    enabled: isEnabled,
-    staleTime: 'static',
-  });
-  const token = registration?.deviceToken;
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const token = usePushRegistration(isEnabled).data?.deviceToken;
 
   // A query, not a mutation, so that a failed request repeats on reconnection.
   useQuery({
@@ -31,10 +56,24 @@ export function usePushNotifications(isEnabled: boolean): void {
       return undefined;
     }
     return push.onMessage(message => {
-      if (!message.isOpened) {
-        showToast({ title: message.title, message: message.text });
+      const path = getNotificationPath(message);
+      const openMessage = (): void => {
+        markRead({ kind: message.kind, orderId: message.orderId ?? undefined });
+        openPath(path);
+      };
+      if (message.isOpened) {
+        openMessage();
+      } else {
+        showToast({
+          title: message.title,
+          message: message.text,
+          action: getLinkAction(role, path) && {
+            label: 'Open',
+            onPress: openMessage,
+          },
+        });
       }
       void queryClient.invalidateQueries();
     });
-  }, [isEnabled, push, queryClient]);
+  }, [isEnabled, role, push, queryClient, markRead]);
 }

@@ -8,8 +8,11 @@ import { AccountScreen } from '@/screens/account/AccountScreen';
 import { FavoritesScreen } from '@/screens/history/FavoritesScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { OrderDetailScreen } from '@/screens/history/OrderDetailScreen';
+import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
 import { DayScreen } from '@/screens/orders/DayScreen';
+import { OrderDayScreen } from '@/screens/orders/OrderDayScreen';
 import { RateMealScreen } from '@/screens/orders/RateMealScreen';
 import { TodayScreen } from '@/screens/orders/TodayScreen';
 import { TrackingScreen } from '@/screens/orders/TrackingScreen';
@@ -61,6 +64,16 @@ export function CustomerNavigator(): ReactElement {
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="EditAddress" component={EditAddressScreen} />
         <Stack.Screen name="AddAddress" component={AddAddressScreen} />
+        <Stack.Screen
+          name="OrderDay"
+          component={OrderDayScreen}
+          options={{ animation: 'none' }}
+        />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
       </Stack.Navigator>
       <PlanChangesSheet />
     </>

@@ -1,6 +1,9 @@
 import type { Role } from '@noonplate/contracts/constants';
-import { NavigationContainer } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { usePushNotifications } from '@/hooks/usePushNotifications';
 import { useSession } from '@/hooks/useSession';
@@ -10,6 +13,7 @@ import { AuthNavigator } from './AuthNavigator';
 import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { usePendingLink } from './usePendingLink';
 
 type NavigatorName = Role | 'auth' | 'onboarding';
 
@@ -24,10 +28,14 @@ const NAVIGATORS: Record<NavigatorName, ComponentType> = {
 
 function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
   const Navigator = NAVIGATORS[name];
-  // The key discards the previous navigator's state.
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const role = name === 'auth' || name === 'onboarding' ? null : name;
+  usePendingLink(navigationRef, isReady ? role : null);
   return (
     <NavigationContainer
-      key={name}
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}>
       <Navigator />
@@ -37,9 +45,10 @@ function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
 
 function SignedInNavigator(): ReactElement {
   const { data: user } = useCurrentUser();
-  const isOnboarded = user.onboardingStep === null;
-  usePushNotifications(isOnboarded);
-  return <NavigatorContainer name={isOnboarded ? user.role : 'onboarding'} />;
+  usePushNotifications(user);
+  const name = user.onboardingStep === null ? user.role : 'onboarding';
+  // The key discards the previous navigator's state.
+  return <NavigatorContainer key={name} name={name} />;
 }
 
 export function RootNavigator(): ReactElement {

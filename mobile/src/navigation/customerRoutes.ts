@@ -20,6 +20,9 @@ export type CustomerStackParams = {
   Day: { date: string };
   Checkout: { orderId: string };
   Tracking: { orderId: string };
+  OrderDay: { orderId: string };
+  Notifications: undefined;
+  NotificationSettings: undefined;
   RateMeal: { orderId: string };
   OrderDetail: { orderId: string };
   Favorites: undefined;

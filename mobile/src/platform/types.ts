@@ -57,9 +57,23 @@ export interface PushRegistration {
   deviceToken: string | null;
 }
 
+export interface LocalReminder {
+  orderId: string;
+  title: string;
+  text: string;
+  /** When to show it, in epoch milliseconds on the device's clock. */
+  deviceTimeMs: number;
+}
+
 export interface Push {
+  /** Never prompts. */
+  getPermission: () => Promise<PermissionStatus>;
+  /** Prompts unless the permission is granted. Idempotent. */
   register: () => Promise<PushRegistration>;
+  /** The first listener also receives the message that launched the app. */
   onMessage: (listener: (message: PushMessage) => void) => Unsubscribe;
+  /** Replaces every scheduled reminder. Only for an adapter that cannot receive the server's reminder push. */
+  replaceReminders?: (reminders: LocalReminder[]) => Promise<void>;
 }
 
 export interface Coordinates {
@@ -125,5 +139,7 @@ export interface AppPlatform {
     fieldName: string,
     photoUri: string,
   ) => Promise<void>;
+  /** Calls `listener` with the URL that launched the app, then with each later one. */
+  subscribeToLinks: (listener: (url: string) => void) => Unsubscribe;
   openSystemSettings: () => Promise<void>;
 }

@@ -1,8 +1,13 @@
 import type { AppContext } from '../context';
+import { deleteExpiredAuthRows } from '../modules/auth/expiryRepository';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
 import { failOverdueOrders } from '../modules/deliveries/failOverdueOrders';
+import {
+  deleteExpiredReminders,
+  enqueueDueReminders,
+} from '../modules/notifications/reminders';
 import { sendOutboxMessages } from '../modules/notifications/sendOutboxMessages';
 import { reconcileAbandonedAttempts } from '../modules/payments/reconcileAbandonedAttempts';
 import { sendCardRefunds } from '../modules/payments/sendCardRefunds';
@@ -23,6 +28,16 @@ export interface Job {
 export const JOBS: Job[] = [
   { name: 'start-planning', intervalSeconds: 5, runBatch: startPlanningRun },
   { name: 'plan-customers', intervalSeconds: 2, runBatch: planQueuedCustomers },
+  {
+    name: 'enqueue-reminders',
+    intervalSeconds: 5,
+    runBatch: enqueueDueReminders,
+  },
+  {
+    name: 'delete-reminders',
+    intervalSeconds: 3600,
+    runBatch: deleteExpiredReminders,
+  },
   { name: 'lock-orders', intervalSeconds: 1, runBatch: lockDueOrders },
   {
     name: 'settle-payments',
@@ -55,5 +70,10 @@ export const JOBS: Job[] = [
     name: 'send-sms',
     intervalSeconds: 1,
     runBatch: context => sendOutboxMessages(context, 'sms'),
+  },
+  {
+    name: 'delete-expired-auth-rows',
+    intervalSeconds: 60,
+    runBatch: deleteExpiredAuthRows,
   },
 ];

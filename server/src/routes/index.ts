@@ -8,6 +8,7 @@ import { registerDeviceRoutes } from './devices';
 import { registerFavoriteRoutes } from './favorites';
 import { registerHistoryRoutes } from './history';
 import { registerMeRoutes } from './me';
+import { registerNotificationRoutes } from './notifications';
 import { registerOrderRoutes } from './orders';
 import { registerPaymentMethodRoutes } from './paymentMethods';
 import { registerPhotoRoutes } from './photos';
@@ -29,6 +30,7 @@ export function registerRoutes(app: App, context: AppContext): void {
   registerFavoriteRoutes(app, context);
   registerHistoryRoutes(app, context);
   registerMeRoutes(app, context);
+  registerNotificationRoutes(app, context);
   registerOrderRoutes(app, context);
   registerPaymentMethodRoutes(app, context);
   registerPhotoRoutes(app, context);

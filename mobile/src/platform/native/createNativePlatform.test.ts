@@ -1,11 +1,10 @@
 import { Linking } from 'react-native';
 import { createNativePlatform } from './createNativePlatform';
-import { defaultPush } from './push';
 
 const platform = createNativePlatform({
   apiUrl: 'https://api.example.com',
   paymentGateway: null,
-  push: defaultPush,
+  push: {},
 });
 
 test('cacheStorage returns a stored value until removeItem', async () => {

@@ -5,6 +5,7 @@ import { camera } from './camera';
 import { createConnectivity } from './connectivity';
 import { CourierMap } from './CourierMap';
 import { createCrashReporter } from './crashReporter';
+import { subscribeToLinks } from './links';
 import { createLocationProvider } from './location';
 import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
@@ -31,6 +32,7 @@ export function createNativePlatform(
       form.append(fieldName, { uri, name: 'photo.jpg', type: 'image/jpeg' });
       return Promise.resolve();
     },
+    subscribeToLinks,
     openSystemSettings: () => Linking.openSettings(),
   };
 }

@@ -4,9 +4,11 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { DayView } from '@/components/order/DayView';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
 import { useHasTimePassed } from '@/hooks/useServerNow';
+import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
 import { computeTimeOfDayMs } from '@/utils/cutoff';
 
 function useGreeting(dayEndsAt: string): string {
@@ -23,10 +25,22 @@ function TodayContent({ today }: { today: Today }): ReactElement {
   return <DayView title={greeting} day={today} today={today} />;
 }
 
-export function TodayScreen(): ReactElement {
+export function TodayScreen({
+  navigation,
+}: CustomerTabScreenProps<'Today'>): ReactElement {
   const todayQuery = useCurrentDay();
   return (
-    <ScreenLayout header={<ScreenHeader />} onRefresh={todayQuery.refetch}>
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          trailing={
+            <NotificationBell
+              onPress={() => navigation.navigate('Notifications')}
+            />
+          }
+        />
+      }
+      onRefresh={todayQuery.refetch}>
       <StaleDataNotice query={todayQuery} />
       <QueryView query={todayQuery}>
         {today => <TodayContent today={today} />}

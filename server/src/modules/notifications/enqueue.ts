@@ -1,10 +1,9 @@
 import type { NotificationKind } from '@noonplate/contracts';
 import type { MessageChannel, MessageKind } from '../../database/columnTypes';
 import type { Transaction } from '../../database/transaction';
-import {
-  insertNotifications,
-  insertOutboxMessages,
-} from './notificationRepository';
+import { CATEGORY_BY_KIND } from './notificationKinds';
+import { insertNotifications } from './notificationRepository';
+import { insertOutboxMessages } from './outboxRepository';
 
 export interface NewNotification {
   userId: string;
@@ -12,6 +11,8 @@ export interface NewNotification {
   orderId: string | null;
   title: string;
   text: string;
+  /** From this instant the push is dropped unsent. */
+  expiresAt?: Date;
 }
 
 /** `recipient` is an email address or an E.164 number. Mail without it goes to the user's email. */
@@ -27,10 +28,8 @@ type NewMessage = MessageDestination & {
   expiresAt?: Date;
 };
 
-const MAILED_KINDS: ReadonlySet<NotificationKind> = new Set(['payment_failed']);
-
 function getChannels(kind: NotificationKind): MessageChannel[] {
-  return MAILED_KINDS.has(kind) ? ['push', 'mail'] : ['push'];
+  return CATEGORY_BY_KIND[kind] === 'mandatory' ? ['push', 'mail'] : ['push'];
 }
 
 /** Stores notifications for the in-app list and queues their delivery, in the transaction that causes them. */
@@ -41,7 +40,14 @@ export async function enqueueNotifications(
 ): Promise<void> {
   await insertNotifications(
     transaction,
-    notifications.map(notification => ({ ...notification, sentAt: now })),
+    notifications.map(({ userId, kind, orderId, title, text }) => ({
+      userId,
+      kind,
+      orderId,
+      title,
+      text,
+      sentAt: now,
+    })),
   );
   await insertOutboxMessages(
     transaction,

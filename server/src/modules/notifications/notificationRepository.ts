@@ -1,12 +1,14 @@
+import type {
+  NotificationFilter,
+  Page,
+  PageQuery,
+  UnreadCount,
+} from '@noonplate/contracts';
 import type { Insertable, Selectable } from 'kysely';
-import { insertRows, updateRows } from '../../database/batchWrites';
-import type { MessageChannel } from '../../database/columnTypes';
+import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
-import { toIdList } from '../../database/idList';
-import type { Notifications, OutboxMessages } from '../../database/tables';
-import { leaseDueRows } from '../../database/workQueue';
-
-export type OutboxMessage = Selectable<OutboxMessages>;
+import { readPage } from '../../database/pagination';
+import type { Notifications } from '../../database/tables';
 
 export function insertNotifications(
   database: Database,
@@ -15,46 +17,46 @@ export function insertNotifications(
   return insertRows(database, 'notifications', notifications);
 }
 
-export function insertOutboxMessages(
+export function readNotificationPage(
   database: Database,
-  messages: Insertable<OutboxMessages>[],
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Selectable<Notifications>>> {
+  return readPage(
+    database
+      .selectFrom('notifications')
+      .selectAll()
+      .where('userId', '=', userId),
+    'id',
+    query,
+  );
+}
+
+export async function countUnreadNotifications(
+  database: Database,
+  userId: string,
+): Promise<UnreadCount> {
+  const { rowCount } = await database
+    .selectFrom('notifications')
+    .select(({ fn }) => fn.countAll().as('rowCount'))
+    .where('userId', '=', userId)
+    .where('isRead', '=', false)
+    .executeTakeFirstOrThrow();
+  return { unreadCount: Number(rowCount) };
+}
+
+export async function markNotificationsRead(
+  database: Database,
+  userId: string,
+  { id, maxId, kind, orderId }: NotificationFilter,
 ): Promise<void> {
-  return insertRows(database, 'outboxMessages', messages);
-}
-
-export function leaseOutboxMessages(
-  database: Database,
-  channel: MessageChannel,
-  now: Date,
-  limit: number,
-): Promise<OutboxMessage[]> {
-  return leaseDueRows(database, 'outboxMessages', { channel }, now, limit);
-}
-
-export function rescheduleOutboxMessages(
-  database: Database,
-  dueTimes: [messageId: string, { dueAt: Date | null }][],
-): Promise<void> {
-  return updateRows(database, 'outboxMessages', 'id', dueTimes);
-}
-
-export async function deleteOutboxMessages(
-  database: Database,
-  messageIds: string[],
-): Promise<void> {
-  await database
-    .deleteFrom('outboxMessages')
-    .where('id', 'in', toIdList(messageIds))
-    .execute();
-}
-
-export function listEmails(
-  database: Database,
-  userIds: string[],
-): Promise<{ id: string; email: string }[]> {
-  return database
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('id', 'in', toIdList(userIds))
-    .execute();
+  const query = database
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where(builder =>
+      builder.and({ userId, isRead: false, id, kind, orderId }),
+    );
+  await (
+    maxId === undefined ? query : query.where('id', '<=', maxId)
+  ).execute();
 }

@@ -7,13 +7,14 @@ import { computeRetryTime } from '../../database/workQueue';
 import { callProvider } from '../../providers/callProvider';
 import { getRequired, groupToMap, indexBy } from '../../utils/collections';
 import { listDevices } from './deviceRepository';
+import { loadMutePredicate } from './notificationSettings';
 import {
   deleteOutboxMessages,
   leaseOutboxMessages,
   listEmails,
   type OutboxMessage,
   rescheduleOutboxMessages,
-} from './notificationRepository';
+} from './outboxRepository';
 
 type Sender = (message: OutboxMessage) => Promise<void>;
 
@@ -30,9 +31,10 @@ async function createPushSender(
     await listDevices(database, userIds),
     device => device.userId,
   );
+  const isMuted = await loadMutePredicate(database, userIds);
   // Without a push provider, the in-app list is the only channel and the message is dropped.
   return async ({ userId, kind, orderId, title, text }) => {
-    if (userId === null) return;
+    if (userId === null || isMuted(userId, kind)) return;
     const deviceTokens =
       devicesByUserId.get(userId)?.map(device => device.token) ?? [];
     await push?.send(userId, kind, orderId, { title, text, deviceTokens });

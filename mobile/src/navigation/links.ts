@@ -1,0 +1,53 @@
+import type { Role } from '@noonplate/contracts/constants';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type NavigationAction,
+  type PathConfigMap,
+} from '@react-navigation/native';
+import type { CourierStackParams } from './courierRoutes';
+import type { CustomerStackParams } from './customerRoutes';
+
+type PathResolver = (path: string) => NavigationAction | undefined;
+
+const ORDER_PATH = 'orders/:orderId(\\d+)';
+
+function createPathResolver<Params extends object>(
+  screens: PathConfigMap<Params>,
+): PathResolver {
+  return path => {
+    const state = getStateFromPath<Params>(path, { screens });
+    return state && getActionFromState(state);
+  };
+}
+
+/** The screen that each `noonplate://` path opens. */
+const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
+  customer: createPathResolver<CustomerStackParams>({
+    Tabs: {
+      screens: {
+        Today: 'today',
+        Week: 'week',
+        History: 'history',
+        Account: 'account',
+      },
+    },
+    OrderDetail: ORDER_PATH,
+    OrderDay: `${ORDER_PATH}/day`,
+    Tracking: `${ORDER_PATH}/tracking`,
+    Notifications: 'notifications',
+    NotificationSettings: 'notifications/settings',
+  }),
+  courier: createPathResolver<CourierStackParams>({
+    Tabs: { screens: { Run: 'run', Account: 'account' } },
+    Delivery: ORDER_PATH,
+  }),
+};
+
+/** Undefined when `role` has no screen for `path`. */
+export function getLinkAction(
+  role: Role,
+  path: string,
+): NavigationAction | undefined {
+  return PATH_RESOLVERS[role]?.(path);
+}
