@@ -6,7 +6,9 @@ export const User = Type.Object({
   id: Id,
   role: Type.Enum(ROLES),
   email: Type.String(),
+  /** In E.164 form. */
   phone: Nullable(Type.String()),
+  hasPassword: Type.Boolean(),
   name: Type.String(),
   referralCode: Type.String(),
   referredBy: Nullable(Id),

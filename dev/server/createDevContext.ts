@@ -37,7 +37,13 @@ export async function createDevContext(
     paymentGateway: createFakePaymentGateway(database),
     push: createFakePush(database, clock),
     smsSender: createFakeSmsSender(database, clock),
-    settings: { publicUrl: '', urlSigningSecret, paymentConcurrency: 64 },
+    settings: {
+      publicUrl: '',
+      urlSigningSecret,
+      paymentConcurrency: 64,
+      termsUrl: 'https://noonplate.example/terms',
+      privacyUrl: 'https://noonplate.example/privacy',
+    },
   };
   return {
     context,

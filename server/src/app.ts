@@ -17,6 +17,7 @@ export async function createApp(context: AppContext): Promise<App> {
     loggerInstance,
     logController: new RequestLogController(),
     frameworkErrors: sendErrorResponse,
+    trustProxy: context.settings.trustedProxies ?? false,
     bodyLimit: LIMITS.jsonBodyBytes,
   }).withTypeProvider<TypeBoxTypeProvider>();
   // Photos are embedded from other origins.

@@ -10,9 +10,14 @@ import type {
 export interface Settings {
   /** Base URL under which clients reach the API, without a trailing slash. */
   publicUrl: string;
+  /** Signs photo URLs, and keys the hashes of verification codes and rate limit subjects. */
   urlSigningSecret: string;
   /** Maximum number of concurrent gateway calls per job and worker. */
   paymentConcurrency: number;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header names the client. */
+  trustedProxies?: string;
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 /** The dependencies of every use case. Each entry point builds one. */

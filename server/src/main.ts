@@ -28,6 +28,9 @@ const context: AppContext = {
     publicUrl: config.PUBLIC_URL.replace(/\/$/, ''),
     urlSigningSecret: config.URL_SIGNING_SECRET,
     paymentConcurrency: config.PAYMENT_CONCURRENCY,
+    trustedProxies: config.TRUSTED_PROXIES,
+    termsUrl: config.TERMS_URL,
+    privacyUrl: config.PRIVACY_URL,
   },
   ...(await loadOperatorProviders(config.PROVIDERS_MODULE, logger)),
 };

@@ -84,6 +84,11 @@ test.each([undefined, 'unknown-token'])(
     for (const route of [
       ...Object.values(ROUTES_BY_ROLE).flat(),
       'GET /me',
+      'PUT /me/profile',
+      'PUT /me/password',
+      'PUT /me/phone',
+      'DELETE /me/phone',
+      'POST /me/reauthentication-codes',
       'POST /devices',
       'GET /notifications',
       'GET /notifications/unread-count',

@@ -2,6 +2,7 @@
 export const LIMITS = {
   nameLength: 80,
   emailLength: 254,
+  phoneLength: 40,
   passwordLength: { min: 8, max: 128 },
   referralCodeLength: 32,
   calorieTarget: { min: 300, max: 1500 },

@@ -8,3 +8,6 @@ export const EMAIL_PATTERN =
   /^\s*[^\s@,;:<>()[\]"\\]+@[^\s@.,;:<>()[\]"\\]+(?:\.[^\s@.,;:<>()[\]"\\]+)+\s*$/;
 
 export const LOCAL_TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
+
+/** Six digits, optionally in two groups. */
+export const VERIFICATION_CODE_PATTERN = /^\s*\d{3}[-\s]?\d{3}\s*$/;

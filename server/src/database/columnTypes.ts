@@ -38,7 +38,13 @@ export type PaymentAttemptStatus =
   'pending' | 'succeeded' | 'declined' | 'abandoned' | 'void';
 export type CardRefundStatus = 'pending' | 'succeeded' | 'rejected';
 export type MessageChannel = 'push' | 'mail' | 'sms';
-export type MessageKind = NotificationKind | 'schedule_terms';
+export type MessageKind =
+  | NotificationKind
+  | 'schedule_terms'
+  | 'phone_code'
+  | 'reauthentication_code'
+  | 'password_reset_code'
+  | 'waitlist_confirmation';
 
 export type AddressColumn = JSONColumnType<DeliveryAddress>;
 export type AllergensColumn = JSONColumnType<Allergen[]>;

@@ -5,7 +5,7 @@ import type {
   FastifyReply,
   FastifyRequest,
 } from 'fastify';
-import { ApiError } from '../errors';
+import { ApiError, RateLimitError } from '../errors';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
@@ -24,6 +24,8 @@ export function sendErrorResponse(
   const { code, message, fields } = toApiError(error);
   if (code === 'internal_error')
     request.log.error({ err: error }, 'request failed');
+  if (error instanceof RateLimitError)
+    void reply.header('Retry-After', error.retryAfterSeconds);
   void reply
     .status(ERROR_STATUS_BY_CODE[code])
     .send({ code, message, fields } satisfies ErrorResponse);

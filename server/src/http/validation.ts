@@ -29,7 +29,9 @@ function formatValidationErrors(
   allErrors: FastifySchemaValidationError[],
   requestPart: string,
 ): ApiError {
+  // An `if` error only repeats that its branch failed.
   const errors = allErrors
+    .filter(error => error.keyword !== 'if')
     .slice(0, MAX_REPORTED_ERROR_COUNT)
     .map(error => ({ ...error, path: getFieldPath(error) || requestPart }));
   const message = errors

@@ -26,6 +26,9 @@ export function registerSystemRoutes(app: App, context: AppContext): void {
     () => ({
       isCardPaymentAvailable: context.paymentGateway !== null,
       isPushAvailable: context.push !== null,
+      isSmsAvailable: context.smsSender !== null,
+      termsUrl: context.settings.termsUrl ?? null,
+      privacyUrl: context.settings.privacyUrl ?? null,
     }),
   );
 }

@@ -1,5 +1,6 @@
 export * from './apiClient';
 export * from './clock';
+export * from './codes';
 export * from './constants';
 export * from './customers';
 export * from './deliveries';

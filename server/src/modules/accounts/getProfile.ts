@@ -19,6 +19,7 @@ export async function getProfile(
     role: profile.role,
     email: profile.email,
     phone: profile.phone,
+    hasPassword: profile.passwordHash !== null,
     name: profile.name,
     referralCode: profile.referralCode,
     referredBy: profile.referrerId,

@@ -1,11 +1,17 @@
-import type { Session, SignUpRequest } from '@noonplate/contracts';
+import type {
+  PhoneSignUpRequest,
+  Session,
+  SignUpRequest,
+} from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { runTransaction } from '../../database/transaction';
 import { createFieldError } from '../../errors';
 import { normalizeLine } from '../../utils/text';
 import { hashPassword } from '../auth/passwords';
+import { type ConsumeCode, verifyCode } from '../auth/verificationCodes';
 import { requireServedZip } from '../metros/zipAvailability';
+import { parsePhone } from '../users/contactDetails';
 import { createUser } from '../users/createUser';
 import { findUserBy } from '../users/userRepository';
 import { insertWallet } from '../wallet/walletRepository';
@@ -29,23 +35,25 @@ async function resolveReferrerId(
   return referrer.id;
 }
 
-export async function signUp(
+async function createCustomer(
   { database, clock }: AppContext,
-  request: SignUpRequest,
+  request: Omit<SignUpRequest, 'password'>,
+  credential: { passwordHash: string } | { phone: string },
+  consumeCode?: ConsumeCode,
 ): Promise<Session> {
   const { location } = await requireServedZip(database, request.zip);
   const referrerId = await resolveReferrerId(
     database,
     request.referralCode ?? '',
   );
-  const passwordHash = await hashPassword(request.password);
   return runTransaction(database, async transaction => {
+    await consumeCode?.(transaction);
     const now = clock.now();
     const userId = await createUser(transaction, {
+      ...credential,
       role: 'customer',
       name: request.name,
       email: request.email,
-      passwordHash,
       referrerId,
       zip: location.zip,
       timezone: location.timezone,
@@ -54,4 +62,27 @@ export async function signUp(
     await insertWallet(transaction, userId);
     return createSession(transaction, userId, now);
   });
+}
+
+export async function signUp(
+  context: AppContext,
+  request: SignUpRequest,
+): Promise<Session> {
+  const passwordHash = await hashPassword(request.password);
+  return createCustomer(context, request, { passwordHash });
+}
+
+export async function signUpWithPhone(
+  context: AppContext,
+  request: PhoneSignUpRequest,
+  clientAddress: string,
+): Promise<Session> {
+  const phone = parsePhone(request.phone);
+  const consumeCode = await verifyCode(context, {
+    purpose: 'phone_code',
+    recipient: phone,
+    clientAddress,
+    code: request.code,
+  });
+  return createCustomer(context, request, { phone }, consumeCode);
 }

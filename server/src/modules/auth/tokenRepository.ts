@@ -40,3 +40,14 @@ export async function deleteToken(
     .where('tokenHash', '=', tokenHash)
     .execute();
 }
+
+export async function deleteUserTokens(
+  database: Database,
+  userId: string,
+  exceptTokenHash?: Buffer,
+): Promise<void> {
+  const query = database.deleteFrom('authTokens').where('userId', '=', userId);
+  await (
+    exceptTokenHash ? query.where('tokenHash', '!=', exceptTokenHash) : query
+  ).execute();
+}

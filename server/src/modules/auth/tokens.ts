@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { addHours, differenceInHours } from 'date-fns';
+import { addHours } from 'date-fns';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../users/types';
@@ -10,7 +10,8 @@ import {
 } from './tokenRepository';
 
 const IDLE_TIMEOUT_HOURS = 60 * 24;
-const REFRESH_INTERVAL_HOURS = 24;
+/** The extra hour lets requests skip the expiry update without shortening the idle timeout. */
+const LIFETIME_HOURS = IDLE_TIMEOUT_HOURS + 1;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -25,12 +26,12 @@ export async function issueToken(
   await insertToken(database, {
     tokenHash: hashToken(token),
     userId,
-    expiresAt: addHours(now, IDLE_TIMEOUT_HOURS),
+    expiresAt: addHours(now, LIFETIME_HOURS),
   });
   return token;
 }
 
-/** Returns null for an unknown or expired token. Extends the expiry at most once a day. */
+/** Returns null for an unknown or expired token. Extends the expiry at most once an hour. */
 export async function authenticateToken(
   { database, clock }: AppContext,
   token: string,
@@ -39,9 +40,8 @@ export async function authenticateToken(
   const [owner] = await selectTokenOwner(database, { tokenHash });
   const now = clock.now();
   if (!owner || owner.expiresAt <= now) return null;
-  const expiresAt = addHours(now, IDLE_TIMEOUT_HOURS);
-  if (differenceInHours(expiresAt, owner.expiresAt) >= REFRESH_INTERVAL_HOURS) {
-    await updateTokenExpiry(database, tokenHash, expiresAt);
+  if (owner.expiresAt < addHours(now, IDLE_TIMEOUT_HOURS)) {
+    await updateTokenExpiry(database, tokenHash, addHours(now, LIFETIME_HOURS));
   }
   return {
     id: owner.id,

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { Users } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
+import { requireFound } from '../../errors';
 
 export type UserRecord = Selectable<Users>;
 
@@ -36,6 +37,16 @@ export function listUsers(
     .selectAll()
     .where('id', 'in', toIdList(userIds))
     .execute();
+}
+
+export async function getUser(
+  database: Database,
+  userId: string,
+): Promise<UserRecord> {
+  return requireFound(
+    await findUserBy(database, 'id', userId),
+    `user ${userId}`,
+  );
 }
 
 /** Serializes writes that depend on a user's other rows, such as choosing a default. */
