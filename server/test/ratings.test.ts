@@ -1,12 +1,16 @@
 import { expect, test } from 'vitest';
 import {
+  addMenuDish,
+  advanceClock,
   collectStatuses,
   createDispatchedOrder,
+  createTestCustomer,
   createTestKitchen,
   deliverTestOrder,
   expectError,
   expectSuccess,
   getTodayOrder,
+  listWeekOrders,
   setUpTestServer,
   signUpTestCustomer,
 } from './support';
@@ -73,4 +77,46 @@ test('a favorite is added once and can be removed', async () => {
   ]);
   await expectSuccess(customer.delete(path));
   expect((await customer.get('/favorites')).body.items).toEqual([]);
+});
+
+test("PATCH /ratings keeps omitted fields, corrects the dish's totals and closes 7 days after createdAt", async () => {
+  const { customer, courier, order } = await createDispatchedOrder(server);
+  await deliverTestOrder(courier, order.id);
+  const path = `/ratings/${order.id}`;
+  await expectError(customer.patch(path, { stars: 2 }), 'not_found');
+  const rating = await expectSuccess(
+    customer.post('/ratings', {
+      orderId: order.id,
+      stars: 5,
+      tags: ['too_spicy'],
+      comment: 'Hot',
+    }),
+  );
+  advanceClock(server, { days: 7, seconds: -1 });
+  expect(await expectSuccess(customer.patch(path, { stars: 2 }))).toEqual({
+    ...rating,
+    stars: 2,
+  });
+  await expectSuccess(customer.patch(path, { tags: [], comment: null }));
+  advanceClock(server, { seconds: 1 });
+  await expectError(customer.patch(path, { stars: 1 }), 'rating_edit_expired');
+
+  expect((await customer.get(`/orders/${order.id}`)).body.rating).toEqual({
+    ...rating,
+    stars: 2,
+    tags: [],
+    comment: null,
+  });
+  expect(
+    await server.database.selectFrom('dishRatingTotals').selectAll().execute(),
+  ).toEqual([{ dishId: order.dishId, ratingCount: 1, starSum: 2 }]);
+});
+
+test('a new favorite re-plans the orders from the day after tomorrow', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const dish = await addMenuDish(server, metro);
+  await expectSuccess(customer.put(`/favorites/${dish.id}`));
+  const dishIds = (await listWeekOrders(customer)).map(order => order.dishId);
+  expect(dishIds.indexOf(dish.id)).toBeGreaterThan(0);
 });
