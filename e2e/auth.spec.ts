@@ -1,4 +1,5 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { requestCode } from './support/codeSteps';
 import { getButton, getField } from './support/locators';
 import {
   expectStep,
@@ -99,4 +100,76 @@ test('a 401 opens Sign-in, which links to Welcome', async ({
   await expect(page.getByText("You've been signed out.")).toBeVisible();
   await getButton(page, 'Get started').click();
   await expect(getField(page, 'ZIP code')).toBeVisible();
+});
+
+test('an unserved ZIP joins the waitlist and gets a confirmation mail', async ({
+  page,
+  devApi,
+}) => {
+  await openApp(page);
+  await getField(page, 'ZIP code').fill('59718');
+  await getButton(page, 'Join the waitlist').click();
+  await getField(page, 'Email').fill(' Riley@Example.com');
+  await saveScreenshot(page, 'waitlist');
+  await getButton(page, 'Join').click();
+  await expect(page.getByText("You're on the list")).toBeVisible();
+  await saveScreenshot(page, 'waitlist-joined');
+  await devApi.runJobs();
+  expect(await devApi.listMessages()).toContainEqual(
+    expect.objectContaining({
+      recipient: 'riley@example.com',
+      text: expect.stringContaining('Bozeman'),
+    }),
+  );
+});
+
+test('phone sign-up and sign-in on a small phone', async ({ page, devApi }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page);
+  await getField(page, 'ZIP code').fill('10118');
+  await getButton(page, 'Create account').click();
+  await fillFields(page, { Name: 'Riley Chen', Email: 'riley@example.com' });
+  await getButton(page, 'Use my phone instead').click();
+  await getButton(page, 'Text me a code').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Enter a 10-digit US number.',
+  );
+  await getField(page, 'Mobile number').fill('(212) 555-0142');
+  const signUpCode = await requestCode(page, devApi);
+  await getField(page, '6-digit code').fill(signUpCode);
+  await saveScreenshot(page, 'sign-up-phone-small');
+  await goToStep(page, 1, 'Sign up');
+
+  await openApp(page);
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Use my phone').click();
+  await fillFields(page, {
+    'Mobile number': '1-212-555-0142',
+    '6-digit code': signUpCode,
+  });
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toHaveText(/wrong or has expired/);
+  await saveScreenshot(page, 'sign-in-phone-small');
+  await getField(page, '6-digit code').fill(await requestCode(page, devApi));
+  await goToStep(page, 1, 'Sign in');
+});
+
+test('password reset by a mailed code signs in and revokes the other tokens', async ({
+  page,
+  accounts,
+  devApi,
+}) => {
+  const customer = await accounts.signUp();
+  await openApp(page);
+  await getButton(page, 'Sign in').click();
+  await getField(page, 'Email').fill(customer.user.email);
+  await saveScreenshot(page, 'sign-in');
+  await getButton(page, 'Forgot your password?').click();
+  await fillFields(page, {
+    '6-digit code': await requestCode(page, devApi, 'Email me a code'),
+    'New password': 'a new password',
+  });
+  await saveScreenshot(page, 'reset-password');
+  await goToStep(page, 1, 'Save and sign in');
+  expect((await customer.sendRequest('GET', '/me')).status).toBe(401);
 });

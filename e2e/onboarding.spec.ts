@@ -20,7 +20,10 @@ test('acceptance 1: an unserved ZIP shows "Not yet here" and no sign-up', async 
   await getField(page, 'ZIP code').fill('59718');
   await expect(page.getByText('Not yet here')).toBeVisible();
   await getField(page, 'ZIP code').press('Enter');
-  await expect(page.getByRole('button')).toHaveText(['Sign in']);
+  await expect(page.getByRole('button')).toHaveText([
+    'Join the waitlist',
+    'Sign in',
+  ]);
   await saveScreenshot(page, 'welcome-unserved');
 });
 

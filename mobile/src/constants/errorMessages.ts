@@ -66,3 +66,14 @@ export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, string> = {
   window_too_short: `Allow at least ${LIMITS.windowMinutes.min} minutes for delivery.`,
   outside_delivery_hours: 'This time is outside our delivery hours.',
 };
+
+const INVALID_CODE_MESSAGE =
+  'That code is wrong or has expired. Check it, or get a new one.';
+
+/** Replaces the general sentence for `invalid` on the fields of this name in every form. */
+export const INVALID_FIELD_MESSAGES: Partial<Record<string, string>> = {
+  code: INVALID_CODE_MESSAGE,
+  phoneCode: INVALID_CODE_MESSAGE,
+  phone: 'Enter a US mobile number, with its area code.',
+  password: "That's not your current password.",
+};

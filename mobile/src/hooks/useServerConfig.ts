@@ -11,3 +11,8 @@ export function useServerConfig(): UseQueryResult<ServerConfig> {
     meta: { isPersisted: true },
   });
 }
+
+/** False until the configuration has loaded. */
+export function useIsSmsAvailable(): boolean {
+  return useServerConfig().data?.isSmsAvailable ?? false;
+}

@@ -10,6 +10,7 @@ import { ProofCameraScreen } from '@/screens/courier/ProofCameraScreen';
 import { RunScreen } from '@/screens/courier/RunScreen';
 import type { CourierStackParams, CourierTabParams } from './courierRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
+import { SettingsNavigator } from './SettingsNavigator';
 
 const Stack = createStackNavigator<CourierStackParams>();
 const Tab = createBottomTabNavigator<CourierTabParams>();
@@ -37,6 +38,7 @@ export function CourierNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={CourierTabs} />
       <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="ProofCamera" component={ProofCameraScreen} />
+      <Stack.Screen name="Settings" component={SettingsNavigator} />
     </Stack.Navigator>
   );
 }

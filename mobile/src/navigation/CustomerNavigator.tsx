@@ -24,6 +24,7 @@ import { EditAddressScreen } from '@/screens/plan/EditAddressScreen';
 import { PreferencesScreen } from '@/screens/plan/PreferencesScreen';
 import type { CustomerStackParams, CustomerTabParams } from './customerRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
+import { SettingsNavigator } from './SettingsNavigator';
 
 const Stack = createStackNavigator<CustomerStackParams>();
 const Tab = createBottomTabNavigator<CustomerTabParams>();
@@ -74,6 +75,7 @@ export function CustomerNavigator(): ReactElement {
           name="NotificationSettings"
           component={NotificationSettingsScreen}
         />
+        <Stack.Screen name="Settings" component={SettingsNavigator} />
       </Stack.Navigator>
       <PlanChangesSheet />
     </>

@@ -7,8 +7,8 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { usePushNotifications } from '@/hooks/usePushNotifications';
 import { useSession } from '@/hooks/useSession';
-import { AccountScreen } from '@/screens/account/AccountScreen';
 import { navigationTheme } from '@/theme';
+import { AccountNavigator } from './AccountNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
@@ -22,8 +22,8 @@ const NAVIGATORS: Record<NavigatorName, ComponentType> = {
   onboarding: OnboardingNavigator,
   customer: CustomerNavigator,
   courier: CourierNavigator,
-  chef: AccountScreen,
-  admin: AccountScreen,
+  chef: AccountNavigator,
+  admin: AccountNavigator,
 };
 
 function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {

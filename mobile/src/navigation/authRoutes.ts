@@ -4,6 +4,9 @@ export type AuthStackParams = {
   Welcome: undefined;
   SignUp: { zip: string };
   SignIn: undefined;
+  PhoneSignIn: undefined;
+  ResetPassword: { email: string };
+  Waitlist: { zip: string; locationName: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> =

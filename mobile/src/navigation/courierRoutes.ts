@@ -12,6 +12,7 @@ export type CourierTabParams = {
 
 export type CourierStackParams = {
   Tabs: NavigatorScreenParams<CourierTabParams> | undefined;
+  Settings: undefined;
   /** `orderId` is any order of the stop: stop numbers change when orders are inserted. */
   Delivery: { orderId: string };
   ProofCamera: { orderId: string };

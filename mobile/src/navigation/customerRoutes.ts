@@ -17,6 +17,7 @@ export type CustomerTabParams = {
 
 export type CustomerStackParams = {
   Tabs: NavigatorScreenParams<CustomerTabParams> | undefined;
+  Settings: undefined;
   Day: { date: string };
   Checkout: { orderId: string };
   Tracking: { orderId: string };

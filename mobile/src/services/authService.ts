@@ -1,4 +1,6 @@
 import type {
+  PasswordResetRequest,
+  PhoneSignUpRequest,
   Session,
   SignInRequest,
   SignUpRequest,
@@ -6,12 +8,29 @@ import type {
 } from '@noonplate/contracts';
 import { apiClient } from './apiClient';
 
-export async function signUp(request: SignUpRequest): Promise<Session> {
-  return (await apiClient.post<Session>('/auth/signup', request)).data;
+export async function signUp(
+  request: SignUpRequest | PhoneSignUpRequest,
+): Promise<Session> {
+  const path = 'phone' in request ? '/auth/phone-signup' : '/auth/signup';
+  return (await apiClient.post<Session>(path, request)).data;
 }
 
 export async function signIn(request: SignInRequest): Promise<Session> {
   return (await apiClient.post<Session>('/auth/signin', request)).data;
+}
+
+export async function sendPhoneCode(phone: string): Promise<void> {
+  await apiClient.post('/auth/phone-codes', { phone });
+}
+
+export async function sendPasswordResetCode(email: string): Promise<void> {
+  await apiClient.post('/auth/password-reset-codes', { email });
+}
+
+export async function resetPassword(
+  request: PasswordResetRequest,
+): Promise<Session> {
+  return (await apiClient.post<Session>('/auth/password-reset', request)).data;
 }
 
 export async function signOut(): Promise<void> {

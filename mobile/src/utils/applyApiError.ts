@@ -1,6 +1,9 @@
 import type { FieldErrorCode } from '@noonplate/contracts/constants';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { FIELD_ERROR_MESSAGES } from '@/constants/errorMessages';
+import {
+  FIELD_ERROR_MESSAGES,
+  INVALID_FIELD_MESSAGES,
+} from '@/constants/errorMessages';
 import { ApiError } from '@/types/ApiError';
 import { getErrorMessage } from './errors';
 
@@ -24,7 +27,9 @@ export function applyApiError<Values extends FieldValues>(
 
   fieldErrors.forEach(([name, code], index) => {
     const message =
-      messageOverrides[name]?.[code] ?? FIELD_ERROR_MESSAGES[code];
+      messageOverrides[name]?.[code] ??
+      (code === 'invalid' ? INVALID_FIELD_MESSAGES[name] : undefined) ??
+      FIELD_ERROR_MESSAGES[code];
     form.setError(name, { type: code, message }, { shouldFocus: index === 0 });
   });
   if (fieldErrors.length === 0) {

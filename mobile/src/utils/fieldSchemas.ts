@@ -22,10 +22,3 @@ export const emailSchema = createTextSchema(LIMITS.emailLength)
     message: 'Enter an email like name@example.com.',
     excludeEmptyString: true,
   });
-
-export const passwordSchema = string()
-  .required('Enter your password.')
-  .max(
-    LIMITS.passwordLength.max,
-    `Use at most ${LIMITS.passwordLength.max} characters.`,
-  );

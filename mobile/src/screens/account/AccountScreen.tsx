@@ -1,3 +1,5 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -12,16 +14,21 @@ import { ROLE_LABELS } from '@/constants/labels';
 import { useSignOut } from '@/hooks/useAuth';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
+import { MealSettingsSection } from './MealSettingsSection';
 
 export function AccountScreen(): ReactElement {
-  const { data: user, refetch } = useCurrentUser();
+  const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
+  const queryClient = useQueryClient();
+  const { data: user } = useCurrentUser();
   const signOut = useSignOut();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   const isStaff = user.role !== 'customer';
   const hasSchedule = !isStaff && user.onboardingStep === null;
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Account" />} onRefresh={refetch}>
+    <ScreenLayout
+      header={<ScreenHeader title="Account" />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <View style={styles.profile}>
         <IconCircle
           icon="user"
@@ -46,7 +53,16 @@ export function AccountScreen(): ReactElement {
           />
         )}
       </View>
-      <TitledSection title="This phone">
+      {!isStaff && <MealSettingsSection />}
+      <TitledSection title="More">
+        <SettingsRow
+          icon="settings"
+          title="Settings"
+          subtitle={
+            isStaff ? 'Profile and sign-in' : 'Profile, sign-in, notifications'
+          }
+          onPress={() => navigation.navigate('Settings')}
+        />
         <SettingsRow
           icon="log-out"
           title="Sign out"

@@ -8,10 +8,10 @@ import type { LabeledAction } from '@/types/actions';
 export function AuthLink({
   prompt,
   ...action
-}: LabeledAction & { prompt: string }): ReactElement {
+}: LabeledAction & { prompt?: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText color="textSecondary">{prompt}</AppText>
+      {!!prompt && <AppText color="textSecondary">{prompt}</AppText>}
       <TextAction {...action} />
     </View>
   );

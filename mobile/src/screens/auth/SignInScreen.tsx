@@ -2,6 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
+import {
+  EMAIL_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+} from '@/components/auth/fieldProps';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormError } from '@/components/forms/FormError';
@@ -10,9 +14,11 @@ import { AuthLayout } from '@/components/layout/AuthLayout';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useSignIn } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsSmsAvailable } from '@/hooks/useServerConfig';
 import { useSessionEndReason } from '@/hooks/useSession';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
-import { emailSchema, passwordSchema } from '@/utils/fieldSchemas';
+import { passwordSchema } from '@/utils/accountSchemas';
+import { emailSchema } from '@/utils/fieldSchemas';
 import { AuthLink } from './AuthLink';
 
 const signInSchema = object({ email: emailSchema, password: passwordSchema });
@@ -21,6 +27,7 @@ export function SignInScreen({
   navigation,
 }: AuthScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn();
+  const isSmsAvailable = useIsSmsAvailable();
   const isSessionExpired = useSessionEndReason() === 'expired';
   const form = useForm({
     resolver: yupResolver(signInSchema),
@@ -37,27 +44,27 @@ export function SignInScreen({
         <Notice message={ERROR_MESSAGES.unauthenticated} />
       )}
       <FormTextField
+        {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
-        label="Email"
-        icon="mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
+        {...PASSWORD_FIELD_PROPS}
         control={form.control}
         name="password"
-        label="Password"
-        icon="lock"
-        isPassword
-        autoComplete="current-password"
         enterKeyHint="done"
         onSubmitEditing={submitForm}
+      />
+      <AuthLink
+        label="Forgot your password?"
+        onPress={() =>
+          navigation.navigate('ResetPassword', {
+            email: form.getValues('email'),
+          })
+        }
       />
       <FormError control={form.control} />
       <AppButton
@@ -65,6 +72,14 @@ export function SignInScreen({
         isLoading={isSubmitting}
         onPress={submitForm}
       />
+      {isSmsAvailable && (
+        <AppButton
+          variant="outline"
+          icon="smartphone"
+          label="Use my phone"
+          onPress={() => navigation.navigate('PhoneSignIn')}
+        />
+      )}
       <AuthLink
         prompt="New here?"
         label="Get started"

@@ -1,46 +1,54 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { LIMITS } from '@noonplate/contracts/constants';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { object } from 'yup';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { CodeField } from '@/components/auth/CodeField';
+import {
+  EMAIL_FIELD_PROPS,
+  NAME_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  PHONE_FIELD_PROPS,
+} from '@/components/auth/fieldProps';
 import { FormSubmit } from '@/components/forms/FormSubmit';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useSignUp } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsSmsAvailable } from '@/hooks/useServerConfig';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
-import {
-  createTextSchema,
-  emailSchema,
-  passwordSchema,
-} from '@/utils/fieldSchemas';
+import { signUpSchema } from '@/utils/accountSchemas';
 import { AuthLink } from './AuthLink';
-
-const signUpSchema = object({
-  name: createTextSchema(LIMITS.nameLength).required('Enter your name.'),
-  email: emailSchema,
-  password: passwordSchema.min(
-    LIMITS.passwordLength.min,
-    `Use at least ${LIMITS.passwordLength.min} characters.`,
-  ),
-  referralCode: createTextSchema(LIMITS.referralCodeLength),
-});
 
 export function SignUpScreen({
   navigation,
   route,
 }: AuthScreenProps<'SignUp'>): ReactElement {
   const signUp = useSignUp();
+  const isSmsAvailable = useIsSmsAvailable();
+  const [isPhoneSelected, setIsPhoneSelected] = useState(false);
   const form = useForm({
     resolver: yupResolver(signUpSchema),
-    defaultValues: { name: '', email: '', password: '', referralCode: '' },
+    defaultValues: {
+      name: '',
+      email: '',
+      password: '',
+      phone: '',
+      code: '',
+      referralCode: '',
+    },
+    shouldUnregister: true,
   });
   const submitForm = useFormSubmit(
     form,
-    values => signUp.mutateAsync({ ...values, zip: route.params.zip }),
+    ({ password = '', phone = '', code = '', ...profile }) =>
+      signUp.mutateAsync({
+        ...profile,
+        ...(isPhoneSelected ? { phone, code } : { password }),
+        zip: route.params.zip,
+      }),
     {
       email: { taken: ERROR_MESSAGES.email_taken },
+      phone: { taken: ERROR_MESSAGES.phone_taken },
       referralCode: {
         unknown:
           "We don't recognize this code. Check it for typos, or leave it empty.",
@@ -51,42 +59,51 @@ export function SignUpScreen({
   return (
     <AuthLayout title="Create your account" onBack={() => navigation.goBack()}>
       <FormTextField
+        {...NAME_FIELD_PROPS}
         control={form.control}
         name="name"
-        label="Name"
-        icon="user"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField
+        {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
-        label="Email"
-        icon="mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() =>
+          form.setFocus(isPhoneSelected ? 'phone' : 'password')
+        }
       />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        icon="lock"
-        placeholder={`${LIMITS.passwordLength.min}+ characters`}
-        isPassword
-        autoComplete="new-password"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('referralCode')}
-      />
+      {isPhoneSelected ? (
+        <FormProvider {...form}>
+          <FormTextField
+            {...PHONE_FIELD_PROPS}
+            control={form.control}
+            name="phone"
+          />
+          <CodeField recipientField="phone" onSubmitEditing={submitForm} />
+        </FormProvider>
+      ) : (
+        <FormTextField
+          {...NEW_PASSWORD_FIELD_PROPS}
+          control={form.control}
+          name="password"
+          label="Password"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('referralCode')}
+        />
+      )}
+      {isSmsAvailable && (
+        <AuthLink
+          label={
+            isPhoneSelected ? 'Use a password instead' : 'Use my phone instead'
+          }
+          onPress={() => setIsPhoneSelected(!isPhoneSelected)}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="referralCode"

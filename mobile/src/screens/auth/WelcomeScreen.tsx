@@ -76,12 +76,23 @@ export function WelcomeScreen({
         <Notice tone="error" message={getErrorMessage(error)} />
       )}
       {availability?.isServed === false ? (
-        <Notice
-          tone="warning"
-          icon="map"
-          title="Not yet here"
-          message={`We don't deliver to ${formatZipLocation(availability)} yet. Try the ZIP code of another place you eat.`}
-        />
+        <>
+          <Notice
+            tone="warning"
+            icon="map"
+            title="Not yet here"
+            message={`We don't deliver to ${formatZipLocation(availability)} yet. Join the waitlist, or try another ZIP code.`}
+          />
+          <AppButton
+            label="Join the waitlist"
+            onPress={() =>
+              navigation.navigate('Waitlist', {
+                zip: availability.zip,
+                locationName: formatZipLocation(availability),
+              })
+            }
+          />
+        </>
       ) : (
         <AppButton
           label={availability ? 'Create account' : 'Check availability'}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Icon, type IconName } from '@/components/base/Icon';
+import { Logo } from '@/components/base/Logo';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { TitledSection } from '@/components/layout/TitledSection';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useServerConfig } from '@/hooks/useServerConfig';
+import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
+import { showToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+import { version } from '../../../package.json';
+
+interface LinkRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  url: string;
+}
+
+const CREDITS: LinkRowProps[] = [
+  {
+    icon: 'map-pin',
+    title: 'GeoNames',
+    subtitle: 'ZIP code locations · CC BY 4.0',
+    url: 'https://www.geonames.org',
+  },
+  {
+    icon: 'globe',
+    title: '© OpenStreetMap contributors',
+    subtitle: 'Time zone boundaries · ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    icon: 'type',
+    title: 'Inter',
+    subtitle: 'Typeface · SIL Open Font License',
+    url: 'https://rsms.me/inter',
+  },
+  {
+    icon: 'feather',
+    title: 'Feather',
+    subtitle: 'Icons · MIT License',
+    url: 'https://feathericons.com',
+  },
+  {
+    icon: 'image',
+    title: 'Fluent Emoji by Microsoft',
+    subtitle: 'Food illustrations · MIT License',
+    url: 'https://github.com/microsoft/fluentui-emoji',
+  },
+];
+
+function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
+  function openLink(): void {
+    Linking.openURL(url).catch(() =>
+      showToast({ tone: 'error', message: "We couldn't open your browser." }),
+    );
+  }
+  return (
+    <SettingsRow
+      {...rowProps}
+      trailing={<Icon name="external-link" color="textSecondary" />}
+      onPress={openLink}
+    />
+  );
+}
+
+export function AboutScreen({
+  navigation,
+}: SettingsScreenProps<'About'>): ReactElement {
+  const { data: config, refetch } = useServerConfig();
+  const { termsUrl, privacyUrl } = config ?? {};
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title="About" onBack={() => navigation.goBack()} />}
+      onRefresh={refetch}>
+      <View style={styles.brand}>
+        <Logo size="large" />
+        <AppText color="textSecondary">Version {version}</AppText>
+      </View>
+      {!!(termsUrl ?? privacyUrl) && (
+        <TitledSection title="Legal">
+          {!!termsUrl && (
+            <LinkRow icon="file-text" title="Terms of service" url={termsUrl} />
+          )}
+          {!!privacyUrl && (
+            <LinkRow icon="shield" title="Privacy policy" url={privacyUrl} />
+          )}
+        </TitledSection>
+      )}
+      <TitledSection title="Credits">
+        {CREDITS.map(credit => (
+          <LinkRow key={credit.url} {...credit} />
+        ))}
+      </TitledSection>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { TitledSection } from '@/components/layout/TitledSection';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsSmsAvailable } from '@/hooks/useServerConfig';
+import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
+import { formatPhone } from '@/utils/phone';
+
+export function SettingsScreen({
+  navigation,
+}: SettingsScreenProps<'SettingsMenu'>): ReactElement {
+  const { data: user, refetch } = useCurrentUser();
+  const isSmsAvailable = useIsSmsAvailable();
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title="Settings" onBack={() => navigation.goBack()} />
+      }
+      onRefresh={refetch}>
+      <TitledSection title="Profile and sign-in">
+        <SettingsRow
+          icon="user"
+          title="Profile"
+          subtitle={user.email}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <SettingsRow
+          icon="lock"
+          title="Password"
+          subtitle={user.hasPassword ? 'Change your password' : 'Not set'}
+          onPress={() => navigation.navigate('Password')}
+        />
+        {(isSmsAvailable || !!user.phone) && (
+          <SettingsRow
+            icon="smartphone"
+            title="Phone"
+            subtitle={user.phone ? formatPhone(user.phone) : 'Not added'}
+            onPress={() =>
+              navigation.navigate(isSmsAvailable ? 'Phone' : 'RemovePhone')
+            }
+          />
+        )}
+      </TitledSection>
+      <TitledSection title="App">
+        {user.role === 'customer' && (
+          <SettingsRow
+            icon="bell"
+            title="Notifications"
+            subtitle="Choose what we tell you about"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
+        <SettingsRow
+          icon="info"
+          title="About"
+          subtitle="Version, legal and credits"
+          onPress={() => navigation.navigate('About')}
+        />
+      </TitledSection>
+    </ScreenLayout>
+  );
+}
