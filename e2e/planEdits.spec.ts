@@ -62,7 +62,7 @@ test('a new peanut allergy replaces planned peanut dishes and warns about the lo
   );
 });
 
-test('a stale preferences form reloads, and removing an allergen requires a confirmation', async ({
+test('a stale preferences form reloads with its edits, and removing an allergen requires a confirmation', async ({
   page,
   accounts,
 }) => {
@@ -71,21 +71,28 @@ test('a stale preferences form reloads, and removing an allergen requires a conf
   await page.setViewportSize({ width: 320, height: 640 });
   await openAccountRow(page, customer, /^Diet and allergies/);
   await page.getByRole('checkbox', { name: 'Soy' }).click();
+  await getField(page, 'Calories per meal').fill('700');
   await customer.put('/preferences', {
     ...(await customer.get('/preferences')),
     allergens: ['sesame'],
+    diets: ['halal'],
+    dislikes: ['olives'],
   });
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('changed on another device')).toBeVisible();
   await expect(sesameCheckbox).toBeChecked();
   await saveScreenshot(page, 'preferences-stale-320');
 
-  await page.getByRole('checkbox', { name: 'Soy' }).click();
   await sesameCheckbox.click();
   await getButton(page, 'Remove').click();
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('Preferences saved')).toBeVisible();
-  expect((await customer.get('/preferences')).allergens).toEqual(['soy']);
+  expect(await customer.get('/preferences')).toMatchObject({
+    allergens: ['soy'],
+    diets: ['halal'],
+    dislikes: ['olives'],
+    calorieTarget: 700,
+  });
 });
 
 test('open orders follow an address edit and move to the default on deletion', async ({

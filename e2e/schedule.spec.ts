@@ -67,7 +67,7 @@ test('a two-week pause takes two taps and creates no charge', async ({
   await getButton(page, 'Done').click();
   await expect(page.getByText('No meals planned')).toBeVisible();
   await expect(page.getByRole('status')).toContainText([
-    'Tue, Mar 2 through Mon, Mar 15',
+    'Tue, Mar 2 to Mon, Mar 15',
   ]);
   await saveScreenshot(page, 'week-paused');
 

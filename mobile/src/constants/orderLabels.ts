@@ -20,7 +20,7 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
 export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
   customer: 'You skipped this day.',
   day_off: "This isn't one of your delivery days.",
-  paused: 'Your meals are paused.',
+  paused: 'This day is part of your pause.',
   no_safe_meal: 'Nothing on the menu fits your diet, allergies and dislikes.',
   sold_out: 'Every dish that suits you has sold out.',
   metro_inactive: "We aren't delivering in your area right now.",

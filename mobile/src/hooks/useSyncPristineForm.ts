@@ -10,7 +10,7 @@ export function useSyncPristineForm<Source, Values extends FieldValues>(
   const { isDirty } = form.formState;
   const syncForm = useEffectEvent((currentSource: Source) => {
     if (!isDirty) {
-      form.reset(createValues(currentSource));
+      form.reset(createValues(currentSource), { keepErrors: true });
     }
   });
   useEffect(() => syncForm(source), [source]);

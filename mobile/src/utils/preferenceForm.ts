@@ -68,6 +68,40 @@ export function createPreferenceValues(
   };
 }
 
+/** Applies the edits in `values` to `latestValues`. Every allergy in `latestValues` is kept. */
+export function mergePreferenceValues(
+  latestValues: PreferenceValues,
+  values: PreferenceValues,
+  isEdited: (name: keyof PreferenceValues) => boolean,
+): PreferenceValues {
+  function selectValue<Name extends keyof PreferenceValues>(
+    name: Name,
+  ): PreferenceValues[Name] {
+    return (isEdited(name) ? values : latestValues)[name];
+  }
+  const { terms, draft } = selectValue('otherAllergies');
+  return {
+    diets: selectValue('diets'),
+    allergens: [
+      ...new Set([
+        ...(latestValues.allergens ?? []),
+        ...(selectValue('allergens') ?? []),
+      ]),
+    ],
+    otherAllergies: {
+      terms: collectTerms({
+        terms: [...latestValues.otherAllergies.terms, ...terms],
+        draft,
+      }),
+      draft: '',
+    },
+    dislikes: selectValue('dislikes'),
+    calorieTarget: selectValue('calorieTarget'),
+    mealsPerDay: selectValue('mealsPerDay'),
+    version: latestValues.version,
+  };
+}
+
 export function buildPreferencesRequest(
   values: PreferenceValues,
 ): PreferencesRequest {

@@ -81,5 +81,5 @@ export function formatPauseDates(
   }
   return endDate === startDate
     ? startText
-    : `${startText} through ${formatLocalDate(endDate, 'short')}`;
+    : `${startText} to ${formatLocalDate(endDate, 'short')}`;
 }

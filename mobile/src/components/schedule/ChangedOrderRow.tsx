@@ -33,7 +33,7 @@ const CHANGE_LABELS: Record<OrderChangeKind, ChangeLabel> = {
     label: 'New dish',
     tone: 'info',
     formatDetail: order =>
-      `Replaces ${order.previousDishName ?? 'your earlier dish'} · now ${formatCents(order.subtotalCents)}`,
+      `Replaces ${order.previousDishName ?? 'your earlier dish'}\nTotal ${formatCents(order.subtotalCents)}`,
   },
   dish_available: {
     label: 'Not ordered',

@@ -16,6 +16,7 @@ import { hasErrorCode } from '@/utils/errors';
 import {
   buildPreferencesRequest,
   createPreferenceValues,
+  mergePreferenceValues,
   preferenceSchema,
   type PreferenceValues,
 } from '@/utils/preferenceForm';
@@ -52,7 +53,14 @@ function PreferencesForm({
         const { data = null } = await refetchPreferences({
           throwOnError: true,
         });
-        form.reset(createPreferenceValues(data));
+        const latestValues = createPreferenceValues(data);
+        const mergedValues = mergePreferenceValues(
+          latestValues,
+          form.getValues(),
+          name => form.getFieldState(name).isDirty,
+        );
+        form.reset(latestValues);
+        form.reset(mergedValues, { keepDefaultValues: true });
       }
       throw error;
     }
