@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { expect, openApp, saveScreenshot, test } from './support';
 import { requestCode } from './support/codeSteps';
 import { getButton, getField } from './support/locators';

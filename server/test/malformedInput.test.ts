@@ -81,6 +81,18 @@ test('no value in any body field causes a 500 or an undeclared error code', asyn
       buildAddressRequest({ unit: null, instructions: null }),
     ],
     [customer.post, '/payment-methods', { providerToken: 'token' }],
+    [
+      server.anonymous.post,
+      '/auth/signin',
+      { phone: '2125550142', code: '123456' },
+    ],
+    [server.anonymous.post, '/auth/phone-codes', { phone: '2125550142' }],
+    [
+      server.anonymous.post,
+      '/waitlist',
+      { email: customer.email, zip: '59718' },
+    ],
+    [customer.put, '/me/profile', { name: 'Ana', email: customer.email }],
     [customer.post, '/devices', { token: 'token' }],
     [
       newCustomer.post,
