@@ -246,8 +246,8 @@ test.describe('with the phone in Tokyo', () => {
     await expect(page.getByText('Wednesday, March 10')).toBeVisible();
     await expect(page.getByText('Good evening')).toBeVisible();
     await page.getByRole('tab', { name: 'Week' }).click();
-    await expect(page.getByRole('button').first()).toHaveAccessibleName(
-      /^Thu 11/,
-    );
+    await expect(
+      page.getByRole('button', { name: /^\w{3} \d+ / }).first(),
+    ).toHaveAccessibleName(/^Thu 11/);
   });
 });
