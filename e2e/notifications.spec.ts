@@ -59,7 +59,7 @@ test('a toast, a list row and a push at a cold start open the order', async ({
   await getButton(page, 'Notifications, 2 unread').click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
   await saveScreenshots(page, 'notifications-list');
-  await getButton(page, /^Today's meal.* (hours|day) ago/).click();
+  await getButton(page, /^Tuesday's meal/).click();
   await expectHeading(page, `Order ${order.code}`);
   await getButton(page, 'Back').click();
   await expectHeading(page, 'Notifications');

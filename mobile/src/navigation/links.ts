@@ -3,7 +3,6 @@ import {
   getActionFromState,
   getStateFromPath,
   type NavigationAction,
-  type PathConfigMap,
 } from '@react-navigation/native';
 import type { CourierStackParams } from './courierRoutes';
 import type { CustomerStackParams } from './customerRoutes';
@@ -13,10 +12,10 @@ type PathResolver = (path: string) => NavigationAction | undefined;
 const ORDER_PATH = 'orders/:orderId(\\d+)';
 
 function createPathResolver<Params extends object>(
-  screens: PathConfigMap<Params>,
+  config: Parameters<typeof getStateFromPath<Params>>[1],
 ): PathResolver {
   return path => {
-    const state = getStateFromPath<Params>(path, { screens });
+    const state = getStateFromPath<Params>(path, config);
     return state && getActionFromState(state);
   };
 }
@@ -24,23 +23,27 @@ function createPathResolver<Params extends object>(
 /** The screen that each `noonplate://` path opens. */
 const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
   customer: createPathResolver<CustomerStackParams>({
-    Tabs: {
-      screens: {
-        Today: 'today',
-        Week: 'week',
-        History: 'history',
-        Account: 'account',
+    screens: {
+      Tabs: {
+        screens: {
+          Today: 'today',
+          Week: 'week',
+          History: 'history',
+          Account: 'account',
+        },
       },
+      OrderDetail: ORDER_PATH,
+      OrderDay: `${ORDER_PATH}/day`,
+      Tracking: `${ORDER_PATH}/tracking`,
+      Notifications: 'notifications',
+      NotificationSettings: 'notifications/settings',
     },
-    OrderDetail: ORDER_PATH,
-    OrderDay: `${ORDER_PATH}/day`,
-    Tracking: `${ORDER_PATH}/tracking`,
-    Notifications: 'notifications',
-    NotificationSettings: 'notifications/settings',
   }),
   courier: createPathResolver<CourierStackParams>({
-    Tabs: { screens: { Run: 'run', Account: 'account' } },
-    Delivery: ORDER_PATH,
+    screens: {
+      Tabs: { screens: { Run: 'run', Account: 'account' } },
+      Delivery: ORDER_PATH,
+    },
   }),
 };
 

@@ -4,6 +4,7 @@ import {
   REMINDER_LEAD_TIME_MS,
 } from '@noonplate/contracts/constants';
 import type { LocalReminder } from '@/platform/types';
+import { formatLocalDate } from './localDate';
 import { formatLocalTime } from './localTime';
 import { formatCents } from './money';
 
@@ -20,7 +21,7 @@ export function buildReminders(
     const meal = quantity > 1 ? `${quantity} × ${dish.name}` : dish.name;
     return {
       orderId: order.id,
-      title: "Today's meal",
+      title: `${formatLocalDate(order.date, 'weekday')}'s meal`,
       text: `${meal}, ${formatCents(order.subtotalCents)}. Swap or skip until ${formatLocalTime(CUTOFF_LOCAL_TIME)}.`,
       deviceTimeMs:
         Date.parse(order.cutoffAt) - REMINDER_LEAD_TIME_MS - clockOffsetMs,

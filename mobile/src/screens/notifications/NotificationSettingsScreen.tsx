@@ -29,8 +29,7 @@ const CATEGORY_LABELS: Record<
   reminders: {
     icon: 'clock',
     title: 'Morning reminder',
-    subtitle:
-      'Your dish and its price at 8:30 AM, while you can still swap or skip',
+    subtitle: 'At 8:30 AM, with your dish and its price',
   },
   orderUpdates: {
     icon: 'shopping-bag',

@@ -11,6 +11,7 @@ type ReminderScan = Selectable<ReminderScans>;
 export interface ReminderOrder {
   id: string;
   userId: string;
+  date: string;
   dishId: string;
   quantity: number;
   unitPriceCents: number;
@@ -87,7 +88,7 @@ export async function listUnremindedOrders(
   const orders: ReminderOrder[] = [];
   for (const state of PLANNED_STATES) {
     const { rows } = await sql<ReminderOrder>`
-      SELECT id, user_id, dish_id, quantity, unit_price_cents
+      SELECT id, user_id, date, dish_id, quantity, unit_price_cents
       FROM orders FORCE INDEX (state_cutoff)
       LEFT JOIN order_reminders ON order_id = id
       WHERE state = ${state} AND orders.cutoff_at = ${cutoffAt} AND id > ${Number(lastOrderId)} AND order_id IS NULL

@@ -1,5 +1,5 @@
 import { CUTOFF_LOCAL_TIME, REMINDER_LEAD_TIME_MS } from '@noonplate/contracts';
-import { addMinutes, subHours } from 'date-fns';
+import { addMinutes, format, parseISO, subHours } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { getRequired } from '../../utils/collections';
@@ -34,7 +34,7 @@ function buildReminder(
     userId: order.userId,
     orderId: order.id,
     kind: 'meal_reminder',
-    title: "Today's meal",
+    title: `${format(parseISO(order.date), 'EEEE')}'s meal`,
     text: `${meal}, ${formatMoney(order.quantity * order.unitPriceCents)}. Swap or skip until ${formatLocalTime(CUTOFF_LOCAL_TIME)}.`,
     expiresAt: cutoffAt,
   };
