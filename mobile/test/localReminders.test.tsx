@@ -14,6 +14,7 @@ jest.useFakeTimers({ now: new Date('2027-03-01T14:00:00Z') });
 function buildOrder(dayOfMonth, overrides = {}) {
   return {
     id: String(dayOfMonth),
+    date: `2027-03-0${dayOfMonth}`,
     state: 'recommended',
     cutoffAt: `2027-03-0${dayOfMonth}T14:30:00Z`,
     dish: { name: 'Lentil soup' },
