@@ -54,6 +54,27 @@ test('a new allergen replaces every open conflicting dish at the new price, with
   ).toHaveLength(1);
 });
 
+test('a new allergen clears the dish of a skipped order, and a day off skips an unconfirmed substitute', async () => {
+  const { metro } = await createTestKitchen(server, { dishes: [PEANUT_DISH] });
+  const customer = await createTestCustomer(server);
+  const [skipped, confirmed] = await listWeekOrders(customer);
+  await expectSuccess(customer.post(`/orders/${skipped.id}/skip`));
+  await expectSuccess(customer.post(`/orders/${confirmed.id}/confirm`));
+  await addMenuDish(server, metro, { priceCents: 1500 });
+
+  await savePreferences(customer, { allergens: ['peanuts'] });
+  await expectSuccess(
+    customer.put('/schedule', {
+      days: [{ weekday: 1, addressId: customer.addressId }],
+    }),
+  );
+
+  expect((await listWeekOrders(customer)).slice(0, 2)).toMatchObject([
+    { skipReason: 'customer', dish: null },
+    { skipReason: 'day_off', dish: null },
+  ]);
+});
+
 test('without an eligible dish the day is skipped, and stays skipped when one becomes available', async () => {
   await createTestKitchen(server, { dishes: [PEANUT_DISH] });
   const customer = await createTestCustomer(server);

@@ -85,6 +85,26 @@ test('a new day off skips a recommended order, and keeps a confirmed, skipped or
   ]);
 });
 
+test('a confirmed order keeps its address when its weekday becomes a day off', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const addressId = await addTestAddress(customer, { label: 'office' });
+  const saveWeekday = weekday =>
+    expectSuccess(
+      customer.put('/schedule', { days: [{ weekday, addressId }] }),
+    );
+  await saveWeekday(2);
+  const [tuesday] = await listWeekOrders(customer);
+  await expectSuccess(customer.post(`/orders/${tuesday.id}/confirm`));
+
+  await saveWeekday(3);
+
+  expect((await listWeekOrders(customer))[0]).toMatchObject({
+    state: 'confirmed',
+    address: { label: 'office' },
+  });
+});
+
 test('a day off without a menu becomes unplanned when it is switched on', async () => {
   await createTestKitchen(server, { dates: [TODAY] });
   const customer = await createTestCustomer(server, { weekdays: [1] });

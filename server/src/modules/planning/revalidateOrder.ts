@@ -42,7 +42,10 @@ export function isDueForReplanning(
   );
 }
 
-/** Follows the schedule unless the customer chose this day's address, or the scheduled address's cutoff has passed. */
+/**
+ * Follows the schedule unless the customer chose this day's address, the meal is ordered for a day off, or the
+ * scheduled address's cutoff has passed.
+ */
 function resolveDestination(
   order: OrderRecord,
   customer: PlanningCustomer,
@@ -55,8 +58,10 @@ function resolveDestination(
   const currentAddress = customer.addresses.find(
     address => address.id === order.addressId,
   );
+  const isOrderedDayOff = order.isRequested && day.skipReason === 'day_off';
   const address =
-    currentAddress && (order.hasCustomAddress || now >= day.cutoffAt)
+    currentAddress &&
+    (order.hasCustomAddress || isOrderedDayOff || now >= day.cutoffAt)
       ? currentAddress
       : day.address;
   const cutoffAt = computeCutoffTime(order.date, address.timezone);
@@ -140,13 +145,14 @@ export function revalidateOrder(
     hasAvailableDish: false,
   };
 
+  const menu = data.getMenu(destination.metroId, order.date);
+  const eligibleOptions = listEligibleOptions(menu, customer);
   if (order.state === 'cancelled' || order.skipReason === 'customer') {
-    return {
-      patch: {
-        ...patch,
-        ...(destination.metroId !== order.metroId && NO_DISH),
-      },
-    };
+    // The app offers the retained dish for ordering, so it must stay eligible.
+    const isEligible = eligibleOptions.some(
+      ({ dishId }) => dishId === order.dishId,
+    );
+    return { patch: { ...patch, ...(!isEligible && NO_DISH) } };
   }
   const heldOption = data
     .getMenu(order.metroId, order.date)
@@ -157,8 +163,6 @@ export function revalidateOrder(
     return { patch: { ...patch, ...buildSkipPatch(day.skipReason) } };
   }
 
-  const menu = data.getMenu(destination.metroId, order.date);
-  const eligibleOptions = listEligibleOptions(menu, customer);
   if (order.skipReason === 'no_safe_meal' || order.skipReason === 'sold_out') {
     return {
       patch: {
@@ -182,6 +186,9 @@ export function revalidateOrder(
           quantity,
           options,
         );
+  // The customer has not confirmed a substitute, so a later day off must skip it.
+  if (!day.skipReason && decision.patch.state !== undefined)
+    patch.isRequested = false;
   return { ...decision, patch: { ...patch, ...decision.patch } };
 }
 
