@@ -70,6 +70,11 @@ test('a two-week pause takes two taps and creates no charge', async ({
     'Tue, Mar 2 to Mon, Mar 15',
   ]);
   await saveScreenshot(page, 'week-paused');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(
+    page.getByText('Every day · paused March 2 to March 15'),
+  ).toBeVisible();
+  await saveScreenshot(page, 'account-paused');
 
   // The cutoffs of the first and the last paused date, and the planning run between them.
   await clock.advanceTo('09:31');
