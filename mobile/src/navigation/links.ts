@@ -3,6 +3,7 @@ import {
   getActionFromState,
   getStateFromPath,
   type NavigationAction,
+  type PathConfigMap,
 } from '@react-navigation/native';
 import type { CourierStackParams } from './courierRoutes';
 import type { CustomerStackParams } from './customerRoutes';
@@ -11,9 +12,9 @@ type PathResolver = (path: string) => NavigationAction | undefined;
 
 const ORDER_PATH = 'orders/:orderId(\\d+)';
 
-function createPathResolver<Params extends object>(
-  config: Parameters<typeof getStateFromPath<Params>>[1],
-): PathResolver {
+function createPathResolver<Params extends object>(config: {
+  screens: PathConfigMap<Params>;
+}): PathResolver {
   return path => {
     const state = getStateFromPath<Params>(path, config);
     return state && getActionFromState(state);

@@ -91,14 +91,20 @@ function revalidatePlannedDish(
   );
   if (current && !isDueForReplanning(order, options)) {
     const hasEnough = hasPortions(current, quantity);
-    // A confirmed dish stays, at its old quantity if the new one does not fit.
+    // A confirmed dish stays, at its old quantity if the new one does not fit. That quantity is then fixed,
+    // so that a later revalidation cannot raise the charge unannounced.
     if (
       hasEnough ||
       (order.state === 'confirmed' && hasPortions(current, order.quantity))
     ) {
       const keptQuantity = hasEnough ? quantity : order.quantity;
       current.portionsTaken += keptQuantity;
-      return { patch: { quantity: keptQuantity } };
+      return {
+        patch: {
+          quantity: keptQuantity,
+          hasCustomQuantity: order.hasCustomQuantity || !hasEnough,
+        },
+      };
     }
   }
   const { patch, checkedRevisionId } = pickDish(
