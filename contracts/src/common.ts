@@ -75,6 +75,10 @@ export const PageQuery = Type.Object({
 });
 export type PageQuery = Static<typeof PageQuery>;
 
+export const IdempotencyHeaders = Type.Object({
+  'idempotency-key': Type.String({ pattern: '^[ -~]{1,128}$' }),
+});
+
 export const NoContent = Type.Null();
 
 export const ErrorResponse = Type.Object({

@@ -13,6 +13,7 @@ export * from './photos';
 export * from './planChanges';
 export * from './preferences';
 export * from './ratings';
+export * from './referrals';
 export * from './schedule';
 export * from './system';
 export * from './tracking';

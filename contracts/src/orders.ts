@@ -5,6 +5,7 @@ import {
   FAIL_REASONS,
   ORDER_STATES,
   PAYMENT_STATUSES,
+  PAYMENT_WARNINGS,
   PICK_REASONS,
   SKIP_REASONS,
 } from './constants';
@@ -91,5 +92,7 @@ export const CheckoutQuote = Type.Object({
   coinBalance: Type.Integer(),
   cashBalanceCents: Type.Integer(),
   card: Nullable(PaymentMethod),
+  /** Why the card part is likely to fail. */
+  paymentWarning: Nullable(Type.Enum(PAYMENT_WARNINGS)),
 });
 export type CheckoutQuote = Static<typeof CheckoutQuote>;

@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 import { Id, RequiredText } from './common';
-import { LIMITS } from './constants';
+import { CARD_EXPIRY_STATUSES, LIMITS } from './constants';
 
 export const PaymentMethodRequest = Type.Object({
   providerToken: RequiredText(LIMITS.providerTokenLength),
@@ -14,6 +14,7 @@ export const PaymentMethod = Type.Object({
   last4: Type.String(),
   expMonth: Type.Integer(),
   expYear: Type.Integer(),
+  expiryStatus: Type.Enum(CARD_EXPIRY_STATUSES),
   isDefault: Type.Boolean(),
 });
 export type PaymentMethod = Static<typeof PaymentMethod>;

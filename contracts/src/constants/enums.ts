@@ -127,6 +127,11 @@ export const NOTIFICATION_KINDS = [
   'dish_replaced',
   'dish_available',
   'allergen_alert',
+  'schedule_paused',
+  'top_up_completed',
+  'top_up_failed',
+  'card_refunded',
+  'coins_earned',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -137,7 +142,7 @@ export const NOTIFICATION_CATEGORIES = [
 ] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
-export const PAUSE_REASONS = ['customer'] as const;
+export const PAUSE_REASONS = ['customer', 'payment_failed'] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];
 
 /**
@@ -154,3 +159,28 @@ export const ORDER_CHANGE_KINDS = [
   'address_changed',
 ] as const;
 export type OrderChangeKind = (typeof ORDER_CHANGE_KINDS)[number];
+
+export const REFERRAL_STATES = [
+  'pending',
+  'qualified',
+  'expired_unqualified',
+] as const;
+export type ReferralState = (typeof REFERRAL_STATES)[number];
+
+export const REFERRAL_END_REASONS = [
+  'self_referral',
+  'account_deleted',
+] as const;
+export type ReferralEndReason = (typeof REFERRAL_END_REASONS)[number];
+
+/** `expiring`: the card expires within CARD_EXPIRY_NOTICE_DAYS. */
+export const CARD_EXPIRY_STATUSES = ['valid', 'expiring', 'expired'] as const;
+export type CardExpiryStatus = (typeof CARD_EXPIRY_STATUSES)[number];
+
+/** `card_declined`: the default card's latest charge was declined. */
+export const PAYMENT_WARNINGS = [
+  'no_card',
+  'card_expired',
+  'card_declined',
+] as const;
+export type PaymentWarning = (typeof PAYMENT_WARNINGS)[number];

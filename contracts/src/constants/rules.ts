@@ -10,6 +10,14 @@ export const RATING_EDIT_DAYS = 7;
 /** One coin pays one cent, up to this share of the subtotal. */
 export const MAX_COIN_SHARE = 0.5;
 export const COIN_VALIDITY_DAYS = 180;
+export const COIN_EXPIRY_NOTICE_DAYS = 30;
+export const CARD_EXPIRY_NOTICE_DAYS = 45;
+export const TOP_UP_AMOUNTS_CENTS = [2500, 5000, 10_000] as const;
+
+export const REFERRAL_REWARD_COINS = 200;
+export const LOYALTY_REWARD_COINS = 100;
+export const LOYALTY_ORDER_COUNT = 10;
+export const LOYALTY_PERIOD_DAYS = 30;
 
 export const PING_INTERVAL_MS = 15_000;
 export const LOCATION_DELAY_THRESHOLD_MS = 120_000;
