@@ -30,6 +30,7 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
 
 export const PAUSE_REASON_MESSAGES: Record<PauseReason, string> = {
   customer: 'You paused your meals.',
+  payment_failed: 'We paused your meals after two declined payments.',
 };
 
 /** Addressed to the customer. */

@@ -13,6 +13,7 @@ interface KindConfig {
 const DAY = 'orders/:orderId/day';
 const DETAIL = 'orders/:orderId';
 const TRACKING = 'orders/:orderId/tracking';
+const WALLET = 'wallet';
 
 const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   meal_reminder: { icon: 'clock', tone: 'warning', path: DAY },
@@ -25,6 +26,11 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   delivery_failed: { icon: 'x-circle', tone: 'error', path: DETAIL },
   payment_failed: { icon: 'credit-card', tone: 'error', path: DETAIL },
   allergen_alert: { icon: 'alert-triangle', tone: 'error', path: DETAIL },
+  schedule_paused: { icon: 'pause-circle', tone: 'error', path: WALLET },
+  top_up_completed: { icon: 'plus-circle', tone: 'success', path: WALLET },
+  top_up_failed: { icon: 'credit-card', tone: 'error', path: WALLET },
+  card_refunded: { icon: 'rotate-ccw', tone: 'info', path: WALLET },
+  coins_earned: { icon: 'award', tone: 'success', path: WALLET },
 };
 
 /** For a kind that the server added after this version of the app was installed. */
