@@ -20,6 +20,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'orders.state': 'OrderState',
   'outbox_messages.channel': 'MessageChannel',
   'outbox_messages.kind': 'MessageKind',
+  'outbox_messages.line_items': 'LineItemsColumn | null',
   'payment_attempts.status': 'PaymentAttemptStatus',
   'preferences.allergens': 'AllergensColumn',
   'preferences.diets': 'DietsColumn',

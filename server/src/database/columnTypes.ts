@@ -40,16 +40,25 @@ export type CardRefundStatus = 'pending' | 'succeeded' | 'rejected';
 export type MessageChannel = 'push' | 'mail' | 'sms';
 export type MessageKind =
   | NotificationKind
+  | 'receipt'
   | 'schedule_terms'
   | 'phone_code'
   | 'reauthentication_code'
   | 'password_reset_code'
   | 'waitlist_confirmation';
 
+/** One row of a mail's table of amounts. */
+export interface LineItem {
+  label: string;
+  amountCents: number;
+  isTotal?: boolean;
+}
+
 export type AddressColumn = JSONColumnType<DeliveryAddress>;
 export type AllergensColumn = JSONColumnType<Allergen[]>;
 export type DietsColumn = JSONColumnType<Diet[]>;
 export type DishColumn = JSONColumnType<DishContent>;
+export type LineItemsColumn = JSONColumnType<LineItem[]>;
 export type RatingTagsColumn = JSONColumnType<RatingTag[]>;
 export type ScheduleDaysColumn = JSONColumnType<ScheduleDay[]>;
 export type StringsColumn = JSONColumnType<string[]>;

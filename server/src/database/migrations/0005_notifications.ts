@@ -27,6 +27,7 @@ export const notificationsMigration = defineMigration([
     order_id BIGINT NULL,
     title VARCHAR(255) NOT NULL,
     text TEXT NOT NULL,
+    line_items JSON NULL,
     due_at DATETIME(3) NULL COMMENT 'Time of the next attempt; null once the message is undeliverable. A sent message is deleted.',
     expires_at DATETIME(3) NULL,
     created_at DATETIME(3) NOT NULL,

@@ -1,5 +1,9 @@
 import type { NotificationKind } from '@noonplate/contracts';
-import type { MessageChannel, MessageKind } from '../../database/columnTypes';
+import type {
+  LineItem,
+  MessageChannel,
+  MessageKind,
+} from '../../database/columnTypes';
 import type { Transaction } from '../../database/transaction';
 import { CATEGORY_BY_KIND } from './notificationKinds';
 import { insertNotifications } from './notificationRepository';
@@ -20,10 +24,13 @@ type MessageDestination =
   | { channel: 'mail' | 'sms'; recipient: string; userId: string | null }
   | { channel: 'mail'; userId: string };
 
-type NewMessage = MessageDestination & {
+export type NewMessage = MessageDestination & {
   kind: MessageKind;
+  orderId?: string;
   title: string;
   text: string;
+  /** Mail shows these below `text`. */
+  lineItems?: LineItem[];
   /** From this instant the message is dropped unsent. */
   expiresAt?: Date;
 };
@@ -70,6 +77,11 @@ export function enqueueMessages(
 ): Promise<void> {
   return insertOutboxMessages(
     transaction,
-    messages.map(message => ({ ...message, dueAt: now, createdAt: now })),
+    messages.map(message => ({
+      ...message,
+      lineItems: message.lineItems ? JSON.stringify(message.lineItems) : null,
+      dueAt: now,
+      createdAt: now,
+    })),
   );
 }
