@@ -1,4 +1,5 @@
 import type { AppPlatform } from '@/platform/types';
+import { showToast } from '@/store/toasts';
 import { createFakePaymentGateway } from '../../client/fakePaymentGateway';
 import { createFakePush } from '../../client/fakePush';
 import { API_URL } from '../apiUrl';
@@ -41,6 +42,10 @@ export const browserPlatform: AppPlatform = {
     form.append(fieldName, await (await fetch(photoUri)).blob());
   },
   subscribeToLinks,
+  shareText: async text => {
+    await navigator.clipboard.writeText(text);
+    showToast({ tone: 'success', message: 'Copied to the clipboard.' });
+  },
   openSystemSettings: () => {
     window.parent.document.getElementById('device-settings')?.focus();
     return Promise.resolve();

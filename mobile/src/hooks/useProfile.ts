@@ -3,6 +3,7 @@ import type {
   PhoneChangeRequest,
   PhoneRemovalRequest,
   ProfileRequest,
+  Reauthentication,
   User,
 } from '@noonplate/contracts';
 import {
@@ -10,12 +11,16 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
+import { usePlatform } from '@/platform/PlatformContext';
 import {
   changePassword,
   changePhone,
+  deleteAccount,
   removePhone,
   updateProfile,
 } from '@/services/profileService';
+import { endSession, sessionEndReasonAtom } from '@/store/session';
 import { CURRENT_USER_QUERY_KEY } from './useCurrentUser';
 
 type UserMutation<Request> = UseMutationResult<User, Error, Request>;
@@ -47,4 +52,17 @@ export function useChangePhone(): UserMutation<PhoneChangeRequest> {
 
 export function useRemovePhone(): UserMutation<PhoneRemovalRequest> {
   return useUserMutation(removePhone);
+}
+
+export function useDeleteAccount(): UserMutation<Reauthentication> {
+  const platform = usePlatform();
+  const setSessionEndReason = useSetAtom(sessionEndReasonAtom);
+  return useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => {
+      // A concurrent request's 401 may already have ended the session as `expired`.
+      setSessionEndReason('account_deleted');
+      return endSession(platform, 'account_deleted');
+    },
+  });
 }

@@ -5,6 +5,7 @@ import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
 import { PlanChangesSheet } from '@/components/schedule/PlanChangesSheet';
 import { AccountScreen } from '@/screens/account/AccountScreen';
+import { ReferralsScreen } from '@/screens/account/ReferralsScreen';
 import { FavoritesScreen } from '@/screens/history/FavoritesScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { OrderDetailScreen } from '@/screens/history/OrderDetailScreen';
@@ -60,6 +61,7 @@ export function CustomerNavigator(): ReactElement {
         <Stack.Screen name="RateMeal" component={RateMealScreen} />
         <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
         <Stack.Screen name="Favorites" component={FavoritesScreen} />
+        <Stack.Screen name="Referrals" component={ReferralsScreen} />
         <Stack.Screen name="DeliveryDays" component={DeliveryDaysScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />

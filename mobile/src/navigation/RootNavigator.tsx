@@ -6,13 +6,15 @@ import {
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { usePushNotifications } from '@/hooks/usePushNotifications';
-import { useSession } from '@/hooks/useSession';
+import { useSession, useSessionEndReason } from '@/hooks/useSession';
+import { AccountDeletedScreen } from '@/screens/auth/AccountDeletedScreen';
 import { navigationTheme } from '@/theme';
 import { AccountNavigator } from './AccountNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { useInviteLink } from './useInviteLink';
 import { usePendingLink } from './usePendingLink';
 
 type NavigatorName = Role | 'auth' | 'onboarding';
@@ -32,6 +34,7 @@ function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const role = name === 'auth' || name === 'onboarding' ? null : name;
   usePendingLink(navigationRef, isReady ? role : null);
+  useInviteLink(navigationRef, isReady && name === 'auth');
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -52,8 +55,13 @@ function SignedInNavigator(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
-  return useSession() ? (
-    <SignedInNavigator />
+  const session = useSession();
+  const sessionEndReason = useSessionEndReason();
+  if (session) {
+    return <SignedInNavigator />;
+  }
+  return sessionEndReason === 'account_deleted' ? (
+    <AccountDeletedScreen />
   ) : (
     <NavigatorContainer name="auth" />
   );

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { PasswordScreen } from '@/screens/settings/PasswordScreen';
 import { PhoneScreen } from '@/screens/settings/PhoneScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
@@ -21,6 +22,7 @@ export function SettingsNavigator(): ReactElement {
       <Stack.Screen name="Phone" component={PhoneScreen} />
       <Stack.Screen name="RemovePhone" component={RemovePhoneScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -27,6 +27,7 @@ export type CustomerStackParams = {
   RateMeal: { orderId: string };
   OrderDetail: { orderId: string };
   Favorites: undefined;
+  Referrals: undefined;
   DeliveryDays: undefined;
   Preferences: undefined;
   Addresses: undefined;

@@ -36,6 +36,7 @@ const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
       OrderDetail: ORDER_PATH,
       OrderDay: `${ORDER_PATH}/day`,
       Tracking: `${ORDER_PATH}/tracking`,
+      Referrals: 'referrals',
       Notifications: 'notifications',
       NotificationSettings: 'notifications/settings',
     },

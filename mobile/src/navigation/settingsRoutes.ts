@@ -9,6 +9,7 @@ export type SettingsStackParams = {
   Phone: undefined;
   RemovePhone: undefined;
   About: undefined;
+  DeleteAccount: undefined;
 };
 
 /** The parent's routes exist only for a customer. */

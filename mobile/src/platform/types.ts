@@ -141,5 +141,7 @@ export interface AppPlatform {
   ) => Promise<void>;
   /** Calls `listener` with the URL that launched the app, then with each later one. */
   subscribeToLinks: (listener: (url: string) => void) => Unsubscribe;
+  /** Opens the share sheet. Also resolves when the user dismisses it. */
+  shareText: (text: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }

@@ -3,6 +3,7 @@ import type {
   PhoneChangeRequest,
   PhoneRemovalRequest,
   ProfileRequest,
+  Reauthentication,
   User,
 } from '@noonplate/contracts';
 import { apiClient } from './apiClient';
@@ -27,4 +28,8 @@ export async function removePhone(request: PhoneRemovalRequest): Promise<User> {
 
 export async function sendReauthenticationCode(): Promise<void> {
   await apiClient.post('/me/reauthentication-codes');
+}
+
+export async function deleteAccount(request: Reauthentication): Promise<User> {
+  return (await apiClient.delete<User>('/me', { data: request })).data;
 }

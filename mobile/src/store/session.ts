@@ -2,10 +2,11 @@ import type { Session, User } from '@noonplate/contracts';
 import { atom } from 'jotai';
 import type { AppPlatform } from '@/platform/types';
 import { appStore } from './appStore';
+import { inviteAtom } from './links';
 
 const USER_STORAGE_KEY = 'session-user';
 
-export type SessionEndReason = 'signed_out' | 'expired';
+export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 type SessionStorage = Pick<AppPlatform, 'tokenStorage' | 'cacheStorage'>;
 
 /** The token and the last known user, whose role and onboarding step select the navigator. */
@@ -72,6 +73,7 @@ export async function endSession(
     return;
   }
   appStore.set(sessionEndReasonAtom, reason);
+  appStore.set(inviteAtom, null);
   appStore.set(sessionAtom, null);
   await Promise.all([
     storage.tokenStorage.removeToken(),

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { createNativePlatform } from './createNativePlatform';
 
 const platform = createNativePlatform({
@@ -32,4 +32,16 @@ test('openSystemSettings opens the settings page of the app', async () => {
   await platform.openSystemSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('shareText passes the text to the share sheet and resolves on dismissal', async () => {
+  const shareSpy = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: Share.dismissedAction });
+
+  await platform.shareText('noonplate://invite/ABCD2345');
+
+  expect(shareSpy).toHaveBeenCalledWith({
+    message: 'noonplate://invite/ABCD2345',
+  });
 });

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { AppPlatform } from '../types';
 import { camera } from './camera';
 import { createConnectivity } from './connectivity';
@@ -33,6 +33,9 @@ export function createNativePlatform(
       return Promise.resolve();
     },
     subscribeToLinks,
+    shareText: async message => {
+      await Share.share({ message });
+    },
     openSystemSettings: () => Linking.openSettings(),
   };
 }

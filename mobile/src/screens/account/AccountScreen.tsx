@@ -1,3 +1,4 @@
+import { REFERRAL_REWARD_COINS } from '@noonplate/contracts/constants';
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -17,7 +18,10 @@ import { spacing } from '@/theme';
 import { MealSettingsSection } from './MealSettingsSection';
 
 export function AccountScreen(): ReactElement {
-  const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
+  const navigation =
+    useNavigation<
+      NavigationProp<{ Settings: undefined; Referrals: undefined }>
+    >();
   const queryClient = useQueryClient();
   const { data: user } = useCurrentUser();
   const signOut = useSignOut();
@@ -55,11 +59,21 @@ export function AccountScreen(): ReactElement {
       </View>
       {!isStaff && <MealSettingsSection />}
       <TitledSection title="More">
+        {!isStaff && (
+          <SettingsRow
+            icon="gift"
+            title="Invite friends"
+            subtitle={`Earn ${REFERRAL_REWARD_COINS} coins each`}
+            onPress={() => navigation.navigate('Referrals')}
+          />
+        )}
         <SettingsRow
           icon="settings"
           title="Settings"
           subtitle={
-            isStaff ? 'Profile and sign-in' : 'Profile, sign-in, notifications'
+            isStaff
+              ? 'Profile and sign-in'
+              : 'Notifications, sign-in, your data'
           }
           onPress={() => navigation.navigate('Settings')}
         />

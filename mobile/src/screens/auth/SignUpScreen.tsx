@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useState } from 'react';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { CodeField } from '@/components/auth/CodeField';
 import {
@@ -16,6 +17,7 @@ import { useSignUp } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsSmsAvailable } from '@/hooks/useServerConfig';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
+import { inviteAtom } from '@/store/links';
 import { signUpSchema } from '@/utils/accountSchemas';
 import { AuthLink } from './AuthLink';
 
@@ -24,6 +26,7 @@ export function SignUpScreen({
   route,
 }: AuthScreenProps<'SignUp'>): ReactElement {
   const signUp = useSignUp();
+  const invite = useAtomValue(inviteAtom);
   const isSmsAvailable = useIsSmsAvailable();
   const [isPhoneSelected, setIsPhoneSelected] = useState(false);
   const form = useForm({
@@ -34,10 +37,17 @@ export function SignUpScreen({
       password: '',
       phone: '',
       code: '',
-      referralCode: '',
+      referralCode: invite?.referralCode ?? '',
     },
     shouldUnregister: true,
   });
+  const { setValue } = form;
+  // An invite link can also be opened while the form is mounted.
+  useEffect(() => {
+    if (invite) {
+      setValue('referralCode', invite.referralCode);
+    }
+  }, [invite, setValue]);
   const submitForm = useFormSubmit(
     form,
     ({ password = '', phone = '', code = '', ...profile }) =>

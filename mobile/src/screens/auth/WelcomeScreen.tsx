@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +10,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { useZipAvailability } from '@/hooks/useZipAvailability';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
+import { inviteAtom } from '@/store/links';
 import { getErrorMessage } from '@/utils/errors';
 import { zipSchema } from '@/utils/fieldSchemas';
 import { formatZipLocation } from '@/utils/zip';
@@ -23,6 +25,7 @@ const welcomeSchema = object({ zip: zipSchema });
 export function WelcomeScreen({
   navigation,
 }: AuthScreenProps<'Welcome'>): ReactElement {
+  const isInvited = useAtomValue(inviteAtom) !== null;
   const isHeroVisible = useWindowDimensions().height >= MIN_HERO_WINDOW_HEIGHT;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(welcomeSchema),
@@ -65,6 +68,13 @@ export function WelcomeScreen({
         enterKeyHint="go"
         onSubmitEditing={() => void submitForm()}
       />
+      {isInvited && !availability && !error && (
+        <Notice
+          icon="gift"
+          title="A friend invited you"
+          message="Check your ZIP code to get started."
+        />
+      )}
       {availability?.isServed && (
         <Notice
           tone="success"

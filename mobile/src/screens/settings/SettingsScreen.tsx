@@ -60,6 +60,16 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('About')}
         />
       </TitledSection>
+      {user.role === 'customer' && (
+        <TitledSection title="Your data">
+          <SettingsRow
+            icon="trash-2"
+            title="Delete account"
+            subtitle="Stop your meals and remove your data"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </TitledSection>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { AppButton } from '@/components/forms/AppButton';
+import { PagedList } from '@/components/layout/PagedList';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ReferralOffer } from '@/components/referral/ReferralOffer';
+import { ReferralRow } from '@/components/referral/ReferralRow';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useReferrals } from '@/hooks/useReferrals';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+import { usePlatform } from '@/platform/PlatformContext';
+import { buildInviteUrl } from '@/store/links';
+import { showErrorToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+
+function buildInviteText(referralCode: string): string {
+  return `Try Noonplate: one fresh meal a day, picked for you by a chef. Sign up with my code ${referralCode}, or open this link once you have the app: ${buildInviteUrl(referralCode)}`;
+}
+
+export function ReferralsScreen({
+  navigation,
+}: CustomerScreenProps<'Referrals'>): ReactElement {
+  const { shareText } = usePlatform();
+  const { referralCode } = useCurrentUser().data;
+  const referralsQuery = useReferrals();
+  const isListLoaded = referralsQuery.data !== undefined;
+  const listHeader = (
+    <>
+      <ReferralOffer referralCode={referralCode} />
+      <AppText role="heading" variant="subheading" style={styles.listTitle}>
+        Your invites
+      </AppText>
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      isScrollable={!isListLoaded}
+      header={
+        <ScreenHeader
+          title="Invite friends"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        <AppButton
+          icon="share"
+          label="Share your code"
+          onPress={() =>
+            shareText(buildInviteText(referralCode)).catch(showErrorToast)
+          }
+        />
+      }>
+      {/* The code needs no request, so it stays visible in the loading, error and offline states. */}
+      {!isListLoaded && listHeader}
+      <PagedList
+        query={referralsQuery}
+        getItemKey={referral => referral.id}
+        renderItem={referral => <ReferralRow referral={referral} />}
+        header={listHeader}
+        gap={0}
+        emptyView={
+          <Card variant="filled">
+            <AppText color="textSecondary" align="center">
+              No one yet. Friends appear here once they sign up with your code.
+            </AppText>
+          </Card>
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  listTitle: { paddingVertical: spacing.sm },
+});
