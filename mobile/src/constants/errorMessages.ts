@@ -46,9 +46,12 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   payments_unavailable:
     "Card payments aren't available right now. Please try again later.",
   no_card: "There's no card on your account. Add one first.",
-  top_up_pending: "We're still confirming your last top-up. You can add more once it's done.",
-  top_up_failed: "That top-up didn't go through. Any charge for it goes back to your card.",
-  idempotency_conflict: "That doesn't match what you sent before. Please start again.",
+  top_up_pending:
+    "We're still confirming your last top-up. You can add more once it's done.",
+  top_up_failed:
+    "That top-up didn't go through. Any charge for it goes back to your card.",
+  idempotency_conflict:
+    "That doesn't match what you sent before. Please start again.",
   payload_too_large: "That's too large to send.",
   rate_limited: 'Too many attempts. Please try again later.',
   internal_error: 'Something went wrong on our end. Please try again.',

@@ -1,5 +1,8 @@
 import type { PaymentMethod } from '@noonplate/contracts';
 import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -8,12 +11,21 @@ import { usePlatform } from '@/platform/PlatformContext';
 import type { CardInput } from '@/platform/types';
 import {
   createPaymentMethod,
+  deletePaymentMethod,
   listPaymentMethods,
+  setDefaultPaymentMethod,
 } from '@/services/paymentMethodService';
 import { ApiError } from '@/types/ApiError';
+import { invalidateOrders } from './useOrders';
 import { useServerConfig } from './useServerConfig';
 
 const PAYMENT_METHODS_QUERY_KEY = ['paymentMethods'] as const;
+
+/** Also invalidates the checkout quotes, which depend on the default card. */
+function invalidatePaymentMethods(queryClient: QueryClient): Promise<void> {
+  void invalidateOrders(queryClient);
+  return queryClient.invalidateQueries({ queryKey: PAYMENT_METHODS_QUERY_KEY });
+}
 
 export function usePaymentMethods(): UseQueryResult<PaymentMethod[]> {
   return useQuery({
@@ -41,11 +53,14 @@ function convertToCardFieldError(error: unknown): unknown {
 }
 
 /** Not a mutation: the mutation cache would hold the card as its variables. */
-export function useAddCard(): (card: CardInput) => Promise<void> {
+export function useAddCard(): (
+  card: CardInput,
+  options: { isDefault: boolean },
+) => Promise<PaymentMethod['id']> {
   const { paymentGateway } = usePlatform();
   const queryClient = useQueryClient();
 
-  return async card => {
+  return async (card, { isDefault }) => {
     // The gateway's error is discarded, because it can contain the card data.
     const providerToken = await paymentGateway
       ?.tokenize(card)
@@ -57,12 +72,37 @@ export function useAddCard(): (card: CardInput) => Promise<void> {
       );
     }
     try {
-      await createPaymentMethod({ providerToken });
+      const savedCard = await createPaymentMethod({ providerToken });
+      if (isDefault && !savedCard.isDefault) {
+        await setDefaultPaymentMethod(savedCard.id);
+      }
+      await invalidatePaymentMethods(queryClient);
+      return savedCard.id;
     } catch (error) {
       throw convertToCardFieldError(error);
     }
-    await queryClient.invalidateQueries({
-      queryKey: PAYMENT_METHODS_QUERY_KEY,
-    });
   };
+}
+
+/** The mutation's variable is the payment method's id. */
+type CardMutation = UseMutationResult<void, Error, string>;
+
+function useCardMutation(
+  mutationFn: (id: string) => Promise<void>,
+): CardMutation {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => invalidatePaymentMethods(queryClient),
+    // Not awaited: an offline refetch stays pending until reconnection.
+    onError: () => void invalidatePaymentMethods(queryClient),
+  });
+}
+
+export function useSetDefaultCard(): CardMutation {
+  return useCardMutation(setDefaultPaymentMethod);
+}
+
+export function useRemoveCard(): CardMutation {
+  return useCardMutation(deletePaymentMethod);
 }

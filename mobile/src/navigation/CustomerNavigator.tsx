@@ -23,6 +23,10 @@ import { AddressesScreen } from '@/screens/plan/AddressesScreen';
 import { DeliveryDaysScreen } from '@/screens/plan/DeliveryDaysScreen';
 import { EditAddressScreen } from '@/screens/plan/EditAddressScreen';
 import { PreferencesScreen } from '@/screens/plan/PreferencesScreen';
+import { AddCardScreen } from '@/screens/wallet/AddCardScreen';
+import { CardsScreen } from '@/screens/wallet/CardsScreen';
+import { TransactionsScreen } from '@/screens/wallet/TransactionsScreen';
+import { WalletScreen } from '@/screens/wallet/WalletScreen';
 import type { CustomerStackParams, CustomerTabParams } from './customerRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
 import { SettingsNavigator } from './SettingsNavigator';
@@ -34,6 +38,7 @@ const TAB_ICONS: Record<keyof CustomerTabParams, IconName> = {
   Today: 'sun',
   Week: 'calendar',
   History: 'clock',
+  Wallet: 'credit-card',
   Account: 'user',
 };
 
@@ -45,6 +50,7 @@ function CustomerTabs(): ReactElement {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Week" component={WeekScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Wallet" component={WalletScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
@@ -62,6 +68,9 @@ export function CustomerNavigator(): ReactElement {
         <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
         <Stack.Screen name="Favorites" component={FavoritesScreen} />
         <Stack.Screen name="Referrals" component={ReferralsScreen} />
+        <Stack.Screen name="Transactions" component={TransactionsScreen} />
+        <Stack.Screen name="Cards" component={CardsScreen} />
+        <Stack.Screen name="AddCard" component={AddCardScreen} />
         <Stack.Screen name="DeliveryDays" component={DeliveryDaysScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />

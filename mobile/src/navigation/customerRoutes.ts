@@ -12,6 +12,7 @@ export type CustomerTabParams = {
   Today: undefined;
   Week: undefined;
   History: undefined;
+  Wallet: undefined;
   Account: undefined;
 };
 
@@ -27,6 +28,9 @@ export type CustomerStackParams = {
   RateMeal: { orderId: string };
   OrderDetail: { orderId: string };
   Favorites: undefined;
+  Transactions: undefined;
+  Cards: undefined;
+  AddCard: undefined;
   Referrals: undefined;
   DeliveryDays: undefined;
   Preferences: undefined;

@@ -30,6 +30,7 @@ const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
           Today: 'today',
           Week: 'week',
           History: 'history',
+          Wallet: 'wallet',
           Account: 'account',
         },
       },

@@ -16,3 +16,11 @@ export async function createPaymentMethod(
   return (await apiClient.post<PaymentMethod>('/payment-methods', request))
     .data;
 }
+
+export async function setDefaultPaymentMethod(id: string): Promise<void> {
+  await apiClient.post(`/payment-methods/${id}/default`);
+}
+
+export async function deletePaymentMethod(id: string): Promise<void> {
+  await apiClient.delete(`/payment-methods/${id}`);
+}

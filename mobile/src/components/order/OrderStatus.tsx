@@ -7,6 +7,7 @@ import { FAIL_REASON_MESSAGES } from '@/constants/orderLabels';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { formatTimeWindow } from '@/utils/localTime';
 import { formatCents } from '@/utils/money';
+import { isPaymentFailure } from '@/utils/paymentFailure';
 import { DeliveredCard } from './DeliveredCard';
 
 function formatFailureMessage({ failReason, refundedCents }: Order): string {
@@ -26,13 +27,16 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const arrivalMessage = `Delivery window: ${formatTimeWindow(order.address.windowStart, order.address.windowEnd)}`;
 
   if (order.state === 'failed') {
+    const cardAction = isPaymentFailure(order.failReason)
+      ? { label: 'See cards', onPress: () => navigation.navigate('Cards') }
+      : undefined;
     return (
       <Notice
         tone="error"
         title={isPaid ? "This meal didn't reach you" : 'No meal is coming'}
         message={formatFailureMessage(order)}
         action={
-          isPaid ? { label: 'Details', onPress: openTracking } : undefined
+          isPaid ? { label: 'Details', onPress: openTracking } : cardAction
         }
       />
     );

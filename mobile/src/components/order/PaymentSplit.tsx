@@ -7,6 +7,7 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/money';
+import { formatCardName } from '@/utils/paymentMethod';
 import { formatCount } from '@/utils/text';
 
 interface PaymentSplitProps {
@@ -38,9 +39,7 @@ export function PaymentSplit({
     },
     {
       icon: 'credit-card',
-      title: quote?.card
-        ? `${quote.card.brand} ending ${quote.card.last4}`
-        : 'Card',
+      title: quote?.card ? formatCardName(quote.card) : 'Card',
       subtitle:
         quote &&
         (split.cardCents < split.subtotalCents

@@ -19,6 +19,7 @@ import { OrderActionTiles } from './OrderActionTiles';
 import { OrderStateBadge } from './OrderStateBadge';
 import { OrderStatus } from './OrderStatus';
 import { PaymentSplit } from './PaymentSplit';
+import { PaymentWarningNotice } from './PaymentWarningNotice';
 import { QuantityRow } from './QuantityRow';
 
 interface PlannedDayProps {
@@ -62,7 +63,11 @@ export function PlannedDay({
 
   return (
     <>
-      {!isOpen && <OrderStatus order={order} />}
+      {isOpen ? (
+        <PaymentWarningNotice order={order} />
+      ) : (
+        <OrderStatus order={order} />
+      )}
       <View style={styles.meal}>
         <MealCard order={order} dish={dish} />
         <AddressRow address={order.address} />

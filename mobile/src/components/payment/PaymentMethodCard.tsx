@@ -1,21 +1,25 @@
 import type { PaymentMethod } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
-import { Badge } from '@/components/base/Badge';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { formatCardExpiry, formatCardName } from '@/utils/paymentMethod';
+
+interface PaymentMethodCardProps {
+  paymentMethod: PaymentMethod;
+  trailing: ReactNode;
+}
 
 export function PaymentMethodCard({
-  paymentMethod: { brand, last4, expMonth, expYear },
-}: {
-  paymentMethod: PaymentMethod;
-}): ReactElement {
+  paymentMethod,
+  trailing,
+}: PaymentMethodCardProps): ReactElement {
   return (
     <Card padding="compact">
       <SettingsRow
         icon="credit-card"
-        title={`${brand} ending in ${last4}`}
-        subtitle={`Expires ${expMonth}/${expYear}`}
-        trailing={<Badge tone="success" label="Saved" />}
+        title={formatCardName(paymentMethod)}
+        subtitle={formatCardExpiry(paymentMethod)}
+        trailing={trailing}
       />
     </Card>
   );

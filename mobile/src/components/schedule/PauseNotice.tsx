@@ -1,33 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { PAUSE_REASON_MESSAGES } from '@/constants/orderLabels';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useResumeSchedule, useSchedule } from '@/hooks/useSchedule';
+import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { showErrorToast } from '@/store/toasts';
 import { formatPauseDates } from '@/utils/schedule';
 
 /** Renders nothing unless the schedule has a current or upcoming pause. */
 export function PauseNotice(): ReactNode {
+  const navigation = useNavigation<CustomerNavigation>();
   const isOnline = useIsOnline();
   const pause = useSchedule().data?.pause;
   const resumeSchedule = useResumeSchedule();
 
   return (
     pause && (
-      <Notice
-        tone="warning"
-        icon="pause-circle"
-        title={PAUSE_REASON_MESSAGES[pause.reason]}
-        message={formatPauseDates(pause.startDate, pause.endDate)}
-        action={{
-          label: 'Resume',
-          isDisabled: !isOnline || resumeSchedule.isPending,
-          onPress: () =>
-            resumeSchedule.mutate(undefined, {
-              onError: error => showErrorToast(error),
-            }),
-        }}
-      />
+      <>
+        <Notice
+          tone="warning"
+          icon="pause-circle"
+          title={PAUSE_REASON_MESSAGES[pause.reason]}
+          message={formatPauseDates(pause.startDate, pause.endDate)}
+          action={{
+            label: 'Resume',
+            isDisabled: !isOnline || resumeSchedule.isPending,
+            onPress: () =>
+              resumeSchedule.mutate(undefined, {
+                onError: error => showErrorToast(error),
+              }),
+          }}
+        />
+        {pause.reason === 'payment_failed' && (
+          <SettingsRow
+            icon="credit-card"
+            title="Check your cards"
+            subtitle="Choose one that works, then resume"
+            onPress={() => navigation.navigate('Cards')}
+          />
+        )}
+      </>
     )
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { TextAction } from '@/components/base/TextAction';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
@@ -10,9 +11,11 @@ import {
   useAddCard,
   useIsCardPaymentAvailable,
   usePaymentMethods,
+  useRemoveCard,
 } from '@/hooks/usePaymentMethods';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 import { buildCardInput } from '@/utils/cardForm';
+import { formatCardName } from '@/utils/paymentMethod';
 import { useOnboarding } from './OnboardingContext';
 import { StepLayout } from './StepLayout';
 
@@ -23,16 +26,36 @@ export function PaymentScreen({
   const paymentMethodsQuery = usePaymentMethods();
   const isCardPaymentAvailable = useIsCardPaymentAvailable();
   const addCard = useAddCard();
+  const removeCard = useRemoveCard();
+  const [isReplacing, setIsReplacing] = useState(false);
   const savedCard = paymentMethodsQuery.data?.find(card => card.isDefault);
   const submitForm = useFormSubmit(form, async values => {
-    await addCard(buildCardInput(values));
+    const cardId = await addCard(buildCardInput(values), { isDefault: true });
+    for (const { id } of paymentMethodsQuery.data ?? []) {
+      if (id !== cardId) {
+        await removeCard.mutateAsync(id);
+      }
+    }
+    setIsReplacing(false);
     form.reset();
     navigation.navigate('Consent');
   });
 
   function renderContent(): ReactElement {
-    if (savedCard) {
-      return <PaymentMethodCard paymentMethod={savedCard} />;
+    if (savedCard && !isReplacing) {
+      return (
+        <PaymentMethodCard
+          paymentMethod={savedCard}
+          trailing={
+            isCardPaymentAvailable && (
+              <TextAction
+                label="Replace"
+                onPress={() => setIsReplacing(true)}
+              />
+            )
+          }
+        />
+      );
     }
     return isCardPaymentAvailable ? (
       <CardFields form={form} onSubmit={submitForm} />
@@ -46,18 +69,30 @@ export function PaymentScreen({
   }
 
   function renderFooter(): ReactNode {
-    return savedCard ? (
+    return savedCard && !isReplacing ? (
       <AppButton
         label="Continue"
         onPress={() => navigation.navigate('Consent')}
       />
     ) : (
       isCardPaymentAvailable && (
-        <FormSubmit
-          control={form.control}
-          label="Save card"
-          onPress={submitForm}
-        />
+        <>
+          <FormSubmit
+            control={form.control}
+            label="Save card"
+            onPress={submitForm}
+          />
+          {savedCard && (
+            <AppButton
+              variant="text"
+              label={`Keep ${formatCardName(savedCard)}`}
+              onPress={() => {
+                form.reset();
+                setIsReplacing(false);
+              }}
+            />
+          )}
+        </>
       )
     );
   }

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AddressRow } from '@/components/order/AddressRow';
 import { AddressSheet } from '@/components/order/AddressSheet';
 import { PaymentSplit } from '@/components/order/PaymentSplit';
+import { PaymentWarningNotice } from '@/components/order/PaymentWarningNotice';
 import { PriceBreakdown } from '@/components/order/PriceBreakdown';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useToday } from '@/hooks/useDays';
@@ -24,19 +25,14 @@ import { formatCutoffTime } from '@/utils/cutoff';
 import { formatLocalDate, formatRelativeDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 
-function QuotedPayment({ orderId }: { orderId: string }): ReactElement {
-  const quoteQuery = useCheckoutQuote(orderId);
+function QuotedPayment({ order }: { order: Order }): ReactElement {
+  const quoteQuery = useCheckoutQuote(order.id);
   return (
     <QueryView query={quoteQuery}>
       {quote => (
         <>
           <PaymentSplit title="How you'll pay" split={quote} />
-          {quote.cardCents > 0 && !quote.card && (
-            <Notice
-              tone="warning"
-              message="There's no card on your account, and your coins and wallet don't cover this meal."
-            />
-          )}
+          <PaymentWarningNotice order={order} />
         </>
       )}
     </QueryView>
@@ -111,7 +107,7 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
         onPress={isOpen ? () => setIsAddressSheetVisible(true) : undefined}
       />
       <PriceBreakdown order={order} />
-      {isOpen && <QuotedPayment orderId={order.id} />}
+      {isOpen && <QuotedPayment order={order} />}
       {isOpen && isAddressSheetVisible && (
         <AddressSheet
           order={order}

@@ -1,0 +1,73 @@
+import type { Wallet } from '@noonplate/contracts';
+import {
+  LOYALTY_ORDER_COUNT,
+  LOYALTY_PERIOD_DAYS,
+  LOYALTY_REWARD_COINS,
+  MAX_COIN_SHARE,
+} from '@noonplate/contracts/constants';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { TextAction } from '@/components/base/TextAction';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { spacing } from '@/theme';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatCents } from '@/utils/money';
+import { formatCount } from '@/utils/text';
+
+interface CoinCardProps {
+  wallet: Wallet;
+  onInvite: () => void;
+}
+
+/** One line per `expiryDate`. */
+function formatExpiringCoins(lots: Wallet['expiringCoins']): string {
+  const coinsByDate = new Map<string, number>();
+  for (const { coins, expiryDate } of lots) {
+    coinsByDate.set(expiryDate, (coinsByDate.get(expiryDate) ?? 0) + coins);
+  }
+  return Array.from(
+    coinsByDate,
+    ([date, coins]) =>
+      `${coins.toLocaleString('en-US')} ${coins === 1 ? 'expires' : 'expire'} on ${formatLocalDate(date, 'monthDay')}`,
+  ).join('\n');
+}
+
+export function CoinCard({
+  wallet: { coins, expiringCoins, loyaltyOrderCount },
+  onInvite,
+}: CoinCardProps): ReactElement {
+  const remainingOrderCount = LOYALTY_ORDER_COUNT - loyaltyOrderCount;
+  return (
+    <Card padding="none" style={styles.card}>
+      <SettingsRow
+        icon="award"
+        title={
+          coins > 0
+            ? `${formatCount(coins, 'coin')} · worth\u00a0${formatCents(coins)}`
+            : '0 coins'
+        }
+        subtitle={
+          formatExpiringCoins(expiringCoins) ||
+          `Coins pay up to ${MAX_COIN_SHARE * 100}% of a meal`
+        }
+        trailing={<TextAction label="Invite" onPress={onInvite} />}
+      />
+      <ProgressBar
+        label="Meals toward your next reward"
+        value={loyaltyOrderCount}
+        max={LOYALTY_ORDER_COUNT}
+      />
+      <AppText variant="caption" color="textSecondary" style={styles.caption}>
+        {`${loyaltyOrderCount} of ${LOYALTY_ORDER_COUNT} meals in ${LOYALTY_PERIOD_DAYS} days. ${remainingOrderCount} more ${remainingOrderCount === 1 ? 'earns' : 'earn'} ${LOYALTY_REWARD_COINS} coins.`}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  caption: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/base/AppText';
+import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { CardList } from '@/components/payment/CardList';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePaymentMethods } from '@/hooks/usePaymentMethods';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+
+export function CardsScreen({
+  navigation,
+}: CustomerScreenProps<'Cards'>): ReactElement {
+  const isOnline = useIsOnline();
+  const cardsQuery = usePaymentMethods();
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title="Your cards" onBack={() => navigation.goBack()} />
+      }
+      onRefresh={cardsQuery.refetch}
+      footer={
+        <AppButton
+          label="Add card"
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('AddCard')}
+        />
+      }>
+      <AppText color="textSecondary">
+        Each meal uses your coins and wallet first, then your default card.
+      </AppText>
+      <QueryView query={cardsQuery}>
+        {cards => <CardList cards={cards} />}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
