@@ -178,7 +178,7 @@ test('onboarding resumes after a restart and after sign-out', async ({
   await expectStep(page, 6);
 
   await goToStep(page, 5, 'Back');
-  await expect(page.getByText('Visa ending in 4242')).toBeVisible();
+  await expect(page.getByText('Visa ending 4242')).toBeVisible();
   await saveScreenshot(page, 'onboarding-saved-card');
   await goToStep(page, 4, 'Back');
   await expect(getField(page, 'Street address')).toHaveValue('350 Fifth Ave');
