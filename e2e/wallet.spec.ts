@@ -229,6 +229,7 @@ test('a failed payment and the pause after two declines lead to the cards', asyn
   await getButton(page, 'Back').click();
 
   await openTab(page, 'Today');
+  await expect(getButton(page, 'Resume')).toBeVisible();
   await saveScreenshots(page, 'today-payment-failed');
   await getButton(page, 'See cards').click();
   await expect(getButton(page, /0002.*Default/)).toBeVisible();

@@ -71,13 +71,14 @@ export function useAlternatives(
   });
 }
 
-export function useCheckoutQuote(
-  orderId: string,
-): UseQueryResult<CheckoutQuote> {
+export function useCheckoutQuote({
+  id,
+  subtotalCents,
+}: Order): UseQueryResult<CheckoutQuote> {
   return useQuery({
-    queryKey: [...getOrderQueryKey(orderId), 'checkout'],
-    queryFn: () => getCheckoutQuote(orderId),
-    // A cached quote can belong to the order's previous dish.
+    queryKey: [...getOrderQueryKey(id), 'checkout', subtotalCents],
+    queryFn: () => getCheckoutQuote(id),
+    // A cached quote can hold outdated balances.
     gcTime: 0,
   });
 }

@@ -19,7 +19,7 @@ const WARNING_TITLES: Record<PaymentWarning, string> = {
 export function PaymentWarningNotice({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation<CustomerNavigation>();
   const isOnline = useIsOnline();
-  const { data: quote } = useCheckoutQuote(order.id);
+  const { data: quote } = useCheckoutQuote(order);
 
   return (
     quote?.paymentWarning && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { AppButton } from '@/components/forms/AppButton';
+import { PauseNotice } from '@/components/schedule/PauseNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
@@ -56,6 +57,7 @@ export function PlannedDay({
           subtitle={`Order ${order.code}`}
           badge={<OrderStateBadge state={order.state} />}
         />
+        <PauseNotice reason="payment_failed" />
         <NextMeal />
       </>
     );

@@ -1,3 +1,4 @@
+import type { PauseReason } from '@noonplate/contracts/constants';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
@@ -9,15 +10,16 @@ import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { showErrorToast } from '@/store/toasts';
 import { formatPauseDates } from '@/utils/schedule';
 
-/** Renders nothing unless the schedule has a current or upcoming pause. */
-export function PauseNotice(): ReactNode {
+/** Renders nothing unless the schedule has a current or upcoming pause, with `reason` if given. */
+export function PauseNotice({ reason }: { reason?: PauseReason }): ReactNode {
   const navigation = useNavigation<CustomerNavigation>();
   const isOnline = useIsOnline();
   const pause = useSchedule().data?.pause;
   const resumeSchedule = useResumeSchedule();
 
   return (
-    pause && (
+    pause &&
+    (!reason || pause.reason === reason) && (
       <>
         <Notice
           tone="warning"

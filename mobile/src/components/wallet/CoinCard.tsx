@@ -6,7 +6,7 @@ import {
   MAX_COIN_SHARE,
 } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
@@ -41,33 +41,35 @@ export function CoinCard({
 }: CoinCardProps): ReactElement {
   const remainingOrderCount = LOYALTY_ORDER_COUNT - loyaltyOrderCount;
   return (
-    <Card padding="none" style={styles.card}>
-      <SettingsRow
-        icon="award"
-        title={
-          coins > 0
-            ? `${formatCount(coins, 'coin')} · worth\u00a0${formatCents(coins)}`
-            : '0 coins'
-        }
-        subtitle={
-          formatExpiringCoins(expiringCoins) ||
-          `Coins pay up to ${MAX_COIN_SHARE * 100}% of a meal`
-        }
-        trailing={<TextAction label="Invite" onPress={onInvite} />}
-      />
-      <ProgressBar
-        label="Meals toward your next reward"
-        value={loyaltyOrderCount}
-        max={LOYALTY_ORDER_COUNT}
-      />
-      <AppText variant="caption" color="textSecondary" style={styles.caption}>
-        {`${loyaltyOrderCount} of ${LOYALTY_ORDER_COUNT} meals in ${LOYALTY_PERIOD_DAYS} days. ${remainingOrderCount} more ${remainingOrderCount === 1 ? 'earns' : 'earn'} ${LOYALTY_REWARD_COINS} coins.`}
-      </AppText>
+    <Card padding="none">
+      <View style={styles.content}>
+        <SettingsRow
+          icon="award"
+          title={
+            coins > 0
+              ? `${formatCount(coins, 'coin')} · worth\u00a0${formatCents(coins)}`
+              : '0 coins'
+          }
+          subtitle={
+            formatExpiringCoins(expiringCoins) ||
+            `Coins pay up to ${MAX_COIN_SHARE * 100}% of a meal`
+          }
+          trailing={<TextAction label="Invite" onPress={onInvite} />}
+        />
+        <ProgressBar
+          label="Meals toward your next reward"
+          value={loyaltyOrderCount}
+          max={LOYALTY_ORDER_COUNT}
+        />
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {`${loyaltyOrderCount} of ${LOYALTY_ORDER_COUNT} meals in ${LOYALTY_PERIOD_DAYS} days. ${remainingOrderCount} more ${remainingOrderCount === 1 ? 'earns' : 'earn'} ${LOYALTY_REWARD_COINS} coins.`}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   caption: { paddingVertical: spacing.sm },
 });

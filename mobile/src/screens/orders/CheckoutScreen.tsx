@@ -26,7 +26,7 @@ import { formatLocalDate, formatRelativeDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 
 function QuotedPayment({ order }: { order: Order }): ReactElement {
-  const quoteQuery = useCheckoutQuote(order.id);
+  const quoteQuery = useCheckoutQuote(order);
   return (
     <QueryView query={quoteQuery}>
       {quote => (

@@ -17,7 +17,6 @@ import {
   useIsCardPaymentAvailable,
   usePaymentMethods,
 } from '@/hooks/usePaymentMethods';
-import { useSchedule } from '@/hooks/useSchedule';
 import { useWallet, useWalletTransactions } from '@/hooks/useWallet';
 import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
 
@@ -28,8 +27,6 @@ export function WalletScreen({
 }: CustomerTabScreenProps<'Wallet'>): ReactElement {
   const isOnline = useIsOnline();
   const isCardPaymentAvailable = useIsCardPaymentAvailable();
-  const isPausedByDeclines =
-    useSchedule().data?.pause?.reason === 'payment_failed';
   const walletQuery = useWallet();
   const cardsQuery = usePaymentMethods();
   const transactionsQuery = useWalletTransactions();
@@ -56,7 +53,7 @@ export function WalletScreen({
       <QueryView query={walletQuery}>
         {wallet => (
           <>
-            {isPausedByDeclines && <PauseNotice />}
+            <PauseNotice reason="payment_failed" />
             <CashSection wallet={wallet} />
             <CoinCard
               wallet={wallet}
