@@ -8,7 +8,7 @@ const MODULE_LAYERS = [
   ['orders', 'payments'],
   ['billing', 'rewards'],
   ['planning', 'deliveries'],
-  ['accounts', 'kitchen', 'ratings', 'support', 'admin'],
+  ['accounts', 'kitchen', 'ratings', 'support', 'admin', 'audit'],
 ];
 
 function createModulePattern(moduleNames) {

@@ -41,6 +41,7 @@ export interface DevTables {
     orderId: string | null;
     title: string;
     text: string;
+    html: string | null;
     recipient: string | null;
     deviceTokens: JSONColumnType<string[]>;
     sentAt: Date;
@@ -81,6 +82,7 @@ const TABLE_DEFINITIONS = [
     order_id BIGINT NULL,
     title VARCHAR(255) NOT NULL,
     text TEXT NOT NULL,
+    html TEXT NULL,
     recipient VARCHAR(512) NULL,
     device_tokens JSON NOT NULL,
     sent_at DATETIME(3) NOT NULL`,

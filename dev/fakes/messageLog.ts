@@ -6,7 +6,7 @@ export type LoggedMessage = Selectable<DevTables['devMessages']>;
 
 export async function logMessage(
   database: Database,
-  message: Omit<LoggedMessage, 'id'>,
+  message: Omit<LoggedMessage, 'id' | 'html'> & { html?: string },
 ): Promise<void> {
   await withDevTables(database)
     .insertInto('devMessages')
@@ -39,4 +39,14 @@ export async function listLoggedMessages(
     message =>
       deviceToken === undefined || message.deviceTokens.includes(deviceToken),
   );
+}
+
+/** The log shares the app's database, so it drops the addresses of deleted accounts too. Returns their number. */
+export async function eraseDeletedRecipients(
+  database: Database,
+): Promise<number> {
+  const { numAffectedRows } = await sql`
+    UPDATE dev_messages JOIN account_deletions USING (user_id) SET recipient = NULL
+    WHERE recipient IS NOT NULL AND completed_at IS NOT NULL`.execute(database);
+  return Number(numAffectedRows);
 }

@@ -30,6 +30,7 @@ export async function startSmtpListener(
       orderId: getHeader('order'),
       title: mail.subject ?? '',
       text: mail.text ?? '',
+      html: mail.html ?? '',
       recipient,
       deviceTokens: [],
       sentAt: clock.now(),

@@ -119,4 +119,10 @@ test('the job skips an order whose dish conflicts with the stored preferences', 
     skipReason: 'no_safe_meal',
   });
   expect(await listCharges(server)).toEqual([]);
+
+  // The direct write leaves the later orders in conflict, which the data audit reports.
+  await server.database
+    .updateTable('preferences')
+    .set({ allergens: '[]' })
+    .execute();
 });

@@ -29,7 +29,7 @@ export interface TestServer {
 
 /**
  * Call once at the top of a test file. The file gets its own database. Each test starts with empty
- * tables at 08:00 on `TODAY` in New York, and ends with a check of the ledger and portion invariants.
+ * tables at 08:00 on `TODAY` in New York, and ends with the data audit.
  */
 export function setUpTestServer(): TestServer {
   const databaseUrl = createTemporaryDatabaseUrl('test');
@@ -59,7 +59,7 @@ export function setUpTestServer(): TestServer {
     });
   });
 
-  afterEach(() => assertInvariants(server.database));
+  afterEach(() => assertInvariants(server.database, server.clock.now()));
 
   afterAll(async () => {
     await server.app?.close();

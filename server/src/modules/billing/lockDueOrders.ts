@@ -28,9 +28,9 @@ import { listDefaultCards } from '../payments/cardRepository';
 import { debitOrders } from '../wallet/orderDebits';
 import {
   buildCutoffSkipNotification,
-  buildPaidNotification,
   type CutoffSkipReason,
 } from './billingNotifications';
+import { enqueueReceipts } from './enqueueReceipts';
 import { failOrders, type OrderFailure } from './failOrders';
 
 const BATCH_SIZE = 500;
@@ -137,7 +137,7 @@ async function lockAndDebitOrders(
       ...split,
     };
     changes.push({ order, patch });
-    if (split.cardCents === 0) paidOrders.push(order);
+    if (split.cardCents === 0) paidOrders.push({ ...order, ...patch });
     else if (card)
       attempts.push({
         userId: order.userId,
@@ -149,11 +149,7 @@ async function lockAndDebitOrders(
   }
   await applyOrderChanges(transaction, changes, null, now);
   await insertPendingAttempts(transaction, attempts, now);
-  await enqueueNotifications(
-    transaction,
-    paidOrders.map(buildPaidNotification),
-    now,
-  );
+  await enqueueReceipts(transaction, paidOrders, now);
   await failOrders(transaction, failures, null, now);
 }
 

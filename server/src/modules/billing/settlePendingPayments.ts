@@ -1,35 +1,53 @@
-import { addMinutes, min } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { computeRetryTime } from '../../database/workQueue';
 import type { ChargeResult } from '../../providers/types';
 import { getRequired, indexBy } from '../../utils/collections';
-import { enqueueNotifications } from '../notifications/enqueue';
 import { lockOrders } from '../orders/orderRepository';
 import { applyOrderChanges, type OrderChange } from '../orders/orderWrites';
 import {
   type AttemptUpdate,
-  leaseAttempts,
+  leaseOrderAttempts,
+  lockAttemptsWithStatus,
   type PaymentAttempt,
   updateAttempts,
 } from '../payments/attemptRepository';
 import {
+  computeChargeRetryTime,
+  getPaymentDeadline,
+} from '../payments/chargeTiming';
+import {
   callGatewayForEach,
   getGatewayBatchSize,
 } from '../payments/gatewayCalls';
-import { buildPaidNotification } from './billingNotifications';
+import { enqueueReceipts } from './enqueueReceipts';
 import { failOrders, type OrderFailure } from './failOrders';
 
-const PAYMENT_TIMEOUT_MINUTES = 45;
-const MAX_RETRY_DELAY_MS = 60_000;
+const STATUS_MAX_AGE_MS = 1000;
 
 interface ChargeOutcome {
   item: PaymentAttempt;
   result: ChargeResult | 'unknown';
 }
 
-function getPaymentDeadline(attempt: PaymentAttempt): Date {
-  return addMinutes(attempt.createdAt, PAYMENT_TIMEOUT_MINUTES);
+/**
+ * An order can end while its leased attempt waits behind slow calls. The predicate reads the
+ * batch's statuses again once they are `STATUS_MAX_AGE_MS` old, so a fast batch adds no query.
+ */
+function createPendingPredicate(
+  { database, clock }: AppContext,
+  attemptIds: string[],
+): (attemptId: string) => Promise<boolean> {
+  let readAt = clock.now();
+  let pendingIds = Promise.resolve(new Set(attemptIds));
+  return async attemptId => {
+    if (clock.now().getTime() - readAt.getTime() >= STATUS_MAX_AGE_MS) {
+      readAt = clock.now();
+      pendingIds = runTransaction(database, transaction =>
+        lockAttemptsWithStatus(transaction, attemptIds, 'pending'),
+      );
+    }
+    return (await pendingIds).has(attemptId);
+  };
 }
 
 async function storeOutcomes(
@@ -58,10 +76,7 @@ async function storeOutcomes(
         updates.push([
           attempt.id,
           {
-            dueAt: min([
-              computeRetryTime(attempt.createdAt, now, MAX_RETRY_DELAY_MS),
-              deadline,
-            ]),
+            dueAt: computeChargeRetryTime(attempt, now),
           },
         ]);
     } else if (result.status === 'declined') {
@@ -80,9 +95,9 @@ async function storeOutcomes(
   }
   await updateAttempts(transaction, updates);
   await applyOrderChanges(transaction, payments, null, now);
-  await enqueueNotifications(
+  await enqueueReceipts(
     transaction,
-    payments.map(payment => buildPaidNotification(payment.order)),
+    payments.map(({ order, patch }) => ({ ...order, ...patch })),
     now,
   );
   await failOrders(transaction, failures, null, now);
@@ -93,19 +108,22 @@ export async function settlePendingPayments(
   context: AppContext,
 ): Promise<number> {
   const { database, clock, settings } = context;
-  const attempts = await leaseAttempts(
+  const attempts = await leaseOrderAttempts(
     database,
-    'pending',
     clock.now(),
     getGatewayBatchSize(settings),
   );
   if (attempts.length === 0) return 0;
+  const isPending = createPendingPredicate(
+    context,
+    attempts.map(attempt => attempt.id),
+  );
   const outcomes = await callGatewayForEach(
     context,
     'charge',
     attempts,
     async (gateway, attempt) =>
-      clock.now() < getPaymentDeadline(attempt)
+      clock.now() < getPaymentDeadline(attempt) && (await isPending(attempt.id))
         ? gateway.charge(
             attempt.providerToken,
             attempt.amountCents,

@@ -15,6 +15,7 @@ import {
   type OutboxMessage,
   rescheduleOutboxMessages,
 } from './outboxRepository';
+import { renderMail } from './renderMail';
 
 type Sender = (message: OutboxMessage) => Promise<void>;
 
@@ -49,15 +50,15 @@ async function createMailSender(
     await listEmails(database, userIds),
     user => user.id,
   );
-  return async ({ userId, recipient, kind, orderId, title, text }) => {
+  return async message => {
+    const { userId, recipient, kind, orderId } = message;
     const to =
       recipient ??
       (userId === null ? null : getRequired(usersById, userId).email);
     if (to === null) return;
     await mailer.send({
       to,
-      subject: title,
-      text,
+      ...renderMail(message),
       headers: {
         'X-Noonplate-Kind': kind,
         ...(userId !== null && { 'X-Noonplate-User': userId }),
