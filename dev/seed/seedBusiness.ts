@@ -1,5 +1,6 @@
 import type { AppContext } from '@noonplate/server/context';
 import { runTransaction } from '@noonplate/server/database/transaction';
+import { topUpWallet } from '@noonplate/server/modules/payments/topUps';
 import {
   planQueuedCustomers,
   startPlanningRun,
@@ -8,10 +9,7 @@ import { storePhoto } from '@noonplate/server/modules/photos/photoFiles';
 import { planOrders } from '@noonplate/server/modules/planning/planOrders';
 import { listDishRatings } from '@noonplate/server/modules/planning/tasteRepository';
 import { addFavorite } from '@noonplate/server/modules/ratings/favorites';
-import {
-  creditCash,
-  grantCoins,
-} from '@noonplate/server/modules/wallet/credits';
+import { grantCoins } from '@noonplate/server/modules/wallet/credits';
 import {
   shiftDate,
   toInstant,
@@ -56,12 +54,8 @@ async function seedMainCustomerExtras(
       { userId, coins: 200, source: 'referral' },
       now,
     );
-    await creditCash(
-      transaction,
-      [{ userId, type: 'topup', amountCents: 2500, orderId: null }],
-      now,
-    );
   });
+  await topUpWallet(context, userId, 2500, 'seed');
 }
 
 /** Builds a running business up to `startTime`, through the server's own use cases. */

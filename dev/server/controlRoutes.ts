@@ -19,6 +19,7 @@ import type { OffsetClock } from '../fakes/offsetClock';
 import { listSeedAccounts } from '../seed/accounts';
 import { publishSeedMenus } from '../seed/menus';
 import { creditWallet } from './creditWallet';
+import { DEV_JOBS } from './devJobs';
 
 // The clock runs, so a time that a client has just computed can already be slightly in the past.
 const CLOCK_TOLERANCE_SECONDS = 60;
@@ -82,8 +83,7 @@ export function registerControlRoutes(
   );
 
   app.post('/dev/jobs/run', { config }, async () => {
-    await publishSeedMenus(database, clock.now());
-    await runDueJobs(context);
+    await runDueJobs(context, DEV_JOBS);
     return getClock();
   });
 

@@ -1,5 +1,4 @@
 import { createApp } from '@noonplate/server/app';
-import { type Job, JOBS } from '@noonplate/server/jobs/jobs';
 import {
   type Scheduler,
   startScheduler,
@@ -7,11 +6,11 @@ import {
 import { computeNewYorkInstant } from '../client/newYorkTime';
 import { getDevSettings, updateDevSettings } from '../fakes/devTables';
 import { startOffsetClock } from '../fakes/offsetClock';
-import { publishSeedMenus } from '../seed/menus';
 import { seedBusiness } from '../seed/seedBusiness';
 import { registerControlRoutes } from './controlRoutes';
 import { createDevContext } from './createDevContext';
 import { clearDevDatabase, openDevDatabase } from './devDatabase';
+import { DEV_JOBS } from './devJobs';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -27,12 +26,6 @@ export interface DevServer {
   url: string;
   close: () => Promise<void>;
 }
-
-const SEED_MENU_JOB: Job = {
-  name: 'publish-seed-menus',
-  intervalSeconds: 60,
-  runBatch: ({ database, clock }) => publishSeedMenus(database, clock.now()),
-};
 
 export async function startDevServer({
   databaseUrl,
@@ -51,8 +44,7 @@ export async function startDevServer({
   let scheduler: Scheduler | null = null;
 
   function startJobs(): void {
-    if (isSchedulerEnabled)
-      scheduler = startScheduler(context, [SEED_MENU_JOB, ...JOBS]);
+    if (isSchedulerEnabled) scheduler = startScheduler(context, DEV_JOBS);
   }
 
   async function seedDatabase(): Promise<void> {

@@ -88,6 +88,7 @@ test.each([
     expect(await getWallet(customer)).toMatchObject(INITIAL_BALANCES);
     expect(await listMessages(server, { channel: 'push' })).toMatchObject([
       { kind: 'payment_failed' },
+      ...expectedCharges.map(() => ({ kind: 'card_refunded' })),
     ]);
   },
 );
@@ -97,7 +98,7 @@ test('a charge whose worker crashed before storing it is not repeated by two oth
   await lockDueOrders(server.context);
   const [attempt] = await leaseAttempts(
     server.database,
-    'pending',
+    { status: 'pending' },
     server.clock.now(),
     1,
   );

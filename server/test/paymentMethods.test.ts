@@ -27,7 +27,12 @@ test('the first card is the default, a repeated card is saved once, and no token
     '5555555555554444',
   ])
     await expectSuccess(postCard(createCardToken(number)));
-  const sharedFields = { id: expect.any(String), expMonth: 12, expYear: 2035 };
+  const sharedFields = {
+    id: expect.any(String),
+    expiryStatus: 'valid',
+    expMonth: 12,
+    expYear: 2035,
+  };
   expect((await customer.get('/payment-methods')).body.items).toEqual([
     { ...sharedFields, brand: 'Visa', last4: '4242', isDefault: true },
     { ...sharedFields, brand: 'Mastercard', last4: '4444', isDefault: false },

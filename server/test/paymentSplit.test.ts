@@ -75,9 +75,10 @@ test('coins are spent from the earliest-expiring lot that has not expired', asyn
     expiresAt: '2027-03-08T14:30:00Z',
   });
   await runJobsAt(server, '09:30');
-  expect((await listCoinLots()).map(lot => lot.remaining)).toEqual([
-    100, 0, 900,
-  ]);
+  expect((await listCoinLots()).map(lot => lot.remaining)).toEqual([100, 0, 0]);
+  expect(await listTransactions(customer)).toContainEqual(
+    expect.objectContaining({ type: 'coin_expire', coins: -900 }),
+  );
   expect((await getWallet(customer)).coins).toBe(100);
 });
 

@@ -4,6 +4,7 @@ import type {
   Diet,
   Dish,
   NotificationKind,
+  PauseReason,
   RatingTag,
   ScheduleDay,
 } from '@noonplate/contracts';
@@ -17,6 +18,8 @@ export type {
   PauseReason,
   PaymentStatus,
   PickReason,
+  ReferralEndReason,
+  ReferralState,
   Role,
   SkipReason,
   WalletTransactionType,
@@ -33,14 +36,18 @@ export interface DishContent extends Omit<
 /**
  * `abandoned`: the order ended while the result was unknown, so the charge is looked up but never sent again.
  * `void`: an abandoned attempt for which no charge appeared.
+ * `reversed`: an abandoned attempt whose charge appeared, and is refunded in full.
  */
 export type PaymentAttemptStatus =
-  'pending' | 'succeeded' | 'declined' | 'abandoned' | 'void';
+  'pending' | 'succeeded' | 'declined' | 'abandoned' | 'void' | 'reversed';
+export type PaymentPurpose = 'order' | 'top_up';
+export type AutomaticPauseReason = Exclude<PauseReason, 'customer'>;
 export type CardRefundStatus = 'pending' | 'succeeded' | 'rejected';
 export type MessageChannel = 'push' | 'mail' | 'sms';
 export type MessageKind =
   | NotificationKind
   | 'receipt'
+  | 'account_deleted'
   | 'schedule_terms'
   | 'phone_code'
   | 'reauthentication_code'

@@ -1,4 +1,5 @@
 import type { AppContext } from '../context';
+import { completeAccountDeletion } from '../modules/accounts/completeAccountDeletion';
 import { deleteExpiredAuthRows } from '../modules/auth/expiryRepository';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
@@ -11,10 +12,13 @@ import {
 import { sendOutboxMessages } from '../modules/notifications/sendOutboxMessages';
 import { reconcileAbandonedAttempts } from '../modules/payments/reconcileAbandonedAttempts';
 import { sendCardRefunds } from '../modules/payments/sendCardRefunds';
+import { settlePendingTopUps } from '../modules/payments/topUps';
+import { applyPauseRequests } from '../modules/planning/applyPauseRequests';
 import {
   planQueuedCustomers,
   startPlanningRun,
 } from '../modules/planning/eveningPlanning';
+import { expireDueCoins } from '../modules/wallet/coinExpiry';
 
 export interface Job {
   name: string;
@@ -49,11 +53,19 @@ export const JOBS: Job[] = [
     intervalSeconds: 60,
     runBatch: failOverdueOrders,
   },
+  { name: 'settle-top-ups', intervalSeconds: 2, runBatch: settlePendingTopUps },
+  { name: 'pause-schedules', intervalSeconds: 2, runBatch: applyPauseRequests },
+  { name: 'expire-coins', intervalSeconds: 60, runBatch: expireDueCoins },
   { name: 'dispatch-orders', intervalSeconds: 10, runBatch: dispatchOrders },
   {
     name: 'reconcile-payments',
     intervalSeconds: 10,
     runBatch: reconcileAbandonedAttempts,
+  },
+  {
+    name: 'complete-deletions',
+    intervalSeconds: 10,
+    runBatch: completeAccountDeletion,
   },
   { name: 'send-refunds', intervalSeconds: 10, runBatch: sendCardRefunds },
   {

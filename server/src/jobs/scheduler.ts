@@ -27,11 +27,14 @@ async function drainJob(
 }
 
 /** Runs every job in turn until none has work left. */
-export async function runDueJobs(context: AppContext): Promise<void> {
+export async function runDueJobs(
+  context: AppContext,
+  jobs = JOBS,
+): Promise<void> {
   let itemCount: number;
   do {
     itemCount = 0;
-    for (const job of JOBS) itemCount += await drainJob(context, job);
+    for (const job of jobs) itemCount += await drainJob(context, job);
   } while (itemCount > 0);
 }
 

@@ -14,6 +14,7 @@ import { registerPaymentMethodRoutes } from './paymentMethods';
 import { registerPhotoRoutes } from './photos';
 import { registerPreferenceRoutes } from './preferences';
 import { registerRatingRoutes } from './ratings';
+import { registerReferralRoutes } from './referrals';
 import { registerScheduleRoutes } from './schedule';
 import { registerSystemRoutes } from './system';
 import { registerTrackingRoutes } from './tracking';
@@ -36,6 +37,7 @@ export function registerRoutes(app: App, context: AppContext): void {
   registerPhotoRoutes(app, context);
   registerPreferenceRoutes(app, context);
   registerRatingRoutes(app, context);
+  registerReferralRoutes(app, context);
   registerScheduleRoutes(app, context);
   registerSystemRoutes(app, context);
   registerTrackingRoutes(app, context);

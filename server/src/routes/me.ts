@@ -4,11 +4,12 @@ import {
   PhoneChangeRequest,
   PhoneRemovalRequest,
   ProfileRequest,
+  Reauthentication,
   User,
 } from '@noonplate/contracts';
 import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../context';
-import { ANY_ROLE } from '../http/access';
+import { ANY_ROLE, CUSTOMER } from '../http/access';
 import { getClientAddress } from '../http/clientAddress';
 import type { App } from '../http/types';
 import { getProfile } from '../modules/accounts/getProfile';
@@ -18,6 +19,7 @@ import {
   removePhone,
   updateProfile,
 } from '../modules/accounts/profileEdits';
+import { requestAccountDeletion } from '../modules/accounts/requestAccountDeletion';
 import {
   type Requester,
   sendReauthenticationCode,
@@ -34,6 +36,16 @@ export function registerMeRoutes(app: App, context: AppContext): void {
     '/me',
     { config: ANY_ROLE, schema: { response: { 200: User } } },
     ({ actor }) => getProfile(context.database, actor.id),
+  );
+
+  app.delete(
+    '/me',
+    {
+      config: CUSTOMER,
+      schema: { body: Reauthentication, response: { 200: User } },
+    },
+    request =>
+      requestAccountDeletion(context, getRequester(request), request.body),
   );
 
   app.put(

@@ -1,4 +1,6 @@
 import {
+  IdParams,
+  NoContent,
   Page,
   PaymentMethod,
   PaymentMethodRequest,
@@ -8,7 +10,11 @@ import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
 import { toSinglePage } from '../database/pagination';
 import { addCard } from '../modules/payments/addCard';
-import { listCards } from '../modules/payments/cardRepository';
+import {
+  listPaymentMethods,
+  removeCard,
+  setDefaultCard,
+} from '../modules/payments/cards';
 
 export function registerPaymentMethodRoutes(
   app: App,
@@ -17,8 +23,7 @@ export function registerPaymentMethodRoutes(
   app.get(
     '/payment-methods',
     { config: CUSTOMER, schema: { response: { 200: Page(PaymentMethod) } } },
-    async ({ actor }) =>
-      toSinglePage(await listCards(context.database, actor.id)),
+    async ({ actor }) => toSinglePage(await listPaymentMethods(context, actor)),
   );
 
   app.post(
@@ -28,5 +33,26 @@ export function registerPaymentMethodRoutes(
       schema: { body: PaymentMethodRequest, response: { 200: PaymentMethod } },
     },
     ({ actor, body }) => addCard(context, actor, body.providerToken),
+  );
+
+  app.post(
+    '/payment-methods/:id/default',
+    {
+      config: CUSTOMER,
+      schema: { params: IdParams, response: { 200: PaymentMethod } },
+    },
+    ({ actor, params }) => setDefaultCard(context, actor, params.id),
+  );
+
+  app.delete(
+    '/payment-methods/:id',
+    {
+      config: CUSTOMER,
+      schema: { params: IdParams, response: { 204: NoContent } },
+    },
+    async ({ actor, params }, reply) => {
+      await removeCard(context, actor.id, params.id);
+      return reply.status(204).send(null);
+    },
   );
 }

@@ -1,22 +1,23 @@
 import {
+  IdempotencyHeaders,
   Page,
   PageQuery,
+  TopUpRequest,
   Wallet,
   WalletTransaction,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
-import {
-  getBalances,
-  listWalletTransactions,
-} from '../modules/wallet/walletReads';
+import { getWallet } from '../modules/accounts/getWallet';
+import { topUpWallet } from '../modules/payments/topUps';
+import { listWalletTransactions } from '../modules/wallet/walletReads';
 
 export function registerWalletRoutes(app: App, context: AppContext): void {
   app.get(
     '/wallet',
     { config: CUSTOMER, schema: { response: { 200: Wallet } } },
-    ({ actor }) => getBalances(context.database, actor.id, context.clock.now()),
+    ({ actor }) => getWallet(context, actor),
   );
 
   app.get(
@@ -29,6 +30,29 @@ export function registerWalletRoutes(app: App, context: AppContext): void {
       },
     },
     ({ actor, query }) =>
-      listWalletTransactions(context.database, actor.id, query),
+      listWalletTransactions(context.database, actor, query),
+  );
+
+  app.post(
+    '/wallet/topup',
+    {
+      config: CUSTOMER,
+      schema: {
+        headers: IdempotencyHeaders,
+        body: TopUpRequest,
+        response: { 200: Wallet, 202: Wallet },
+      },
+    },
+    async ({ actor, headers, body }, reply) => {
+      const status = await topUpWallet(
+        context,
+        actor.id,
+        body.amountCents,
+        headers['idempotency-key'],
+      );
+      return reply
+        .status(status === 'pending' ? 202 : 200)
+        .send(await getWallet(context, actor));
+    },
   );
 }

@@ -1,7 +1,8 @@
-import {
-  type AddressRequest,
-  type Order,
-  type PreferencesRequest,
+import type {
+  AddressRequest,
+  Order,
+  PreferencesRequest,
+  SignUpRequest,
 } from '@noonplate/contracts';
 import { range } from 'es-toolkit';
 import pMap from 'p-map';
@@ -25,6 +26,7 @@ export interface TestCustomer extends TestUser {
 
 interface CustomerOptions {
   preferences?: Partial<PreferencesRequest>;
+  signUp?: Partial<SignUpRequest>;
   zip?: string;
   address?: Partial<AddressRequest>;
   /** Null saves no card. */
@@ -36,6 +38,7 @@ interface CustomerOptions {
 
 const DEFAULT_OPTIONS: Required<CustomerOptions> = {
   preferences: {},
+  signUp: {},
   zip: NEW_YORK.zip,
   address: {},
   cardNumber: TEST_CARD_NUMBERS.approved,
@@ -107,7 +110,7 @@ export async function createTestCustomer(
     ...DEFAULT_OPTIONS,
     ...options,
   };
-  const user = await signUpTestCustomer(server, { zip });
+  const user = await signUpTestCustomer(server, { zip, ...options.signUp });
   await expectSuccess(
     user.put('/preferences', buildPreferencesRequest(preferences)),
   );

@@ -7,5 +7,6 @@ export * from './deliveries';
 export * from './kitchens';
 export * from './messages';
 export * from './payments';
+export * from './storedData';
 export * from './testServer';
 export * from './users';

@@ -22,8 +22,21 @@ export function creditTestWallet(
   return creditWallet(context, customer.id, credit);
 }
 
-export function getWallet(customer: TestUser): Promise<Wallet> {
-  return expectSuccess(customer.get('/wallet'));
+/** The balances of GET /wallet. */
+export async function getWallet(customer: TestUser) {
+  const { cashCents, coins }: Wallet = await expectSuccess(
+    customer.get('/wallet'),
+  );
+  return { cashCents, coins };
+}
+
+export function topUp(customer: TestUser, amountCents: number, key = 'key-1') {
+  return customer.send({
+    method: 'POST',
+    url: '/wallet/topup',
+    headers: { 'idempotency-key': key },
+    payload: { amountCents },
+  });
 }
 
 /** Newest first. */

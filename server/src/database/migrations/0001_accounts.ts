@@ -75,6 +75,7 @@ export const accountsMigration = defineMigration([
     email VARCHAR(512) COLLATE utf8mb4_bin NOT NULL,
     zip CHAR(5) NOT NULL,
     created_at DATETIME(3) NOT NULL,
+    INDEX (email),
     UNIQUE zip_email (zip, email)`,
   ),
   defineTable(
@@ -123,5 +124,11 @@ export const accountsMigration = defineMigration([
     pause_end_date DATE NULL,
     pause_reason VARCHAR(32) NULL,
     FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'pause_requests',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    reason VARCHAR(32) NOT NULL`,
   ),
 ]);

@@ -20,6 +20,7 @@ export const paymentsMigration = defineMigration([
     earned_at DATETIME(3) NOT NULL,
     expires_at DATETIME(3) NOT NULL,
     INDEX (user_id, expires_at),
+    INDEX (remaining, expires_at),
     FOREIGN KEY (user_id) REFERENCES users (id),
     CONSTRAINT remaining_within_amount CHECK (remaining BETWEEN 0 AND amount)`,
   ),
@@ -57,7 +58,9 @@ export const paymentsMigration = defineMigration([
     `
     id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
     user_id BIGINT NOT NULL,
-    order_id BIGINT NOT NULL UNIQUE,
+    purpose VARCHAR(8) COLLATE ascii_bin NOT NULL,
+    order_id BIGINT NULL UNIQUE,
+    request_key VARCHAR(128) COLLATE ascii_bin NULL COMMENT 'The Idempotency-Key of a top-up request.',
     provider_token VARCHAR(255) NOT NULL,
     idempotency_key CHAR(36) NOT NULL,
     amount_cents INT NOT NULL,
@@ -65,7 +68,8 @@ export const paymentsMigration = defineMigration([
     charge_id VARCHAR(255) NULL,
     due_at DATETIME(3) NULL COMMENT 'Time of the next gateway call; null once the result is final.',
     created_at DATETIME(3) NOT NULL,
-    INDEX status_due (status, due_at),
+    INDEX status_due (status, purpose, due_at),
+    UNIQUE (user_id, request_key),
     FOREIGN KEY (user_id) REFERENCES users (id)`,
   ),
   defineTable(
@@ -81,5 +85,35 @@ export const paymentsMigration = defineMigration([
     created_at DATETIME(3) NOT NULL,
     INDEX status_due (status, due_at),
     FOREIGN KEY (payment_attempt_id) REFERENCES payment_attempts (id)`,
+  ),
+  defineTable(
+    'referrals',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    referrer_id BIGINT NOT NULL,
+    invitee_id BIGINT NOT NULL UNIQUE,
+    state VARCHAR(24) NOT NULL,
+    end_reason VARCHAR(24) NULL,
+    created_at DATETIME(3) NOT NULL,
+    qualified_at DATETIME(3) NULL,
+    FOREIGN KEY (referrer_id) REFERENCES users (id),
+    FOREIGN KEY (invitee_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'loyalty_orders',
+    `
+    order_id BIGINT NOT NULL PRIMARY KEY COMMENT 'A delivered order that no loyalty reward has used yet.',
+    user_id BIGINT NOT NULL,
+    delivered_at DATETIME(3) NOT NULL,
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'account_deletions',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    completed_at DATETIME(3) NULL,
+    unrefunded_cents INT NOT NULL DEFAULT 0 COMMENT 'The part of the cash balance that no earlier charge could take back.',
+    INDEX (completed_at),
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
   ),
 ]);

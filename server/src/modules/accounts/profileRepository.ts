@@ -41,6 +41,7 @@ export function getProfileRecord(
           builder
             .selectFrom('paymentMethods')
             .select('userId')
+            .where('removedAt', 'is', null)
             .where('userId', '=', userId),
         )
         .as('hasCard'),

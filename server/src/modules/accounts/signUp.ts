@@ -11,6 +11,7 @@ import { normalizeLine } from '../../utils/text';
 import { hashPassword } from '../auth/passwords';
 import { type ConsumeCode, verifyCode } from '../auth/verificationCodes';
 import { requireServedZip } from '../metros/zipAvailability';
+import { createReferral } from '../rewards/referrals';
 import { parsePhone } from '../users/contactDetails';
 import { createUser } from '../users/createUser';
 import { findUserBy } from '../users/userRepository';
@@ -60,6 +61,8 @@ async function createCustomer(
       createdAt: now,
     });
     await insertWallet(transaction, userId);
+    if (referrerId !== null)
+      await createReferral(transaction, referrerId, userId, now);
     return createSession(transaction, userId, now);
   });
 }

@@ -1,9 +1,11 @@
 import type { FailReason } from '@noonplate/contracts';
 import { partition } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction';
+import { insertPauseRequests } from '../customers/scheduleRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import {
   getSubtotalCents,
+  listPreviousFailReasons,
   type OrderPatch,
   type OrderRecord,
 } from '../orders/orderRepository';
@@ -35,6 +37,32 @@ function buildFailurePatch({ order, reason }: OrderFailure): OrderPatch {
         walletCents: 0,
         cardCents: 0,
       };
+}
+
+function isDecline(reason: FailReason | null | undefined): boolean {
+  return reason === 'card_declined' || reason === 'no_card';
+}
+
+/** Two declines in a row pause the schedule. */
+async function requestPausesAfterDeclines(
+  transaction: Transaction,
+  failures: OrderFailure[],
+): Promise<void> {
+  const declinedOrderIds = failures
+    .filter(failure => isDecline(failure.reason))
+    .map(failure => failure.order.id);
+  if (declinedOrderIds.length === 0) return;
+  const previousOrders = await listPreviousFailReasons(
+    transaction,
+    declinedOrderIds,
+  );
+  await insertPauseRequests(
+    transaction,
+    previousOrders
+      .filter(order => isDecline(order.failReason))
+      .map(order => order.userId),
+    'payment_failed',
+  );
 }
 
 /**
@@ -78,6 +106,7 @@ export async function failOrders(
     })),
     now,
   );
+  await requestPausesAfterDeclines(transaction, failures);
   await enqueueNotifications(
     transaction,
     failures.map(({ order, reason }) =>

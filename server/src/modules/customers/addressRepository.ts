@@ -108,3 +108,17 @@ export async function markAddressDefault(
     .where('userId', '=', userId)
     .execute();
 }
+
+/** Orders still join their address, so its rows stay, with only the window and the zone. */
+export async function eraseAddresses(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database
+    .updateTable('addressRevisions')
+    .set({
+      content: sql`JSON_SET(content, '$.street', '', '$.unit', NULL, '$.instructions', NULL, '$.city', '', '$.zip', '', '$.lat', 0, '$.lng', 0)`,
+    })
+    .where('userId', '=', userId)
+    .execute();
+}

@@ -70,3 +70,13 @@ export async function upsertPreferences(
     .onDuplicateKeyUpdate(row)
     .execute();
 }
+
+export async function deletePreferences(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('preferences')
+    .where('userId', '=', userId)
+    .execute();
+}

@@ -1,8 +1,10 @@
 import type { Schedule, ScheduleDay } from '@noonplate/contracts';
 import type { Selectable } from 'kysely';
+import type { AutomaticPauseReason } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
-import type { Schedules } from '../../database/tables';
+import type { PauseRequests, Schedules } from '../../database/tables';
+import type { Transaction } from '../../database/transaction';
 
 export type ScheduleRecord = Selectable<Schedules>;
 
@@ -56,4 +58,44 @@ export async function updatePauses(
     })
     .where('userId', 'in', toIdList(userIds))
     .execute();
+}
+
+export async function insertPauseRequests(
+  database: Database,
+  userIds: string[],
+  reason: AutomaticPauseReason,
+): Promise<void> {
+  if (userIds.length > 0)
+    await database
+      .insertInto('pauseRequests')
+      .ignore()
+      .values(userIds.map(userId => ({ userId, reason })))
+      .execute();
+}
+
+/** Removes and returns pause requests. A rollback puts them back. */
+export async function dequeuePauseRequests(
+  transaction: Transaction,
+  limit: number,
+): Promise<Selectable<PauseRequests>[]> {
+  const requests = await transaction
+    .selectFrom('pauseRequests')
+    .selectAll()
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  if (requests.length > 0)
+    await transaction
+      .deleteFrom('pauseRequests')
+      .where('userId', 'in', toIdList(requests.map(request => request.userId)))
+      .execute();
+  return requests;
+}
+
+export async function deleteSchedule(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('schedules').where('userId', '=', userId).execute();
 }

@@ -115,3 +115,17 @@ export function updateDeliveries(
 ): Promise<void> {
   return updateRows(transaction, 'deliveries', 'orderId', updates);
 }
+
+export function listProofPhotos(
+  database: Database,
+  userId: string,
+): Promise<{ orderId: string; proofPhotoKey: string }[]> {
+  return database
+    .selectFrom('orders')
+    .innerJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select(['orderId', 'proofPhotoKey'])
+    .where('userId', '=', userId)
+    .where('proofPhotoKey', 'is not', null)
+    .$narrowType<{ proofPhotoKey: string }>()
+    .execute();
+}

@@ -2,6 +2,8 @@ import type { Transaction } from '../../database/transaction';
 import { enqueueNotifications } from '../notifications/enqueue';
 import type { OrderRecord } from '../orders/orderRepository';
 import { applyOrderChanges } from '../orders/orderWrites';
+import { creditLoyaltyOrders } from '../rewards/loyalty';
+import { qualifyReferrals } from '../rewards/referrals';
 import { updateDeliveries } from './deliveryRepository';
 
 const NOTIFICATIONS_BY_STATE = {
@@ -65,5 +67,11 @@ export async function markDelivered(
   await updateDeliveries(
     transaction,
     orders.map(order => [order.id, { deliveredAt: now }]),
+  );
+  await creditLoyaltyOrders(transaction, orders, now);
+  await qualifyReferrals(
+    transaction,
+    orders.map(order => order.userId),
+    now,
   );
 }

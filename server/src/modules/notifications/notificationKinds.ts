@@ -16,6 +16,11 @@ export const CATEGORY_BY_KIND: Record<
   out_for_delivery: 'deliveryUpdates',
   delivered: 'deliveryUpdates',
   delivery_failed: 'deliveryUpdates',
+  top_up_completed: 'orderUpdates',
+  coins_earned: 'orderUpdates',
+  top_up_failed: 'mandatory',
+  card_refunded: 'mandatory',
+  schedule_paused: 'mandatory',
   payment_failed: 'mandatory',
   allergen_alert: 'mandatory',
 };

@@ -184,3 +184,26 @@ export function listOrderAddresses(
     .where('orders.id', 'in', toIdList(orderIds))
     .execute();
 }
+
+/** For each order, returns the fail reason of its customer's previous order that reached payment. */
+export function listPreviousFailReasons(
+  database: Database,
+  orderIds: string[],
+): Promise<Pick<OrderRecord, 'userId' | 'failReason'>[]> {
+  return database
+    .selectFrom('orders')
+    .select(builder => [
+      'userId',
+      builder
+        .selectFrom('orders as previous')
+        .select('previous.failReason')
+        .whereRef('previous.userId', '=', 'orders.userId')
+        .whereRef('previous.date', '<', 'orders.date')
+        .where('previous.paymentStatus', 'is not', null)
+        .orderBy('previous.date', 'desc')
+        .limit(1)
+        .as('failReason'),
+    ])
+    .where('id', 'in', toIdList(orderIds))
+    .execute();
+}

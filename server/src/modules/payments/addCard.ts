@@ -1,4 +1,4 @@
-import { LIMITS } from '@noonplate/contracts';
+import { LIMITS, type PaymentMethod } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, createFieldError } from '../../errors';
@@ -6,23 +6,16 @@ import { callProvider } from '../../providers/callProvider';
 import { toLocalDate } from '../../utils/time';
 import type { Actor } from '../users/types';
 import { lockUser } from '../users/userRepository';
-import { type CardRecord, insertCard, listCards } from './cardRepository';
+import { insertCard, listCards } from './cardRepository';
+import { getExpiryStatus, toPaymentMethod } from './cards';
 import { requireGateway } from './gatewayCalls';
-
-/** A card is valid through the last day of its expiry month. */
-function isCardExpired(
-  { expMonth, expYear }: Pick<CardRecord, 'expMonth' | 'expYear'>,
-  date: string,
-): boolean {
-  return Date.parse(date) >= Date.UTC(expYear, expMonth);
-}
 
 /** Adding a card that is already saved returns the saved card, so a retry creates no duplicate. */
 export async function addCard(
   context: AppContext,
   customer: Pick<Actor, 'id' | 'timezone'>,
   providerToken: string,
-): Promise<CardRecord> {
+): Promise<PaymentMethod> {
   const gateway = requireGateway(context);
   const details = await callProvider(context.logger, 'getCard', () =>
     gateway.getCard(providerToken),
@@ -38,9 +31,8 @@ export async function addCard(
       'unknown',
       'is not known to the payment gateway',
     );
-  if (
-    isCardExpired(details, toLocalDate(context.clock.now(), customer.timezone))
-  ) {
+  const today = toLocalDate(context.clock.now(), customer.timezone);
+  if (getExpiryStatus(details, today) === 'expired') {
     throw createFieldError(
       'providerToken',
       'expired',
@@ -49,32 +41,36 @@ export async function addCard(
   }
 
   const { brand, last4, expMonth, expYear, fingerprint } = details;
-  return runTransaction(context.database, async transaction => {
-    await lockUser(transaction, customer.id);
-    const cards = await listCards(transaction, customer.id);
-    const savedCard = cards.find(
-      card =>
-        card.fingerprint === fingerprint &&
-        card.expMonth === expMonth &&
-        card.expYear === expYear,
-    );
-    if (savedCard) return savedCard;
-    if (cards.length >= LIMITS.cardCount)
-      throw new ApiError(
-        'limit_reached',
-        `a customer can have at most ${String(LIMITS.cardCount)} cards`,
+  const addedCard = await runTransaction(
+    context.database,
+    async transaction => {
+      await lockUser(transaction, customer.id);
+      const cards = await listCards(transaction, customer.id);
+      const savedCard = cards.find(
+        card =>
+          card.fingerprint === fingerprint &&
+          card.expMonth === expMonth &&
+          card.expYear === expYear,
       );
-    const card = {
-      userId: customer.id,
-      providerToken,
-      brand,
-      last4,
-      expMonth,
-      expYear,
-      fingerprint,
-      isDefault: cards.length === 0,
-      removedAt: null,
-    };
-    return { id: await insertCard(transaction, card), ...card };
-  });
+      if (savedCard) return savedCard;
+      if (cards.length >= LIMITS.cardCount)
+        throw new ApiError(
+          'limit_reached',
+          `a customer can have at most ${String(LIMITS.cardCount)} cards`,
+        );
+      const card = {
+        userId: customer.id,
+        providerToken,
+        brand,
+        last4,
+        expMonth,
+        expYear,
+        fingerprint,
+        isDefault: cards.length === 0,
+        removedAt: null,
+      };
+      return { id: await insertCard(transaction, card), ...card };
+    },
+  );
+  return toPaymentMethod(addedCard, today);
 }

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable, Updateable } from 'kysely';
-import { insertRows, updateRows } from '../../database/batchWrites';
+import { insertRow, insertRows, updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { PaymentAttempts } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { leaseDueRows } from '../../database/workQueue';
 
-export type PaymentAttempt = Selectable<PaymentAttempts>;
+export type AttemptRecord = Selectable<PaymentAttempts>;
+/** The card attempt of an order. */
+export type PaymentAttempt = AttemptRecord & { orderId: string };
 export type AttemptUpdate = [attemptId: string, Updateable<PaymentAttempts>];
 export type NewPaymentAttempt = Pick<
   PaymentAttempt,
@@ -24,6 +26,7 @@ export function insertPendingAttempts(
     'paymentAttempts',
     attempts.map(attempt => ({
       ...attempt,
+      purpose: 'order',
       idempotencyKey: randomUUID(),
       status: 'pending',
       dueAt: now,
@@ -34,11 +37,24 @@ export function insertPendingAttempts(
 
 export function leaseAttempts(
   database: Database,
-  status: 'pending' | 'abandoned',
+  filter: Partial<Pick<AttemptRecord, 'status' | 'purpose'>>,
+  now: Date,
+  limit: number,
+): Promise<AttemptRecord[]> {
+  return leaseDueRows(database, 'paymentAttempts', filter, now, limit);
+}
+
+export async function leaseOrderAttempts(
+  database: Database,
   now: Date,
   limit: number,
 ): Promise<PaymentAttempt[]> {
-  return leaseDueRows(database, 'paymentAttempts', { status }, now, limit);
+  return (await leaseAttempts(
+    database,
+    { status: 'pending', purpose: 'order' },
+    now,
+    limit,
+  )) as PaymentAttempt[];
 }
 
 /** Locks the attempts and returns the ids of those that still have `status`. */
@@ -74,4 +90,51 @@ export async function abandonPendingAttempts(
     .where('orderId', 'in', toIdList(orderIds))
     .where('status', '=', 'pending')
     .execute();
+}
+
+export async function insertTopUpAttempt(
+  transaction: Transaction,
+  topUp: Pick<
+    AttemptRecord,
+    | 'userId'
+    | 'requestKey'
+    | 'providerToken'
+    | 'amountCents'
+    | 'dueAt'
+    | 'createdAt'
+  >,
+): Promise<AttemptRecord> {
+  const attempt = {
+    ...topUp,
+    purpose: 'top_up',
+    status: 'pending',
+    orderId: null,
+    chargeId: null,
+    idempotencyKey: randomUUID(),
+  } as const;
+  return {
+    id: await insertRow(transaction, 'paymentAttempts', attempt),
+    ...attempt,
+  };
+}
+
+/** Returns the user's newest attempt that matches `filter`. */
+export function findAttempt(
+  database: Database,
+  userId: string,
+  filter: Partial<
+    Pick<
+      AttemptRecord,
+      'id' | 'requestKey' | 'status' | 'purpose' | 'providerToken'
+    >
+  >,
+): Promise<AttemptRecord | undefined> {
+  return database
+    .selectFrom('paymentAttempts')
+    .selectAll()
+    .where(builder => builder.and({ userId, ...filter }))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }

@@ -2,6 +2,12 @@ import { differenceInHours } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { computeRetryTime } from '../../database/workQueue';
+import { formatMoney } from '../../utils/format';
+import {
+  enqueueNotifications,
+  type NewNotification,
+} from '../notifications/enqueue';
+import { listUsers } from '../users/userRepository';
 import {
   type AttemptUpdate,
   leaseAttempts,
@@ -15,14 +21,14 @@ import { insertPendingRefunds, type NewCardRefund } from './refundRepository';
 const LOOKUP_PERIOD_HOURS = 24;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-/** Looks up the charges of orders that ended unpaid, and queues a refund for each that exists. Returns the batch size. */
+/** Looks up the charges of orders and top-ups that ended unpaid, and queues a refund for each that exists. Returns the batch size. */
 export async function reconcileAbandonedAttempts(
   context: AppContext,
 ): Promise<number> {
   const { database, clock, settings } = context;
   const attempts = await leaseAttempts(
     database,
-    'abandoned',
+    { status: 'abandoned' },
     clock.now(),
     getGatewayBatchSize(settings),
   );
@@ -43,18 +49,26 @@ export async function reconcileAbandonedAttempts(
     const now = clock.now();
     const updates: AttemptUpdate[] = [];
     const refunds: NewCardRefund[] = [];
+    const notifications: NewNotification[] = [];
     for (const { item: attempt, result: charge } of lookups.filter(lookup =>
       abandonedIds.has(lookup.item.id),
     )) {
       if (charge !== null && charge !== 'unknown') {
         updates.push([
           attempt.id,
-          { status: 'succeeded', chargeId: charge.id, dueAt: null },
+          { status: 'reversed', chargeId: charge.id, dueAt: null },
         ]);
         refunds.push({
           paymentAttemptId: attempt.id,
           chargeId: charge.id,
           amountCents: charge.amountCents,
+        });
+        notifications.push({
+          userId: attempt.userId,
+          orderId: attempt.orderId,
+          kind: 'card_refunded',
+          title: "We're refunding your card",
+          text: `Your bank confirmed a charge of ${formatMoney(charge.amountCents)} too late, so it goes back to your card.`,
         });
       } else if (
         charge === null &&
@@ -72,6 +86,17 @@ export async function reconcileAbandonedAttempts(
     }
     await updateAttempts(transaction, updates);
     await insertPendingRefunds(transaction, refunds, now);
+    const users = await listUsers(
+      transaction,
+      notifications.map(notification => notification.userId),
+    );
+    await enqueueNotifications(
+      transaction,
+      notifications.filter(({ userId }) =>
+        users.some(user => user.id === userId && user.deletedAt === null),
+      ),
+      now,
+    );
   });
   return attempts.length;
 }

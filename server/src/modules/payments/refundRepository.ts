@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Selectable, Updateable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import { insertRows, updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import type { CardRefunds } from '../../database/tables';
@@ -49,4 +49,26 @@ export function updateRefunds(
   updates: [refundId: string, Updateable<CardRefunds>][],
 ): Promise<void> {
   return updateRows(database, 'cardRefunds', 'id', updates);
+}
+
+/** Returns what remains refundable of each successful charge, newest first. */
+export function listRefundableCharges(
+  database: Database,
+  userId: string,
+): Promise<NewCardRefund[]> {
+  return database
+    .selectFrom('paymentAttempts')
+    .select([
+      'id as paymentAttemptId',
+      'chargeId',
+      sql<number>`amount_cents - (SELECT COALESCE(SUM(amount_cents), 0) FROM card_refunds WHERE payment_attempt_id = payment_attempts.id)`.as(
+        'amountCents',
+      ),
+    ])
+    .where('userId', '=', userId)
+    .where('status', '=', 'succeeded')
+    .$narrowType<{ chargeId: string }>()
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
 }

@@ -125,7 +125,7 @@ export async function revalidateOrders(
   // Yesterday in UTC is never later than today in a US zone.
   const orders = await lockOrdersFromDate(
     transaction,
-    userIds,
+    preferencesList.map(preferences => preferences.userId),
     shiftDate(toLocalDate(now, 'UTC'), -1),
   );
   const dates = orders.map(order => order.date).sort();

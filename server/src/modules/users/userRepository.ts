@@ -73,3 +73,14 @@ export async function updateUser(
     .where('id', '=', userId)
     .execute();
 }
+
+export function getUserIncludingDeleted(
+  database: Database,
+  userId: string,
+): Promise<UserRecord> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}

@@ -16,3 +16,13 @@ export async function insertWaitlistEntry(
     throw error;
   }
 }
+
+export async function deleteWaitlistEntries(
+  database: Database,
+  email: string,
+): Promise<void> {
+  await database
+    .deleteFrom('waitlistEntries')
+    .where('email', '=', email)
+    .execute();
+}

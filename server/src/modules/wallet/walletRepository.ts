@@ -1,4 +1,6 @@
 import type {
+  CoinSource,
+  FailReason,
   Page,
   PageQuery,
   WalletTransactionType,
@@ -9,6 +11,7 @@ import {
   insertRow,
   insertRows,
 } from '../../database/batchWrites';
+import type { DishContent } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import { readPage } from '../../database/pagination';
@@ -131,17 +134,58 @@ export function listOrderDebits(
     .execute();
 }
 
+export interface LedgerView extends LedgerRecord {
+  dishContent: DishContent | null;
+  failReason: FailReason | null;
+  coinSource: CoinSource | null;
+  coinsExpireAt: Date | null;
+}
+
 export function readLedgerPage(
   database: Database,
   userId: string,
   page: PageQuery,
-): Promise<Page<LedgerRecord>> {
-  return readPage(
-    database
-      .selectFrom('walletTransactions')
-      .selectAll()
-      .where('userId', '=', userId),
-    'id',
-    page,
-  );
+): Promise<Page<LedgerView>> {
+  const query = database
+    .selectFrom('walletTransactions')
+    .leftJoin('orders', 'orders.id', 'walletTransactions.orderId')
+    .leftJoin('dishRevisions', 'dishRevisions.id', 'orders.dishRevisionId')
+    .leftJoin('coinLots', 'coinLots.id', 'walletTransactions.coinLotId')
+    .selectAll('walletTransactions')
+    .select([
+      'content as dishContent',
+      'failReason',
+      'source as coinSource',
+      'expiresAt as coinsExpireAt',
+    ])
+    .where('walletTransactions.userId', '=', userId);
+  return readPage(query, 'walletTransactions.id', page);
+}
+
+export async function listExpiredLotOwners(
+  database: Database,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('coinLots')
+    .select('userId')
+    .where('remaining', '>', 0)
+    .where('expiresAt', '<=', now)
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+/** Includes the lots that have expired. */
+export function listUnspentLots(
+  database: Database,
+  userIds: string[],
+): Promise<CoinLot[]> {
+  return database
+    .selectFrom('coinLots')
+    .selectAll()
+    .where('userId', 'in', toIdList(userIds))
+    .where('remaining', '>', 0)
+    .execute();
 }

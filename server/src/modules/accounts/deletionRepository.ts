@@ -1,0 +1,66 @@
+import type { Database } from '../../database/connection';
+import type { Transaction } from '../../database/transaction';
+import { FULFILLMENT_STATES, PLANNED_STATES } from '../orders/orderStates';
+
+export async function insertDeletion(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database.insertInto('accountDeletions').values({ userId }).execute();
+}
+
+/** Claims a deletion for which no order, payment or confirmation mail is outstanding. */
+export async function claimReadyDeletion(
+  transaction: Transaction,
+): Promise<string | undefined> {
+  const row = await transaction
+    .selectFrom('accountDeletions as deletion')
+    .select('userId')
+    .where('completedAt', 'is', null)
+    .where(builder =>
+      builder.not(
+        builder.or([
+          builder.exists(
+            builder
+              .selectFrom('orders')
+              .select('id')
+              .whereRef('orders.userId', '=', 'deletion.userId')
+              .where('state', 'in', [...PLANNED_STATES, ...FULFILLMENT_STATES]),
+          ),
+          builder.exists(
+            builder
+              .selectFrom('paymentAttempts')
+              .select('id')
+              .whereRef('paymentAttempts.userId', '=', 'deletion.userId')
+              .where('status', '=', 'pending'),
+          ),
+          builder.exists(
+            builder
+              .selectFrom('outboxMessages')
+              .select('id')
+              .whereRef('outboxMessages.userId', '=', 'deletion.userId')
+              .where('kind', '=', 'account_deleted')
+              .where('dueAt', 'is not', null),
+          ),
+        ]),
+      ),
+    )
+    .limit(1)
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  return row?.userId;
+}
+
+export async function markDeletionCompleted(
+  transaction: Transaction,
+  userId: string,
+  unrefundedCents: number,
+  completedAt: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('accountDeletions')
+    .set({ unrefundedCents, completedAt })
+    .where('userId', '=', userId)
+    .execute();
+}

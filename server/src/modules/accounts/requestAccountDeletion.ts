@@ -1,0 +1,76 @@
+import type { Reauthentication, User } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
+import { shiftDate, toLocalDate } from '../../utils/time';
+import { type Requester, runReauthenticated } from '../auth/reauthentication';
+import { deleteUserTokens } from '../auth/tokenRepository';
+import { lockPreferences } from '../customers/preferenceRepository';
+import { deleteSchedule } from '../customers/scheduleRepository';
+import { enqueueMessages } from '../notifications/enqueue';
+import { lockOrdersFromDate } from '../orders/orderRepository';
+import { isOrderOpen } from '../orders/orderStates';
+import { applyOrderChanges } from '../orders/orderWrites';
+import { endReferralsOfDeletedUser } from '../rewards/referrals';
+import { getUser, updateUser } from '../users/userRepository';
+import { insertDeletion } from './deletionRepository';
+import { getProfile } from './getProfile';
+
+function formatConfirmation(userId: string): string {
+  return [
+    'We closed your account and cancelled your upcoming meals. Once any meal in progress is done, we erase your personal data and refund your cash balance to your card.',
+    `If part of the balance doesn't reach your card within 10 days, reply to this email and mention reference ${userId}. We keep no way to contact you.`,
+  ].join('\n\n');
+}
+
+/** Closes the account at once. `completeAccountDeletion` refunds and erases it. */
+export function requestAccountDeletion(
+  context: AppContext,
+  requester: Requester,
+  credentials: Reauthentication,
+): Promise<User> {
+  const { userId } = requester;
+  return runReauthenticated(
+    context,
+    requester,
+    credentials,
+    async transaction => {
+      const { timezone } = await getUser(transaction, userId);
+      await lockPreferences(transaction, [userId]);
+      const orders = await lockOrdersFromDate(
+        transaction,
+        [userId],
+        shiftDate(toLocalDate(context.clock.now(), timezone), -1),
+      );
+      const now = context.clock.now();
+      await updateUser(transaction, userId, { deletedAt: now });
+      await deleteUserTokens(transaction, userId);
+      await deleteSchedule(transaction, userId);
+      await endReferralsOfDeletedUser(transaction, userId);
+      await insertDeletion(transaction, userId);
+      await enqueueMessages(
+        transaction,
+        [
+          {
+            channel: 'mail',
+            userId,
+            kind: 'account_deleted',
+            title: 'Your Noonplate account is deleted',
+            text: formatConfirmation(userId),
+          },
+        ],
+        now,
+      );
+      await applyOrderChanges(
+        transaction,
+        orders
+          .filter(order => isOrderOpen(order, now))
+          .map(order => ({
+            order,
+            patch: { state: 'cancelled', skipReason: null },
+          })),
+        userId,
+        now,
+      );
+      return getProfile(transaction, userId);
+    },
+  );
+}

@@ -1,0 +1,80 @@
+import type { AppContext } from '../../context';
+import type { AutomaticPauseReason } from '../../database/columnTypes';
+import { runTransaction } from '../../database/transaction';
+import { getRequired, groupToMap, indexBy } from '../../utils/collections';
+import { toLocalDate } from '../../utils/time';
+import { lockPreferences } from '../customers/preferenceRepository';
+import {
+  dequeuePauseRequests,
+  updatePauses,
+} from '../customers/scheduleRepository';
+import { enqueueNotifications } from '../notifications/enqueue';
+import { listUsers } from '../users/userRepository';
+import { revalidateOrders } from './revalidateOrders';
+
+const BATCH_SIZE = 200;
+
+const PAUSE_SENTENCES: Record<AutomaticPauseReason, string> = {
+  payment_failed:
+    "Two payments in a row didn't go through. Update your card in Wallet, then resume your meals from Week.",
+};
+
+/** Pauses one batch of schedules until their customers resume. Returns the batch size. */
+export function applyPauseRequests({
+  database,
+  clock,
+}: AppContext): Promise<number> {
+  return runTransaction(database, async transaction => {
+    const requests = await dequeuePauseRequests(transaction, BATCH_SIZE);
+    if (requests.length === 0) return 0;
+    const userIds = requests.map(request => request.userId);
+    await lockPreferences(transaction, userIds);
+    const usersById = indexBy(
+      await listUsers(transaction, userIds),
+      user => user.id,
+    );
+    const now = clock.now();
+    const pauses = requests.flatMap(({ userId, reason }) => {
+      const { timezone, deletedAt } = getRequired(usersById, userId);
+      return deletedAt
+        ? []
+        : [
+            {
+              userId,
+              reason,
+              startDate: toLocalDate(now, timezone),
+              endDate: null,
+            },
+          ];
+    });
+    for (const group of groupToMap(
+      pauses,
+      pause => `${pause.reason} ${pause.startDate}`,
+    ).values()) {
+      await updatePauses(
+        transaction,
+        group.map(pause => pause.userId),
+        group[0],
+      );
+    }
+    await enqueueNotifications(
+      transaction,
+      pauses.map(({ userId, reason }) => ({
+        userId,
+        orderId: null,
+        kind: 'schedule_paused',
+        title: 'We paused your meals',
+        text: PAUSE_SENTENCES[reason],
+      })),
+      now,
+    );
+    await revalidateOrders(
+      transaction,
+      userIds,
+      { isPauseStart: true },
+      null,
+      now,
+    );
+    return requests.length;
+  });
+}

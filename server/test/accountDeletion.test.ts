@@ -1,0 +1,159 @@
+import { expect, test } from 'vitest';
+import { updateUser } from '../src/modules/users/userRepository';
+import {
+  advanceClock,
+  createLoggedServer,
+  createTestCustomer,
+  createTestKitchen,
+  creditTestWallet,
+  deliverTestOrder,
+  expectError,
+  expectSuccess,
+  findTablesContaining,
+  getPortionsTaken,
+  getTodayOrder,
+  listCharges,
+  runJobs,
+  runJobsAt,
+  setGatewayFailureMode,
+  setUpTestServer,
+  signUpTestCustomer,
+  TEST_PASSWORD,
+  TOMORROW,
+  topUp,
+  UNSERVED_ZIP,
+} from './support';
+
+const server = setUpTestServer();
+
+const deleteAccount = customer =>
+  expectSuccess(customer.delete('/me', { password: TEST_PASSWORD }));
+
+test('deletion needs the password, cancels open orders and revokes the token', async () => {
+  const { dishes } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await expectError(
+    customer.delete('/me', { password: 'wrong-password' }),
+    'invalid_input',
+  );
+
+  expect((await deleteAccount(customer)).deletedAt).not.toBeNull();
+
+  await expectError(customer.get('/me'), 'unauthenticated');
+  expect(await getPortionsTaken(server, dishes[0])).toBe(0);
+  await runJobsAt(server, '09:30', TOMORROW);
+  expect(await listCharges(server)).toEqual([]);
+  expect(
+    (await signUpTestCustomer(server, { email: customer.email })).id,
+  ).not.toBe(customer.id);
+});
+
+test("after a $50 top-up and a $12 meal, exactly $38 is refunded, although the refund's response is lost", async () => {
+  const { courier } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await expectSuccess(topUp(customer, 5000));
+  await runJobsAt(server, '09:30');
+  await deliverTestOrder(courier, (await getTodayOrder(customer)).id);
+
+  await deleteAccount(customer);
+  await setGatewayFailureMode(server, 'timeout_after_charge');
+  await runJobs(server);
+  await setGatewayFailureMode(server, 'none');
+  advanceClock(server, { minutes: 5 });
+  await Promise.all([runJobs(server), runJobs(server)]);
+
+  expect(await listCharges(server)).toMatchObject([
+    { amountCents: 5000, refundedCents: 3800 },
+  ]);
+});
+
+test('deletion waits for a locked order, and refunds its failed delivery', async () => {
+  const { courier } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await runJobsAt(server, '09:30');
+  await deleteAccount(customer);
+  await runJobs(server);
+
+  const [order] = (await expectSuccess(courier.get('/courier/run'))).items;
+  expect(order.address.street).toBe('1 Main St');
+  await expectSuccess(
+    courier.post(`/courier/orders/${order.id}/fail`, { reason: 'damaged' }),
+  );
+  await runJobs(server);
+
+  expect(await listCharges(server)).toMatchObject([
+    { amountCents: 1200, refundedCents: 1200 },
+  ]);
+});
+
+test('the part of the balance that exceeds the earlier charges is stored for the admin', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server, { startDate: null });
+  await expectSuccess(topUp(customer, 2500));
+  await creditTestWallet(server, customer, { cashCents: 700 });
+  await deleteAccount(customer);
+  await runJobs(server);
+
+  expect(await listCharges(server)).toMatchObject([{ refundedCents: 2500 }]);
+  expect(
+    await server.database
+      .selectFrom('accountDeletions')
+      .select('unrefundedCents')
+      .execute(),
+  ).toEqual([{ unrefundedCents: 700 }]);
+});
+
+test('after deletion no table, log line or photo holds personal data', async () => {
+  const loggedServer = await createLoggedServer(server);
+  const { courier } = await createTestKitchen(loggedServer);
+  const address = {
+    street: '77 Quillfeather Ln',
+    unit: 'Penthouse Q',
+    instructions: 'Gate code 81x73',
+  };
+  const customer = await createTestCustomer(loggedServer, {
+    signUp: { name: 'Zebulon Okonkwo' },
+    address,
+    preferences: { otherAllergies: ['dragonfruit'] },
+  });
+  await updateUser(server.database, customer.id, { phone: '+12125550142' });
+  await expectSuccess(
+    customer.post('/waitlist', { email: customer.email, zip: UNSERVED_ZIP }),
+  );
+  await runJobsAt(loggedServer, '09:30');
+  const { id: orderId, proofPhotoUrl } = await deliverTestOrder(
+    courier,
+    (await getTodayOrder(customer)).id,
+  );
+  await expectSuccess(
+    customer.post('/ratings', {
+      orderId,
+      stars: 5,
+      comment: 'Greetings from Zebulon',
+    }),
+  );
+  await expectSuccess(customer.post('/me/reauthentication-codes'));
+  const personalData = [
+    'Zebulon',
+    'Okonkwo',
+    customer.email,
+    '2125550142',
+    'dragonfruit',
+    ...Object.values(address),
+  ];
+  for (const text of personalData)
+    expect(await findTablesContaining(server, text), text).not.toEqual([]);
+
+  await deleteAccount(customer);
+  await runJobs(loggedServer, {
+    smsSender: {
+      send: () => Promise.reject(new Error('cannot reach +12125550142')),
+    },
+  });
+
+  for (const text of personalData) {
+    expect(await findTablesContaining(server, text), text).toEqual([]);
+    expect(loggedServer.logLines.join('')).not.toContain(text);
+  }
+  await expectError(server.anonymous.get(proofPhotoUrl), 'not_found');
+});

@@ -1,0 +1,97 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import {
+  advanceClock,
+  collectStatuses,
+  createTestCustomer,
+  createTestMetro,
+  expectError,
+  expectSuccess,
+  getWallet,
+  listCharges,
+  listMessages,
+  runJobs,
+  setGatewayFailureMode,
+  setUpTestServer,
+  TEST_CARD_NUMBERS,
+  topUp,
+} from './support';
+
+const server = setUpTestServer();
+
+async function createCustomer(options = {}) {
+  await createTestMetro(server);
+  return createTestCustomer(server, options);
+}
+
+test('50 concurrent top-ups with one key charge and credit once, and mail one receipt', async () => {
+  const customer = await createCustomer();
+  expect(
+    await collectStatuses(range(50).map(() => topUp(customer, 5000))),
+  ).toEqual(Array(50).fill(200));
+  await runJobs(server);
+  expect(await listCharges(server)).toMatchObject([{ amountCents: 5000 }]);
+  expect((await getWallet(customer)).cashCents).toBe(5000);
+  expect(await listMessages(server, { kind: 'receipt' })).toHaveLength(1);
+});
+
+test('a top-up needs a key, a preset amount, and the same amount for a repeated key', async () => {
+  const customer = await createCustomer();
+  await expectError(
+    customer.post('/wallet/topup', { amountCents: 2500 }),
+    'invalid_input',
+  );
+  await expectError(topUp(customer, 2600), 'invalid_input');
+  await expectSuccess(topUp(customer, 2500));
+  await expectError(topUp(customer, 5000), 'idempotency_conflict');
+  expect((await expectSuccess(topUp(customer, 5000, 'key-2'))).cashCents).toBe(
+    7500,
+  );
+});
+
+test.each([
+  [TEST_CARD_NUMBERS.declined, 'card_declined'],
+  [null, 'no_card'],
+])(
+  'with card %s a top-up fails with %s and credits nothing',
+  async (cardNumber, code) => {
+    const customer = await createCustomer({ cardNumber });
+    await expectError(topUp(customer, 2500), code);
+    await expectError(topUp(customer, 2500), code);
+    expect((await getWallet(customer)).cashCents).toBe(0);
+  },
+);
+
+test.each([
+  ['timeout_before_charge', 1, 2500],
+  ['timeout_after_charge', 1, 2500],
+  ['timeout_after_charge', 60, 2500],
+  ['timeout_before_charge', 60, 0],
+])(
+  'after %s for %i minutes, the job settles the top-up at %i cents',
+  async (failureMode, minutes, expectedCents) => {
+    const customer = await createCustomer();
+    await setGatewayFailureMode(server, failureMode);
+    expect(await topUp(customer, 2500)).toMatchObject({
+      status: 202,
+      body: { cashCents: 0, pendingTopUpCents: 2500 },
+    });
+    await expectError(topUp(customer, 2500, 'key-2'), 'top_up_pending');
+
+    advanceClock(server, { minutes });
+    await setGatewayFailureMode(server, 'none');
+    await runJobs(server);
+
+    expect(await expectSuccess(customer.get('/wallet'))).toMatchObject({
+      cashCents: expectedCents,
+      pendingTopUpCents: null,
+    });
+    expect(await listCharges(server)).toHaveLength(expectedCents ? 1 : 0);
+    expect(await listMessages(server, { channel: 'push' })).toMatchObject([
+      { kind: expectedCents ? 'top_up_completed' : 'top_up_failed' },
+    ]);
+    expect((await topUp(customer, 2500)).status).toBe(
+      expectedCents ? 200 : 409,
+    );
+  },
+);
