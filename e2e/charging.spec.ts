@@ -97,7 +97,10 @@ test('acceptance 6: a $12 order takes 300 coins, $5 of wallet cash and $4 from t
   await expect(
     page.getByRole('list', { name: 'How you paid' }).getByRole('listitem'),
   ).toHaveText([/Coins300 coins\$3\.00/, /Wallet\$5\.00/, /Card\$4\.00/]);
-  expect(await customer.get('/wallet')).toEqual({ coins: 0, cashCents: 0 });
+  expect(await customer.get('/wallet')).toMatchObject({
+    coins: 0,
+    cashCents: 0,
+  });
   expect(await listChargedCents(devApi)).toEqual([400]);
   await saveScreenshot(page, 'today-paid');
 });
@@ -132,7 +135,10 @@ test('acceptance 11: a declined card fails the order and shows a push', async ({
     state: 'failed',
     failReason: 'card_declined',
   });
-  expect(await customer.get('/wallet')).toEqual({ coins: 300, cashCents: 500 });
+  expect(await customer.get('/wallet')).toMatchObject({
+    coins: 300,
+    cashCents: 500,
+  });
   await saveScreenshot(page, 'today-declined');
 });
 

@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { addCard } from '../src/modules/payments/addCard';
+import { listCardHistory } from '../src/modules/payments/cardRepository';
 import { updateUser } from '../src/modules/users/userRepository';
 import {
   advanceClock,
@@ -28,6 +30,12 @@ const server = setUpTestServer();
 
 const deleteAccount = customer =>
   expectSuccess(customer.delete('/me', { password: TEST_PASSWORD }));
+
+const listRemainders = () =>
+  server.database
+    .selectFrom('accountDeletions')
+    .select('unrefundedCents')
+    .execute();
 
 test('deletion needs the password, cancels open orders and revokes the token', async () => {
   const { dishes } = await createTestKitchen(server);
@@ -95,12 +103,70 @@ test('the part of the balance that exceeds the earlier charges is stored for the
   await runJobs(server);
 
   expect(await listCharges(server)).toMatchObject([{ refundedCents: 2500 }]);
-  expect(
-    await server.database
-      .selectFrom('accountDeletions')
-      .select('unrefundedCents')
-      .execute(),
-  ).toEqual([{ unrefundedCents: 700 }]);
+  expect(await listRemainders()).toEqual([{ unrefundedCents: 700 }]);
+});
+
+test('the balance is refunded against the newest charge first', async () => {
+  const { courier } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  for (const amountCents of [5000, 10_000, 2500]) {
+    await expectSuccess(topUp(customer, amountCents, `key-${amountCents}`));
+    advanceClock(server, { minutes: 1 });
+  }
+  await runJobsAt(server, '09:30');
+  await deliverTestOrder(courier, (await getTodayOrder(customer)).id);
+  await deleteAccount(customer);
+  await runJobs(server);
+
+  expect(await listCharges(server)).toMatchObject([
+    { amountCents: 5000, refundedCents: 3800 },
+    { amountCents: 10_000, refundedCents: 10_000 },
+    { amountCents: 2500, refundedCents: 2500 },
+  ]);
+});
+
+test('a rejected refund is added to the remainder once, although two workers receive the rejection', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server, { startDate: null });
+  await expectSuccess(topUp(customer, 2500));
+  await creditTestWallet(server, customer, { cashCents: 700 });
+  await deleteAccount(customer);
+
+  const refund = vi.fn().mockResolvedValue({ status: 'rejected' });
+  const paymentGateway = { ...server.context.paymentGateway, refund };
+  refund.mockImplementationOnce(async () => {
+    // The lease expires during the call, so a second worker repeats it.
+    advanceClock(server, { minutes: 3 });
+    await runJobs(server, { paymentGateway });
+    return { status: 'rejected' };
+  });
+  await runJobs(server, { paymentGateway });
+
+  expect(refund).toHaveBeenCalledTimes(2);
+  expect(await listRemainders()).toEqual([{ unrefundedCents: 3200 }]);
+});
+
+test('a card whose gateway lookup outlasts the deletion is not stored', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server, { startDate: null });
+  const [card] = await listCardHistory(server.database, customer.id);
+  const paymentGateway = {
+    ...server.context.paymentGateway,
+    getCard: async () => {
+      await deleteAccount(customer);
+      await runJobs(server);
+      return card;
+    },
+  };
+
+  await expect(
+    addCard(
+      { ...server.context, paymentGateway },
+      { id: customer.id, timezone: 'America/New_York' },
+      card.providerToken,
+    ),
+  ).rejects.toMatchObject({ code: 'not_found' });
+  expect(await listCardHistory(server.database, customer.id)).toEqual([]);
 });
 
 test('after deletion no table, log line or photo holds personal data', async () => {

@@ -95,3 +95,31 @@ test.each([
     );
   },
 );
+
+test('a charge that completes after its top-up failed is refunded to the card', async () => {
+  const customer = await createCustomer();
+  await setGatewayFailureMode(server, 'timeout_before_charge');
+  await topUp(customer, 2500);
+  advanceClock(server, { minutes: 45 });
+  await setGatewayFailureMode(server, 'none');
+  await runJobs(server);
+  await expectError(topUp(customer, 2500), 'top_up_failed');
+
+  const { providerToken, idempotencyKey } = await server.database
+    .selectFrom('paymentAttempts')
+    .selectAll()
+    .where('purpose', '=', 'top_up')
+    .executeTakeFirstOrThrow();
+  await server.context.paymentGateway.charge(
+    providerToken,
+    2500,
+    idempotencyKey,
+  );
+  advanceClock(server, { minutes: 5 });
+  await runJobs(server);
+
+  expect(await listCharges(server)).toMatchObject([
+    { amountCents: 2500, refundedCents: 2500 },
+  ]);
+  expect((await getWallet(customer)).cashCents).toBe(0);
+});

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context';
 import { completeAccountDeletion } from '../modules/accounts/completeAccountDeletion';
+import { addRefundToRemainder } from '../modules/accounts/deletionRepository';
 import { deleteExpiredAuthRows } from '../modules/auth/expiryRepository';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
@@ -67,7 +68,11 @@ export const JOBS: Job[] = [
     intervalSeconds: 10,
     runBatch: completeAccountDeletion,
   },
-  { name: 'send-refunds', intervalSeconds: 10, runBatch: sendCardRefunds },
+  {
+    name: 'send-refunds',
+    intervalSeconds: 10,
+    runBatch: context => sendCardRefunds(context, addRefundToRemainder),
+  },
   {
     name: 'send-pushes',
     intervalSeconds: 1,

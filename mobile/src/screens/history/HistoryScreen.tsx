@@ -1,18 +1,15 @@
 import type { Order } from '@noonplate/contracts';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { HistoryRow } from '@/components/history/HistoryRow';
+import { MonthHeading } from '@/components/layout/MonthHeading';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useOrderHistory } from '@/hooks/useHistory';
 import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
-import { spacing } from '@/theme';
-import { formatLocalDate } from '@/utils/localDate';
 
 export function HistoryScreen({
   navigation,
@@ -33,17 +30,9 @@ export function HistoryScreen({
     order: Order,
     previousOrder: Order | undefined,
   ): ReactElement {
-    const month = formatLocalDate(order.date, 'monthYear');
-    const isFirstOfMonth =
-      !previousOrder ||
-      formatLocalDate(previousOrder.date, 'monthYear') !== month;
     return (
       <>
-        {isFirstOfMonth && (
-          <AppText role="heading" variant="subheading" style={styles.month}>
-            {month}
-          </AppText>
-        )}
+        <MonthHeading date={order.date} previousDate={previousOrder?.date} />
         <HistoryRow
           order={order}
           onPress={() =>
@@ -89,7 +78,3 @@ export function HistoryScreen({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  month: { paddingVertical: spacing.sm },
-});

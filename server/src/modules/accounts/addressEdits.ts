@@ -26,7 +26,7 @@ import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
 import type { PlanChange } from '../planning/planNotifications';
 import { revalidateOrders, toPlanChanges } from '../planning/revalidateOrders';
-import { lockUser, updateUser } from '../users/userRepository';
+import { lockActiveUser, updateUser } from '../users/userRepository';
 
 type AddressEdit = (
   transaction: Transaction,
@@ -68,7 +68,7 @@ async function editAddress(
   const { address, changes } = await runTransaction(
     context.database,
     async transaction => {
-      await lockUser(transaction, userId);
+      await lockActiveUser(transaction, userId);
       await lockPreferences(transaction, [userId]);
       const addresses = await listAddresses(transaction, [userId]);
       const current = requireFound(

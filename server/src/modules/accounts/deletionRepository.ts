@@ -1,6 +1,7 @@
 import type { Database } from '../../database/connection';
 import type { Transaction } from '../../database/transaction';
 import { FULFILLMENT_STATES, PLANNED_STATES } from '../orders/orderStates';
+import type { NewCardRefund } from '../payments/refundRepository';
 
 export async function insertDeletion(
   database: Database,
@@ -62,5 +63,25 @@ export async function markDeletionCompleted(
     .updateTable('accountDeletions')
     .set({ unrefundedCents, completedAt })
     .where('userId', '=', userId)
+    .execute();
+}
+
+/** Adds a rejected balance refund to `unrefundedCents`. A late charge's attempt is `reversed` and was never part of the balance. */
+export async function addRefundToRemainder(
+  transaction: Transaction,
+  { paymentAttemptId, amountCents }: NewCardRefund,
+): Promise<void> {
+  await transaction
+    .updateTable('accountDeletions')
+    .set(builder => ({
+      unrefundedCents: builder('unrefundedCents', '+', amountCents),
+    }))
+    .where('userId', '=', builder =>
+      builder
+        .selectFrom('paymentAttempts')
+        .select('paymentAttempts.userId')
+        .where('id', '=', paymentAttemptId)
+        .where('status', '=', 'succeeded'),
+    )
     .execute();
 }

@@ -2,7 +2,7 @@ import { type AddressRequest, LIMITS } from '@noonplate/contracts';
 import type { Database } from '../../database/connection';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
-import { lockUser, updateUser } from '../users/userRepository';
+import { lockActiveUser, updateUser } from '../users/userRepository';
 import {
   type AddressRecord,
   insertAddress,
@@ -17,7 +17,7 @@ export async function createAddress(
 ): Promise<AddressRecord> {
   const { metroId, content } = await resolveAddress(database, request);
   return runTransaction(database, async transaction => {
-    await lockUser(transaction, userId);
+    await lockActiveUser(transaction, userId);
     const addressCount = (await listAddresses(transaction, [userId])).length;
     if (addressCount >= LIMITS.addressCount) {
       throw new ApiError(

@@ -3,7 +3,7 @@ import { uniq, uniqBy } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction';
 import { ApiError, createFieldError } from '../../errors';
 import { normalizeLine, splitWords } from '../../utils/text';
-import { lockUser } from '../users/userRepository';
+import { lockActiveUser } from '../users/userRepository';
 import {
   lockPreferences,
   type PreferenceRecord,
@@ -35,7 +35,7 @@ export async function savePreferences(
   request: PreferencesRequest,
 ): Promise<PreferenceRecord> {
   // The first save has no preferences row to lock.
-  await lockUser(transaction, userId);
+  await lockActiveUser(transaction, userId);
   const [current] = await lockPreferences(transaction, [userId]);
   const currentVersion = current?.version ?? 0;
   if (request.version !== undefined && request.version !== currentVersion) {

@@ -5,7 +5,7 @@ import { ApiError, createFieldError } from '../../errors';
 import { callProvider } from '../../providers/callProvider';
 import { toLocalDate } from '../../utils/time';
 import type { Actor } from '../users/types';
-import { lockUser } from '../users/userRepository';
+import { lockActiveUser } from '../users/userRepository';
 import { insertCard, listCards } from './cardRepository';
 import { getExpiryStatus, toPaymentMethod } from './cards';
 import { requireGateway } from './gatewayCalls';
@@ -44,7 +44,7 @@ export async function addCard(
   const addedCard = await runTransaction(
     context.database,
     async transaction => {
-      await lockUser(transaction, customer.id);
+      await lockActiveUser(transaction, customer.id);
       const cards = await listCards(transaction, customer.id);
       const savedCard = cards.find(
         card =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type Selectable, sql, type Updateable } from 'kysely';
 import { insertRows, updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
 import type { CardRefunds } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { leaseDueRows } from '../../database/workQueue';
@@ -42,6 +43,21 @@ export function leasePendingRefunds(
     now,
     limit,
   );
+}
+
+/** Locks the refunds and returns the ids of those that are still pending. */
+export async function lockPendingRefunds(
+  transaction: Transaction,
+  refundIds: string[],
+): Promise<Set<string>> {
+  const rows = await transaction
+    .selectFrom('cardRefunds')
+    .select('id')
+    .where('id', 'in', toIdList(refundIds))
+    .where('status', '=', 'pending')
+    .forUpdate()
+    .execute();
+  return new Set(rows.map(row => row.id));
 }
 
 export function updateRefunds(

@@ -9,7 +9,7 @@ import {
   enqueueNotifications,
   type NewNotification,
 } from '../notifications/enqueue';
-import { getUser, lockUser } from '../users/userRepository';
+import { lockActiveUser } from '../users/userRepository';
 import { creditCash } from '../wallet/credits';
 import {
   type AttemptRecord,
@@ -90,7 +90,8 @@ async function storeResult(
         : {
             status: result.status,
             chargeId: 'chargeId' in result ? result.chargeId : null,
-            dueAt: null,
+            // `reconcileAbandonedAttempts` refunds a charge that completes later.
+            dueAt: result.status === 'abandoned' ? now : null,
           },
     ],
   ]);
@@ -156,9 +157,7 @@ async function findOrCreateAttempt(
   requestKey: string,
   now: Date,
 ): Promise<AttemptRecord> {
-  await lockUser(transaction, userId);
-  // Throws if the account was deleted after the request was authenticated.
-  await getUser(transaction, userId);
+  await lockActiveUser(transaction, userId);
   const earlierAttempt = await findAttempt(transaction, userId, { requestKey });
   if (earlierAttempt?.amountCents === amountCents) return earlierAttempt;
   if (earlierAttempt)

@@ -62,6 +62,15 @@ export async function lockUser(
     .execute();
 }
 
+/** Throws if the account was deleted after the request was authenticated, so no write follows the erasure. */
+export async function lockActiveUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await lockUser(transaction, userId);
+  await getUser(transaction, userId);
+}
+
 export async function updateUser(
   database: Database,
   userId: string,
