@@ -4,6 +4,7 @@ import { startSchedule } from '@noonplate/server/modules/accounts/startSchedule'
 import { updatePreferences } from '@noonplate/server/modules/accounts/updatePreferences';
 import { createAddress } from '@noonplate/server/modules/customers/createAddress';
 import { addCard } from '@noonplate/server/modules/payments/addCard';
+import { findUserBy } from '@noonplate/server/modules/users/userRepository';
 import { generateCardNumber, tokenizeCard } from '../fakes/fakeCardTokens';
 import { SEED_PASSWORD } from './accounts';
 import type { SeedCustomer } from './data/types';
@@ -14,6 +15,7 @@ export async function seedCustomer(
   customer: SeedCustomer,
   cardIndex: number,
   startDate: string,
+  referrer?: SeedCustomer,
 ): Promise<string> {
   const [firstAddress, ...otherAddresses] = customer.addresses;
   if (!firstAddress)
@@ -23,6 +25,10 @@ export async function seedCustomer(
     email: customer.email,
     password: SEED_PASSWORD,
     zip: firstAddress.zip,
+    referralCode:
+      referrer &&
+      (await findUserBy(context.database, 'email', referrer.email))
+        ?.referralCode,
   });
   await updatePreferences(context, user.id, customer.preferences);
   const { id: addressId, timezone } = await createAddress(

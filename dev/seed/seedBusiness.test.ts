@@ -113,7 +113,7 @@ test('the main customer has a month of history, coins, cash and an open order', 
   expect(order.state).toBe('recommended');
   expect(history.length).toBeGreaterThanOrEqual(25);
   expect(await getJson('/wallet')).toMatchObject({
-    coins: 300,
+    coins: 400,
     cashCents: 2500,
   });
   for (const url of [
@@ -137,13 +137,13 @@ test('the control routes credit a wallet, run the cutoff and keep the week plann
         cashCents: 100,
       })
     ).data,
-  ).toMatchObject({ coins: 350, cashCents: 2600 });
+  ).toMatchObject({ coins: 450, cashCents: 2600 });
 
   await api.put('/dev/clock', { now: '2027-03-08T14:31:00Z' });
   expect((await getJson('/today')).order.paymentStatus).toBeNull();
   await api.post('/dev/jobs/run');
   const { order } = await getJson('/today');
-  expect(order).toMatchObject({ paymentStatus: 'paid', coinsUsed: 350 });
+  expect(order).toMatchObject({ paymentStatus: 'paid', coinsUsed: 450 });
   expect((await getJson('/dev/charges')).items.length).toBeGreaterThan(
     initialChargeCount,
   );

@@ -25,6 +25,8 @@ import { playPastDay, SEED_TIMEZONE, type SeedContext } from './pastDay';
 
 const HISTORY_DAY_COUNT = 30;
 const SIGN_UP_PERIOD_DAYS = 14;
+/** The main customer invited these. The last one's first meal was yesterday, so that reward is unspent. */
+const INVITEE_INDEXES = [9, 28];
 
 /** The main customer has a month of history. The others signed up over the last two weeks. */
 function getAccountAgeDays(customerIndex: number): number {
@@ -47,11 +49,6 @@ async function seedMainCustomerExtras(
     await grantCoins(
       transaction,
       { userId, coins: 100, source: 'loyalty', expiresAt: addDays(now, 22) },
-      now,
-    );
-    await grantCoins(
-      transaction,
-      { userId, coins: 200, source: 'referral' },
       now,
     );
   });
@@ -81,7 +78,13 @@ export async function seedBusiness(
       if (getAccountAgeDays(index) !== ageDays) continue;
       proofKeysByUserId.set(
         ...(await Promise.all([
-          seedCustomer(context, customer, index, date),
+          seedCustomer(
+            context,
+            customer,
+            index,
+            date,
+            INVITEE_INDEXES.includes(index) ? SEED_CUSTOMERS[0] : undefined,
+          ),
           storePhoto(photoStore, 'proofs', proofPicture),
         ])),
       );

@@ -12,7 +12,7 @@ export interface Settings {
   publicUrl: string;
   /** Signs photo URLs, and keys the hashes of verification codes and rate limit subjects. */
   urlSigningSecret: string;
-  /** Maximum number of concurrent gateway calls per job and worker. */
+  /** Maximum number of concurrent gateway calls per process. */
   paymentConcurrency: number;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header names the client. */
   trustedProxies?: string;

@@ -124,7 +124,13 @@ test('toggles mute queued pushes, but not the list, mandatory kinds or other use
   );
   await runJobs(server);
 
-  const mandatoryKinds = ['allergen_alert', 'payment_failed'];
+  const mandatoryKinds = [
+    'allergen_alert',
+    'card_refunded',
+    'payment_failed',
+    'schedule_paused',
+    'top_up_failed',
+  ];
   for (const channel of ['push', 'mail'])
     expect(await listSentKinds({ userId: user.id, channel })).toEqual(
       mandatoryKinds,

@@ -3,6 +3,7 @@ import {
   getActionFromState,
   getStateFromPath,
   type NavigationAction,
+  type ParamListBase,
   type PathConfigMap,
 } from '@react-navigation/native';
 import type { CourierStackParams } from './courierRoutes';
@@ -12,7 +13,7 @@ type PathResolver = (path: string) => NavigationAction | undefined;
 
 const ORDER_PATH = 'orders/:orderId(\\d+)';
 
-function createPathResolver<Params extends object>(config: {
+function createPathResolver<Params extends ParamListBase>(config: {
   screens: PathConfigMap<Params>;
 }): PathResolver {
   return path => {

@@ -50,9 +50,12 @@ export function registerWalletRoutes(app: App, context: AppContext): void {
         body.amountCents,
         headers['idempotency-key'],
       );
-      return reply
-        .status(status === 'pending' ? 202 : 200)
-        .send(await getWallet(context, actor));
+      const wallet = await getWallet(context, actor);
+      return status === 'pending'
+        ? reply
+            .status(202)
+            .send({ ...wallet, pendingTopUpCents: body.amountCents })
+        : wallet;
     },
   );
 }

@@ -16,7 +16,7 @@ import { getProfile } from './getProfile';
 
 function formatConfirmation(userId: string): string {
   return [
-    'We closed your account and cancelled your upcoming meals. Once any meal in progress is done, we erase your personal data and refund your cash balance to your card.',
+    'We closed your account and canceled your upcoming meals. Once any meal in progress is done, we erase your personal data and refund your cash balance to your card.',
     `If part of the balance doesn't reach your card within 10 days, reply to this email and mention reference ${userId}. We keep no way to contact you.`,
   ].join('\n\n');
 }

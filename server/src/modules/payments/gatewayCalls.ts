@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import pMap from 'p-map';
 import type { AppContext, Settings } from '../../context';
 import { ApiError } from '../../errors';
@@ -6,6 +7,16 @@ import type { PaymentGateway } from '../../providers/types';
 
 // A batch must finish within its lease even when every call times out.
 const CALLS_PER_SLOT = 8;
+
+const limitersBySettings = new WeakMap<Settings, LimitFunction>();
+
+/** All jobs and requests of a process share one limit. */
+function getLimiter(settings: Settings): LimitFunction {
+  const limiter =
+    limitersBySettings.get(settings) ?? pLimit(settings.paymentConcurrency);
+  limitersBySettings.set(settings, limiter);
+  return limiter;
+}
 
 export function getGatewayBatchSize(settings: Settings): number {
   return settings.paymentConcurrency * CALLS_PER_SLOT;
@@ -27,12 +38,16 @@ export function callGatewayForEach<Item, Result>(
   items: Item[],
   operation: (gateway: PaymentGateway, item: Item) => Promise<Result>,
 ): Promise<{ item: Item; result: Result | 'unknown' }[]> {
+  const runLimited = getLimiter(context.settings);
+  // pMap feeds the limiter gradually, so a request's call does not queue behind a whole batch.
   return pMap(
     items,
     async item => ({
       item,
-      result: await callProvider(context.logger, operationName, () =>
-        operation(requireGateway(context), item),
+      result: await runLimited(() =>
+        callProvider(context.logger, operationName, () =>
+          operation(requireGateway(context), item),
+        ),
       ),
     }),
     { concurrency: context.settings.paymentConcurrency },
