@@ -79,6 +79,8 @@ export const IdempotencyHeaders = Type.Object({
   'idempotency-key': Type.String({ pattern: '^[ -~]{1,128}$' }),
 });
 
+export const OptionalIdempotencyHeaders = Type.Partial(IdempotencyHeaders);
+
 export const NoContent = Type.Null();
 
 export const ErrorResponse = Type.Object({

@@ -48,6 +48,7 @@ export const Order = Type.Object({
   courierId: Nullable(Id),
   /** Signed URL that expires. */
   proofPhotoUrl: Nullable(Type.String()),
+  proofThumbnailUrl: Nullable(Type.String()),
   deliveredAt: Nullable(Instant),
   /** `deliveredAt` as HH:mm in the address's zone. */
   deliveredLocalTime: Nullable(Type.String()),

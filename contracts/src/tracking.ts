@@ -39,6 +39,7 @@ export const Tracking = Type.Object({
     }),
   ),
   stopsAhead: Nullable(Type.Integer()),
+  hasCourierArrived: Type.Boolean(),
   isLocationDelayed: Type.Boolean(),
   /** State changes from the cutoff on, oldest first. */
   timeline: Type.Array(TimelineEvent),

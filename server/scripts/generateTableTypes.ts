@@ -8,6 +8,7 @@ import { migrateDatabase } from '../src/database/migrate';
 /** Each value is an export of src/database/columnTypes.ts. */
 const COLUMN_TYPES: Record<string, string> = {
   'address_revisions.content': 'AddressColumn',
+  'addresses.drop_off': 'CoordinatesColumn',
   'card_refunds.status': 'CardRefundStatus',
   'coin_lots.source': 'CoinSource',
   'dish_revisions.content': 'DishColumn',

@@ -132,6 +132,8 @@ export const NOTIFICATION_KINDS = [
   'top_up_failed',
   'card_refunded',
   'coins_earned',
+  'courier_arrived',
+  'run_updated',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

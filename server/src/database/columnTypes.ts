@@ -9,6 +9,7 @@ import type {
   ScheduleDay,
 } from '@noonplate/contracts';
 import type { JSONColumnType } from 'kysely';
+import type { Coordinates } from '../utils/geo';
 
 export type {
   CoinSource,
@@ -63,6 +64,11 @@ export interface LineItem {
 
 export type AddressColumn = JSONColumnType<DeliveryAddress>;
 export type AllergensColumn = JSONColumnType<Allergen[]>;
+export type CoordinatesColumn = JSONColumnType<
+  Coordinates | null,
+  string | null,
+  string | null
+>;
 export type DietsColumn = JSONColumnType<Diet[]>;
 export type DishColumn = JSONColumnType<DishContent>;
 export type LineItemsColumn = JSONColumnType<LineItem[]>;

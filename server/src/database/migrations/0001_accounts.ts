@@ -106,6 +106,7 @@ export const accountsMigration = defineMigration([
     user_id BIGINT NOT NULL,
     metro_id BIGINT NOT NULL,
     revision_id BIGINT NOT NULL,
+    drop_off JSON NULL COMMENT 'The courier position at the latest successful delivery.',
     is_default BOOLEAN NOT NULL,
     deleted_at DATETIME(3) NULL,
     INDEX (metro_id, user_id),
@@ -130,5 +131,15 @@ export const accountsMigration = defineMigration([
     `
     user_id BIGINT NOT NULL PRIMARY KEY,
     reason VARCHAR(32) NOT NULL`,
+  ),
+  defineTable(
+    'idempotency_keys',
+    `
+    user_id BIGINT NOT NULL,
+    request_key VARCHAR(128) COLLATE ascii_bin NOT NULL,
+    request_hash BINARY(32) NOT NULL,
+    expires_at DATETIME(3) NOT NULL,
+    PRIMARY KEY (user_id, request_key),
+    INDEX (expires_at)`,
   ),
 ]);

@@ -31,7 +31,12 @@ async function dispatchDay(
   );
   await insertDeliveries(
     transaction,
-    additions.map(assignment => ({ ...assignment, date: day.date })),
+    additions.map(assignment => ({
+      ...assignment,
+      date: day.date,
+      tripNumber: 1,
+      plannedAt: getRequired(ordersById, assignment.orderId).cutoffAt,
+    })),
   );
   await updateDeliveries(
     transaction,

@@ -14,6 +14,8 @@ export const CATEGORY_BY_KIND: Record<
   dish_replaced: 'orderUpdates',
   dish_available: 'orderUpdates',
   out_for_delivery: 'deliveryUpdates',
+  courier_arrived: 'deliveryUpdates',
+  run_updated: 'deliveryUpdates',
   delivered: 'deliveryUpdates',
   delivery_failed: 'deliveryUpdates',
   top_up_completed: 'orderUpdates',

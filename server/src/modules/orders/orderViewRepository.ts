@@ -5,17 +5,22 @@ import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
 import type { DB } from '../../database/tables';
+import type { Coordinates } from '../../utils/geo';
 import type { OrderRecord } from './orderRepository';
 
 /** An order with its address, dish, delivery and rating. */
 export interface OrderView extends OrderRecord {
   address: DeliveryAddress;
+  dropOff: Coordinates | null;
   chefId: string | null;
   isDishActive: boolean | null;
   dishVersion: number | null;
   dishContent: DishContent | null;
   courierId: string | null;
   stopNumber: number | null;
+  tripNumber: number | null;
+  plannedAt: Date | null;
+  hasArrived: boolean | null;
   proofPhotoKey: string | null;
   deliveredAt: Date | null;
   ratingStars: number | null;
@@ -47,12 +52,16 @@ export function selectOrderViews(
     .selectAll('orders')
     .select([
       'addressRevisions.content as address',
+      'addresses.dropOff',
       'dishRevisions.content as dishContent',
       'dishes.chefId',
       'dishes.isActive as isDishActive',
       'dishes.version as dishVersion',
       'deliveries.courierId',
       'deliveries.stopNumber',
+      'deliveries.tripNumber',
+      'deliveries.plannedAt',
+      'deliveries.hasArrived',
       'deliveries.proofPhotoKey',
       'deliveries.deliveredAt',
       'ratings.stars as ratingStars',

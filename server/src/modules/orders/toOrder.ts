@@ -89,6 +89,9 @@ export function toOrder(context: AppContext, view: OrderView): Order {
     proofPhotoUrl:
       view.proofPhotoKey &&
       getProofPhotoUrl(context, view.proofPhotoKey, 'full'),
+    proofThumbnailUrl:
+      view.proofPhotoKey &&
+      getProofPhotoUrl(context, view.proofPhotoKey, 'thumbnail'),
     deliveredAt: view.deliveredAt?.toISOString() ?? null,
     deliveredLocalTime:
       view.deliveredAt && toLocalTime(view.deliveredAt, view.address.timezone),
@@ -99,6 +102,7 @@ export function toOrder(context: AppContext, view: OrderView): Order {
 /** The customer sees the photo once the order is delivered; until then the courier can retake it. */
 export function toCustomerOrder(context: AppContext, view: OrderView): Order {
   const order = toOrder(context, view);
-  if (order.state !== 'delivered') order.proofPhotoUrl = null;
+  if (order.state !== 'delivered')
+    order.proofPhotoUrl = order.proofThumbnailUrl = null;
   return order;
 }
