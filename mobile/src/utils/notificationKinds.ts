@@ -22,6 +22,8 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   dish_replaced: { icon: 'repeat', tone: 'info', path: DAY },
   dish_available: { icon: 'plus-circle', tone: 'success', path: DAY },
   out_for_delivery: { icon: 'truck', tone: 'info', path: TRACKING },
+  courier_arrived: { icon: 'map-pin', tone: 'info', path: TRACKING },
+  run_updated: { icon: 'list', tone: 'info', path: 'run' },
   delivered: { icon: 'check-circle', tone: 'success', path: TRACKING },
   delivery_failed: { icon: 'x-circle', tone: 'error', path: DETAIL },
   payment_failed: { icon: 'credit-card', tone: 'error', path: DETAIL },
