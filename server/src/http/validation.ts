@@ -96,6 +96,11 @@ export function registerValidation(app: FastifyInstance): void {
   });
   app.setSchemaErrorFormatter(formatValidationErrors);
 
+  // A missing body is an empty object, so that a route with only optional fields needs none.
+  app.addHook('preValidation', (request, _, done) => {
+    if (request.body === undefined) request.body = {};
+    done();
+  });
   // Many clients send a JSON content type on every request, also without a body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(

@@ -1,7 +1,6 @@
 import type { AppContext } from '../context';
 import { completeAccountDeletion } from '../modules/accounts/completeAccountDeletion';
 import { addRefundToRemainder } from '../modules/accounts/deletionRepository';
-import { deleteExpiredAuthRows } from '../modules/auth/expiryRepository';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
@@ -20,6 +19,7 @@ import {
   startPlanningRun,
 } from '../modules/planning/eveningPlanning';
 import { expireDueCoins } from '../modules/wallet/coinExpiry';
+import { deleteExpiredRows } from './deleteExpiredRows';
 
 export interface Job {
   name: string;
@@ -89,8 +89,8 @@ export const JOBS: Job[] = [
     runBatch: context => sendOutboxMessages(context, 'sms'),
   },
   {
-    name: 'delete-expired-auth-rows',
+    name: 'delete-expired-rows',
     intervalSeconds: 60,
-    runBatch: deleteExpiredAuthRows,
+    runBatch: deleteExpiredRows,
   },
 ];

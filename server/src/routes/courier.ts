@@ -1,9 +1,13 @@
 import {
+  CourierActionRequest,
   CourierOrder,
   CourierRun,
+  DeliverRequest,
+  DutyRequest,
   FailDeliveryRequest,
   IdParams,
   NoContent,
+  OptionalIdempotencyHeaders,
   PingRequest,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
@@ -11,60 +15,85 @@ import { COURIER } from '../http/access';
 import type { App } from '../http/types';
 import { readPhotoUpload } from '../http/uploads';
 import {
+  announceArrival,
   completeDelivery,
+  type CourierAction,
   failDelivery,
   saveProofPhoto,
   startDelivery,
 } from '../modules/deliveries/courierActions';
 import { getCourierRun } from '../modules/deliveries/courierRun';
-import { recordPing } from '../modules/deliveries/recordPing';
+import { recordPing } from '../modules/deliveries/locationSharing';
+import { changeOwnDuty } from '../modules/deliveries/setCourierDuty';
+import type { Actor } from '../modules/users/types';
+
+function getAction({
+  actor,
+  params,
+  headers,
+}: {
+  actor: Actor;
+  params: { id: string };
+  headers: { 'idempotency-key'?: string };
+}): CourierAction {
+  return {
+    courierId: actor.id,
+    orderId: params.id,
+    requestKey: headers['idempotency-key'],
+  };
+}
 
 export function registerCourierRoutes(app: App, context: AppContext): void {
-  const schema = { params: IdParams, response: { 200: CourierOrder } };
+  const config = COURIER;
+  const schema = {
+    params: IdParams,
+    headers: OptionalIdempotencyHeaders,
+    response: { 200: CourierOrder },
+  };
 
   app.get(
     '/courier/run',
-    { config: COURIER, schema: { response: { 200: CourierRun } } },
+    { config, schema: { response: { 200: CourierRun } } },
     ({ actor }) => getCourierRun(context, actor),
+  );
+
+  app.put(
+    '/courier/duty',
+    { config, schema: { body: DutyRequest, response: { 200: CourierRun } } },
+    ({ actor, body }) => changeOwnDuty(context, actor, body.isOnDuty),
   );
 
   app.post(
     '/courier/orders/:id/start',
-    { config: COURIER, schema },
-    ({ actor, params }) => startDelivery(context, actor.id, params.id),
+    { config, schema: { ...schema, body: CourierActionRequest } },
+    request => startDelivery(context, getAction(request), request.body),
   );
 
   app.post(
-    '/courier/orders/:id/photo',
-    { config: COURIER, schema },
-    async request =>
-      saveProofPhoto(
-        context,
-        request.actor.id,
-        request.params.id,
-        await readPhotoUpload(request),
-      ),
+    '/courier/orders/:id/arrive',
+    { config, schema: { ...schema, body: CourierActionRequest } },
+    request => announceArrival(context, getAction(request), request.body),
+  );
+
+  app.post('/courier/orders/:id/photo', { config, schema }, async request =>
+    saveProofPhoto(context, getAction(request), await readPhotoUpload(request)),
   );
 
   app.post(
     '/courier/orders/:id/deliver',
-    { config: COURIER, schema },
-    ({ actor, params }) => completeDelivery(context, actor.id, params.id),
+    { config, schema: { ...schema, body: DeliverRequest } },
+    request => completeDelivery(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/orders/:id/fail',
-    { config: COURIER, schema: { ...schema, body: FailDeliveryRequest } },
-    ({ actor, params, body }) =>
-      failDelivery(context, actor.id, params.id, body.reason),
+    { config, schema: { ...schema, body: FailDeliveryRequest } },
+    request => failDelivery(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/pings',
-    {
-      config: COURIER,
-      schema: { body: PingRequest, response: { 204: NoContent } },
-    },
+    { config, schema: { body: PingRequest, response: { 204: NoContent } } },
     async ({ actor, body }, reply) => {
       await recordPing(context, actor, body);
       return reply.status(204).send(null);

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
+import type { Transaction } from '../../database/transaction';
+import type { Coordinates } from '../../utils/geo';
 
 export interface AddressRecord extends Address {
   metroId: string;
@@ -80,7 +82,11 @@ export async function reviseAddress(
   });
   await database
     .updateTable('addresses')
-    .set({ metroId, revisionId })
+    .set({
+      metroId,
+      revisionId,
+      ...(!isSameBuilding(address, content) && { dropOff: null }),
+    })
     .where('id', '=', address.id)
     .execute();
   return { ...address, ...content, metroId, revisionId };
@@ -115,10 +121,46 @@ export async function eraseAddresses(
   userId: string,
 ): Promise<void> {
   await database
+    .updateTable('addresses')
+    .set({ dropOff: null })
+    .where('userId', '=', userId)
+    .execute();
+  await database
     .updateTable('addressRevisions')
     .set({
       content: sql`JSON_SET(content, '$.street', '', '$.unit', NULL, '$.instructions', NULL, '$.city', '', '$.zip', '', '$.lat', 0, '$.lng', 0)`,
     })
     .where('userId', '=', userId)
+    .execute();
+}
+
+export function isSameBuilding(
+  first: DeliveryAddress,
+  second: DeliveryAddress,
+): boolean {
+  return first.street === second.street && first.zip === second.zip;
+}
+
+export async function lockAddress(
+  transaction: Transaction,
+  addressId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('addresses')
+    .select('id')
+    .where('id', '=', addressId)
+    .forUpdate()
+    .execute();
+}
+
+export async function saveDropOff(
+  database: Database,
+  addressId: string,
+  dropOff: Coordinates,
+): Promise<void> {
+  await database
+    .updateTable('addresses')
+    .set({ dropOff: JSON.stringify(dropOff) })
+    .where('id', '=', addressId)
     .execute();
 }

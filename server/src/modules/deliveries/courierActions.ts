@@ -1,142 +1,225 @@
-import type { CourierFailReason, CourierOrder } from '@noonplate/contracts';
+import { hash } from 'node:crypto';
+import type {
+  CourierActionRequest,
+  CourierOrder,
+  DeliverRequest,
+  FailDeliveryRequest,
+} from '@noonplate/contracts';
+import { addMinutes, clamp } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { ApiError, requireFound } from '../../errors';
+import { ApiError } from '../../errors';
 import { failOrders } from '../billing/failOrders';
-import { lockOrders, type OrderRecord } from '../orders/orderRepository';
+import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
+import { enqueueNotifications } from '../notifications/enqueue';
+import { listOrderEvents, lockOrders } from '../orders/orderRepository';
 import { assertTransition } from '../orders/orderStates';
+import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
 import { removePhoto, storePhoto } from '../photos/photoFiles';
-import { getCourierOrder } from './courierRun';
-import { findDelivery, updateDeliveries } from './deliveryRepository';
+import { findUserBy } from '../users/userRepository';
+import { getAssignedOrderView, getCourierOrder } from './courierRun';
+import { updateDeliveries } from './deliveryRepository';
 import { markDelivered, markOutForDelivery } from './deliveryTransitions';
+import { learnDropOff } from './learnDropOff';
 
-interface AssignedOrder {
-  transaction: Transaction;
-  order: OrderRecord;
-  proofPhotoKey: string | null;
-  now: Date;
+export interface CourierAction {
+  courierId: string;
+  orderId: string;
+  requestKey: string | undefined;
 }
 
-/** Runs `operation` under the order's lock, if the order is assigned to this courier. */
-function withAssignedOrder<T>(
+// A push that says the courier is at the door misleads when it is older than this.
+const ARRIVAL_NOTICE_MINUTES = 5;
+
+type Operation = (
+  transaction: Transaction,
+  order: OrderView,
+  now: Date,
+) => Promise<void>;
+
+/** Runs `operation` under the order's lock, if the order is assigned to this courier and the request is no repeat. */
+async function runCourierAction(
   context: AppContext,
-  courierId: string,
-  orderId: string,
-  operation: (assignedOrder: AssignedOrder) => Promise<T>,
-): Promise<T> {
-  return runTransaction(context.database, async transaction => {
-    const order = requireFound(
-      (await lockOrders(transaction, [orderId]))[0],
-      `order ${orderId}`,
-    );
-    const { proofPhotoKey } = requireFound(
-      await findDelivery(transaction, courierId, orderId),
-      `order ${orderId}`,
-    );
-    return operation({
-      transaction,
-      order,
-      proofPhotoKey,
-      now: context.clock.now(),
-    });
+  { courierId, orderId, requestKey }: CourierAction,
+  parameters: unknown[],
+  operation: Operation,
+): Promise<CourierOrder> {
+  await runTransaction(context.database, async transaction => {
+    await lockOrders(transaction, [orderId]);
+    const order = await getAssignedOrderView(transaction, courierId, orderId);
+    const now = context.clock.now();
+    if (
+      await claimIdempotencyKey(
+        transaction,
+        { userId: courierId, requestKey },
+        [orderId, ...parameters],
+        now,
+      )
+    )
+      await operation(transaction, order, now);
+  });
+  return getCourierOrder(context, courierId, orderId);
+}
+
+/** A queued action reports when it happened. That time lies between the order's previous event and now. */
+async function resolveCaptureTime(
+  transaction: Transaction,
+  order: OrderView,
+  at: string | undefined,
+  now: Date,
+): Promise<Date> {
+  if (at === undefined) return now;
+  const previousEvent = (await listOrderEvents(transaction, order.id)).at(-1);
+  return clamp(at, {
+    start: previousEvent?.occurredAt ?? order.cutoffAt,
+    end: now,
   });
 }
 
-export async function startDelivery(
-  context: AppContext,
-  courierId: string,
-  orderId: string,
-): Promise<CourierOrder> {
-  await withAssignedOrder(
-    context,
-    courierId,
-    orderId,
-    async ({ transaction, order, now }) => {
-      if (order.state !== 'out_for_delivery')
-        await markOutForDelivery(transaction, [order], courierId, now);
-    },
+function createStateError(order: OrderView): ApiError {
+  return new ApiError(
+    'invalid_state',
+    `state must be out_for_delivery, found ${order.state}`,
   );
-  return getCourierOrder(context, courierId, orderId);
 }
 
-/** Replaces an earlier photo of the same order. */
+export function startDelivery(
+  context: AppContext,
+  action: CourierAction,
+  { at }: CourierActionRequest,
+): Promise<CourierOrder> {
+  return runCourierAction(
+    context,
+    action,
+    ['start', at],
+    async (transaction, order, now) => {
+      if (order.state === 'out_for_delivery') return;
+      await markOutForDelivery(
+        transaction,
+        [order],
+        action.courierId,
+        await resolveCaptureTime(transaction, order, at, now),
+      );
+    },
+  );
+}
+
+export function announceArrival(
+  context: AppContext,
+  action: CourierAction,
+  { at }: CourierActionRequest,
+): Promise<CourierOrder> {
+  return runCourierAction(
+    context,
+    action,
+    ['arrive', at],
+    async (transaction, order, now) => {
+      if (order.hasArrived) return;
+      if (order.state !== 'out_for_delivery') throw createStateError(order);
+      const arrivedAt = await resolveCaptureTime(transaction, order, at, now);
+      await updateDeliveries(transaction, [[order.id, { hasArrived: true }]]);
+      await enqueueNotifications(
+        transaction,
+        [
+          {
+            userId: order.userId,
+            orderId: order.id,
+            kind: 'courier_arrived',
+            title: 'Your courier is here',
+            text: 'Your meal is at the door.',
+            expiresAt: addMinutes(arrivedAt, ARRIVAL_NOTICE_MINUTES),
+          },
+        ],
+        arrivedAt,
+      );
+    },
+  );
+}
+
+/** Replaces an earlier photo. Proof for a failed order is stored for the admin, and changes nothing else. */
 export async function saveProofPhoto(
   context: AppContext,
-  courierId: string,
-  orderId: string,
+  action: CourierAction,
   content: Buffer,
 ): Promise<CourierOrder> {
-  requireFound(
-    await findDelivery(context.database, courierId, orderId),
-    `order ${orderId}`,
-  );
-  const photoKey = await storePhoto(context.photoStore, 'proofs', content);
-  let unusedKey: string | null = photoKey;
+  const { database, photoStore } = context;
+  await getAssignedOrderView(database, action.courierId, action.orderId);
+  const photoKey = await storePhoto(photoStore, 'proofs', content);
+  const candidateKeys = new Set([photoKey]);
   try {
-    unusedKey = await withAssignedOrder(
+    return await runCourierAction(
       context,
-      courierId,
-      orderId,
-      async ({ transaction, order, proofPhotoKey }) => {
-        if (order.state !== 'out_for_delivery')
-          throw new ApiError(
-            'invalid_state',
-            `state must be out_for_delivery, found ${order.state}`,
-          );
+      action,
+      ['photo', hash('sha256', content)],
+      async (transaction, order) => {
+        if (order.state !== 'out_for_delivery' && order.state !== 'failed')
+          throw createStateError(order);
+        // A deleted customer's photos may already be erased.
+        if (
+          order.state === 'failed' &&
+          !(await findUserBy(transaction, 'id', order.userId))
+        )
+          throw createStateError(order);
+        if (order.proofPhotoKey) candidateKeys.add(order.proofPhotoKey);
         await updateDeliveries(transaction, [
-          [orderId, { proofPhotoKey: photoKey }],
+          [order.id, { proofPhotoKey: photoKey }],
         ]);
-        return proofPhotoKey;
       },
     );
-  } catch (error) {
-    // After any other error the commit may have succeeded, so the file stays.
-    if (!(error instanceof ApiError)) unusedKey = null;
-    throw error;
   } finally {
-    if (unusedKey !== null)
-      await removePhoto(context.photoStore, 'proofs', unusedKey);
+    // Whatever the outcome, only the photo that the row names is kept.
+    const [stored] = await listOrderViews(database, [action.orderId]);
+    for (const key of candidateKeys)
+      if (key !== stored?.proofPhotoKey)
+        await removePhoto(photoStore, 'proofs', key);
   }
-  return getCourierOrder(context, courierId, orderId);
 }
 
-export async function completeDelivery(
+export function completeDelivery(
   context: AppContext,
-  courierId: string,
-  orderId: string,
+  action: CourierAction,
+  { at, position }: DeliverRequest,
 ): Promise<CourierOrder> {
-  await withAssignedOrder(
+  return runCourierAction(
     context,
-    courierId,
-    orderId,
-    async ({ transaction, order, proofPhotoKey, now }) => {
+    action,
+    ['deliver', at],
+    async (transaction, order, now) => {
       if (order.state === 'delivered') return;
       assertTransition(order.state, 'delivered');
-      if (proofPhotoKey === null)
+      if (order.proofPhotoKey === null)
         throw new ApiError(
           'photo_required',
-          `order ${orderId} has no proof photo`,
+          `order ${order.id} has no proof photo`,
         );
-      await markDelivered(transaction, [order], courierId, now);
+      await markDelivered(
+        transaction,
+        [order],
+        action.courierId,
+        await resolveCaptureTime(transaction, order, at, now),
+      );
+      if (position) await learnDropOff(transaction, order, position);
     },
   );
-  return getCourierOrder(context, courierId, orderId);
 }
 
-export async function failDelivery(
+export function failDelivery(
   context: AppContext,
-  courierId: string,
-  orderId: string,
-  reason: CourierFailReason,
+  action: CourierAction,
+  { at, reason }: FailDeliveryRequest,
 ): Promise<CourierOrder> {
-  await withAssignedOrder(
+  return runCourierAction(
     context,
-    courierId,
-    orderId,
-    async ({ transaction, order, now }) => {
-      if (order.failReason !== reason)
-        await failOrders(transaction, [{ order, reason }], courierId, now);
+    action,
+    ['fail', reason, at],
+    async (transaction, order, now) => {
+      if (order.failReason === reason) return;
+      await failOrders(
+        transaction,
+        [{ order, reason }],
+        action.courierId,
+        await resolveCaptureTime(transaction, order, at, now),
+      );
     },
   );
-  return getCourierOrder(context, courierId, orderId);
 }

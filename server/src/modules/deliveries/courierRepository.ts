@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { CourierPings, Couriers } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
@@ -51,4 +51,28 @@ export function findLatestPing(
     .orderBy('capturedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
+}
+
+export async function isCourierOnDuty(
+  database: Database,
+  courierId: string,
+): Promise<boolean> {
+  const courier = await database
+    .selectFrom('couriers')
+    .select('isOnDuty')
+    .where('userId', '=', courierId)
+    .executeTakeFirst();
+  return courier?.isOnDuty ?? false;
+}
+
+export async function updateCourier(
+  database: Database,
+  courierId: string,
+  values: Updateable<Couriers>,
+): Promise<void> {
+  await database
+    .updateTable('couriers')
+    .set(values)
+    .where('userId', '=', courierId)
+    .execute();
 }

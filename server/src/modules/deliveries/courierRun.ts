@@ -1,49 +1,96 @@
 import type { CourierOrder, CourierRun } from '@noonplate/contracts';
+import { max } from 'date-fns';
 import type { AppContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
-import { toLocalDate } from '../../utils/time';
+import { toLocalDate, toLocalTime } from '../../utils/time';
+import { FULFILLMENT_STATES } from '../orders/orderStates';
 import {
   type OrderView,
   selectOrderViewById,
 } from '../orders/orderViewRepository';
 import { toOrder } from '../orders/toOrder';
 import type { Actor } from '../users/types';
-import { listUsers } from '../users/userRepository';
-import { listRunOrders } from './deliveryRepository';
+import {
+  getUserIncludingDeleted,
+  listUsers,
+  type UserRecord,
+} from '../users/userRepository';
+import { isCourierOnDuty } from './courierRepository';
+import { type AssignedOrderView, listRunOrders } from './deliveryRepository';
+import { computeSharingEnd } from './locationSharing';
+import { getDeliveryWindow } from './travelModel';
 
-async function toCourierOrders(
-  context: AppContext,
-  views: OrderView[],
-): Promise<CourierOrder[]> {
-  const customersById = indexBy(
-    await listUsers(
-      context.database,
-      views.map(view => view.userId),
-    ),
-    user => user.id,
+/** An unfinished order is late once its planned time or the clock passes its window. */
+export function isOrderLate(order: OrderView, now: Date): boolean {
+  return (
+    order.state !== 'failed' &&
+    (order.deliveredAt ?? max([order.plannedAt ?? now, now])) >
+      getDeliveryWindow(order).end
   );
-  return views.map(view => ({
+}
+
+function toCourierOrder(
+  context: AppContext,
+  view: AssignedOrderView,
+  customer: UserRecord,
+): CourierOrder {
+  return {
     ...toOrder(context, view),
-    customerName: getRequired(customersById, view.userId).name,
-    stopNumber: view.stopNumber ?? 0,
-  }));
+    customerName: customer.name,
+    customerPhone: FULFILLMENT_STATES.includes(view.state)
+      ? customer.phone
+      : null,
+    stopNumber: view.stopNumber,
+    tripNumber: view.tripNumber,
+    plannedLocalTime: toLocalTime(view.plannedAt, view.address.timezone),
+    isLate: isOrderLate(view, context.clock.now()),
+    hasArrived: view.hasArrived,
+  };
 }
 
 export async function getCourierRun(
   context: AppContext,
-  courier: Actor,
+  courier: Pick<Actor, 'id' | 'timezone'>,
 ): Promise<CourierRun> {
-  const now = context.clock.now();
-  const date = toLocalDate(now, courier.timezone);
+  const { database, clock } = context;
+  const date = toLocalDate(clock.now(), courier.timezone);
+  const [views, isOnDuty] = await Promise.all([
+    listRunOrders(database, courier.id, date),
+    isCourierOnDuty(database, courier.id),
+  ]);
+  const customersById = indexBy(
+    await listUsers(
+      database,
+      views.map(view => view.userId),
+    ),
+    user => user.id,
+  );
   return {
     date,
-    serverTime: now.toISOString(),
-    items: await toCourierOrders(
-      context,
-      await listRunOrders(context.database, courier.id, date),
+    serverTime: clock.now().toISOString(),
+    isOnDuty,
+    sharingEndsAt:
+      views.length > 0 ? computeSharingEnd(views).toISOString() : null,
+    items: views.map(view =>
+      toCourierOrder(context, view, getRequired(customersById, view.userId)),
     ),
   };
+}
+
+export async function getAssignedOrderView(
+  database: Database,
+  courierId: string,
+  orderId: string,
+): Promise<AssignedOrderView> {
+  const views = await selectOrderViewById(database, { orderId });
+  return requireFound(
+    views.find(
+      (view): view is AssignedOrderView => view.courierId === courierId,
+    ),
+    `order ${orderId}`,
+  );
 }
 
 export async function getCourierOrder(
@@ -51,10 +98,10 @@ export async function getCourierOrder(
   courierId: string,
   orderId: string,
 ): Promise<CourierOrder> {
-  const views = await selectOrderViewById(context.database, { orderId });
-  const [order] = await toCourierOrders(
+  const view = await getAssignedOrderView(context.database, courierId, orderId);
+  return toCourierOrder(
     context,
-    views.filter(view => view.courierId === courierId),
+    view,
+    await getUserIncludingDeleted(context.database, view.userId),
   );
-  return requireFound(order, `order ${orderId}`);
 }

@@ -1,6 +1,8 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { insertRows, updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+import { precompileQuery } from '../../database/precompiledQuery';
 import type { Deliveries } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
@@ -46,35 +48,55 @@ export function listPaidOrders(
     .execute();
 }
 
+type Assignment = Pick<
+  Selectable<Deliveries>,
+  'courierId' | 'stopNumber' | 'tripNumber' | 'plannedAt' | 'hasArrived'
+>;
+export type AssignedOrderView = OrderView & Assignment;
+
 export function listRunOrders(
   database: Database,
   courierId: string,
   date: string,
-): Promise<OrderView[]> {
+): Promise<AssignedOrderView[]> {
   return selectOrderViews(database)
     .where('deliveries.courierId', '=', courierId)
     .where('deliveries.date', '=', date)
     .orderBy('deliveries.stopNumber')
     .orderBy('orders.id')
+    .$narrowType<Assignment>()
     .execute();
 }
 
-export async function hasStartedOrder(
-  database: Database,
-  courierId: string,
-  date: string,
-): Promise<boolean> {
-  const row = await database
-    .selectFrom('deliveries')
-    .innerJoin('orders', 'orders.id', 'deliveries.orderId')
-    .select('orders.id')
-    .where('courierId', '=', courierId)
-    .where('deliveries.date', '=', date)
-    .where('state', '=', 'out_for_delivery')
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
-}
+export type RunStop = Pick<
+  AssignedOrderView,
+  'id' | 'date' | 'state' | 'stopNumber' | 'address' | 'dropOff'
+>;
+
+/** One row per order of the run, in route order, with only what positions and estimates need. */
+export const selectRunStops = precompileQuery(
+  (database, { courierId, date }: { courierId: string; date: string }) =>
+    database
+      .selectFrom('deliveries')
+      .innerJoin('orders', 'orders.id', 'deliveries.orderId')
+      .innerJoin('addresses', 'addresses.id', 'orders.addressId')
+      .innerJoin(
+        'addressRevisions',
+        'addressRevisions.id',
+        'orders.addressRevisionId',
+      )
+      .select([
+        'orders.id',
+        'orders.date',
+        'state',
+        'stopNumber',
+        'content as address',
+        'dropOff',
+      ])
+      .where('courierId', '=', courierId)
+      .where('deliveries.date', '=', date)
+      .orderBy('stopNumber'),
+);
 
 export function listUnfinishedOrders(
   database: Database,
@@ -89,17 +111,16 @@ export function listUnfinishedOrders(
     .execute();
 }
 
-export function findDelivery(
-  database: Database,
+export async function deleteDeliveries(
+  transaction: Transaction,
   courierId: string,
-  orderId: string,
-): Promise<Selectable<Deliveries> | undefined> {
-  return database
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('orderId', '=', orderId)
+  orderIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('deliveries')
+    .where('orderId', 'in', toIdList(orderIds))
     .where('courierId', '=', courierId)
-    .executeTakeFirst();
+    .execute();
 }
 
 export function insertDeliveries(

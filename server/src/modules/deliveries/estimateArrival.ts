@@ -1,32 +1,43 @@
-import { computeDistanceMeters, type Coordinates } from '../../utils/geo';
+import { addMinutes, max, roundToNearestMinutes } from 'date-fns';
+import type { Coordinates } from '../../utils/geo';
+import type { RunStop } from './deliveryRepository';
+import {
+  estimateTravelMinutes,
+  getDeliveryWindow,
+  getOrderPosition,
+  SERVICE_MINUTES_PER_STOP,
+} from './travelModel';
 
-const SERVICE_MINUTES_PER_STOP = 3;
-// Straight-line speed in a city, with detours and traffic included.
-const METERS_PER_MINUTE = 250;
-const MIN_TRAVEL_MINUTES = 2;
 const MIN_RANGE_MINUTES = 10;
 const RANGE_SHARE = 0.3;
 
-/** Returns minutes from now until the last of `stops`. It is a range, since a stop's position is only its ZIP's center. */
+/**
+ * Estimates the delivery at the last of `stops`, with a wait wherever a window has not opened.
+ * It is a range, since a stop's position can be only its ZIP's center.
+ */
 export function estimateArrival(
   position: Coordinates,
-  stops: Coordinates[],
-): { earliestMinutes: number; latestMinutes: number } {
-  let minutes = -SERVICE_MINUTES_PER_STOP;
-  let previous = position;
-  for (const stop of stops) {
-    minutes +=
-      SERVICE_MINUTES_PER_STOP +
-      Math.max(
-        MIN_TRAVEL_MINUTES,
-        computeDistanceMeters(previous, stop) / METERS_PER_MINUTE,
-      );
-    previous = stop;
+  stops: Pick<RunStop, 'date' | 'address' | 'dropOff'>[],
+  now: Date,
+): { earliestAt: Date; latestAt: Date } {
+  let time = now;
+  let workMinutes = 0;
+  let previousPosition = position;
+  for (const [index, stop] of stops.entries()) {
+    const stopPosition = getOrderPosition(stop);
+    const minutes =
+      (index > 0 ? SERVICE_MINUTES_PER_STOP : 0) +
+      estimateTravelMinutes(previousPosition, stopPosition);
+    time = max([addMinutes(time, minutes), getDeliveryWindow(stop).start]);
+    workMinutes += minutes;
+    previousPosition = stopPosition;
   }
+  const earliestAt = roundToNearestMinutes(time, { roundingMethod: 'ceil' });
   return {
-    earliestMinutes: Math.round(minutes),
-    latestMinutes: Math.round(
-      minutes + Math.max(MIN_RANGE_MINUTES, minutes * RANGE_SHARE),
+    earliestAt,
+    latestAt: addMinutes(
+      earliestAt,
+      Math.max(MIN_RANGE_MINUTES, Math.round(workMinutes * RANGE_SHARE)),
     ),
   };
 }

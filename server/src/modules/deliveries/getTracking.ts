@@ -2,7 +2,6 @@ import {
   LOCATION_DELAY_THRESHOLD_MS,
   type Tracking,
 } from '@noonplate/contracts';
-import { addMinutes } from 'date-fns';
 import { uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { roundCoordinates } from '../../utils/geo';
@@ -14,12 +13,17 @@ import { FULFILLMENT_STATES } from '../orders/orderStates';
 import type { OrderView } from '../orders/orderViewRepository';
 import { toCustomerOrder } from '../orders/toOrder';
 import { findLatestPing } from './courierRepository';
-import { listRunOrders } from './deliveryRepository';
+import { selectRunStops } from './deliveryRepository';
 import { estimateArrival } from './estimateArrival';
+import { isSharingLocation } from './locationSharing';
 
 type LiveTracking = Pick<
   Tracking,
-  'courierPosition' | 'eta' | 'stopsAhead' | 'isLocationDelayed'
+  | 'courierPosition'
+  | 'eta'
+  | 'stopsAhead'
+  | 'hasCourierArrived'
+  | 'isLocationDelayed'
 >;
 
 const APPROXIMATE_POSITION_METERS = 300;
@@ -27,22 +31,29 @@ const NO_LIVE_TRACKING: LiveTracking = {
   courierPosition: null,
   eta: null,
   stopsAhead: null,
+  hasCourierArrived: false,
   isLocationDelayed: false,
 };
 
 async function getLiveTracking(
-  { database, clock }: AppContext,
+  context: AppContext,
   order: OrderView,
   courierId: string,
   startedAt: Date,
 ): Promise<LiveTracking> {
-  const [ping, runOrders, metro] = await Promise.all([
+  const { database, clock } = context;
+  const [latestPing, runOrders, metro] = await Promise.all([
     findLatestPing(database, courierId, order.cutoffAt),
-    listRunOrders(database, courierId, order.date),
+    selectRunStops(database, { courierId, date: order.date }),
     getMetro(database, order.metroId),
   ]);
+  const ping = (await isSharingLocation(context, courierId, runOrders))
+    ? latestPing
+    : undefined;
+  const hasCourierArrived = order.hasArrived === true;
   const earlierOrders = runOrders.filter(
     ({ state, stopNumber }) =>
+      !hasCourierArrived &&
       FULFILLMENT_STATES.includes(state) &&
       Number(stopNumber) < Number(order.stopNumber),
   );
@@ -54,12 +65,9 @@ async function getLiveTracking(
 
   const now = clock.now();
   const origin = ping ?? { lat: metro.kitchenLat, lng: metro.kitchenLng };
-  const { earliestMinutes, latestMinutes } = estimateArrival(
-    origin,
-    [...earlierStops, order].map(stop => stop.address),
-  );
-  const earliestAt = addMinutes(now, earliestMinutes);
-  const latestAt = addMinutes(now, latestMinutes);
+  const { earliestAt, latestAt } = hasCourierArrived
+    ? { earliestAt: now, latestAt: now }
+    : estimateArrival(origin, [...earlierStops, order], now);
   const { lat, lng } = isApproximate
     ? roundCoordinates(origin, APPROXIMATE_POSITION_METERS)
     : origin;
@@ -74,6 +82,7 @@ async function getLiveTracking(
       latestLocalTime: toLocalTime(latestAt, order.address.timezone),
     },
     stopsAhead: earlierStops.length,
+    hasCourierArrived,
     isLocationDelayed:
       now.getTime() - (ping?.capturedAt ?? startedAt).getTime() >=
       LOCATION_DELAY_THRESHOLD_MS,

@@ -1,0 +1,48 @@
+import type { CourierRun } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
+import { runTransaction, type Transaction } from '../../database/transaction';
+import { toLocalDate } from '../../utils/time';
+import { lockOrders } from '../orders/orderRepository';
+import type { Actor } from '../users/types';
+import { updateCourier } from './courierRepository';
+import { getCourierRun } from './courierRun';
+import { deleteDeliveries, selectRunStops } from './deliveryRepository';
+
+type Courier = Pick<Actor, 'id' | 'timezone'>;
+
+/** Going off duty returns the unstarted orders to dispatch. */
+export async function setCourierDuty(
+  transaction: Transaction,
+  courier: Courier,
+  isOnDuty: boolean,
+  now: Date,
+): Promise<void> {
+  await updateCourier(transaction, courier.id, { isOnDuty });
+  if (isOnDuty) return;
+  const stops = await selectRunStops(transaction, {
+    courierId: courier.id,
+    date: toLocalDate(now, courier.timezone),
+  });
+  const orders = await lockOrders(
+    transaction,
+    stops.map(stop => stop.id),
+  );
+  await deleteDeliveries(
+    transaction,
+    courier.id,
+    orders
+      .filter(({ state }) => state === 'locked' || state === 'preparing')
+      .map(order => order.id),
+  );
+}
+
+export async function changeOwnDuty(
+  context: AppContext,
+  courier: Courier,
+  isOnDuty: boolean,
+): Promise<CourierRun> {
+  await runTransaction(context.database, transaction =>
+    setCourierDuty(transaction, courier, isOnDuty, context.clock.now()),
+  );
+  return getCourierRun(context, courier);
+}
