@@ -13,6 +13,7 @@ import {
   expectProofPhoto,
   openStop,
   openTracking,
+  saveScreenshots,
   startStop,
   takeProofPhoto,
 } from './support/deliverySteps';
@@ -58,14 +59,19 @@ test('acceptance 9: Mark delivered needs a photo, which the customer then sees',
   await saveScreenshot(page, 'stop-ready');
   await startStop(page);
   await expect(getButton(page, 'Mark delivered')).toBeDisabled();
-  await saveScreenshot(page, 'stop-started');
+  await saveScreenshots(page, 'stop-started');
+  await getButton(page, "I'm here").click();
+  await expect(getButton(page, 'Arrived')).toBeDisabled();
+  await expect
+    .poll(async () => (await customer.get('/notifications')).items[0].kind)
+    .toBe('courier_arrived');
 
   await takeProofPhoto(page);
   await expect(getButton(page, 'Mark delivered')).toBeEnabled();
   await saveScreenshot(page, 'stop-photo');
   await getButton(page, 'Mark delivered').click();
   await expect(page.getByText(/^1 of \d+ delivered$/)).toBeVisible();
-  await saveScreenshot(page, 'run');
+  await saveScreenshots(page, 'run');
 
   await expectProofPhoto(customerPage);
   await expect(getButton(customerPage, 'Rate meal')).toBeVisible();
@@ -130,7 +136,9 @@ test('a failed delivery needs a reason and a confirmation, and is refunded to th
   await page.getByRole('radio', { name: 'into the building' }).click();
   await saveScreenshot(page, 'stop-fail-reason');
   await getButton(page, 'Continue').click();
-  expect((await customer.get('/today')).order.state).toBe('out_for_delivery');
+  await expect
+    .poll(async () => (await customer.get('/today')).order.state)
+    .toBe('out_for_delivery');
   await saveScreenshot(page, 'stop-fail-confirmation');
   await getButton(page, 'Mark as failed').click();
   await expect(
@@ -273,4 +281,32 @@ test('the run is empty until the cutoff', async ({ page, accounts, clock }) => {
   await clock.advanceTo('09:31');
   await refetchApp(page);
   await expect(page.getByRole('heading', { name: 'Next' })).toBeVisible();
+});
+
+test('going off duty asks first, keeps the started stop and returns the others', async ({
+  page,
+  delivery: { courier, order },
+}) => {
+  await openStop(await openApp(page, courier), courier, order);
+  await startStop(page);
+  await getButton(page, 'Back').click();
+  const dutySwitch = page.getByRole('switch');
+  await dutySwitch.click();
+  await saveScreenshots(page, 'run-off-duty-confirmation');
+  await getButton(page, 'Stay on duty').click();
+  expect((await courier.get('/courier/run')).isOnDuty).toBe(true);
+
+  await dutySwitch.click();
+  await getButton(page, 'Go off duty').click();
+  await expect(dutySwitch).not.toBeChecked();
+  await expect(page.getByText('0 of 1 delivered')).toBeVisible();
+  expect(await courier.get('/courier/run')).toMatchObject({
+    isOnDuty: false,
+    items: [{ id: order.id, state: 'out_for_delivery' }],
+  });
+  await saveScreenshot(page, 'run-off-duty');
+
+  await dutySwitch.click();
+  await expect(dutySwitch).toBeChecked();
+  expect((await courier.get('/courier/run')).isOnDuty).toBe(true);
 });

@@ -30,6 +30,11 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 
+jest.mock('react-native-file-access', () => ({
+  Dirs: { DocumentDir: '/documents' },
+  FileSystem: { cp: jest.fn(), exists: jest.fn(), unlink: jest.fn() },
+}));
+
 jest.mock('react-native-keychain', () => {
   const credentialsByService = new Map();
   return {

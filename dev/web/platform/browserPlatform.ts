@@ -11,12 +11,13 @@ import { FakeCaptureView } from './FakeCaptureView';
 import { subscribeToLinks } from './links';
 import { SchematicMap } from './SchematicMap';
 import { watchSimulatedPosition } from './simulatedPosition';
-import { cacheStorage, tokenStorage } from './storage';
+import { cacheStorage, photoStorage, tokenStorage } from './storage';
 
 export const browserPlatform: AppPlatform = {
   apiUrl: API_URL,
   tokenStorage,
   cacheStorage,
+  photoStorage,
   connectivity,
   crashReporter: {
     recordError: error => console.error('Crash report:', error),

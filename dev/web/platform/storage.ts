@@ -1,4 +1,8 @@
-import type { CacheStorage, TokenStorage } from '@/platform/types';
+import type {
+  CacheStorage,
+  PhotoStorage,
+  TokenStorage,
+} from '@/platform/types';
 import { CACHE_KEY_PREFIX, TOKEN_KEY } from '../storageKeys';
 
 function readItem(key: string): Promise<string | null> {
@@ -25,6 +29,15 @@ export const cacheStorage: CacheStorage = {
   getItem: key => readItem(CACHE_KEY_PREFIX + key),
   setItem: (key, value) => writeItem(CACHE_KEY_PREFIX + key, value),
   removeItem: key => removeItem(CACHE_KEY_PREFIX + key),
+};
+
+/** Stores only the URI: the fake camera's photo is a static asset. */
+export const photoStorage: PhotoStorage = {
+  savePhoto: cacheStorage.setItem,
+  hasPhoto: async fileName => (await cacheStorage.getItem(fileName)) !== null,
+  getPhotoUri: fileName =>
+    sessionStorage.getItem(CACHE_KEY_PREFIX + fileName) ?? '',
+  removePhoto: cacheStorage.removeItem,
 };
 
 /** Removes the token and the cache. The device settings stay. */

@@ -1,85 +1,76 @@
 import type { CourierOrder, CourierRun } from '@noonplate/contracts';
-import type { CourierFailReason } from '@noonplate/contracts/constants';
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
+import { useCallback } from 'react';
 import { usePlatform } from '@/platform/PlatformContext';
-import {
-  completeDelivery,
-  failDelivery,
-  getCourierRun,
-  startDelivery,
-  uploadProofPhoto,
-} from '@/services/courierService';
+import { getCourierRun, updateDuty } from '@/services/courierService';
+import { pendingEntriesAtom } from '@/store/courierQueue';
+import type { Run } from '@/types/courierQueue';
+import { applyPendingEntries } from '@/utils/queueEntries';
 
 const RUN_QUERY_KEY = ['courierRun'] as const;
 const RUN_POLL_INTERVAL_MS = 30_000;
 
-type RunMutation<Variables> = UseMutationResult<
-  CourierOrder[],
-  Error,
-  Variables
->;
-
-export function useCourierRun(): UseQueryResult<CourierRun> {
+/** The server's run with the queue's pending entries applied. */
+export function useCourierRun(): UseQueryResult<Run> {
+  const { photoStorage } = usePlatform();
+  const pendingEntries = useAtomValue(pendingEntriesAtom);
   return useQuery({
     queryKey: RUN_QUERY_KEY,
     queryFn: ({ signal }) => getCourierRun(signal),
+    select: useCallback(
+      (run: CourierRun) =>
+        applyPendingEntries(run, pendingEntries, photoStorage.getPhotoUri),
+      [pendingEntries, photoStorage],
+    ),
     refetchInterval: RUN_POLL_INTERVAL_MS,
     meta: { isPersisted: true },
   });
 }
 
-/** Writes the returned orders into the cached run, then reloads it: stop numbers can have changed. */
-function useRunMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<CourierOrder[]>,
-): RunMutation<Variables> {
+export function invalidateRun(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: RUN_QUERY_KEY });
+}
+
+async function updateCachedRun(
+  queryClient: QueryClient,
+  updateRun: (run: CourierRun) => CourierRun,
+): Promise<void> {
+  // A poll that started before the write would restore the previous state.
+  await queryClient.cancelQueries({ queryKey: RUN_QUERY_KEY });
+  queryClient.setQueryData<CourierRun>(
+    RUN_QUERY_KEY,
+    run => run && updateRun(run),
+  );
+}
+
+export function cacheRunOrder(
+  queryClient: QueryClient,
+  order: CourierOrder,
+): Promise<void> {
+  return updateCachedRun(queryClient, run => ({
+    ...run,
+    items: run.items.map(item =>
+      // Route positions are consistent only within one run response.
+      item.id === order.id
+        ? { ...order, stopNumber: item.stopNumber, tripNumber: item.tripNumber }
+        : item,
+    ),
+  }));
+}
+
+export function useUpdateDuty(): UseMutationResult<CourierRun, Error, boolean> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
-    onSuccess: async changedOrders => {
-      // A poll that started before the mutation would restore the previous state.
-      await queryClient.cancelQueries({ queryKey: RUN_QUERY_KEY });
-      queryClient.setQueryData<CourierRun>(
-        RUN_QUERY_KEY,
-        run =>
-          run && {
-            ...run,
-            items: run.items.map(
-              order => changedOrders.find(({ id }) => id === order.id) ?? order,
-            ),
-          },
-      );
-    },
-    onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: RUN_QUERY_KEY });
-    },
+    mutationFn: updateDuty,
+    onSuccess: run => updateCachedRun(queryClient, () => run),
+    onError: () => invalidateRun(queryClient),
   });
-}
-
-export function useStartDeliveries(): RunMutation<string[]> {
-  return useRunMutation(orderIds => Promise.all(orderIds.map(startDelivery)));
-}
-
-export function useUploadProofPhoto(orderId: string): RunMutation<string> {
-  const platform = usePlatform();
-  return useRunMutation(async photoUri => [
-    await uploadProofPhoto(platform, orderId, photoUri),
-  ]);
-}
-
-export function useCompleteDelivery(orderId: string): RunMutation<void> {
-  return useRunMutation(async () => [await completeDelivery(orderId)]);
-}
-
-export function useFailDelivery(
-  orderId: string,
-): RunMutation<CourierFailReason> {
-  return useRunMutation(async reason => [
-    await failDelivery(orderId, { reason }),
-  ]);
 }

@@ -2,12 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
+import { LoadingView } from '@/components/feedback/LoadingView';
 import { TabBar } from '@/components/navigation/TabBar';
+import {
+  CourierQueueContext,
+  useOpenCourierQueue,
+} from '@/hooks/useCourierQueue';
 import { useLocationSharing } from '@/hooks/useLocationSharing';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { DeliveryScreen } from '@/screens/courier/DeliveryScreen';
 import { ProofCameraScreen } from '@/screens/courier/ProofCameraScreen';
 import { RunScreen } from '@/screens/courier/RunScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import type { CourierStackParams, CourierTabParams } from './courierRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
 import { SettingsNavigator } from './SettingsNavigator';
@@ -31,14 +37,26 @@ function CourierTabs(): ReactElement {
   );
 }
 
-export function CourierNavigator(): ReactElement {
+function CourierStack(): ReactElement {
   useLocationSharing();
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={CourierTabs} />
       <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="ProofCamera" component={ProofCameraScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsNavigator} />
     </Stack.Navigator>
+  );
+}
+
+export function CourierNavigator(): ReactElement {
+  const queue = useOpenCourierQueue();
+  return queue ? (
+    <CourierQueueContext value={queue}>
+      <CourierStack />
+    </CourierQueueContext>
+  ) : (
+    <LoadingView />
   );
 }

@@ -13,9 +13,10 @@ export type CourierTabParams = {
 export type CourierStackParams = {
   Tabs: NavigatorScreenParams<CourierTabParams> | undefined;
   Settings: undefined;
+  Notifications: undefined;
   /** `orderId` is any order of the stop: stop numbers change when orders are inserted. */
   Delivery: { orderId: string };
-  ProofCamera: { orderId: string };
+  ProofCamera: { orderId: string; orderCode: string };
 };
 
 export type CourierScreenProps<Name extends keyof CourierStackParams> =

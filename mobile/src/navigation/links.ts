@@ -47,6 +47,7 @@ const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
     screens: {
       Tabs: { screens: { Run: 'run', Account: 'account' } },
       Delivery: ORDER_PATH,
+      Notifications: 'notifications',
     },
   }),
 };

@@ -83,10 +83,13 @@ export interface Coordinates {
 
 export interface DevicePosition extends Coordinates {
   accuracyMeters: number;
+  /** Time of the fix, in epoch milliseconds on the device's clock. */
+  deviceTimeMs: number;
 }
 
 export interface LocationProvider {
   requestPermission: () => Promise<PermissionStatus>;
+  /** Calls `listener` asynchronously with each fix, also in the background. Requires the permission. */
   watchPosition: (listener: (position: DevicePosition) => void) => Unsubscribe;
 }
 
@@ -101,6 +104,15 @@ export interface Camera {
   requestPermission: () => Promise<PermissionStatus>;
   /** Fills its parent with a viewfinder and its controls. */
   CaptureView: ComponentType<CameraCaptureProps>;
+}
+
+/** Keeps photos across restarts, which the camera's temporary files may not survive. */
+export interface PhotoStorage {
+  savePhoto: (fileName: string, sourceUri: string) => Promise<void>;
+  hasPhoto: (fileName: string) => Promise<boolean>;
+  /** The URI can change between launches, so only `fileName` may be persisted. */
+  getPhotoUri: (fileName: string) => string;
+  removePhoto: (fileName: string) => Promise<void>;
 }
 
 export interface CourierMapProps {
@@ -130,6 +142,7 @@ export interface AppPlatform {
   push: Push;
   location: LocationProvider;
   camera: Camera;
+  photoStorage: PhotoStorage;
   /** Fills its parent. */
   CourierMap: ComponentType<CourierMapProps>;
   TimePicker: ComponentType<TimePickerProps>;

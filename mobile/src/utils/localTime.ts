@@ -21,3 +21,13 @@ export function formatTimeWindow(startTime: string, endTime: string): string {
       : formatLocalTime(startTime);
   return `${startText}–${formatLocalTime(endTime)}`;
 }
+
+/** Returns `instant` as HH:mm in `timeZone`. */
+export function toLocalTime(instant: string, timeZone: string): string {
+  return new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  }).format(new Date(instant));
+}

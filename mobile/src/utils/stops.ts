@@ -1,29 +1,54 @@
 import type { CourierOrder, DeliveryAddress } from '@noonplate/contracts';
+import type { RunOrder } from '@/types/courierQueue';
 import { isAwaitingStart, isOutForDelivery } from './deliveryStates';
 
 export interface Stop {
   stopNumber: number;
+  tripNumber: number;
   /** The first order's address. Unit and instructions differ between the orders. */
   address: Omit<DeliveryAddress, 'unit' | 'instructions'>;
-  orders: [CourierOrder, ...CourierOrder[]];
+  orders: [RunOrder, ...RunOrder[]];
 }
 
 export type StopStatus =
   'ready' | 'started' | 'delivered' | 'partial' | 'failed';
 
 /** Returns the stops in route order. */
-export function groupStops(orders: CourierOrder[]): Stop[] {
+export function groupStops(orders: RunOrder[]): Stop[] {
   const stops = new Map<number, Stop>();
   for (const order of orders) {
-    const { stopNumber, address } = order;
+    const { stopNumber, tripNumber, address } = order;
     const stop = stops.get(stopNumber);
     if (stop) {
       stop.orders.push(order);
     } else {
-      stops.set(stopNumber, { stopNumber, address, orders: [order] });
+      stops.set(stopNumber, {
+        stopNumber,
+        tripNumber,
+        address,
+        orders: [order],
+      });
     }
   }
   return [...stops.values()].sort((a, b) => a.stopNumber - b.stopNumber);
+}
+
+/** True for the first open stop of a later trip whose meals are still at the kitchen. */
+export function requiresKitchenReturn(stop: Stop, stops: Stop[]): boolean {
+  const tripStops = stops.filter(
+    ({ tripNumber }) => tripNumber === stop.tripNumber,
+  );
+  const tripOrders = tripStops.flatMap(({ orders }) => orders);
+  return (
+    stops.some(({ tripNumber }) => tripNumber < stop.tripNumber) &&
+    stop === tripStops.find(({ orders }) => orders.some(isAwaitingStart)) &&
+    !tripOrders.some(isOutForDelivery) &&
+    countDelivered(tripOrders) === 0
+  );
+}
+
+export function hasAllergenConflict({ failReason }: CourierOrder): boolean {
+  return failReason === 'allergen_conflict';
 }
 
 export function countDelivered(orders: CourierOrder[]): number {

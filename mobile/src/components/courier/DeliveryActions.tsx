@@ -1,12 +1,12 @@
 import type { CourierOrder } from '@noonplate/contracts';
+import type { CourierFailReason } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { AppButton } from '@/components/forms/AppButton';
-import { useCompleteDelivery, useStartDeliveries } from '@/hooks/useCourierRun';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useCourierQueue } from '@/hooks/useCourierQueue';
 import { usePermissionGuard } from '@/hooks/usePermission';
-import { showErrorToast } from '@/store/toasts';
 import { isAwaitingStart } from '@/utils/deliveryStates';
+import { getFreshPosition } from '@/utils/freshPosition';
 import type { Stop } from '@/utils/stops';
 import { FailDeliverySheet } from './FailDeliverySheet';
 import { PermissionSheet } from './PermissionSheet';
@@ -23,14 +23,25 @@ export function DeliveryActions({
   order,
   onFinished,
 }: DeliveryActionsProps): ReactElement {
-  const isOnline = useIsOnline();
-  const startDeliveries = useStartDeliveries();
-  const completeDelivery = useCompleteDelivery(order.id);
+  const queue = useCourierQueue();
   const [isFailSheetVisible, setIsFailSheetVisible] = useState(false);
-  const unstartedIds = stop.orders.filter(isAwaitingStart).map(({ id }) => id);
+  const unstartedOrders = stop.orders.filter(isAwaitingStart);
   const locationGuard = usePermissionGuard('location', () => {
-    startDeliveries.mutateAsync(unstartedIds).catch(showErrorToast);
+    void queue.enqueueAction(unstartedOrders, { type: 'start' });
   });
+
+  async function markDelivered(): Promise<void> {
+    await queue.enqueueAction([order], {
+      type: 'deliver',
+      position: getFreshPosition(),
+    });
+    onFinished('delivered');
+  }
+
+  async function markFailed(reason: CourierFailReason): Promise<void> {
+    await queue.enqueueAction([order], { type: 'fail', reason });
+    onFinished('failed');
+  }
 
   return (
     <>
@@ -47,37 +58,29 @@ export function DeliveryActions({
       {isAwaitingStart(order) ? (
         <AppButton
           label={
-            unstartedIds.length > 1
-              ? `Start ${unstartedIds.length} deliveries`
+            unstartedOrders.length > 1
+              ? `Start ${unstartedOrders.length} deliveries`
               : 'Start delivery'
           }
-          isLoading={startDeliveries.isPending}
-          isDisabled={!isOnline}
           onPress={locationGuard.runAction}
         />
       ) : (
         <AppButton
           label="Mark delivered"
-          isLoading={completeDelivery.isPending}
-          isDisabled={!isOnline || !order.proofPhotoUrl}
-          onPress={() =>
-            completeDelivery
-              .mutateAsync()
-              .then(() => onFinished('delivered'), showErrorToast)
-          }
+          isDisabled={!order.proofPhotoUrl}
+          onPress={markDelivered}
         />
       )}
       <AppButton
         variant="outline"
         label="Couldn't deliver"
-        isDisabled={!isOnline || completeDelivery.isPending}
         onPress={() => setIsFailSheetVisible(true)}
       />
       <PermissionSheet guard={locationGuard} />
       {isFailSheetVisible && (
         <FailDeliverySheet
           order={order}
-          onFailed={() => onFinished('failed')}
+          onConfirm={markFailed}
           onClose={() => setIsFailSheetVisible(false)}
         />
       )}

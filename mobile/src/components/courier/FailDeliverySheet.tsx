@@ -11,23 +11,20 @@ import { AppButton } from '@/components/forms/AppButton';
 import { ChoiceTile } from '@/components/forms/ChoiceTile';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
-import { useFailDelivery } from '@/hooks/useCourierRun';
-import { showErrorToast } from '@/store/toasts';
 import { sizes, spacing } from '@/theme';
 
 interface FailDeliverySheetProps {
   order: CourierOrder;
-  onFailed: () => void;
+  onConfirm: (reason: CourierFailReason) => Promise<void>;
   onClose: () => void;
 }
 
 /** Both steps render the same ModalSheet instance, so the native modal is presented once. */
 export function FailDeliverySheet({
   order,
-  onFailed,
+  onConfirm,
   onClose,
 }: FailDeliverySheetProps): ReactElement {
-  const failDelivery = useFailDelivery(order.id);
   const [reason, setReason] = useState<CourierFailReason>();
   const [isConfirming, setIsConfirming] = useState(false);
   const sheetProps = {
@@ -41,20 +38,15 @@ export function FailDeliverySheet({
       <ModalSheet
         {...sheetProps}
         title="Mark this delivery as failed?"
-        isDismissible={!failDelivery.isPending}
         footer={
           <>
             <AppButton
               label="Mark as failed"
-              isLoading={failDelivery.isPending}
-              onPress={() =>
-                failDelivery.mutateAsync(reason).then(onFailed, showErrorToast)
-              }
+              onPress={() => onConfirm(reason)}
             />
             <AppButton
               variant="outline"
               label="Go back"
-              isDisabled={failDelivery.isPending}
               onPress={() => setIsConfirming(false)}
             />
           </>

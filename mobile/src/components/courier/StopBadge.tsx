@@ -1,9 +1,14 @@
-import type { CourierOrder } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { ORDER_STATE_LABELS } from '@/constants/orderLabels';
 import type { Tone } from '@/theme';
-import { getStopStatus, type StopStatus } from '@/utils/stops';
+import type { RunOrder } from '@/types/courierQueue';
+import { isInProgress } from '@/utils/deliveryStates';
+import {
+  getStopStatus,
+  hasAllergenConflict,
+  type StopStatus,
+} from '@/utils/stops';
 
 const STATUS_BADGES: Record<StopStatus, { label: string; tone: Tone }> = {
   ready: { label: 'Ready', tone: 'info' },
@@ -13,10 +18,15 @@ const STATUS_BADGES: Record<StopStatus, { label: string; tone: Tone }> = {
   failed: { label: ORDER_STATE_LABELS.failed, tone: 'error' },
 };
 
-export function StopBadge({
-  orders,
-}: {
-  orders: CourierOrder[];
-}): ReactElement {
+export function StopBadge({ orders }: { orders: RunOrder[] }): ReactElement {
+  if (orders.every(hasAllergenConflict)) {
+    return <Badge label="Do not deliver" tone="error" />;
+  }
+  if (
+    !orders.some(isInProgress) &&
+    orders.some(order => order.hasPendingEntries)
+  ) {
+    return <Badge label="Not sent yet" />;
+  }
   return <Badge {...STATUS_BADGES[getStopStatus(orders)]} />;
 }

@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme';
 import { formatLocalTime, formatTimeWindow } from '@/utils/localTime';
 import { getStopStatus, type Stop } from '@/utils/stops';
 import { formatCount } from '@/utils/text';
+import { LateFlag } from './LateFlag';
 import { StopBadge } from './StopBadge';
 
 interface StopCardProps {
@@ -50,6 +51,7 @@ export function StopCard({
         <AppText variant="caption" color="textSecondary">
           {formatSubtitle(stop)}
         </AppText>
+        <LateFlag stop={stop} />
       </View>
       <StopBadge orders={stop.orders} />
     </Card>

@@ -1,18 +1,23 @@
-import type { CourierOrder } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { spacing } from '@/theme';
+import type { RunOrder } from '@/types/courierQueue';
 import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
-import { countDelivered, groupStops } from '@/utils/stops';
-import { formatCount } from '@/utils/text';
+import { formatLocalTime } from '@/utils/localTime';
+import {
+  countDelivered,
+  groupStops,
+  requiresKitchenReturn,
+} from '@/utils/stops';
 import { StopCard } from './StopCard';
+import { TripDivider } from './TripDivider';
 
 interface StopListProps {
-  orders: CourierOrder[];
+  orders: RunOrder[];
   /** Receives the id of one of the stop's orders. */
   onOpenStop: (orderId: string) => void;
 }
@@ -22,6 +27,11 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
   const openStops = stops.filter(stop => stop.orders.some(isInProgress));
   const nextStop =
     openStops.find(stop => stop.orders.some(isOutForDelivery)) ?? openStops[0];
+  const finishTime = orders
+    .filter(isInProgress)
+    .map(order => order.plannedLocalTime)
+    .sort()
+    .pop();
   const sections = [
     { title: 'Next', stops: openStops.filter(stop => stop === nextStop) },
     { title: 'Later', stops: openStops.filter(stop => stop !== nextStop) },
@@ -35,9 +45,9 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
           <AppText variant="heading">
             {countDelivered(orders)} of {orders.length} delivered
           </AppText>
-          {openStops.length > 0 && (
+          {!!finishTime && (
             <AppText color="textSecondary">
-              {formatCount(openStops.length, 'stop')} left
+              Done by {formatLocalTime(finishTime)}
             </AppText>
           )}
         </View>
@@ -60,12 +70,16 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
           title={section.title}
           gap={spacing.sm}>
           {section.stops.map(stop => (
-            <StopCard
-              key={stop.orders[0].id}
-              stop={stop}
-              isNext={stop === nextStop}
-              onPress={() => onOpenStop(stop.orders[0].id)}
-            />
+            <Fragment key={stop.orders[0].id}>
+              {requiresKitchenReturn(stop, stops) && (
+                <TripDivider tripNumber={stop.tripNumber} runOrders={orders} />
+              )}
+              <StopCard
+                stop={stop}
+                isNext={stop === nextStop}
+                onPress={() => onOpenStop(stop.orders[0].id)}
+              />
+            </Fragment>
           ))}
         </TitledSection>
       ))}

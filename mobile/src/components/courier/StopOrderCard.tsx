@@ -1,4 +1,3 @@
-import type { CourierOrder } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -6,12 +5,13 @@ import { Card } from '@/components/base/Card';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
 import { radii, spacing } from '@/theme';
+import type { RunOrder } from '@/types/courierQueue';
 import { isInProgress } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
 import { StopBadge } from './StopBadge';
 
 interface StopOrderCardProps {
-  order: CourierOrder;
+  order: RunOrder;
   /** False for a stop's only order, whose unit is in the heading. */
   isSharedStop: boolean;
   isSelected: boolean;

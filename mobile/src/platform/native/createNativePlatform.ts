@@ -7,6 +7,7 @@ import { CourierMap } from './CourierMap';
 import { createCrashReporter } from './crashReporter';
 import { subscribeToLinks } from './links';
 import { createLocationProvider } from './location';
+import { photoStorage } from './photoStorage';
 import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 
@@ -18,14 +19,16 @@ type NativePlatformOptions = Pick<
 export function createNativePlatform(
   options: NativePlatformOptions,
 ): AppPlatform {
+  const crashReporter = createCrashReporter();
   return {
     ...options,
-    crashReporter: createCrashReporter(),
+    crashReporter,
     tokenStorage,
     cacheStorage: createAsyncStorage('cache'),
     connectivity: createConnectivity(options.apiUrl),
-    location: createLocationProvider(),
+    location: createLocationProvider(crashReporter),
     camera,
+    photoStorage,
     CourierMap,
     TimePicker,
     appendPhoto: (form, fieldName, uri) => {

@@ -13,6 +13,7 @@ import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useSignOut } from '@/hooks/useAuth';
+import { usePendingSummary } from '@/hooks/useCourierQueue';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { MealSettingsSection } from './MealSettingsSection';
@@ -28,6 +29,16 @@ export function AccountScreen(): ReactElement {
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   const isStaff = user.role !== 'customer';
   const hasSchedule = !isStaff && user.onboardingStep === null;
+  const pendingSummary = usePendingSummary();
+
+  function getSignOutMessage(): string {
+    if (pendingSummary) {
+      return `You have ${pendingSummary} not sent yet. If you sign out now, customers and dispatch won't know until you sign in again on this phone.`;
+    }
+    return hasSchedule
+      ? "Signing out doesn't stop your meals. Planned days are still charged and delivered."
+      : "You'll need to sign in again to use Noonplate on this phone.";
+  }
 
   return (
     <ScreenLayout
@@ -86,11 +97,7 @@ export function AccountScreen(): ReactElement {
       <ConfirmSheet
         isVisible={isSignOutVisible}
         title="Sign out?"
-        message={
-          hasSchedule
-            ? "Signing out doesn't stop your meals. Planned days are still charged and delivered."
-            : "You'll need to sign in again to use Noonplate on this phone."
-        }
+        message={getSignOutMessage()}
         confirmLabel="Sign out"
         cancelLabel="Stay signed in"
         isLoading={signOut.isPending}

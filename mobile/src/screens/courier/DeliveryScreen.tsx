@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { DeliveryActions } from '@/components/courier/DeliveryActions';
+import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
 import { ProofPhotoPanel } from '@/components/courier/ProofPhotoPanel';
+import { QueueNotices } from '@/components/courier/QueueNotices';
+import { StopActionTiles } from '@/components/courier/StopActionTiles';
 import { StopHeading } from '@/components/courier/StopHeading';
 import { StopOrderCard } from '@/components/courier/StopOrderCard';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -12,6 +15,7 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ProofPhoto } from '@/components/tracking/ProofPhoto';
+import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
 import { showToast } from '@/store/toasts';
@@ -28,6 +32,7 @@ export function DeliveryScreen({
   route,
 }: CourierScreenProps<'Delivery'>): ReactElement {
   const runQuery = useCourierRun();
+  const offlineMessage = useCourierOfflineMessage();
   const [selectedId, setSelectedId] = useState(route.params.orderId);
   const stops = groupStops(runQuery.data?.items ?? []);
   const stop = stops.find(({ orders }) =>
@@ -59,6 +64,7 @@ export function DeliveryScreen({
           onBack={() => navigation.goBack()}
         />
       }
+      offlineMessage={offlineMessage}
       footer={
         stop &&
         selectedOrder && (
@@ -71,9 +77,16 @@ export function DeliveryScreen({
         )
       }>
       <QueryView query={runQuery}>
-        {() =>
+        {({ items }) =>
           stop ? (
-            <StopHeading stop={stop} />
+            <>
+              <DoNotDeliverAlerts orders={stop.orders} />
+              <QueueNotices runOrders={items} />
+              <StopHeading stop={stop} />
+              {selectedOrder && (
+                <StopActionTiles stop={stop} order={selectedOrder} />
+              )}
+            </>
           ) : (
             <EmptyView
               icon="map-pin"
@@ -108,7 +121,10 @@ export function DeliveryScreen({
             <ProofPhotoPanel
               photoUrl={order.proofPhotoUrl}
               onOpenCamera={() =>
-                navigation.navigate('ProofCamera', { orderId: order.id })
+                navigation.navigate('ProofCamera', {
+                  orderId: order.id,
+                  orderCode: order.code,
+                })
               }
             />
           )}

@@ -4,21 +4,24 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { useUploadProofPhoto } from '@/hooks/useCourierRun';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import {
+  useCourierOfflineMessage,
+  useCourierQueue,
+} from '@/hooks/useCourierQueue';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
 import { usePlatform } from '@/platform/PlatformContext';
 import { showToast } from '@/store/toasts';
 import { colors, spacing } from '@/theme';
-import { getErrorMessage } from '@/utils/errors';
+import { reportUnexpectedError } from '@/utils/errors';
 
 export function ProofCameraScreen({
   navigation,
   route,
 }: CourierScreenProps<'ProofCamera'>): ReactElement {
   const { camera, crashReporter } = usePlatform();
-  const isOnline = useIsOnline();
-  const uploadPhoto = useUploadProofPhoto(route.params.orderId);
+  const queue = useCourierQueue();
+  const offlineMessage = useCourierOfflineMessage();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [photoUri, setPhotoUri] = useState<string>();
 
   function closeScreen(): void {
@@ -36,8 +39,19 @@ export function ProofCameraScreen({
     closeScreen();
   }
 
+  async function savePhoto(uri: string): Promise<void> {
+    const { orderId, orderCode } = route.params;
+    try {
+      await queue.enqueuePhoto({ id: orderId, code: orderCode }, uri);
+      closeScreen();
+    } catch (error) {
+      reportUnexpectedError(crashReporter, error);
+      setHasSaveFailed(true);
+    }
+  }
+
   function discardPhoto(): void {
-    uploadPhoto.reset();
+    setHasSaveFailed(false);
     setPhotoUri(undefined);
   }
 
@@ -59,26 +73,17 @@ export function ProofCameraScreen({
       header={
         <ScreenHeader title="Is the meal easy to spot?" onBack={closeScreen} />
       }
-      offlineMessage="You're offline. Reconnect to save this photo."
+      offlineMessage={offlineMessage}
       footer={
         <>
-          {uploadPhoto.error && (
-            <Notice tone="error" message={getErrorMessage(uploadPhoto.error)} />
+          {hasSaveFailed && (
+            <Notice
+              tone="error"
+              message="We couldn't save the photo. Free up some space on this phone and try again."
+            />
           )}
-          <AppButton
-            label="Use photo"
-            isLoading={uploadPhoto.isPending}
-            isDisabled={!isOnline}
-            onPress={() =>
-              uploadPhoto.mutate(photoUri, { onSuccess: closeScreen })
-            }
-          />
-          <AppButton
-            variant="outline"
-            label="Retake"
-            isDisabled={uploadPhoto.isPending}
-            onPress={discardPhoto}
-          />
+          <AppButton label="Use photo" onPress={() => savePhoto(photoUri)} />
+          <AppButton variant="outline" label="Retake" onPress={discardPhoto} />
         </>
       }>
       <Image

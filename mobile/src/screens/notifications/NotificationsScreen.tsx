@@ -1,4 +1,5 @@
 import type { Notification } from '@noonplate/contracts';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -9,13 +10,13 @@ import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useUnreadCount,
 } from '@/hooks/useNotifications';
-import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { openPath } from '@/store/links';
 import { showErrorToast } from '@/store/toasts';
 import { sizes, spacing } from '@/theme';
@@ -42,9 +43,10 @@ function UnreadSummary({ maxId }: { maxId: string }): ReactElement {
   );
 }
 
-export function NotificationsScreen({
-  navigation,
-}: CustomerScreenProps<'Notifications'>): ReactElement {
+export function NotificationsScreen(): ReactElement {
+  const navigation =
+    useNavigation<NavigationProp<{ NotificationSettings: undefined }>>();
+  const isCustomer = useCurrentUser().data.role === 'customer';
   const query = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
   const newestNotification = query.data?.[0];
@@ -64,11 +66,13 @@ export function NotificationsScreen({
           title="Notifications"
           onBack={() => navigation.goBack()}
           trailing={
-            <IconButton
-              icon="settings"
-              label="Notification settings"
-              onPress={() => navigation.navigate('NotificationSettings')}
-            />
+            isCustomer && (
+              <IconButton
+                icon="settings"
+                label="Notification settings"
+                onPress={() => navigation.navigate('NotificationSettings')}
+              />
+            )
           }
         />
       }>
@@ -88,7 +92,11 @@ export function NotificationsScreen({
           <EmptyView
             icon="bell"
             title="No notifications yet"
-            message="Your morning reminder and every order and delivery update will show up here."
+            message={
+              isCustomer
+                ? 'Your morning reminder and every order and delivery update will show up here.'
+                : 'Changes to your run and allergy alerts will show up here.'
+            }
           />
         }
       />

@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  openApp,
+  saveScreenshot,
+  setDeviceSettings,
+  type TestSession,
+} from './support';
+import {
+  expectProofPhoto,
+  openStop,
+  openTracking,
+  saveScreenshots,
+  startStop,
+  takeProofPhoto,
+} from './support/deliverySteps';
+import { getButton } from './support/locators';
+import { submitSignIn } from './support/onboardingSteps';
+
+const API_URL_PATTERN = '**/api/**';
+const STREET = '77 W 29th St';
+
+const test = base.extend<{
+  /** The only courier on duty, who is therefore assigned every stop. */
+  courier: TestSession;
+}>({
+  courier: async ({ accounts, devApi }, use) => {
+    const courierCount = (await devApi.listAccounts()).filter(
+      ({ role, metro }) => role === 'courier' && metro === 'New York',
+    ).length;
+    for (let index = 1; index < courierCount; index++) {
+      const otherCourier = await accounts.signInAs('courier', index);
+      await otherCourier.put('/courier/duty', { isOnDuty: false });
+    }
+    await use(await accounts.signInAs('courier'));
+  },
+});
+
+async function disconnectNetwork(page: Page) {
+  // Cache writes are throttled.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(sessionStorage).join()))
+    .toContain('["courierRun"]');
+  await page.route(API_URL_PATTERN, route => route.abort());
+  await setDeviceSettings(page, { isAirplaneMode: true });
+}
+
+async function reconnectNetwork(page: Page) {
+  await page.unroute(API_URL_PATTERN);
+  await setDeviceSettings(page, { isAirplaneMode: false });
+}
+
+test('a delivery made offline at 12:05 survives a restart and is recorded once, at 12:05', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+  courier,
+}) => {
+  const referrer = await accounts.createCustomer({
+    cardNumber: '4000056655665556',
+  });
+  const customer = await accounts.createCustomer({
+    referralCode: referrer.user.referralCode,
+    address: { street: STREET },
+  });
+  await clock.advanceTo('09:30');
+  await clock.advanceTo('12:00');
+  const { order } = await customer.get('/today');
+  const { order: nextOrder } = await referrer.get('/today');
+  await page.clock.install();
+  await disconnectNetwork(await openApp(page, courier));
+
+  await openStop(page, courier, order);
+  await startStop(page);
+  await page.clock.fastForward('05:00');
+  await takeProofPhoto(page);
+  await saveScreenshots(page, 'stop-offline');
+  await getButton(page, 'Mark delivered').click();
+  const banner = page.getByText(
+    'Offline. 1 delivery will be sent when you reconnect.',
+  );
+  await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+
+  await page.reload();
+  const stopCard = page.getByRole('button', { name: STREET });
+  await expect(banner).toBeVisible();
+  await expect(stopCard).toContainText('Delivered 12:05 PM');
+  await expect(stopCard).toContainText('Not sent yet');
+  await saveScreenshots(page, 'run-offline');
+  await stopCard.scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'run-not-sent');
+  await openStop(page, courier, nextOrder);
+  await startStop(page);
+  await getButton(page, 'Back').click();
+
+  // The first response is lost after the server has committed, so the request is repeated.
+  const idempotencyKeys: string[] = [];
+  await page.route('**/deliver', async route => {
+    idempotencyKeys.push(route.request().headers()['idempotency-key']);
+    const response = await route.fetch();
+    await (idempotencyKeys.length === 1
+      ? route.abort()
+      : route.fulfill({ response }));
+  });
+  await clock.setTime('12:20');
+  expect((await customer.get('/today')).order.state).toBe('locked');
+  await reconnectNetwork(page);
+  await expect(stopCard).not.toContainText('Not sent yet');
+  await expect(stopCard).toContainText('Delivered 12:05 PM');
+  expect(idempotencyKeys).toEqual([expect.any(String), idempotencyKeys[0]]);
+
+  await clock.advanceTo('12:21');
+  expect((await customer.get('/today')).order).toMatchObject({
+    state: 'delivered',
+    deliveredLocalTime: '12:05',
+  });
+  expect((await referrer.get('/today')).order.state).toBe('out_for_delivery');
+  expect(
+    (await devApi.listMessages()).filter(
+      ({ channel, kind, orderId }) =>
+        channel === 'push' && kind === 'delivered' && orderId === order.id,
+    ),
+  ).toHaveLength(1);
+  const { items } = await referrer.get('/wallet/transactions');
+  expect(items.filter(({ type }) => type === 'coin_earn')).toMatchObject([
+    { coins: 200, coinSource: 'referral' },
+  ]);
+  await openTracking(await openApp(page, customer));
+  await expectProofPhoto(page);
+});
+
+test('a queued delivery of a recalled order is refused, blocks nothing, and stays visible until dismissed', async ({
+  page,
+  accounts,
+  clock,
+  courier,
+}) => {
+  const customer = await accounts.createCustomer({
+    address: { street: STREET },
+  });
+  const nextCustomer = await accounts.createCustomer();
+  await clock.advanceTo('09:30');
+  await clock.advanceTo('12:00');
+  const { order } = await customer.get('/today');
+  await disconnectNetwork(await openApp(page, courier));
+  await customer.put('/preferences', {
+    diets: [],
+    allergens: [],
+    dislikes: [],
+    mealsPerDay: 1,
+    otherAllergies: [order.dish.ingredients[0]],
+    version: (await customer.get('/preferences')).version,
+  });
+  await clock.advanceTo('12:01');
+
+  await openStop(page, courier, order);
+  await startStop(page);
+  await takeProofPhoto(page);
+  await getButton(page, 'Mark delivered').click();
+  await openStop(page, courier, (await nextCustomer.get('/today')).order);
+  await startStop(page);
+  await reconnectNetwork(page);
+
+  const refusal = page
+    .getByRole('alert')
+    .filter({ hasText: `Order ${order.code} wasn't marked delivered` });
+  await expect(refusal).toContainText('recalled for an allergy');
+  await expect
+    .poll(async () => (await nextCustomer.get('/today')).order.state)
+    .toBe('out_for_delivery');
+  await page.reload();
+  await expect(refusal).toContainText('recalled for an allergy');
+  await saveScreenshots(page, 'run-refused');
+  await refusal.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(refusal).toBeHidden();
+
+  await getButton(page, /^Notifications/).click();
+  await saveScreenshot(page, 'courier-notifications');
+  await getButton(page, /Do not deliver order/).click();
+  await expect(page.getByRole('heading', { name: STREET })).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: `Do not deliver ${order.code}` }),
+  ).toBeVisible();
+  await expect(getButton(page, /^Start |Mark delivered/)).toBeHidden();
+  await saveScreenshots(page, 'stop-do-not-deliver');
+});
+
+test('Sign out warns of unsent entries, which survive an expired session', async ({
+  page,
+  accounts,
+  clock,
+  courier,
+}) => {
+  const customer = await accounts.createCustomer();
+  await clock.advanceTo('09:30');
+  const { order } = await customer.get('/today');
+  await disconnectNetwork(await openApp(page, courier));
+  await openStop(page, courier, order);
+  await startStop(page);
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('You have 1 update not sent yet.')).toBeVisible();
+  await saveScreenshot(page, 'sign-out-unsent');
+  await getButton(page, 'Stay signed in').click();
+
+  await courier.post('/auth/signout');
+  await reconnectNetwork(page);
+  await submitSignIn(page, courier.user.email, courier.password);
+  await expect
+    .poll(async () => (await customer.get('/today')).order.state)
+    .toBe('out_for_delivery');
+});

@@ -1,0 +1,70 @@
+import type { CourierOrder } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { ActionTile } from '@/components/base/ActionTile';
+import { useCourierQueue } from '@/hooks/useCourierQueue';
+import { showToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+import { isOutForDelivery } from '@/utils/deliveryStates';
+import { getDirectionsUrl } from '@/utils/directions';
+import type { Stop } from '@/utils/stops';
+
+interface StopActionTilesProps {
+  stop: Stop;
+  order: CourierOrder;
+}
+
+function openExternalUrl(url: string, errorMessage: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast({ tone: 'error', message: errorMessage }),
+  );
+}
+
+/** Call applies to `order`; the arrival applies to every started order of `stop`. */
+export function StopActionTiles({
+  stop,
+  order: { customerPhone },
+}: StopActionTilesProps): ReactElement {
+  const queue = useCourierQueue();
+  const startedOrders = stop.orders.filter(isOutForDelivery);
+  const unnotifiedOrders = startedOrders.filter(order => !order.hasArrived);
+  const hasArrived = startedOrders.length > 0 && unnotifiedOrders.length === 0;
+
+  return (
+    <View style={styles.row}>
+      <ActionTile
+        icon="navigation"
+        label="Navigate"
+        onPress={() =>
+          openExternalUrl(
+            getDirectionsUrl(stop.address),
+            "We couldn't open a maps app on this phone.",
+          )
+        }
+      />
+      <ActionTile
+        icon={customerPhone ? 'phone' : 'phone-off'}
+        label={customerPhone ? 'Call' : 'No phone'}
+        isDisabled={!customerPhone}
+        onPress={() =>
+          openExternalUrl(
+            `tel:${customerPhone}`,
+            "We couldn't start a call on this phone.",
+          )
+        }
+      />
+      <ActionTile
+        icon={hasArrived ? 'check' : 'bell'}
+        label={hasArrived ? 'Arrived' : "I'm here"}
+        isDisabled={unnotifiedOrders.length === 0}
+        onPress={() =>
+          void queue.enqueueAction(unnotifiedOrders, { type: 'arrive' })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,97 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { usePlatform } from '@/platform/PlatformContext';
+import { CourierQueue } from '@/services/CourierQueue';
+import { sendQueueEntry } from '@/services/courierService';
+import { appStore } from '@/store/appStore';
+import { isDeviceOnlineAtom, isOnlineAtom } from '@/store/connectivity';
+import { pendingEntriesAtom, queueEntriesAtom } from '@/store/courierQueue';
+import { sessionAtom, sessionEndReasonAtom } from '@/store/session';
+import { showToast } from '@/store/toasts';
+import { reportUnexpectedError } from '@/utils/errors';
+import { formatEntryCounts } from '@/utils/queueEntries';
+import { cacheRunOrder, invalidateRun } from './useCourierRun';
+import { useCurrentUser } from './useCurrentUser';
+
+export const CourierQueueContext = createContext<CourierQueue | null>(null);
+
+export function useCourierQueue(): CourierQueue {
+  const queue = useContext(CourierQueueContext);
+  if (!queue) {
+    throw new Error('useCourierQueue requires a CourierQueueContext value');
+  }
+  return queue;
+}
+
+/** Runs the signed-in courier's queue while mounted. Null until its entries are restored. */
+export function useOpenCourierQueue(): CourierQueue | null {
+  const platform = usePlatform();
+  const queryClient = useQueryClient();
+  const userId = useCurrentUser().data.id;
+  const [restoredQueue, setRestoredQueue] = useState<CourierQueue | null>(null);
+  const [restoreError, setRestoreError] = useState<Error>();
+
+  useEffect(() => {
+    const { cacheStorage, photoStorage, crashReporter } = platform;
+    const queue = new CourierQueue({
+      userId,
+      cacheStorage,
+      photoStorage,
+      sendEntry: entry =>
+        sendQueueEntry(platform, entry)
+          .then(order => cacheRunOrder(queryClient, order))
+          .finally(() => invalidateRun(queryClient)),
+      onChange: entries => appStore.set(queueEntriesAtom, entries),
+      onError: error => reportUnexpectedError(crashReporter, error),
+      onWriteError: error => {
+        reportUnexpectedError(crashReporter, error);
+        showToast({
+          tone: 'error',
+          message:
+            "We couldn't save that on this phone. Keep Noonplate open until it's sent.",
+        });
+      },
+    });
+    const syncOnline = (): void => queue.setOnline(appStore.get(isOnlineAtom));
+    const subscriptions = [
+      appStore.sub(isOnlineAtom, syncOnline),
+      appStore.sub(isDeviceOnlineAtom, () => {
+        syncOnline();
+        queue.retryEntries();
+      }),
+    ];
+    syncOnline();
+    queue.restoreEntries().then(() => setRestoredQueue(queue), setRestoreError);
+
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      queue.close();
+      appStore.set(queueEntriesAtom, []);
+      if (
+        !appStore.get(sessionAtom) &&
+        appStore.get(sessionEndReasonAtom) === 'account_deleted'
+      ) {
+        void queue.clearEntries();
+      }
+    };
+  }, [platform, queryClient, userId]);
+
+  // Continuing with an empty queue would overwrite the stored entries.
+  if (restoreError) {
+    throw restoreError;
+  }
+  return restoredQueue;
+}
+
+/** Such as "1 delivery". Empty when nothing is pending. */
+export function usePendingSummary(): string {
+  return formatEntryCounts(useAtomValue(pendingEntriesAtom));
+}
+
+export function useCourierOfflineMessage(): string {
+  const pendingSummary = usePendingSummary();
+  return pendingSummary
+    ? `Offline. ${pendingSummary} will be sent when you reconnect.`
+    : 'Offline. You can keep delivering.';
+}
