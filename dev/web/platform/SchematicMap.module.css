@@ -11,10 +11,9 @@
   position: absolute;
   inset: -100%;
   background-image:
-    linear-gradient(white 7px, transparent 7px),
-    linear-gradient(90deg, white 9px, transparent 9px);
-  background-size: 84px 62px;
-  transition: background-position 2s ease-in-out;
+    linear-gradient(transparent 43%, white 45% 55%, transparent 57%),
+    linear-gradient(90deg, transparent 43.5%, white 45% 55%, transparent 56.5%);
+  transition: background-position 4s ease-in-out;
 }
 
 .halo {
@@ -26,7 +25,7 @@
   border-radius: 50%;
   background: color-mix(in srgb, var(--brand) 18%, transparent);
   transition:
-    translate 2s ease-in-out,
+    translate 4s ease-in-out,
     width 0.4s,
     height 0.4s;
 }

@@ -1,34 +1,32 @@
 import { Feather } from '@react-native-vector-icons/feather/static';
 import { type ReactElement, useState } from 'react';
-import type { Coordinates, CourierMapProps } from '@/platform/types';
-import { computeOffsetMeters } from './projection';
+import type { CourierMapProps } from '@/platform/types';
 import styles from './SchematicMap.module.css';
+import { BLOCK_METERS, GRID_ANGLE_DEGREES, toGridPoint } from './streetGrid';
 
-const METERS_PER_PIXEL = 4;
-const RECENTER_DISTANCE_PIXELS = 90;
-const GRID_ANGLE_DEGREES = 20;
-
-function projectToPixels(origin: Coordinates, position: Coordinates): DOMPoint {
-  const { east, north } = computeOffsetMeters(origin, position);
-  return new DOMPoint(east / METERS_PER_PIXEL, -north / METERS_PER_PIXEL);
-}
+const METERS_PER_PIXEL = 2;
+const RECENTER_DISTANCE_PIXELS = 60;
+const BLOCK_WIDTH_PIXELS = BLOCK_METERS.x / METERS_PER_PIXEL;
+const BLOCK_HEIGHT_PIXELS = BLOCK_METERS.y / METERS_PER_PIXEL;
+const GRID_TO_PIXELS = new DOMMatrix()
+  .rotate(GRID_ANGLE_DEGREES)
+  .scale(BLOCK_WIDTH_PIXELS, BLOCK_HEIGHT_PIXELS);
 
 /** A street grid, north up, that pans when the marker nears the edge. */
 export function SchematicMap({
   position,
   isApproximate,
 }: CourierMapProps): ReactElement {
-  const [gridOrigin] = useState(position);
-  const [center, setCenter] = useState(position);
+  const point = toGridPoint(position);
+  const [center, setCenter] = useState(point);
 
-  const markerOffset = projectToPixels(center, position);
+  const markerOffset = GRID_TO_PIXELS.transformPoint({
+    x: point.x - center.x,
+    y: point.y - center.y,
+  });
   if (Math.hypot(markerOffset.x, markerOffset.y) > RECENTER_DISTANCE_PIXELS) {
-    setCenter(position);
+    setCenter(point);
   }
-  // backgroundPosition is relative to the rotated axes of the grid.
-  const gridOffset = new DOMMatrix()
-    .rotate(-GRID_ANGLE_DEGREES)
-    .transformPoint(projectToPixels(center, gridOrigin));
 
   return (
     <div className={styles.map}>
@@ -36,7 +34,8 @@ export function SchematicMap({
         className={styles.grid}
         style={{
           rotate: `${GRID_ANGLE_DEGREES}deg`,
-          backgroundPosition: `${gridOffset.x}px ${gridOffset.y}px`,
+          backgroundSize: `${BLOCK_WIDTH_PIXELS}px ${BLOCK_HEIGHT_PIXELS}px`,
+          backgroundPosition: `calc(50% - ${center.x * BLOCK_WIDTH_PIXELS}px) calc(50% - ${center.y * BLOCK_HEIGHT_PIXELS}px)`,
         }}
       />
       <div

@@ -1,25 +1,28 @@
 import axios from 'axios';
 import type { CourierRun } from '@noonplate/contracts';
-import type {
-  Coordinates,
-  DevicePosition,
-  Unsubscribe,
-} from '@/platform/types';
+import type { DevicePosition, Unsubscribe } from '@/platform/types';
+import { isOutForDelivery } from '@/utils/deliveryStates';
 import { startPolling } from '../../client/startPolling';
 import { API_URL } from '../apiUrl';
-import { computeOffsetMeters } from './projection';
 import { tokenStorage } from './storage';
+import {
+  BLOCK_METERS,
+  type GridPoint,
+  toCoordinates,
+  toGridPoint,
+} from './streetGrid';
 
-const STEP_INTERVAL_MS = 3_000;
-const STEP_METERS = 24;
+const FIX_INTERVAL_MS = 1_500;
+const METERS_PER_SECOND = 7;
 const ACCURACY_METERS = 10;
-/** The drive starts about 800 m southwest of the first stop. */
-const START_OFFSET_DEGREES = 0.006;
+/** The drive starts this far from the first stop on both axes, about 3 minutes away. */
+const START_OFFSET_BLOCKS = 4;
 
 // Module state: a new subscription continues from the last position.
-let position: Coordinates | undefined;
+let position: GridPoint | undefined;
 
-async function fetchNextStop(): Promise<Coordinates | undefined> {
+/** Resolves to the intersection nearest to the first started stop. */
+async function fetchDestination(): Promise<GridPoint | undefined> {
   const token = await tokenStorage.readToken();
   if (!token) {
     return undefined;
@@ -27,42 +30,72 @@ async function fetchNextStop(): Promise<Coordinates | undefined> {
   const { data: run } = await axios.get<CourierRun>(`${API_URL}/courier/run`, {
     headers: { Authorization: `Bearer ${token}` },
   });
-  const nextOrder =
-    run.items.find(({ state }) => state === 'out_for_delivery') ??
-    run.items.find(({ state }) => state === 'locked' || state === 'preparing');
-  return nextOrder?.address;
+  const order = run.items.find(isOutForDelivery);
+  const point = order && toGridPoint(order.address);
+  return point && { x: Math.round(point.x), y: Math.round(point.y) };
 }
 
+/** Follows the streets for `distanceMeters`, and turns only at intersections. */
 function computeNextPosition(
-  current: Coordinates | undefined,
-  stop: Coordinates,
-): Coordinates {
-  if (!current) {
-    return {
-      lat: stop.lat - START_OFFSET_DEGREES,
-      lng: stop.lng - START_OFFSET_DEGREES,
-    };
+  current: GridPoint,
+  destination: GridPoint,
+  distanceMeters: number,
+): GridPoint {
+  const axis =
+    Number.isInteger(current.y) && current.x !== destination.x ? 'x' : 'y';
+  const legBlocks = destination[axis] - current[axis];
+  const legMeters = Math.abs(legBlocks) * BLOCK_METERS[axis];
+  if (legMeters === 0) {
+    return current;
   }
-  const { east, north } = computeOffsetMeters(current, stop);
-  const fraction = Math.min(1, STEP_METERS / Math.hypot(east, north));
-  return {
-    lat: current.lat + (stop.lat - current.lat) * fraction,
-    lng: current.lng + (stop.lng - current.lng) * fraction,
-  };
+  return distanceMeters < legMeters
+    ? {
+        ...current,
+        [axis]: current[axis] + (legBlocks * distanceMeters) / legMeters,
+      }
+    : computeNextPosition(
+        { ...current, [axis]: destination[axis] },
+        destination,
+        distanceMeters - legMeters,
+      );
 }
 
-/** Drives toward the next stop of the signed-in courier's run. */
+/** Drives along the schematic map's streets toward the signed-in courier's next stop. */
 export function watchSimulatedPosition(
   listener: (position: DevicePosition) => void,
 ): Unsubscribe {
   let isSubscribed = true;
+  let destination: GridPoint | undefined;
+  let lastFixTimeMs = Date.now();
+
+  function emitFix(target: GridPoint): void {
+    const deviceTimeMs = Date.now();
+    position = computeNextPosition(
+      position ?? {
+        x: target.x - START_OFFSET_BLOCKS,
+        y: target.y + START_OFFSET_BLOCKS,
+      },
+      target,
+      (METERS_PER_SECOND * (deviceTimeMs - lastFixTimeMs)) / 1_000,
+    );
+    lastFixTimeMs = deviceTimeMs;
+    listener({
+      ...toCoordinates(position),
+      accuracyMeters: ACCURACY_METERS,
+      deviceTimeMs,
+    });
+  }
+
   const stopPolling = startPolling(async () => {
-    const stop = await fetchNextStop();
-    if (stop && isSubscribed) {
-      position = computeNextPosition(position, stop);
-      listener({ ...position, accuracyMeters: ACCURACY_METERS });
+    try {
+      destination = await fetchDestination();
+    } finally {
+      // Like GPS, the drive continues without a network.
+      if (destination && isSubscribed) {
+        emitFix(destination);
+      }
     }
-  }, STEP_INTERVAL_MS);
+  }, FIX_INTERVAL_MS);
   return () => {
     isSubscribed = false;
     stopPolling();

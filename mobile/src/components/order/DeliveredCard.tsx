@@ -25,7 +25,7 @@ export function DeliveredCard({
     <Card padding="compact" style={styles.card}>
       <AppPressable onPress={onOpenTracking} style={styles.delivery}>
         <DishPhoto
-          url={order.proofPhotoUrl}
+          url={order.proofThumbnailUrl}
           placeholderIcon="camera"
           style={styles.photo}
         />

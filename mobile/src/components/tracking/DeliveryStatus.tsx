@@ -29,8 +29,15 @@ interface StatusText {
 
 function getStatusText(
   { address, date, failReason }: Order,
-  { state, eta, stopsAhead, timeline }: Tracking,
+  { state, eta, stopsAhead, hasCourierArrived, timeline }: Tracking,
 ): StatusText {
+  if (hasCourierArrived) {
+    return {
+      label: 'Arriving now',
+      title: 'Your courier is here',
+      detail: formatStreetLine(address),
+    };
+  }
   if (eta) {
     return {
       label: 'Arriving',
@@ -57,6 +64,21 @@ function getStatusText(
   };
 }
 
+function getPositionNote(
+  { courierPosition, hasCourierArrived }: Tracking,
+  isLive: boolean,
+): string | null {
+  if (!courierPosition || hasCourierArrived) {
+    return null;
+  }
+  if (!isLive) {
+    return "This is your courier's last known location, so the time may change.";
+  }
+  return courierPosition.isApproximate
+    ? "You'll see the exact location when your stop is next."
+    : null;
+}
+
 export function DeliveryStatus({
   order,
   tracking,
@@ -65,10 +87,11 @@ export function DeliveryStatus({
   const { label, title, detail } = getStatusText(order, tracking);
   const isLive =
     useIsOnline() && !hasRefetchFailed && !tracking.isLocationDelayed;
+  const positionNote = getPositionNote(tracking, isLive);
 
   return (
     <>
-      <View style={styles.status}>
+      <View aria-live="polite" style={styles.status}>
         <View style={styles.labelRow}>
           <AppText color="textSecondary">{label}</AppText>
           {isOutForDelivery(tracking) ? (
@@ -84,6 +107,11 @@ export function DeliveryStatus({
           {title}
         </AppText>
         {!!detail && <AppText color="textSecondary">{detail}</AppText>}
+        {!!positionNote && (
+          <AppText variant="caption" color="textSecondary">
+            {positionNote}
+          </AppText>
+        )}
       </View>
       {order.refundedCents > 0 && (
         <Notice

@@ -1,14 +1,21 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, {
+  Circle,
+  type LatLng,
+  Marker,
+  PROVIDER_GOOGLE,
+} from 'react-native-maps';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { colors, radii, spacing } from '@/theme';
 import type { CourierMapProps } from '../types';
 import { buildSettings } from './buildSettings';
+import { useAnimatedCoordinate } from './useAnimatedCoordinate';
 
 const INITIAL_ZOOM = 15;
 const APPROXIMATE_RADIUS_METERS = 300;
+const MOVE_DURATION_MS = 4_000;
 const MARKER_SIZE = 44;
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 /** The brand color at 20% opacity. */
@@ -21,6 +28,34 @@ function TruckMarker(): ReactElement {
         <Icon name="truck" color="white" />
       </View>
     </View>
+  );
+}
+
+function CourierOverlay({
+  target,
+  isApproximate,
+}: {
+  target: LatLng;
+  isApproximate: boolean;
+}): ReactElement {
+  const center = useAnimatedCoordinate(target, MOVE_DURATION_MS);
+  return (
+    <>
+      {isApproximate && (
+        <Circle
+          center={center}
+          radius={APPROXIMATE_RADIUS_METERS}
+          fillColor={RADIUS_FILL_COLOR}
+          strokeColor={RADIUS_FILL_COLOR}
+        />
+      )}
+      <Marker
+        accessibilityLabel="Your courier"
+        coordinate={center}
+        anchor={MARKER_ANCHOR}>
+        <TruckMarker />
+      </Marker>
+    </>
   );
 }
 
@@ -48,20 +83,7 @@ function GoogleCourierMap({
       toolbarEnabled={false}
       onMapReady={() => setIsReady(true)}
       style={styles.map}>
-      {isApproximate && (
-        <Circle
-          center={center}
-          radius={APPROXIMATE_RADIUS_METERS}
-          fillColor={RADIUS_FILL_COLOR}
-          strokeColor={RADIUS_FILL_COLOR}
-        />
-      )}
-      <Marker
-        accessibilityLabel="Your courier"
-        coordinate={center}
-        anchor={MARKER_ANCHOR}>
-        <TruckMarker />
-      </Marker>
+      <CourierOverlay target={center} isApproximate={isApproximate} />
     </MapView>
   );
 }
