@@ -72,10 +72,10 @@ function getPositionNote(
     return null;
   }
   if (!isLive) {
-    return "This is your courier's last known location, so the time may change.";
+    return 'Last known location. The time may change.';
   }
   return courierPosition.isApproximate
-    ? "You'll see the exact location when your stop is next."
+    ? 'Approximate location until your stop is next.'
     : null;
 }
 
