@@ -1,4 +1,9 @@
 import { expect, test } from 'vitest';
+import { lockDueOrders } from '../src/modules/billing/lockDueOrders';
+import { settlePendingPayments } from '../src/modules/billing/settlePendingPayments';
+import { dispatchOrders } from '../src/modules/deliveries/dispatchOrders';
+import { leaseOrderAttempts } from '../src/modules/payments/attemptRepository';
+import { toLocalTime } from '../src/utils/time';
 import {
   addMenuDish,
   createDispatchedOrder,
@@ -11,10 +16,13 @@ import {
   expectSuccess,
   getTodayOrder,
   LOS_ANGELES,
+  NEW_YORK,
   runJobs,
   runJobsAt,
   setGatewayFailureMode,
+  setLocalTime,
   setUpTestServer,
+  startTestDelivery,
 } from './support';
 
 const server = setUpTestServer();
@@ -24,19 +32,65 @@ async function listStops(courier) {
   return items.map(order => [order.stopNumber, order.userId]);
 }
 
+function listDeliveries() {
+  return server.database
+    .selectFrom('deliveries')
+    .selectAll()
+    .orderBy('plannedAt')
+    .orderBy('orderId')
+    .execute();
+}
+
+/** Returns `[tripNumber, stopNumber, plannedAt]` for each order. */
+async function listPlannedVisits() {
+  return (await listDeliveries()).map(
+    ({ tripNumber, stopNumber, plannedAt }) => [
+      tripNumber,
+      stopNumber,
+      toLocalTime(plannedAt, NEW_YORK.timezone),
+    ],
+  );
+}
+
+async function listNotifiedCourierIds() {
+  const rows = await server.database
+    .selectFrom('notifications')
+    .select('userId')
+    .where('kind', '=', 'run_updated')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+function setBagCapacity(bagCapacity) {
+  return server.database.updateTable('couriers').set({ bagCapacity }).execute();
+}
+
+/** Dispatches one of two orders at one address. The other is paid at the next retry. */
+async function dispatchWithUnknownPayment() {
+  const kitchen = await createTestKitchen(server);
+  const [walletCustomer] = await createTestCustomers(server, 2, {
+    address: { street: '1 Main St' },
+  });
+  await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
+  await setGatewayFailureMode(server, 'timeout_before_charge');
+  await runJobsAt(server, '09:30');
+  await setGatewayFailureMode(server, 'none');
+  return kitchen;
+}
+
 test('a run is in window order, and orders at one street address share a stop', async () => {
   const { courier } = await createTestKitchen(server);
   const evening = await createTestCustomer(server, {
     address: { windowStart: '18:00', windowEnd: '19:00' },
   });
   const noon = await createTestCustomer(server, {
-    address: { street: '5 Park Ave' },
+    address: { street: '350 Fifth Avenue' },
   });
   const morning = await createTestCustomer(server, {
     address: { windowStart: '11:00', windowEnd: '12:00' },
   });
   const noonNeighbor = await createTestCustomer(server, {
-    address: { street: '5 PARK AVE.', unit: '2B' },
+    address: { street: '350 5th Ave.', unit: '2B' },
   });
   await runJobsAt(server, '09:30');
   expect(await listStops(courier)).toEqual([
@@ -65,7 +119,7 @@ test('an order that is paid later is inserted by its window', async () => {
   ]);
 });
 
-test('stops are divided evenly among the on-duty couriers of the metro', async () => {
+test('stops that one courier cannot reach in time are shared with the on-duty couriers of the metro', async () => {
   const { metro, courier } = await createTestKitchen(server);
   const couriers = [
     courier,
@@ -73,11 +127,15 @@ test('stops are divided evenly among the on-duty couriers of the metro', async (
     await createTestStaff(server, 'courier', metro, { isOnDuty: false }),
     (await createTestKitchen(server, { location: LOS_ANGELES })).courier,
   ];
-  await createTestCustomers(server, 6);
+  await createTestCustomers(server, 30);
   await runJobsAt(server, '09:30');
   expect(
     (await Promise.all(couriers.map(listStops))).map(stops => stops.length),
-  ).toEqual([3, 3, 0, 0]);
+  ).toEqual([15, 15, 0, 0]);
+  expect((await listPlannedVisits()).at(-1)).toEqual([1, 15, '12:56']);
+  expect((await listNotifiedCourierIds()).sort()).toEqual(
+    [couriers[0].id, couriers[1].id].sort(),
+  );
 });
 
 test('a paid order stays unassigned until a courier is on duty', async () => {
@@ -105,4 +163,102 @@ test("a run omits the customer's payment split and rating", async () => {
     'rating',
   ])
     expect(items[0]).not.toHaveProperty(field);
+});
+
+test('orders above the bag capacity go on a second trip, also at one address', async () => {
+  await createTestKitchen(server);
+  await setBagCapacity(2);
+  await createTestCustomers(server, 4, { address: { street: '1 Main St' } });
+  await runJobsAt(server, '09:30');
+  expect(await listPlannedVisits()).toEqual([
+    [1, 1, '12:00'],
+    [1, 1, '12:00'],
+    [2, 2, '12:10'],
+    [2, 2, '12:10'],
+  ]);
+});
+
+test('orders at one address share a stop in the overlap of their windows', async () => {
+  await createTestKitchen(server);
+  await createTestCustomers(server, 1);
+  await createTestCustomers(server, 1, {
+    address: { windowStart: '12:30', windowEnd: '14:00' },
+  });
+  await runJobsAt(server, '09:30');
+  expect(await listPlannedVisits()).toEqual([
+    [1, 1, '12:30'],
+    [1, 1, '12:30'],
+  ]);
+});
+
+test('an order whose window has ended is still assigned', async () => {
+  const metro = await createTestMetro(server);
+  await addMenuDish(server, metro);
+  await createTestCustomers(server, 1);
+  await runJobsAt(server, '09:30');
+  await createTestStaff(server, 'courier', metro);
+  await runJobsAt(server, '14:00');
+  expect(await listPlannedVisits()).toEqual([[1, 1, '14:01']]);
+});
+
+test('an order that is paid later joins the unstarted stop at its address', async () => {
+  const { metro, courier } = await dispatchWithUnknownPayment();
+  await createTestStaff(server, 'courier', metro);
+  await runJobsAt(server, '09:35');
+  expect(await listPlannedVisits()).toEqual([
+    [1, 1, '12:00'],
+    [1, 1, '12:00'],
+  ]);
+  expect(await listNotifiedCourierIds()).toEqual([courier.id, courier.id]);
+});
+
+test('an order that is paid later never joins a trip that has left the kitchen', async () => {
+  const { courier } = await dispatchWithUnknownPayment();
+  const [startedDelivery] = await listDeliveries();
+  await startTestDelivery(courier, startedDelivery.orderId);
+  await runJobsAt(server, '09:35');
+  expect((await listDeliveries())[0]).toEqual(startedDelivery);
+  expect((await listPlannedVisits())[1]).toEqual([2, 2, '12:10']);
+});
+
+test.each([
+  ['unsent', () => Promise.resolve()],
+  [
+    'in flight',
+    () => leaseOrderAttempts(server.database, server.clock.now(), 10),
+  ],
+])(
+  'dispatchOrders waits while a first charge is %s',
+  async (_, prepareAttempt) => {
+    await createTestKitchen(server);
+    const [walletCustomer] = await createTestCustomers(server, 2);
+    await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
+    setLocalTime(server, '09:30');
+    await lockDueOrders(server.context);
+    await prepareAttempt();
+    expect(await dispatchOrders(server.context)).toBe(0);
+    await runJobsAt(server, '09:33');
+    expect(await listDeliveries()).toHaveLength(2);
+  },
+);
+
+test('concurrent workers assign each order once and notify once', async () => {
+  const { courier } = await createTestKitchen(server);
+  await createTestCustomers(server, 5);
+  setLocalTime(server, '09:30');
+  await lockDueOrders(server.context);
+  await settlePendingPayments(server.context);
+  const counts = await Promise.all(
+    [1, 2, 3].map(() => dispatchOrders(server.context)),
+  );
+  expect(counts.sort()).toEqual([0, 0, 5]);
+  expect(await listNotifiedCourierIds()).toEqual([courier.id]);
+});
+
+test('the orders of a courier who goes off duty are reassigned', async () => {
+  const { metro, courier, customer } = await createDispatchedOrder(server);
+  const otherCourier = await createTestStaff(server, 'courier', metro);
+  await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
+  await runJobs(server);
+  expect(await listStops(otherCourier)).toEqual([[1, customer.id]]);
 });

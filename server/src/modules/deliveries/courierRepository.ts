@@ -1,7 +1,6 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { CourierPings, Couriers } from '../../database/tables';
-import type { Transaction } from '../../database/transaction';
 
 export type CourierPing = Selectable<CourierPings>;
 
@@ -10,21 +9,6 @@ export async function insertCourier(
   courier: Insertable<Couriers>,
 ): Promise<void> {
   await database.insertInto('couriers').values(courier).execute();
-}
-
-/** These rows are the lock of a metro's dispatch. */
-export async function lockOnDutyCourierIds(
-  transaction: Transaction,
-  metroId: string,
-): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('couriers')
-    .select('userId')
-    .where('metroId', '=', metroId)
-    .where('isOnDuty', '=', true)
-    .forUpdate()
-    .execute();
-  return rows.map(row => row.userId);
 }
 
 export async function insertPing(

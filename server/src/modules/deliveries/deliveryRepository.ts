@@ -1,5 +1,5 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
-import { insertRows, updateRows } from '../../database/batchWrites';
+import type { Selectable, Updateable } from 'kysely';
+import { updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
@@ -10,43 +10,6 @@ import {
   type OrderView,
   selectOrderViews,
 } from '../orders/orderViewRepository';
-
-export interface MetroDate {
-  metroId: string;
-  date: string;
-}
-
-/** Lists the metro days that have a paid, unassigned order and a courier on duty. */
-export function listDispatchableDays(database: Database): Promise<MetroDate[]> {
-  return database
-    .selectFrom('orders')
-    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
-    .select(['orders.metroId', 'orders.date'])
-    .distinct()
-    .where('state', 'in', ['locked', 'preparing'])
-    .where('paymentStatus', '=', 'paid')
-    .where('deliveries.orderId', 'is', null)
-    .where(
-      'orders.metroId',
-      'in',
-      database
-        .selectFrom('couriers')
-        .select('couriers.metroId')
-        .where('isOnDuty', '=', true),
-    )
-    .execute();
-}
-
-export function listPaidOrders(
-  database: Database,
-  { metroId, date }: MetroDate,
-): Promise<OrderView[]> {
-  return selectOrderViews(database)
-    .where('orders.metroId', '=', metroId)
-    .where('orders.date', '=', date)
-    .where('paymentStatus', '=', 'paid')
-    .execute();
-}
 
 type Assignment = Pick<
   Selectable<Deliveries>,
@@ -121,13 +84,6 @@ export async function deleteDeliveries(
     .where('orderId', 'in', toIdList(orderIds))
     .where('courierId', '=', courierId)
     .execute();
-}
-
-export function insertDeliveries(
-  transaction: Transaction,
-  deliveries: Insertable<Deliveries>[],
-): Promise<void> {
-  return insertRows(transaction, 'deliveries', deliveries);
 }
 
 export function updateDeliveries(

@@ -1,59 +1,172 @@
-import { partition } from 'es-toolkit';
+import { subMinutes } from 'date-fns';
+import { isEqual } from 'es-toolkit';
+import pluralize from 'pluralize';
 import type { AppContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { getRequired, indexBy } from '../../utils/collections';
-import { assignStops } from './assignStops';
-import { lockOnDutyCourierIds } from './courierRepository';
+import { indexBy } from '../../utils/collections';
+import { getMetro } from '../metros/metroRepository';
 import {
+  enqueueNotifications,
+  type NewNotification,
+} from '../notifications/enqueue';
+import { lockOrders } from '../orders/orderRepository';
+import { computeChargeRetryTime } from '../payments/chargeTiming';
+import { updateDeliveries } from './deliveryRepository';
+import {
+  type DispatchOrder,
+  findPendingAttempt,
+  hasOrderAwaitingLock,
   insertDeliveries,
   listDispatchableDays,
+  listOnDutyCouriers,
   listPaidOrders,
+  lockMetroCouriers,
   type MetroDate,
-  updateDeliveries,
-} from './deliveryRepository';
+} from './dispatchRepository';
+import { planDispatch, type RunPlan } from './planDispatch';
+import { runInTimeSlices } from './routing/runInTimeSlices';
 
-async function dispatchDay(
+// A leased attempt older than this counts as a retry, which dispatch does not wait for.
+const FIRST_CHARGE_TIMEOUT_MINUTES = 2;
+
+async function isCutoffInProgress(
+  database: Database,
+  day: MetroDate,
+  now: Date,
+): Promise<boolean> {
+  if (await hasOrderAwaitingLock(database, day, now)) return true;
+  const attempt = await findPendingAttempt(
+    database,
+    day,
+    subMinutes(now, FIRST_CHARGE_TIMEOUT_MINUTES),
+  );
+  if (!attempt?.dueAt) return false;
+  const isUnsent = isEqual(attempt.dueAt, attempt.createdAt);
+  // Only a lease moves `dueAt` beyond the retry time.
+  const isLeased = attempt.dueAt > computeChargeRetryTime(attempt, now);
+  return isUnsent || isLeased;
+}
+
+/** Locks the rows that `plans` depend on, and returns whether they still match `inputOrders`. */
+async function validatePlans(
   transaction: Transaction,
   day: MetroDate,
-): Promise<number> {
-  const courierIds = await lockOnDutyCourierIds(transaction, day.metroId);
-  const orders = (await listPaidOrders(transaction, day)).filter(
-    order => order.courierId !== null || order.state !== 'failed',
+  plans: RunPlan[],
+  inputOrders: DispatchOrder[],
+): Promise<boolean> {
+  const plannedOrders = plans.flatMap(plan =>
+    plan.assignments.map(({ order }) => order),
   );
-  const ordersById = indexBy(orders, order => order.id);
-  const changedAssignments = assignStops(orders, courierIds).filter(
-    ({ orderId, stopNumber }) =>
-      getRequired(ordersById, orderId).stopNumber !== stopNumber,
-  );
-  const [additions, moves] = partition(
-    changedAssignments,
-    ({ orderId }) => getRequired(ordersById, orderId).courierId === null,
-  );
-  await insertDeliveries(
+  await lockMetroCouriers(transaction, day.metroId);
+  await lockOrders(
     transaction,
-    additions.map(assignment => ({
-      ...assignment,
-      date: day.date,
-      tripNumber: 1,
-      plannedAt: getRequired(ordersById, assignment.orderId).cutoffAt,
-    })),
+    plannedOrders.map(order => order.id),
   );
+  const couriersById = indexBy(
+    await listOnDutyCouriers(transaction, day.metroId),
+    courier => courier.userId,
+  );
+  const currentOrders = await listPaidOrders(transaction, day);
+  const currentOrdersById = indexBy(currentOrders, order => order.id);
+  const courierIds = new Set<string | null>(
+    plans.map(plan => plan.courier.userId),
+  );
+  const listRunEntries = (orders: DispatchOrder[]): unknown[] =>
+    orders
+      .filter(order => courierIds.has(order.courierId))
+      .map(order => [
+        order.id,
+        order.courierId,
+        order.tripNumber,
+        order.stopNumber,
+      ]);
+  return (
+    plans.every(({ courier }) =>
+      isEqual(courier, couriersById.get(courier.userId)),
+    ) &&
+    isEqual(listRunEntries(inputOrders), listRunEntries(currentOrders)) &&
+    plannedOrders.every(({ id, courierId }) => {
+      const current = currentOrdersById.get(id);
+      return (
+        current?.courierId === courierId &&
+        current.departedAt === null &&
+        (courierId !== null || current.state !== 'failed')
+      );
+    })
+  );
+}
+
+function buildRunNotification({
+  courier,
+  assignments,
+}: RunPlan): NewNotification {
+  const addedCount = assignments.filter(
+    ({ order }) => order.courierId === null,
+  ).length;
+  return {
+    userId: courier.userId,
+    kind: 'run_updated',
+    orderId: null,
+    title: 'Your run was updated',
+    text: `You have ${pluralize('new order', addedCount, true)} to pick up at the kitchen.`,
+  };
+}
+
+async function storePlans(
+  transaction: Transaction,
+  plans: RunPlan[],
+  now: Date,
+): Promise<number> {
+  const additions = plans.flatMap(({ courier, assignments }) =>
+    assignments
+      .filter(({ order }) => order.courierId === null)
+      .map(({ order, ...values }) => ({
+        ...values,
+        orderId: order.id,
+        date: order.date,
+        courierId: courier.userId,
+      })),
+  );
+  await insertDeliveries(transaction, additions);
   await updateDeliveries(
     transaction,
-    moves.map(({ orderId, stopNumber }) => [orderId, { stopNumber }]),
+    plans
+      .flatMap(plan => plan.assignments)
+      .filter(({ order }) => order.courierId !== null)
+      .map(({ order, ...values }) => [order.id, values]),
   );
+  await enqueueNotifications(transaction, plans.map(buildRunNotification), now);
   return additions.length;
 }
 
+async function dispatchDay(
+  { database, clock }: AppContext,
+  day: MetroDate,
+): Promise<number> {
+  const now = clock.now();
+  if (await isCutoffInProgress(database, day, now)) return 0;
+  const couriers = await listOnDutyCouriers(database, day.metroId);
+  if (couriers.length === 0) return 0;
+  const metro = await getMetro(database, day.metroId);
+  const kitchen = { lat: metro.kitchenLat, lng: metro.kitchenLng };
+  const orders = await listPaidOrders(database, day);
+  const plans = await runInTimeSlices(
+    planDispatch({ kitchen, couriers, orders, now }),
+  );
+  if (plans.length === 0) return 0;
+  // Stale plans are discarded, and the next poll plans the day again.
+  return runTransaction(database, async transaction =>
+    (await validatePlans(transaction, day, plans, orders))
+      ? storePlans(transaction, plans, clock.now())
+      : 0,
+  );
+}
+
 /** Assigns the paid, unassigned orders to their metros' on-duty couriers. Returns the number assigned. */
-export async function dispatchOrders({
-  database,
-}: AppContext): Promise<number> {
+export async function dispatchOrders(context: AppContext): Promise<number> {
   let assignedCount = 0;
-  for (const day of await listDispatchableDays(database)) {
-    assignedCount += await runTransaction(database, transaction =>
-      dispatchDay(transaction, day),
-    );
-  }
+  for (const day of await listDispatchableDays(context.database))
+    assignedCount += await dispatchDay(context, day);
   return assignedCount;
 }

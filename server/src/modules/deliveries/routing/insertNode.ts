@@ -1,0 +1,110 @@
+import type { Random } from '../../../utils/random';
+import { LATENESS_WEIGHT, type Route } from './route';
+import type { Solution } from './solution';
+
+const BLINK_PROBABILITY = 0.01;
+
+/**
+ * Inserts `node` at the cheapest position: in a trip with spare capacity, or as a new trip after a depot
+ * visit. A "blink" skips a position at random. The added lateness is an estimate that is 0 exactly when
+ * the insertion adds none.
+ */
+export function insertNode(
+  solution: Solution,
+  node: number,
+  random: Random,
+): void {
+  const { network } = solution;
+  const row = network.travelRows[node] as Float64Array;
+  const demand = network.demands[node] as number;
+  const readyTime = network.readyTimes[node] as number;
+  const dueTime = network.dueTimes[node] as number;
+  const serviceDuration = network.serviceDurations[node] as number;
+  const depotLeg = row[0] as number;
+  const depotDueTime = network.dueTimes[0] as number;
+  const latenessWeight = LATENESS_WEIGHT;
+  let bestCost = Infinity;
+  let bestRoute: Route | undefined;
+  let bestIndex = 0;
+  let isNewTrip = false;
+
+  for (const route of solution.routes) {
+    const maxLoad = route.vehicle.capacity - demand;
+    if (maxLoad < 0) continue;
+    const {
+      nodes,
+      departureTimes,
+      legDurations,
+      latestArrivals,
+      lateCounts,
+      tripLoads,
+    } = route;
+    const lastIndex = nodes.length - 1;
+    for (let index = 0; index <= lastIndex; index++) {
+      const previous = nodes[index] as number;
+      const inboundLeg = row[previous] as number;
+      const startTime = Math.max(
+        (departureTimes[index] as number) + inboundLeg,
+        readyTime,
+      );
+      const latenessCost =
+        startTime > dueTime ? latenessWeight * (startTime - dueTime) : 0;
+      // `startTime` only increases along a route.
+      if (latenessCost > 0 && latenessCost >= bestCost) break;
+      const endTime = startTime + serviceDuration;
+
+      if (index < lastIndex && (tripLoads[index] as number) <= maxLoad) {
+        const outboundLeg = row[nodes[index + 1] as number] as number;
+        let cost =
+          latenessCost +
+          inboundLeg +
+          outboundLeg -
+          (legDurations[index + 1] as number);
+        if (cost < bestCost) {
+          const delay =
+            endTime + outboundLeg - (latestArrivals[index + 1] as number);
+          if (delay > 0)
+            cost += latenessWeight * delay * (lateCounts[index + 1] || 1);
+          if (
+            cost < bestCost &&
+            (!bestRoute || random.next() >= BLINK_PROBABILITY)
+          ) {
+            bestCost = cost;
+            bestRoute = route;
+            bestIndex = index;
+            isNewTrip = false;
+          }
+        }
+      }
+
+      if (previous === 0 && 2 * depotLeg < bestCost) {
+        const returnTime = endTime + depotLeg;
+        const lateness =
+          index === lastIndex
+            ? returnTime - depotDueTime
+            : (returnTime +
+                (network.serviceDurations[0] as number) +
+                (legDurations[index + 1] as number) -
+                (latestArrivals[index + 1] as number)) *
+              (lateCounts[index + 1] || 1);
+        const cost =
+          latenessCost + 2 * depotLeg + latenessWeight * Math.max(0, lateness);
+        if (cost < bestCost) {
+          bestCost = cost;
+          bestRoute = route;
+          bestIndex = index;
+          isNewTrip = true;
+        }
+      }
+    }
+  }
+
+  if (!bestRoute)
+    throw new RangeError(
+      `demand ${demand} of node ${node} exceeds the capacity of every vehicle`,
+    );
+  solution.backUpRoute(bestRoute);
+  if (isNewTrip) bestRoute.nodes.splice(bestIndex + 1, 0, node, 0);
+  else bestRoute.nodes.splice(bestIndex + 1, 0, node);
+  bestRoute.updateSchedule();
+}

@@ -1,0 +1,58 @@
+import type { RoutingProblem } from './types';
+
+const MAX_NEIGHBOR_COUNT = 100;
+
+/** A problem in typed arrays, indexed by node. */
+export interface Network extends Pick<RoutingProblem, 'getTravelTime'> {
+  demands: Float64Array;
+  readyTimes: Float64Array;
+  dueTimes: Float64Array;
+  serviceDurations: Float64Array;
+  /** The stops that are in no fixed trip. */
+  movableNodes: number[];
+  /** Travel times to all nodes. Only movable nodes have a row, so a small insertion needs no full matrix. */
+  travelRows: (Float64Array | undefined)[];
+  /** For each movable node, the movable nodes in ascending travel time. */
+  neighbors: number[][];
+}
+
+/** Yields after each row. */
+export function* buildNetwork({
+  nodes,
+  vehicles,
+  getTravelTime,
+}: RoutingProblem): Generator<void, Network> {
+  const fixedNodes = new Set(
+    vehicles.flatMap(vehicle => vehicle.fixedTrips.flat()),
+  );
+  const movableNodes = [...nodes.keys()].filter(
+    node => node !== 0 && !fixedNodes.has(node),
+  );
+  const travelRows: Network['travelRows'] = nodes.map(() => undefined);
+  const neighbors: number[][] = nodes.map(() => []);
+  for (const node of movableNodes) {
+    const row = new Float64Array(nodes.length).map((_, toNode) =>
+      getTravelTime(node, toNode),
+    );
+    travelRows[node] = row;
+    // The tie-break gives nodes at one position different lists, each starting with the node itself.
+    neighbors[node] = movableNodes
+      .toSorted(
+        (left, right) =>
+          (row[left] as number) - (row[right] as number) ||
+          Math.abs(left - node) - Math.abs(right - node),
+      )
+      .slice(0, MAX_NEIGHBOR_COUNT);
+    yield;
+  }
+  return {
+    demands: Float64Array.from(nodes, node => node.demand),
+    readyTimes: Float64Array.from(nodes, node => node.readyTime),
+    dueTimes: Float64Array.from(nodes, node => node.dueTime),
+    serviceDurations: Float64Array.from(nodes, node => node.serviceDuration),
+    movableNodes,
+    travelRows,
+    neighbors,
+    getTravelTime,
+  };
+}
