@@ -101,6 +101,20 @@ test('a customer sees no position before Start or after delivery while the couri
   });
 });
 
+test('a customer never sees a ping that was already stale at their Start', async () => {
+  const { courier, customers, orders } = await createRunWithTwoStops();
+  setLocalTime(server, '12:00');
+  await startTestDelivery(courier, orders[0].id);
+  await sendPing(courier);
+  await deliverTestOrder(courier, orders[0].id);
+  setLocalTime(server, '12:55');
+  await startTestDelivery(courier, orders[1].id);
+  expect(await getTracking(customers[1], orders[1])).toMatchObject({
+    courierPosition: null,
+    isLocationDelayed: false,
+  });
+});
+
 test("the position is rounded until the customer's stop is next", async () => {
   const { courier, customers, orders } = await createRunWithTwoStops();
   await startTestDelivery(courier, orders[1].id);

@@ -2,6 +2,7 @@ import {
   LOCATION_DELAY_THRESHOLD_MS,
   type Tracking,
 } from '@noonplate/contracts';
+import { subMilliseconds } from 'date-fns';
 import { uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { roundCoordinates } from '../../utils/geo';
@@ -43,7 +44,12 @@ async function getLiveTracking(
 ): Promise<LiveTracking> {
   const { database, clock } = context;
   const [latestPing, runOrders, metro] = await Promise.all([
-    findLatestPing(database, courierId, order.cutoffAt),
+    // A ping that was already stale at the start is from an earlier delivery, often at that customer's address.
+    findLatestPing(
+      database,
+      courierId,
+      subMilliseconds(startedAt, LOCATION_DELAY_THRESHOLD_MS),
+    ),
     selectRunStops(database, { courierId, date: order.date }),
     getMetro(database, order.metroId),
   ]);
@@ -55,7 +61,7 @@ async function getLiveTracking(
     ({ state, stopNumber }) =>
       !hasCourierArrived &&
       FULFILLMENT_STATES.includes(state) &&
-      Number(stopNumber) < Number(order.stopNumber),
+      stopNumber < Number(order.stopNumber),
   );
   const earlierStops = uniqBy(
     earlierOrders,
