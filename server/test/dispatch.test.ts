@@ -1,7 +1,11 @@
+import { once } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { runTransaction } from '../src/database/transaction';
 import { lockDueOrders } from '../src/modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../src/modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../src/modules/deliveries/dispatchOrders';
+import { listDispatchableDays } from '../src/modules/deliveries/dispatchRepository';
+import { lockOrders } from '../src/modules/orders/orderRepository';
 import { leaseOrderAttempts } from '../src/modules/payments/attemptRepository';
 import { toLocalTime } from '../src/utils/time';
 import {
@@ -191,6 +195,44 @@ test('orders at one address share a stop in the overlap of their windows', async
   ]);
 });
 
+test.each([
+  ['13:00', 1],
+  ['13:30', 2],
+  ['18:00', 2],
+])(
+  'after a window that opens at 12:00, one that opens at %s is on trip %i',
+  async (windowStart, expectedTripNumber) => {
+    await createTestKitchen(server);
+    await createTestCustomer(server);
+    await createTestCustomer(server, {
+      address: { windowStart, windowEnd: '19:00' },
+    });
+    await runJobsAt(server, '09:30');
+    expect(await listPlannedVisits()).toEqual([
+      [1, 1, '12:00'],
+      [expectedTripNumber, 2, windowStart],
+    ]);
+  },
+);
+
+test('a noon order that is paid later gets a trip before the evening trip', async () => {
+  await createTestKitchen(server);
+  const walletCustomer = await createTestCustomer(server, {
+    address: { windowStart: '18:00', windowEnd: '19:00' },
+  });
+  await createTestCustomer(server);
+  await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
+  await setGatewayFailureMode(server, 'timeout_before_charge');
+  await runJobsAt(server, '09:30');
+  expect(await listPlannedVisits()).toEqual([[1, 1, '18:00']]);
+  await setGatewayFailureMode(server, 'none');
+  await runJobsAt(server, '09:35');
+  expect(await listPlannedVisits()).toEqual([
+    [1, 1, '12:00'],
+    [2, 2, '18:00'],
+  ]);
+});
+
 test('an order whose window has ended is still assigned', async () => {
   const metro = await createTestMetro(server);
   await addMenuDish(server, metro);
@@ -241,6 +283,49 @@ test.each([
     expect(await listDeliveries()).toHaveLength(2);
   },
 );
+
+test('dispatchOrders waits while an order past its cutoff is not locked yet', async () => {
+  await createTestKitchen(server);
+  const [customer] = await createTestCustomers(server, 2);
+  const order = await getTodayOrder(customer);
+  setLocalTime(server, '09:30');
+  // lockDueOrders skips the row that this transaction holds.
+  await runTransaction(server.database, async transaction => {
+    await lockOrders(transaction, [order.id]);
+    await lockDueOrders(server.context);
+  });
+  await settlePendingPayments(server.context);
+  expect(await listDispatchableDays(server.database)).toHaveLength(1);
+  expect(await dispatchOrders(server.context)).toBe(0);
+  await lockDueOrders(server.context);
+  await settlePendingPayments(server.context);
+  expect(await dispatchOrders(server.context)).toBe(2);
+});
+
+test('dispatchOrders discards a plan whose courier went off duty after the input was read', async () => {
+  const { metro, courier } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  setLocalTime(server, '09:30');
+  await lockDueOrders(server.context);
+  await settlePendingPayments(server.context);
+  const endDuty = once(() =>
+    expectSuccess(courier.put('/courier/duty', { isOnDuty: false })),
+  );
+  const database = server.database.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => {
+      // Only listPaidOrders, the last read before the search, selects departedAt.
+      if (result.rows.some(row => 'departedAt' in row)) await endDuty();
+      return result;
+    },
+  });
+  expect(await dispatchOrders({ ...server.context, database })).toBe(0);
+  expect(await listDeliveries()).toEqual([]);
+  const otherCourier = await createTestStaff(server, 'courier', metro);
+  await runJobs(server);
+  expect(await listStops(otherCourier)).toEqual([[1, customer.id]]);
+  expect(await listNotifiedCourierIds()).toEqual([otherCourier.id]);
+});
 
 test('concurrent workers assign each order once and notify once', async () => {
   const { courier } = await createTestKitchen(server);

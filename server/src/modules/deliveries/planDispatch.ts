@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sortBy } from 'es-toolkit';
 import { groupToMap } from '../../utils/collections';
 import type { Coordinates } from '../../utils/geo';
 import type { DispatchCourier, DispatchOrder } from './dispatchRepository';
@@ -18,10 +17,12 @@ import {
 } from './dispatchStops';
 import { computeIterationCount, planRoutes } from './routing/planRoutes';
 import type { PlannedRoute, RoutingProblem } from './routing/types';
+import { selectSector } from './selectSector';
 import { estimateTravelMinutes, SERVICE_MINUTES_PER_STOP } from './travelModel';
 
 const SEARCH_SEED = 1;
-const MAX_SECTOR_STOP_COUNT = 1000;
+// Bounds a meal's wait in the bag: every window of a trip opens at most this long after its first stop.
+const MAX_WINDOW_START_SPREAD_MINUTES = 60;
 
 interface DispatchInput {
   kitchen: Coordinates;
@@ -86,36 +87,12 @@ function buildProblem(
         trip.map(stop => nodesByStop.get(stop) as number),
       ),
     })),
+    maxReadyTimeSpread: MAX_WINDOW_START_SPREAD_MINUTES,
     getTravelTime: (fromNode, toNode) =>
       estimateTravelMinutes(
         positions[fromNode] as Coordinates,
         positions[toNode] as Coordinates,
       ),
-  };
-}
-
-/** Bounds one search to a sector around the kitchen, with a proportional share of the least loaded couriers. */
-function selectSector(
-  kitchen: Coordinates,
-  runs: DispatchRun[],
-  stops: Stop[],
-): { runs: DispatchRun[]; newStops: Stop[] } {
-  const sectorCount = Math.ceil(stops.length / MAX_SECTOR_STOP_COUNT);
-  if (sectorCount <= 1) return { runs, newStops: stops };
-  const runCount = Math.max(1, Math.floor(runs.length / sectorCount));
-  const stopCount = Math.min(
-    MAX_SECTOR_STOP_COUNT,
-    Math.ceil((stops.length * runCount) / runs.length),
-  );
-  const bearings = stops.map(stop => {
-    const { lat, lng } = getStopPosition(stop);
-    return { stop, angle: Math.atan2(lat - kitchen.lat, lng - kitchen.lng) };
-  });
-  return {
-    runs: sortBy(runs, [run => run.openTrips.flat().length]).slice(0, runCount),
-    newStops: sortBy(bearings, ['angle'])
-      .slice(0, stopCount)
-      .map(({ stop }) => stop),
   };
 }
 

@@ -5,9 +5,9 @@ import type { Solution } from './solution';
 const BLINK_PROBABILITY = 0.01;
 
 /**
- * Inserts `node` at the cheapest position: in a trip with spare capacity, or as a new trip after a depot
- * visit. A "blink" skips a position at random. The added lateness is an estimate that is 0 exactly when
- * the insertion adds none.
+ * Inserts `node` at the cheapest position: in a trip that has spare capacity and accepts its `readyTime`,
+ * or as a new trip after a depot visit. A "blink" skips a position at random. The added lateness is an
+ * estimate that is 0 exactly when the insertion adds none.
  */
 export function insertNode(
   solution: Solution,
@@ -67,6 +67,7 @@ export function insertNode(
             cost += latenessWeight * delay * (lateCounts[index + 1] || 1);
           if (
             cost < bestCost &&
+            route.acceptsReadyTime(index, readyTime) &&
             (!bestRoute || random.next() >= BLINK_PROBABILITY)
           ) {
             bestCost = cost;

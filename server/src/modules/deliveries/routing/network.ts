@@ -4,6 +4,7 @@ const MAX_NEIGHBOR_COUNT = 100;
 
 /** A problem in typed arrays, indexed by node. */
 export interface Network extends Pick<RoutingProblem, 'getTravelTime'> {
+  maxReadyTimeSpread: number;
   demands: Float64Array;
   readyTimes: Float64Array;
   dueTimes: Float64Array;
@@ -20,6 +21,7 @@ export interface Network extends Pick<RoutingProblem, 'getTravelTime'> {
 export function* buildNetwork({
   nodes,
   vehicles,
+  maxReadyTimeSpread = Infinity,
   getTravelTime,
 }: RoutingProblem): Generator<void, Network> {
   const fixedNodes = new Set(
@@ -46,6 +48,7 @@ export function* buildNetwork({
     yield;
   }
   return {
+    maxReadyTimeSpread,
     demands: Float64Array.from(nodes, node => node.demand),
     readyTimes: Float64Array.from(nodes, node => node.readyTime),
     dueTimes: Float64Array.from(nodes, node => node.dueTime),

@@ -37,6 +37,23 @@ export class Route {
     this.runBackwardPass();
   }
 
+  /** Returns whether `readyTime` is within `maxReadyTimeSpread` of every node in the trip that leaves position `index`. */
+  acceptsReadyTime(index: number, readyTime: number): boolean {
+    const { nodes } = this;
+    const { readyTimes, maxReadyTimeSpread } = this.network;
+    if (maxReadyTimeSpread === Infinity) return true;
+    for (
+      let tripIndex = nodes.lastIndexOf(0, index) + 1;
+      nodes[tripIndex] !== 0;
+      tripIndex++
+    ) {
+      const otherReadyTime = readyTimes[nodes[tripIndex] as number] as number;
+      if (Math.abs(readyTime - otherReadyTime) > maxReadyTimeSpread)
+        return false;
+    }
+    return true;
+  }
+
   listTrips(): PlannedRoute {
     const trips: PlannedRoute = [];
     let trip: Visit[] = [];

@@ -21,6 +21,8 @@ export interface RoutingProblem {
   /** Index 0 is the depot, whose `serviceDuration` is the reload between two trips. */
   nodes: RoutingNode[];
   vehicles: Vehicle[];
+  /** Maximum difference between the `readyTime` values of one trip's nodes. Unbounded if omitted. */
+  maxReadyTimeSpread?: number;
   /** Must be symmetric. */
   getTravelTime: (fromNode: number, toNode: number) => number;
 }
