@@ -91,6 +91,13 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await saveScreenshots(page, 'run-offline');
   await stopCard.scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'run-not-sent');
+  // The metro's orders exceed one courier's bag capacity and delivery windows.
+  await expect(page.getByText(/^Late · /).first()).toBeVisible();
+  await page
+    .getByText(/^Pick up \d+ meals? for trip 2/)
+    .scrollIntoViewIfNeeded();
+  await expect(page.getByText('Back to the kitchen').first()).toBeInViewport();
+  await saveScreenshot(page, 'run-trips');
   await openStop(page, courier, nextOrder);
   await startStop(page);
   await getButton(page, 'Back').click();

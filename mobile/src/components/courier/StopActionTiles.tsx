@@ -47,6 +47,7 @@ export function StopActionTiles({
         label={customerPhone ? 'Call' : 'No phone'}
         isDisabled={!customerPhone}
         onPress={() =>
+          customerPhone &&
           openExternalUrl(
             `tel:${customerPhone}`,
             "We couldn't start a call on this phone.",
