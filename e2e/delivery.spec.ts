@@ -53,6 +53,8 @@ test('acceptance 9: Mark delivered needs a photo, which the customer then sees',
   await expect(customerPage.getByText('Order locked and paid')).toBeVisible();
   await saveScreenshot(customerPage, 'tracking-locked');
 
+  // Chromium throttles a background tab to 1 frame per second, which delays every click.
+  await page.bringToFront();
   await openApp(page, courier);
   await openStop(page, courier, order);
   await expect(page.getByText(ADDRESS.instructions)).toBeVisible();
@@ -73,6 +75,7 @@ test('acceptance 9: Mark delivered needs a photo, which the customer then sees',
   await expect(page.getByText(/^1 of \d+ delivered$/)).toBeVisible();
   await saveScreenshots(page, 'run');
 
+  await customerPage.bringToFront();
   await expectProofPhoto(customerPage);
   await expect(getButton(customerPage, 'Rate meal')).toBeVisible();
   await saveScreenshot(customerPage, 'tracking-delivered');
@@ -86,6 +89,7 @@ test('acceptance 10: a 4-star rating is saved, and a second rating is rejected',
   await deliverOrder(await openApp(page, courier), courier, order);
   const secondPage = await context.newPage();
   for (const customerPage of [secondPage, page]) {
+    await customerPage.bringToFront();
     await openTracking(await openApp(customerPage, customer));
     await getButton(customerPage, 'Rate meal').click();
   }
@@ -103,6 +107,7 @@ test('acceptance 10: a 4-star rating is saved, and a second rating is rejected',
   await getButton(page, 'Send rating').click();
   await expect(page.getByRole('img', { name: '4 of 5 stars' })).toBeVisible();
 
+  await secondPage.bringToFront();
   await secondPage.getByRole('radio', { name: '1 star' }).click();
   await getButton(secondPage, 'Send rating').click();
   await expect(
@@ -129,6 +134,7 @@ test('a failed delivery needs a reason and a confirmation, and is refunded to th
 }) => {
   const customerPage = await openApp(await context.newPage(), customer);
   await openTracking(customerPage);
+  await page.bringToFront();
   await openStop(await openApp(page, courier), courier, order);
   await startStop(page);
   await getButton(page, "Couldn't deliver").click();
@@ -145,6 +151,7 @@ test('a failed delivery needs a reason and a confirmation, and is refunded to th
     page.getByRole('button', { name: ADDRESS.street }),
   ).toContainText('Failed');
 
+  await customerPage.bringToFront();
   const expectedRefund = `$${(order.subtotalCents / 100).toFixed(2)} refunded to your wallet`;
   await expect(customerPage.getByText(expectedRefund).last()).toBeVisible();
   await expect(
