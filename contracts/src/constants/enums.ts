@@ -186,3 +186,6 @@ export const PAYMENT_WARNINGS = [
   'card_declined',
 ] as const;
 export type PaymentWarning = (typeof PAYMENT_WARNINGS)[number];
+
+export const REVIEW_FILTERS = ['all', 'no_meal', 'allergies'] as const;
+export type ReviewFilter = (typeof REVIEW_FILTERS)[number];

@@ -2,6 +2,8 @@
 export const ERROR_STATUS_BY_CODE = {
   invalid_input: 400,
   invalid_image: 400,
+  undeclared_allergen: 400,
+  diet_contradiction: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
   card_declined: 402,
@@ -22,6 +24,8 @@ export const ERROR_STATUS_BY_CODE = {
   last_address: 409,
   sold_out: 409,
   dish_ineligible: 409,
+  dish_inactive: 409,
+  cap_below_taken: 409,
   no_safe_meal: 409,
   menu_not_published: 409,
   invalid_state: 409,

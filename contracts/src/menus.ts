@@ -1,0 +1,69 @@
+import Type, { type Static } from 'typebox';
+import { EditImpact, KitchenChanges } from './chefDishes';
+import { Id, LocalDate, Nullable } from './common';
+import { LIMITS } from './constants';
+import { Dish } from './dishes';
+
+/** Replaces the date's menu. A cap cannot be below the portions already taken. */
+export const MenuRequest = Type.Object({
+  items: Type.Array(
+    Type.Object({
+      dishId: Id,
+      portionCap: Type.Integer({ minimum: 0, maximum: LIMITS.portionCap.max }),
+    }),
+    { maxItems: LIMITS.menuDishCount },
+  ),
+});
+export type MenuRequest = Static<typeof MenuRequest>;
+
+export const Menu = Type.Object({
+  date: LocalDate,
+  items: Type.Array(
+    Type.Object({
+      dishId: Id,
+      portionCap: Type.Integer(),
+      portionsTaken: Type.Integer(),
+      dish: Dish,
+    }),
+  ),
+});
+export type Menu = Static<typeof Menu>;
+
+export const SavedMenu = Type.Object({
+  ...Menu.properties,
+  ...KitchenChanges.properties,
+});
+export type SavedMenu = Static<typeof SavedMenu>;
+
+/** Today and the LIMITS.menuHorizonDays after it. A date without dishes is unpublished. */
+export const MenuCalendar = Type.Object({
+  today: LocalDate,
+  days: Type.Array(Type.Object({ date: LocalDate, dishCount: Type.Integer() })),
+});
+export type MenuCalendar = Static<typeof MenuCalendar>;
+
+/** What publishing a draft would do. */
+export const MenuPreview = Type.Object({
+  ...EditImpact.properties,
+  /** Customers whose schedule has a delivery on this date, and their portions. */
+  customerCount: Type.Integer(),
+  portionCount: Type.Integer(),
+  /** Those of them for whom no dish of the draft is eligible. */
+  uncoveredCustomerCount: Type.Integer(),
+  /** The active dish that would cover most of the uncovered customers. */
+  suggestion: Nullable(
+    Type.Object({ dish: Dish, customerCount: Type.Integer() }),
+  ),
+});
+export type MenuPreview = Static<typeof MenuPreview>;
+
+/** Copies the active dishes and caps of `dayCount` consecutive dates, to those target dates that are unpublished. */
+export const MenuCopyRequest = Type.Object({
+  sourceDate: LocalDate,
+  targetDate: LocalDate,
+  dayCount: Type.Integer({ minimum: 1, maximum: 7 }),
+});
+export type MenuCopyRequest = Static<typeof MenuCopyRequest>;
+
+export const MenuCopy = Type.Object({ publishedDates: Type.Array(LocalDate) });
+export type MenuCopy = Static<typeof MenuCopy>;
