@@ -8,7 +8,8 @@ const MODULE_LAYERS = [
   ['orders', 'payments'],
   ['billing', 'rewards'],
   ['planning', 'deliveries'],
-  ['accounts', 'kitchen', 'ratings', 'support', 'admin', 'audit'],
+  ['kitchen', 'ratings', 'support', 'audit'],
+  ['accounts', 'admin'],
 ];
 
 function createModulePattern(moduleNames) {

@@ -30,6 +30,8 @@ export const CourierOrder = Type.Object({
   /** 1-based. The courier loads each trip's meals at the kitchen. */
   tripNumber: Type.Integer(),
   plannedLocalTime: LocalTime,
+  /** When to leave the kitchen if this stop is the first of its trip. */
+  pickupLocalTime: LocalTime,
   /** The planned or actual delivery follows the end of the window. */
   isLate: Type.Boolean(),
   /** The courier has told the customer that they are at the door. */

@@ -68,7 +68,7 @@ test('repeated start and deliver requests notify once, and a delivered order can
     (await listMessages(server, { channel: 'push' }))
       .map(push => push.kind)
       .sort(),
-  ).toEqual(['delivered', 'order_paid', 'out_for_delivery']);
+  ).toEqual(['delivered', 'order_paid', 'out_for_delivery', 'run_updated']);
 });
 
 test('a failed delivery returns the whole subtotal as cash, once', async () => {

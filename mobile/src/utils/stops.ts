@@ -33,14 +33,13 @@ export function groupStops(orders: RunOrder[]): Stop[] {
   return [...stops.values()].sort((a, b) => a.stopNumber - b.stopNumber);
 }
 
-/** True for the first open stop of a later trip whose meals are still at the kitchen. */
-export function requiresKitchenReturn(stop: Stop, stops: Stop[]): boolean {
+/** True for the first open stop of a trip whose meals are still at the kitchen. */
+export function requiresPickup(stop: Stop, stops: Stop[]): boolean {
   const tripStops = stops.filter(
     ({ tripNumber }) => tripNumber === stop.tripNumber,
   );
   const tripOrders = tripStops.flatMap(({ orders }) => orders);
   return (
-    stops.some(({ tripNumber }) => tripNumber < stop.tripNumber) &&
     stop === tripStops.find(({ orders }) => orders.some(isAwaitingStart)) &&
     !tripOrders.some(isOutForDelivery) &&
     countDelivered(tripOrders) === 0

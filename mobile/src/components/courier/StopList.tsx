@@ -8,11 +8,7 @@ import { spacing } from '@/theme';
 import type { RunOrder } from '@/types/courierQueue';
 import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
-import {
-  countDelivered,
-  groupStops,
-  requiresKitchenReturn,
-} from '@/utils/stops';
+import { countDelivered, groupStops, requiresPickup } from '@/utils/stops';
 import { StopCard } from './StopCard';
 import { TripDivider } from './TripDivider';
 
@@ -71,8 +67,8 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
           gap={spacing.sm}>
           {section.stops.map(stop => (
             <Fragment key={stop.orders[0].id}>
-              {requiresKitchenReturn(stop, stops) && (
-                <TripDivider tripNumber={stop.tripNumber} runOrders={orders} />
+              {requiresPickup(stop, stops) && (
+                <TripDivider stop={stop} runOrders={orders} />
               )}
               <StopCard
                 stop={stop}

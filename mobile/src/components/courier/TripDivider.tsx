@@ -1,3 +1,5 @@
+import { formatLocalTime } from '@/utils/localTime';
+import type { Stop } from '@/utils/stops';
 import type { CourierOrder } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
@@ -5,12 +7,13 @@ import { isAwaitingStart } from '@/utils/deliveryStates';
 import { formatCount } from '@/utils/text';
 
 interface TripDividerProps {
-  tripNumber: number;
+  /** The trip's first stop. */
+  stop: Stop;
   runOrders: CourierOrder[];
 }
 
 export function TripDivider({
-  tripNumber,
+  stop: { tripNumber, orders },
   runOrders,
 }: TripDividerProps): ReactElement {
   const mealCount = runOrders
@@ -18,9 +21,9 @@ export function TripDivider({
     .reduce((sum, { quantity }) => sum + quantity, 0);
   return (
     <Notice
-      icon="corner-up-left"
-      title="Back to the kitchen"
-      message={`Pick up ${formatCount(mealCount, 'meal')} for trip ${tripNumber}.`}
+      icon="shopping-bag"
+      title={tripNumber === 1 ? 'Start at the kitchen' : 'Back to the kitchen'}
+      message={`Pick up ${formatCount(mealCount, 'meal')} for trip ${tripNumber} at ${formatLocalTime(orders[0].pickupLocalTime)}.`}
     />
   );
 }

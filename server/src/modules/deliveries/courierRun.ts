@@ -1,10 +1,11 @@
 import type { CourierOrder, CourierRun } from '@noonplate/contracts';
-import { max } from 'date-fns';
+import { max, subMinutes } from 'date-fns';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
 import { toLocalDate, toLocalTime } from '../../utils/time';
+import { getMetro, type MetroRecord } from '../metros/metroRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import {
   type OrderView,
@@ -20,7 +21,11 @@ import {
 import { isCourierOnDuty } from './courierRepository';
 import { type AssignedOrderView, listRunOrders } from './deliveryRepository';
 import { computeSharingEnd } from './locationSharing';
-import { getDeliveryWindow } from './travelModel';
+import {
+  estimateTravelMinutes,
+  getDeliveryWindow,
+  getOrderPosition,
+} from './travelModel';
 
 /** An unfinished order is late once its planned time or the clock passes its window. */
 export function isOrderLate(order: OrderView, now: Date): boolean {
@@ -35,7 +40,12 @@ function toCourierOrder(
   context: AppContext,
   view: AssignedOrderView,
   customer: UserRecord,
+  metro: MetroRecord,
 ): CourierOrder {
+  const travelMinutes = estimateTravelMinutes(
+    { lat: metro.kitchenLat, lng: metro.kitchenLng },
+    getOrderPosition(view),
+  );
   return {
     ...toOrder(context, view),
     customerName: customer.name,
@@ -45,9 +55,37 @@ function toCourierOrder(
     stopNumber: view.stopNumber,
     tripNumber: view.tripNumber,
     plannedLocalTime: toLocalTime(view.plannedAt, view.address.timezone),
+    pickupLocalTime: toLocalTime(
+      subMinutes(view.plannedAt, travelMinutes),
+      metro.timezone,
+    ),
     isLate: isOrderLate(view, context.clock.now()),
     hasArrived: view.hasArrived,
   };
+}
+
+/** `views` belong to one metro. */
+async function toCourierOrders(
+  context: AppContext,
+  views: AssignedOrderView[],
+): Promise<CourierOrder[]> {
+  if (!views[0]) return [];
+  const [metro, customers] = await Promise.all([
+    getMetro(context.database, views[0].metroId),
+    listUsers(
+      context.database,
+      views.map(view => view.userId),
+    ),
+  ]);
+  const customersById = indexBy(customers, user => user.id);
+  return views.map(view =>
+    toCourierOrder(
+      context,
+      view,
+      getRequired(customersById, view.userId),
+      metro,
+    ),
+  );
 }
 
 export async function getCourierRun(
@@ -60,22 +98,13 @@ export async function getCourierRun(
     listRunOrders(database, courier.id, date),
     isCourierOnDuty(database, courier.id),
   ]);
-  const customersById = indexBy(
-    await listUsers(
-      database,
-      views.map(view => view.userId),
-    ),
-    user => user.id,
-  );
   return {
     date,
     serverTime: clock.now().toISOString(),
     isOnDuty,
     sharingEndsAt:
       views.length > 0 ? computeSharingEnd(views).toISOString() : null,
-    items: views.map(view =>
-      toCourierOrder(context, view, getRequired(customersById, view.userId)),
-    ),
+    items: await toCourierOrders(context, views),
   };
 }
 
@@ -99,9 +128,8 @@ export async function getCourierOrder(
   orderId: string,
 ): Promise<CourierOrder> {
   const view = await getAssignedOrderView(context.database, courierId, orderId);
-  return toCourierOrder(
-    context,
-    view,
-    await getUserIncludingDeleted(context.database, view.userId),
+  return requireFound(
+    (await toCourierOrders(context, [view]))[0],
+    `order ${orderId}`,
   );
 }
