@@ -26,6 +26,7 @@ export const ERROR_STATUS_BY_CODE = {
   dish_ineligible: 409,
   dish_inactive: 409,
   cap_below_taken: 409,
+  shortage_changed: 409,
   no_safe_meal: 409,
   menu_not_published: 409,
   invalid_state: 409,

@@ -36,6 +36,16 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   sold_out: 'That dish just sold out. Please pick another.',
   dish_ineligible:
     "That dish doesn't fit your diet, allergies or dislikes. Please pick another.",
+  undeclared_allergen:
+    "An ingredient may contain an allergen that isn't declared. Declare it, or say why it doesn't apply.",
+  diet_contradiction:
+    "A diet tag doesn't fit this dish's allergens. Check both and save again.",
+  dish_inactive:
+    'That dish is inactive. Make it active first, or pick another.',
+  cap_below_taken:
+    'More portions are already taken than that cap allows. Raise the cap and try again.',
+  shortage_changed:
+    'These orders just changed. Check the new numbers and confirm again.',
   no_safe_meal:
     "Nothing on that day's menu fits your diet, allergies and dislikes.",
   menu_not_published: "That day's menu isn't ready yet. Check back soon.",

@@ -11,6 +11,7 @@ import { AccountDeletedScreen } from '@/screens/auth/AccountDeletedScreen';
 import { navigationTheme } from '@/theme';
 import { AccountNavigator } from './AccountNavigator';
 import { AuthNavigator } from './AuthNavigator';
+import { ChefNavigator } from './ChefNavigator';
 import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -24,7 +25,7 @@ const NAVIGATORS: Record<NavigatorName, ComponentType> = {
   onboarding: OnboardingNavigator,
   customer: CustomerNavigator,
   courier: CourierNavigator,
-  chef: AccountNavigator,
+  chef: ChefNavigator,
   admin: AccountNavigator,
 };
 

@@ -6,6 +6,7 @@ import {
   type ParamListBase,
   type PathConfigMap,
 } from '@react-navigation/native';
+import type { ChefStackParams } from './chefRoutes';
 import type { CourierStackParams } from './courierRoutes';
 import type { CustomerStackParams } from './customerRoutes';
 
@@ -41,6 +42,20 @@ const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
       Referrals: 'referrals',
       Notifications: 'notifications',
       NotificationSettings: 'notifications/settings',
+    },
+  }),
+  chef: createPathResolver<ChefStackParams>({
+    screens: {
+      Tabs: {
+        screens: {
+          Kitchen: { path: 'kitchen', alias: [ORDER_PATH] },
+          Menu: 'menu',
+          Review: 'review',
+          Dishes: 'dishes',
+          Account: 'account',
+        },
+      },
+      Notifications: 'notifications',
     },
   }),
   courier: createPathResolver<CourierStackParams>({

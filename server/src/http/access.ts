@@ -4,4 +4,5 @@ import { ROLES } from '@noonplate/contracts';
 export const PUBLIC = { roles: 'public' } as const;
 export const ANY_ROLE = { roles: ROLES } as const;
 export const CUSTOMER = { roles: ['customer'] } as const;
+export const CHEF = { roles: ['chef'] } as const;
 export const COURIER = { roles: ['courier'] } as const;

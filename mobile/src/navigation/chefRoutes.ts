@@ -1,0 +1,29 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type ChefTabParams = {
+  Kitchen: undefined;
+  Menu: undefined;
+  Review: undefined;
+  Dishes: undefined;
+  Account: undefined;
+};
+
+export type ChefStackParams = {
+  Tabs: NavigatorScreenParams<ChefTabParams> | undefined;
+  Settings: undefined;
+  Notifications: undefined;
+};
+
+export type ChefScreenProps<Name extends keyof ChefStackParams> =
+  StackScreenProps<ChefStackParams, Name>;
+
+export type ChefTabScreenProps<Name extends keyof ChefTabParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<ChefTabParams, Name>,
+    StackScreenProps<ChefStackParams>
+  >;
