@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<
   'label' | 'error' | 'style' | 'ref'
 > {
   label: string;
+  /** Uses `label` as the accessible name only. */
+  isLabelHidden?: boolean;
   icon?: IconName;
   errorMessage?: string;
   /** Masks the text and adds a button that reveals it. */
@@ -28,6 +30,7 @@ export interface TextFieldProps extends Omit<
 
 export function TextField({
   label,
+  isLabelHidden = false,
   icon,
   errorMessage,
   isPassword = false,
@@ -37,9 +40,11 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <View style={[styles.field, style]}>
-      <AppText aria-hidden variant="label">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="label">
+          {label}
+        </AppText>
+      )}
       <View>
         <TextInput
           mode="outlined"

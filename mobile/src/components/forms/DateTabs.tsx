@@ -1,0 +1,112 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppPressable } from '@/components/base/AppPressable';
+import { AppText } from '@/components/base/AppText';
+import { colors, radii, sizes, spacing } from '@/theme';
+import { formatLocalDate } from '@/utils/localDate';
+
+const TAB_GAP = spacing.xs + spacing.xxs;
+
+/** `unpublished` is drawn with a dashed outline, `edited` with a dot. */
+export type DateMarker = 'unpublished' | 'edited';
+
+interface DateTabsProps {
+  dates: string[];
+  selectedDate: string;
+  onSelect: (date: string) => void;
+  getMarker?: (date: string) => DateMarker | undefined;
+}
+
+/** Extends over its parent's horizontal padding of `spacing.md`, and keeps `selectedDate` in view. */
+export function DateTabs({
+  dates,
+  selectedDate,
+  onSelect,
+  getMarker,
+}: DateTabsProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const selectedIndex = dates.indexOf(selectedDate);
+  useEffect(() => {
+    if (viewportWidth > 0) {
+      const tabOffset = spacing.md + selectedIndex * (sizes.control + TAB_GAP);
+      scrollRef.current?.scrollTo({
+        x: Math.max(0, tabOffset - (viewportWidth - sizes.control) / 2),
+      });
+    }
+  }, [selectedIndex, viewportWidth]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="tablist"
+      aria-label="Date"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+      style={styles.list}
+      contentContainerStyle={styles.content}>
+      {dates.map(date => {
+        const isSelected = date === selectedDate;
+        const marker = getMarker?.(date);
+        const textProps = {
+          color: isSelected ? 'white' : 'text',
+          maxFontSizeMultiplier: 1.5,
+        } as const;
+        return (
+          <AppPressable
+            key={date}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={formatLocalDate(date) + (marker ? `, ${marker}` : '')}
+            onPress={() => onSelect(date)}
+            style={[
+              styles.tab,
+              marker === 'unpublished' && styles.unpublished,
+              isSelected && styles.selected,
+            ]}>
+            <AppText variant="caption" {...textProps}>
+              {formatLocalDate(date, 'shortWeekday')}
+            </AppText>
+            <AppText variant="subheading" {...textProps}>
+              {formatLocalDate(date, 'dayOfMonth')}
+            </AppText>
+            {marker === 'edited' && (
+              <View style={[styles.dot, isSelected && styles.selectedDot]} />
+            )}
+          </AppPressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  content: { gap: TAB_GAP, paddingHorizontal: spacing.md },
+  tab: {
+    alignItems: 'center',
+    width: sizes.control,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  unpublished: {
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.background,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+  selectedDot: { backgroundColor: colors.white },
+});
