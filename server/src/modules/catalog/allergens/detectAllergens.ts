@@ -19,7 +19,26 @@ function splitParts(ingredient: string): string[][] {
     .replaceAll('&', ' and ')
     .replace(/\bfree[\s-]+(range|run)\b/gi, ' ')
     .split(PART_SEPARATOR)
-    .map(splitWords);
+    .map(splitWords)
+    .filter(words => words.length > 0);
+}
+
+/** Reads the whole label "pasta (gluten-free)" as "gluten-free pasta". */
+function moveTrailingQualifier(parts: string[][]): string[][] {
+  const [name, suffix] = parts;
+  if (
+    !name ||
+    !suffix ||
+    parts.length > 2 ||
+    name.some(word => CONNECTIVES.has(word))
+  )
+    return parts;
+  const isQualifier = findTermMatches(suffix).some(
+    match =>
+      match.group.kind === 'qualifier' &&
+      match.endIndex - match.startIndex === suffix.length,
+  );
+  return isQualifier ? [[...suffix, ...name]] : parts;
 }
 
 /** A qualifier describes the next food in its part, and the foods that directly follow that one. */
@@ -62,6 +81,8 @@ function detectPartAllergens(words: string[]): Allergen[] {
 
 /** Returns the allergens that `ingredient` names or usually contains, in the order of `ALLERGENS`. */
 export function detectAllergens(ingredient: string): Allergen[] {
-  const detectedAllergens = splitParts(ingredient).flatMap(detectPartAllergens);
+  const detectedAllergens = moveTrailingQualifier(
+    splitParts(ingredient),
+  ).flatMap(detectPartAllergens);
   return ALLERGENS.filter(allergen => detectedAllergens.includes(allergen));
 }
