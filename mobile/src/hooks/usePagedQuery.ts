@@ -18,6 +18,7 @@ interface PagedQueryOptions<Item> {
     signal: AbortSignal,
   ) => Promise<Page<Item>>;
   meta?: QueryMeta;
+  subscribed?: boolean;
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

@@ -1,6 +1,6 @@
 import type { PickReason } from '@noonplate/contracts/constants';
 
-const PICK_REASON_LABELS: Record<PickReason, string> = {
+const CUSTOMER_LABELS: Record<PickReason, string> = {
   favorite: 'One of your favorites',
   rated_highly: 'You rated this dish highly',
   liked_tag: 'Like other dishes you rate highly',
@@ -10,6 +10,18 @@ const PICK_REASON_LABELS: Record<PickReason, string> = {
   preference_match: 'Fits your preferences',
   chef_choice: 'Chosen for you by the chef',
   customer_choice: 'You chose this dish',
+};
+
+const CHEF_LABELS: Record<PickReason, string> = {
+  favorite: 'A favorite',
+  rated_highly: 'Rated this dish highly',
+  liked_tag: 'Rates similar dishes highly',
+  popular: 'Popular with others',
+  calorie_match: 'Close to calorie target',
+  variety: 'For variety this week',
+  preference_match: 'Fits their preferences',
+  chef_choice: 'Chosen by chef',
+  customer_choice: 'Chosen by customer',
 };
 
 /** Flavor tags are stored in lowercase. These are proper adjectives. */
@@ -47,11 +59,12 @@ const CUISINE_NAMES = [
 export function formatPickReason(
   reason: PickReason,
   reasonTag: string | null,
+  role: 'customer' | 'chef' = 'customer',
 ): string {
   if (reason !== 'liked_tag' || reasonTag === null) {
-    return PICK_REASON_LABELS[reason];
+    return (role === 'chef' ? CHEF_LABELS : CUSTOMER_LABELS)[reason];
   }
   const tagName =
     CUISINE_NAMES.find(name => name.toLowerCase() === reasonTag) ?? reasonTag;
-  return `You rate ${tagName} dishes highly`;
+  return `${role === 'chef' ? 'Rates' : 'You rate'} ${tagName} dishes highly`;
 }

@@ -1,4 +1,8 @@
-/** "1 meal", "2 meals". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+/** "1 meal", "2 meals". */
+export function formatCount(
+  count: number,
+  noun: string,
+  pluralNoun = `${noun}s`,
+): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
 }

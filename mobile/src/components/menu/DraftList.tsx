@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { TextAction } from '@/components/base/TextAction';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import type { MenuEditor } from '@/hooks/useMenuEditor';
+import { sizes, spacing } from '@/theme';
+import type { LabeledAction } from '@/types/actions';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatDraftSize, getPortionsTaken } from '@/utils/menuDraft';
+import { CoverageNotices } from './CoverageNotices';
+import { MenuItemRow } from './MenuItemRow';
+
+interface DraftListProps {
+  editor: MenuEditor;
+  emptyAction: LabeledAction;
+}
+
+export function DraftList({
+  editor,
+  emptyAction,
+}: DraftListProps): ReactElement {
+  const { menu, draft, isChanged } = editor;
+  const isEmpty = draft.length === 0;
+  return (
+    <>
+      {!isEmpty && (
+        <CoverageNotices
+          date={menu.date}
+          draft={draft}
+          onAddDish={editor.addDish}
+        />
+      )}
+      {(isChanged || !isEmpty) && (
+        <View style={styles.status}>
+          <AppText variant="label" color="textSecondary" style={styles.size}>
+            {formatDraftSize(draft)}
+          </AppText>
+          {isChanged ? (
+            <TextAction label="Discard draft" onPress={editor.discardDraft} />
+          ) : (
+            <Badge tone="success" label="Published" />
+          )}
+        </View>
+      )}
+      {isEmpty && (
+        <EmptyView
+          icon="calendar"
+          title={`No dishes for ${formatLocalDate(menu.date, 'short')}`}
+          message="Add dishes, or start from another day's menu."
+          action={emptyAction}
+        />
+      )}
+      {draft.map(item => (
+        <MenuItemRow
+          key={item.dish.id}
+          item={item}
+          portionsTaken={getPortionsTaken(menu, item.dish.id)}
+          errorMessage={editor.getItemError(item)}
+          onChangeCap={capText => editor.setCap(item.dish, capText)}
+          onRemove={() => editor.removeDish(item.dish)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+  },
+  size: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import type { ReviewItem } from '@noonplate/contracts';
+import type { ReactElement } from 'react';
+import { DishCard } from '@/components/dish/DishCard';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOverrideOptions, useOverrideOrder } from '@/hooks/useReview';
+import { showToast } from '@/store/toasts';
+import { getErrorMessage, hasErrorCode } from '@/utils/errors';
+import { formatPickReason } from '@/utils/pickReason';
+import { RestrictionBadges } from './RestrictionBadges';
+
+interface OverrideSheetProps {
+  item: ReviewItem;
+  onClose: () => void;
+}
+
+export function OverrideSheet({
+  item,
+  onClose,
+}: OverrideSheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  const optionsQuery = useOverrideOptions(item.id);
+  const { mutate, isPending } = useOverrideOrder(item.id);
+
+  function selectDish(dishId: string): void {
+    mutate(dishId, {
+      onSuccess: ({ customerName, dishName }) => {
+        onClose();
+        showToast({
+          tone: 'success',
+          message: `${customerName} now gets ${dishName}.`,
+        });
+      },
+      onError: error =>
+        showToast({
+          tone: 'error',
+          message: hasErrorCode(error, 'dish_ineligible')
+            ? 'That dish no longer fits this customer. Please pick another.'
+            : getErrorMessage(error),
+        }),
+    });
+  }
+
+  return (
+    <ModalSheet
+      isVisible
+      title={`Choose for ${item.customerName}`}
+      subtitle={`${item.dishName ? `Now: ${item.dishName}. ` : ''}Dishes that don't fit them are hidden.`}
+      isDismissible={!isPending}
+      onClose={onClose}>
+      <RestrictionBadges item={item} isDetailed />
+      <QueryView query={optionsQuery}>
+        {options =>
+          options.length === 0 ? (
+            <EmptyView
+              icon="search"
+              title="No dish to choose"
+              message="Add a dish that fits this customer to the menu, or raise the cap of one that sold out."
+            />
+          ) : (
+            options.map(option => (
+              <DishCard
+                key={option.dish.id}
+                dish={option.dish}
+                caption={`${formatPickReason(option.reason, option.reasonTag, 'chef')} · ${option.remainingPortionCount.toLocaleString('en-US')}\u00A0left`}
+                averageStars={option.averageStars}
+                isDisabled={!isOnline || isPending}
+                onPress={() => selectDish(option.dish.id)}
+              />
+            ))
+          )
+        }
+      </QueryView>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,163 @@
+import type { MenuCalendar } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/base/IconButton';
+import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
+import { type DateMarker, DateTabs } from '@/components/forms/DateTabs';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { CalendarLoader } from '@/components/menu/CalendarLoader';
+import { CopySheet } from '@/components/menu/CopySheet';
+import { DishPickerSheet } from '@/components/menu/DishPickerSheet';
+import { DraftList } from '@/components/menu/DraftList';
+import { PublishSheet } from '@/components/menu/PublishSheet';
+import { UnpublishedNotice } from '@/components/menu/UnpublishedNotice';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { type MenuEditor, useMenuEditor } from '@/hooks/useMenuEditor';
+import { useMenu, useRefreshMenus } from '@/hooks/useMenus';
+import { useSelectedDate } from '@/hooks/useSelectedDate';
+import { showToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+
+const TITLE = 'Daily menu';
+
+export function MenuScreen(): ReactElement {
+  return (
+    <CalendarLoader title={TITLE}>
+      {calendar => <DailyMenu calendar={calendar} />}
+    </CalendarLoader>
+  );
+}
+
+function DailyMenu({ calendar }: { calendar: MenuCalendar }): ReactElement {
+  const isOnline = useIsOnline();
+  const [date, setDate] = useSelectedDate(calendar.today);
+  const menuQuery = useMenu(date);
+  const refreshMenus = useRefreshMenus();
+  const { editor, hasDraft } = useMenuEditor(menuQuery.data);
+  const [sheet, setSheet] = useState<'dishes' | 'copy' | 'publish'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const copyAction = {
+    isDisabled: !isOnline || !editor,
+    onPress: () => setSheet('copy'),
+  };
+
+  function getMarker(tabDate: string): DateMarker | undefined {
+    if (hasDraft(tabDate)) {
+      return 'edited';
+    }
+    return calendar.days.some(
+      day => day.date === tabDate && day.dishCount === 0,
+    )
+      ? 'unpublished'
+      : undefined;
+  }
+
+  function submitDraft({ draft, getItemError }: MenuEditor): void {
+    Keyboard.dismiss();
+    const invalidItem = draft.find(getItemError);
+    if (invalidItem) {
+      showToast({
+        tone: 'error',
+        message: `Check ${invalidItem.dish.name} before you publish.`,
+      });
+    } else {
+      setSheet('publish');
+    }
+  }
+
+  return (
+    <ScreenLayout
+      onRefresh={refreshMenus}
+      header={
+        <>
+          <ScreenHeader
+            title={TITLE}
+            trailing={
+              <IconButton icon="copy" label="Copy menus" {...copyAction} />
+            }
+          />
+          <View style={styles.dates}>
+            <DateTabs
+              dates={calendar.days.map(day => day.date)}
+              selectedDate={date}
+              onSelect={setDate}
+              getMarker={getMarker}
+            />
+          </View>
+        </>
+      }
+      footer={
+        editor && (
+          <View style={styles.actions}>
+            <AppButton
+              variant="outline"
+              icon="plus"
+              label="Add a dish"
+              onPress={() => setSheet('dishes')}
+              style={styles.action}
+            />
+            {editor.isChanged && (
+              <AppButton
+                label={
+                  editor.draft.length > 0 ? 'Publish menu' : 'Unpublish menu'
+                }
+                isDisabled={!isOnline}
+                onPress={() => submitDraft(editor)}
+                style={styles.action}
+              />
+            )}
+          </View>
+        )
+      }>
+      <UnpublishedNotice
+        calendar={calendar}
+        selectedDate={date}
+        onSelect={setDate}
+      />
+      <QueryView query={menuQuery}>
+        {() =>
+          editor && (
+            <DraftList
+              key={date}
+              editor={editor}
+              emptyAction={{ label: 'Copy a menu', ...copyAction }}
+            />
+          )
+        }
+      </QueryView>
+      {editor && sheet === 'dishes' && (
+        <DishPickerSheet
+          date={date}
+          draft={editor.draft}
+          onAdd={editor.addDish}
+          onRemove={editor.removeDish}
+          onClose={closeSheet}
+        />
+      )}
+      {editor && sheet === 'copy' && (
+        <CopySheet
+          calendar={calendar}
+          date={date}
+          onCopyDay={editor.copyMenu}
+          onClose={closeSheet}
+        />
+      )}
+      {editor && sheet === 'publish' && (
+        <PublishSheet
+          date={date}
+          draft={editor.draft}
+          onPublished={editor.clearDraft}
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
