@@ -35,6 +35,10 @@ jest.mock('react-native-file-access', () => ({
   FileSystem: { cp: jest.fn(), exists: jest.fn(), unlink: jest.fn() },
 }));
 
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
+
 jest.mock('react-native-keychain', () => {
   const credentialsByService = new Map();
   return {

@@ -9,6 +9,7 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { connectivity } from './connectivity';
 import { FakeCaptureView } from './FakeCaptureView';
 import { subscribeToLinks } from './links';
+import { pickPhoto } from './photoPicker';
 import { SchematicMap } from './SchematicMap';
 import { watchSimulatedPosition } from './simulatedPosition';
 import { cacheStorage, photoStorage, tokenStorage } from './storage';
@@ -18,6 +19,7 @@ export const browserPlatform: AppPlatform = {
   tokenStorage,
   cacheStorage,
   photoStorage,
+  pickPhoto,
   connectivity,
   crashReporter: {
     recordError: error => console.error('Crash report:', error),

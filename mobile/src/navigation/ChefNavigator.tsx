@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
 import { AccountScreen } from '@/screens/account/AccountScreen';
+import { DishDetailScreen } from '@/screens/chef/DishDetailScreen';
 import { DishesScreen } from '@/screens/chef/DishesScreen';
+import { DishFormScreen } from '@/screens/chef/DishFormScreen';
 import { KitchenScreen } from '@/screens/chef/KitchenScreen';
 import { MenuScreen } from '@/screens/chef/MenuScreen';
 import { ReviewScreen } from '@/screens/chef/ReviewScreen';
@@ -42,6 +44,8 @@ export function ChefNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={ChefTabs} />
+      <Stack.Screen name="DishDetail" component={DishDetailScreen} />
+      <Stack.Screen name="DishForm" component={DishFormScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsNavigator} />
     </Stack.Navigator>

@@ -17,6 +17,9 @@ export type ChefStackParams = {
   Tabs: NavigatorScreenParams<ChefTabParams> | undefined;
   Settings: undefined;
   Notifications: undefined;
+  DishDetail: { dishId: string };
+  /** Creates a dish when the params are omitted. */
+  DishForm: { dishId: string } | undefined;
 };
 
 export type ChefScreenProps<Name extends keyof ChefStackParams> =

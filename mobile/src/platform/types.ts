@@ -143,6 +143,8 @@ export interface AppPlatform {
   location: LocationProvider;
   camera: Camera;
   photoStorage: PhotoStorage;
+  /** Opens the photo library. Resolves to a URI that `appendPhoto` accepts, or null when the user cancels. */
+  pickPhoto: () => Promise<string | null>;
   /** Fills its parent. */
   CourierMap: ComponentType<CourierMapProps>;
   TimePicker: ComponentType<TimePickerProps>;

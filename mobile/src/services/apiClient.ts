@@ -9,6 +9,7 @@ import { endSession, sessionAtom } from '@/store/session';
 import { ApiError } from '@/types/ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
 
 /** Every failed request rejects with an `ApiError`, unless it was canceled. */

@@ -6,9 +6,7 @@ import type {
 import type { AppPlatform } from '@/platform/types';
 import { ApiError } from '@/types/ApiError';
 import type { QueueEntry } from '@/types/courierQueue';
-import { apiClient } from './apiClient';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { apiClient, UPLOAD_TIMEOUT_MS } from './apiClient';
 
 type PhotoPlatform = Pick<AppPlatform, 'appendPhoto' | 'photoStorage'>;
 

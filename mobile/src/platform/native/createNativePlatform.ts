@@ -7,6 +7,7 @@ import { CourierMap } from './CourierMap';
 import { createCrashReporter } from './crashReporter';
 import { subscribeToLinks } from './links';
 import { createLocationProvider } from './location';
+import { pickPhoto } from './photoPicker';
 import { photoStorage } from './photoStorage';
 import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
@@ -29,6 +30,7 @@ export function createNativePlatform(
     location: createLocationProvider(crashReporter),
     camera,
     photoStorage,
+    pickPhoto,
     CourierMap,
     TimePicker,
     appendPhoto: (form, fieldName, uri) => {
