@@ -71,7 +71,7 @@ test('sign-up shows each error on its field and keeps the input', async ({
 for (const [role, elementRole, name] of [
   ['customer', 'tab', 'Today'],
   ['courier', 'tab', 'Run'],
-  ['chef', 'heading', 'Account'],
+  ['chef', 'heading', 'Kitchen today'],
   ['admin', 'heading', 'Account'],
 ] as const) {
   test(`sign-in as ${role} opens ${name}`, async ({ page, accounts }) => {

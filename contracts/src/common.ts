@@ -81,6 +81,12 @@ export const IdempotencyHeaders = Type.Object({
 
 export const OptionalIdempotencyHeaders = Type.Partial(IdempotencyHeaders);
 
+export const SignatureQuery = Type.Object({
+  expires: Type.Optional(Type.String({ maxLength: 16 })),
+  signature: Type.Optional(Type.String({ maxLength: 128 })),
+});
+export type SignatureQuery = Static<typeof SignatureQuery>;
+
 export const NoContent = Type.Null();
 
 export const ErrorResponse = Type.Object({

@@ -7,6 +7,7 @@ export * from './courier';
 export * from './dishes';
 export * from './favorites';
 export * from './history';
+export * from './kitchen';
 export * from './menus';
 export * from './notifications';
 export * from './orders';

@@ -3,8 +3,3 @@ import Type from 'typebox';
 export const PhotoParams = Type.Object({
   fileName: Type.String({ pattern: '^[0-9a-f]{32}-(full|thumbnail)\\.jpg$' }),
 });
-
-export const PhotoSignatureQuery = Type.Object({
-  expires: Type.Optional(Type.String({ maxLength: 16 })),
-  signature: Type.Optional(Type.String({ maxLength: 128 })),
-});

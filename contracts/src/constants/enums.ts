@@ -80,6 +80,7 @@ export const FAIL_REASONS = [
   ...PAYMENT_FAIL_REASONS,
   'not_delivered',
   'allergen_conflict',
+  'kitchen_shortage',
 ] as const;
 export type FailReason = (typeof FAIL_REASONS)[number];
 
@@ -121,6 +122,7 @@ export const NOTIFICATION_KINDS = [
   'order_paid',
   'payment_failed',
   'order_skipped',
+  'preparing',
   'out_for_delivery',
   'delivered',
   'delivery_failed',

@@ -45,5 +45,6 @@ export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   payment_timeout: "We couldn't confirm your payment in time.",
   allergen_conflict:
     "Don't eat this meal. It contains something you're allergic to, so we stopped the order.",
+  kitchen_shortage: "The kitchen ran out of this dish. We're sorry.",
   not_delivered: "This meal wasn't delivered.",
 };

@@ -21,6 +21,7 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   order_skipped: { icon: 'skip-forward', tone: 'neutral', path: DAY },
   dish_replaced: { icon: 'repeat', tone: 'info', path: DAY },
   dish_available: { icon: 'plus-circle', tone: 'success', path: DAY },
+  preparing: { icon: 'thermometer', tone: 'info', path: TRACKING },
   out_for_delivery: { icon: 'truck', tone: 'info', path: TRACKING },
   courier_arrived: { icon: 'map-pin', tone: 'info', path: TRACKING },
   run_updated: { icon: 'list', tone: 'info', path: 'run' },

@@ -19,6 +19,9 @@ function getRefundTitle(failReason: FailReason | null): string {
   if (isPaymentFailure(failReason)) {
     return 'Returned: payment failed';
   }
+  if (failReason === 'kitchen_shortage') {
+    return 'Refund: dish ran out';
+  }
   return failReason === 'allergen_conflict'
     ? 'Refund: allergy alert'
     : 'Refund: delivery failed';

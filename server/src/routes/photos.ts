@@ -1,4 +1,4 @@
-import { PhotoParams, PhotoSignatureQuery } from '@noonplate/contracts';
+import { PhotoParams, SignatureQuery } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { PUBLIC } from '../http/access';
 import type { App } from '../http/types';
@@ -26,7 +26,7 @@ export function registerPhotoRoutes(app: App, context: AppContext): void {
     '/photos/proofs/:fileName',
     {
       config: PUBLIC,
-      schema: { params: PhotoParams, querystring: PhotoSignatureQuery },
+      schema: { params: PhotoParams, querystring: SignatureQuery },
     },
     async ({ params, query }, reply) => {
       const name = `proofs/${params.fileName}`;

@@ -22,6 +22,7 @@ const FAIL_SENTENCES: Record<FailReason, string> = {
   damaged: 'Your meal was damaged on the way.',
   other: 'Something went wrong on the way.',
   not_delivered: "Your meal didn't reach you.",
+  kitchen_shortage: "The kitchen ran out of your dish. We're sorry.",
   allergen_conflict:
     "It contains something you're allergic to, so we stopped the delivery. If it still reaches you, don't eat it.",
 };

@@ -13,6 +13,7 @@ export const CATEGORY_BY_KIND: Record<
   order_skipped: 'orderUpdates',
   dish_replaced: 'orderUpdates',
   dish_available: 'orderUpdates',
+  preparing: 'orderUpdates',
   out_for_delivery: 'deliveryUpdates',
   courier_arrived: 'deliveryUpdates',
   run_updated: 'deliveryUpdates',

@@ -1,0 +1,86 @@
+import type { KitchenDay, ShortagePreview } from '@noonplate/contracts';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import {
+  createLabelUrl,
+  getKitchenDay,
+  previewShortage,
+  reportShortage,
+  startDish,
+} from '@/services/kitchenService';
+import { showErrorToast } from '@/store/toasts';
+import { createIdempotencyKey } from '@/utils/idempotencyKey';
+
+const KITCHEN_QUERY_KEY = ['kitchen'];
+const KITCHEN_POLL_INTERVAL_MS = 15_000;
+
+/** An undefined `date` is the metro's current date. Polls while `isEnabled` is true. */
+export function useKitchenDay(
+  date: string | undefined,
+  isEnabled: boolean,
+): UseQueryResult<KitchenDay> {
+  return useQuery({
+    queryKey: [...KITCHEN_QUERY_KEY, { date }],
+    queryFn: ({ signal }) => getKitchenDay(date, signal),
+    enabled: isEnabled,
+    refetchInterval: KITCHEN_POLL_INTERVAL_MS,
+  });
+}
+
+export function useStartDish(
+  date: string,
+  dishId: string,
+): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => startDish(date, dishId),
+    onError: showErrorToast,
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: KITCHEN_QUERY_KEY }),
+  });
+}
+
+export function usePreviewShortage(
+  date: string,
+  dishId: string,
+): UseMutationResult<ShortagePreview, Error, number> {
+  return useMutation({
+    mutationFn: missingPortionCount =>
+      previewShortage(date, dishId, missingPortionCount),
+  });
+}
+
+/** All attempts of one mounted component share an idempotency key, so at most one takes effect. */
+export function useReportShortage(
+  date: string,
+  dishId: string,
+): UseMutationResult<void, Error, ShortagePreview> {
+  const queryClient = useQueryClient();
+  const [idempotencyKey] = useState(createIdempotencyKey);
+  return useMutation({
+    mutationFn: preview =>
+      reportShortage(date, dishId, preview, idempotencyKey),
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: KITCHEN_QUERY_KEY }),
+  });
+}
+
+/** Opens the PDF in the system's viewer, which prints it. */
+export function useOpenLabels(
+  date: string,
+  dishId: string | undefined,
+): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      await Linking.openURL(await createLabelUrl(date, dishId));
+    },
+    onError: showErrorToast,
+  });
+}

@@ -1,0 +1,32 @@
+import type { Database } from '../../../database/connection';
+
+export interface LabelFilter {
+  metroId: string;
+  date: string;
+  dishId?: string | undefined;
+}
+
+/** Returns the paid, active orders in packing order: by dish, trip, courier and stop, with unassigned orders last. */
+export async function listLabelOrderIds(
+  database: Database,
+  { metroId, date, dishId }: LabelFilter,
+): Promise<string[]> {
+  const query = database
+    .selectFrom('orders')
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select('orders.id')
+    .where('orders.metroId', '=', metroId)
+    .where('orders.date', '=', date)
+    .where('orders.paymentStatus', '=', 'paid')
+    .where('orders.state', '!=', 'failed')
+    .orderBy('orders.dishId')
+    .orderBy(builder => builder('deliveries.courierId', 'is', null))
+    .orderBy('deliveries.tripNumber')
+    .orderBy('deliveries.courierId')
+    .orderBy('deliveries.stopNumber')
+    .orderBy('orders.id');
+  const rows = await (
+    dishId ? query.where('orders.dishId', '=', dishId) : query
+  ).execute();
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,85 @@
+import type { FailReason, KitchenDay, KitchenDish } from '@noonplate/contracts';
+import { orderBy, partition, sumBy, uniq } from 'es-toolkit';
+import type { AppContext } from '../../../context';
+import { toLocalDate } from '../../../utils/time';
+import { type DishRecord, listDishesBy } from '../../catalog/dishRepository';
+import { toDish } from '../../catalog/toDish';
+import { computeCutoffTime } from '../../orders/orderStates';
+import { getOrderCode } from '../../orders/toOrder';
+import { type Actor, getStaffMetroId } from '../../users/types';
+import {
+  listOrderTotals,
+  listWithdrawnOrders,
+  type OrderTotals,
+  UNSENT_STATES,
+} from './productionRepository';
+
+function sumPortions(totals: OrderTotals[]): number {
+  return sumBy(totals, row => row.portionCount);
+}
+
+/** `requestedDate` defaults to the metro's current date. */
+export async function getKitchenDay(
+  { database, clock, settings }: AppContext,
+  chef: Actor,
+  requestedDate?: string,
+): Promise<KitchenDay> {
+  const metroId = getStaffMetroId(chef);
+  const date = requestedDate ?? toLocalDate(clock.now(), chef.timezone);
+  const isForecast = clock.now() < computeCutoffTime(date, chef.timezone);
+  const [allTotals, withdrawnOrders] = await Promise.all([
+    listOrderTotals(database, metroId, date),
+    listWithdrawnOrders(database, metroId, date),
+  ]);
+  const [totals, pendingTotals] = partition(
+    allTotals,
+    row => isForecast || row.paymentStatus === 'paid',
+  );
+  const dishes = await listDishesBy(
+    database,
+    'id',
+    uniq([...totals, ...withdrawnOrders].map(row => row.dishId)),
+  );
+
+  function listOrderCodes(dishId: string, reason: FailReason): string[] {
+    return withdrawnOrders
+      .filter(order => order.dishId === dishId && order.failReason === reason)
+      .map(order => getOrderCode(order.id))
+      .sort();
+  }
+
+  function toKitchenDish(dish: DishRecord): KitchenDish {
+    const { name, thumbnailUrl } = toDish(settings, dish);
+    const dishTotals = totals.filter(row => row.dishId === dish.id);
+    const paidTotals = dishTotals.filter(row => row.paymentStatus === 'paid');
+    return {
+      dishId: dish.id,
+      name,
+      thumbnailUrl,
+      portionCount: sumPortions(dishTotals),
+      orderCount: sumBy(dishTotals, row => row.orderCount),
+      unstartedPortionCount: sumPortions(
+        paidTotals.filter(row => row.state === 'locked'),
+      ),
+      unsentPortionCount: sumPortions(
+        paidTotals.filter(row => UNSENT_STATES.includes(row.state)),
+      ),
+      recalledOrderCodes: listOrderCodes(dish.id, 'allergen_conflict'),
+      shortageOrderCodes: listOrderCodes(dish.id, 'kitchen_shortage'),
+    };
+  }
+
+  return {
+    date,
+    isForecast,
+    portionCount: sumPortions(totals),
+    orderCount: sumBy(totals, row => row.orderCount),
+    pendingPortionCount: sumPortions(pendingTotals),
+    firstWindowStart: totals.map(row => row.firstWindowStart).sort()[0] ?? null,
+    items: orderBy(
+      dishes.map(toKitchenDish),
+      ['portionCount', 'name'],
+      ['desc', 'asc'],
+    ),
+  };
+}
