@@ -4,13 +4,13 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 import { checkAllergens } from '@/services/chefDishService';
 import {
   collectIngredients,
   findIngredientLimitError,
   type IngredientInput,
 } from '@/utils/ingredients';
-import { useDebouncedValue } from './useDebouncedValue';
 
 const DRAFT_DEBOUNCE_MS = 300;
 
@@ -18,7 +18,8 @@ export function useAllergenChecks({
   items,
   draft,
 }: IngredientInput): UseQueryResult<AllergenCheck[]> {
-  const input = { items, draft: useDebouncedValue(draft, DRAFT_DEBOUNCE_MS) };
+  const [debouncedDraft] = useDebounce(draft, DRAFT_DEBOUNCE_MS);
+  const input = { items, draft: debouncedDraft };
   const ingredients = findIngredientLimitError(input)
     ? items
     : collectIngredients(input);
