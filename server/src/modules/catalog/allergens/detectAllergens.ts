@@ -10,12 +10,12 @@ const CONNECTIVES = new Set(
   ),
 );
 
-/** Splits a label at its punctuation. Digits are dropped, so "2eggs" reads as "eggs". */
+/** Splits a label at its punctuation. A number is its own word, so "2eggs" reads as "2 eggs". */
 function splitParts(ingredient: string): string[][] {
   return ingredient
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/\d+/g, ' ')
+    .replace(/\d+/g, ' $& ')
     .replaceAll('&', ' and ')
     .replace(/\bfree[\s-]+(range|run)\b/gi, ' ')
     .split(PART_SEPARATOR)

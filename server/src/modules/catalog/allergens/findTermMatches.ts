@@ -22,12 +22,15 @@ function createTermKey(words: string[]): string {
     .replace(/(?<=.{3})y$/, 'i');
 }
 
-/** Returns `key` and each variant without one letter other than the first. */
-function listDeletionVariants(key: string): string[] {
-  return Array.from(
-    key,
-    (_, index) => key.slice(0, index + 1) + key.slice(index + 2),
-  );
+/** Returns `word`, each variant without one letter other than the first, and its stem without doubled letters. */
+function listDeletionVariants(word: string): string[] {
+  return [
+    ...Array.from(
+      word,
+      (_, index) => word.slice(0, index + 1) + word.slice(index + 2),
+    ),
+    word.replace(/(.)\1/g, '$1').replace(/[ei]$/, ''),
+  ];
 }
 
 const groupsByKey = new Map<string, TermGroup[]>();

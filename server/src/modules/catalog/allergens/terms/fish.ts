@@ -24,7 +24,14 @@ export const FISH_TERMS = [
     sea trout, shad, shark, sheepshead, sild, skate, skipjack, skrei, smelt, snakehead, snapper,
     snoek, snook, sockeye, sole, sprat, steelhead, stingray, striper, sturgeon, swai, tarpon,
     tautog, tench, threadfin, tilapia, tongol, trevally, tripletail, trout, tuna, turbot, vendace,
-    wahoo, walleye, walu, whitebait, whiting, wrasse, yellowfin, yellowtail, zander, jack mackerel`,
+    wahoo, walleye, walu, whitebait, whiting, wrasse, yellowfin, yellowtail, zander, jack mackerel,
+    blackback, buckling, smokie, lumpsucker, shutome, kahawai, tarakihi, warehou, moki, morwong,
+    luderick, nannygai, blue eye, oreo dory, hapuu, monchong, hebi, nairagi, uku, ulua, papio,
+    akule, opelu, aku, tombo, cero, crevalle, margate, grunt, hind, tunny, pouting, torsk, tusk,
+    sprattus, silverside, sandeel, halfbeak, sweetlips, emperor, fusilier, leatherjacket, stargazer,
+    thornyhead, greenling, tomcod, menominee, inconnu, splake, taimen, huchen, rudd, roach, barbel,
+    sterlet, arapaima, pirarucu, tambaqui, surubi, piranha, gourami, bowfin, muskie, porbeagle,
+    thresher, tope, moray, kapenta, omena, dagaa, petrale, seer, bocachico, cachama`,
   ),
   // Japanese, Korean, Chinese and Southeast Asian names.
   defineFoods(
@@ -34,7 +41,12 @@ export const FISH_TERMS = [
     anago, hamo, ayu, fugu, gindara, hokke, nodoguro, sayori, shishamo, shirasu, jako, niboshi,
     iriko, katsuo, katsuobushi, ankimo, shiozake, myeolchi, godeungeo, galchi, gulbi, myeongtae,
     hwangtae, bugeo, chamchi, hongeo, bangus, galunggong, tinapa, dilis, daing, tuyo, lapu lapu,
-    tenggiri, ca loc`,
+    tenggiri, ca loc, houbou, akamutsu, kajiki, mekajiki, isaki, ishidai, amadai, kurodai, kasugo,
+    kamasu, kawahagi, kinki, mebaru, kasago, ainame, kisu, nishin, masu, sakuramasu, iwana, yamame,
+    wakasagi, shirauo, dojo, inada, bincho, negitoro, tekka, samchi, kkongchi, jogi, gwangeo, domi,
+    daegu, agwi, jangeo, yeoneo, dongtae, tulingan, tanigue, tamban, maya maya, dalag, hito,
+    kembung, selar, kakap, tongkol, bandeng, lele, ca thu, ca hoi, ca ngu, ca com, luyu, daiyu,
+    huangyu, tachiuo, managatsuo`,
   ),
   // Spanish, Portuguese, French and Italian names.
   defineFoods(
@@ -44,7 +56,13 @@ export const FISH_TERMS = [
     anchois, thon, saumon, cabillaud, morue, lotte, loup de mer, daurade, dorade, rouget, rascasse,
     truite, maquereau, hareng, merlu, merlan, fletan, eglefin, brochet, anguille, acciughe, alici,
     tonno, baccala, stoccafisso, merluzzo, branzino, branzini, spigola, orata, sgombro, sarde,
-    triglia, sogliola, trota`,
+    triglia, sogliola, trota, besugo, cola de rape, salmonete, saint pierre, san pietro, cernia,
+    nasello, dentice, ricciola, rombo, scorfano, cefalo, sarago, palombo, coda di rospo, aringa,
+    anguilla, angula, bianchetti, jurel, congrio, rodovalho, cazon, cabracho, chicharro, pez espada,
+    pescadilla, kokotxas, sardinha, atum, garoupa, tamboril, carapau, espadon, lieu noir,
+    lieu jaune, colin, raie, barbue, grondin, omble, sandre, eperlan, lachs, forelle, kabeljau,
+    hering, lavraki, tsipoura, barbouni, gavros, hamsi, levrek, palamut, sardelle, lakerda,
+    espadarte, bar de ligne`,
   ),
   // South Asian and Latin names.
   defineFoods(
@@ -52,7 +70,11 @@ export const FISH_TERMS = [
     `hilsa, ilish, rohu, catla, katla, bhetki, surmai, rawas, bangda, bombil, karimeen, pabda,
     nethili, vanjaram, hamour, salmo, oncorhynchus, thunnus, katsuwonus, gadus, theragra,
     pollachius, merluccius, melanogrammus, engraulis, clupea, scomber, oreochromis, dicentrarchus,
-    sparus, hippoglossus, acipenser, lutjanus, ictalurus`,
+    sparus, hippoglossus, acipenser, lutjanus, ictalurus, mathi, ayala, neymeen, sankara, koduva,
+    tarli, paplet, singhi, magur, tengra, chital, mrigal, murrel, xiphias, sebastes, seriola,
+    coryphaena, epinephelus, lates, lophius, solea, pleuronectes, limanda, salvelinus, cyprinus,
+    mugil, trachurus, mallotus, macruronus, dissostichus, anoplopoma, chanos, esox, perca,
+    micromesistius, vaaval, lucioperca`,
   ),
   // Roes, cures, sauces and dishes.
   defineFoods(
@@ -62,7 +84,9 @@ export const FISH_TERMS = [
     gravlax, gravadlax, rollmop, matjes, surstromming, lutefisk, gefilte, sashimi, sushi, nigiri,
     poke, ceviche, brandade, fumet, dashi, hondashi, worcestershire, worcester sauce, garum,
     colatura, nuoc mam, nuoc cham, mam nem, nam pla, patis, budu, prahok, padaek, shottsuru,
-    aekjeot, anchoiade, bagna cauda, puttanesca, tapenade, nicoise, gentlemans relish`,
+    aekjeot, anchoiade, bagna cauda, puttanesca, tapenade, nicoise, gentlemans relish, ishiru,
+    ishiri, liquamen, pissalat, mahyawa, shutou, kusaya, hakarl, rakfisk, feseekh, avgotaraho,
+    lojrom, otak otak, ebiko`,
   ),
   // With egg.
   defineFoods(

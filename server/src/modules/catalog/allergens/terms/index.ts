@@ -29,4 +29,6 @@ export const TERM_GROUPS: TermGroup[] = [
 export const COMPOUND_ROOTS =
   `milk butter cream cheese kase yogurt whey casein egg fish fisch salmon trout crab
   shrimp prawn lobster almond cashew walnut peanut sesame wheat weizen bread dough cake biscuit
-  noodle soy soja tofu`.split(/\s+/);
+  mandel nuss sesam milch sahne zander kuchen nudel noodle soy soja tofu`.split(
+    /\s+/,
+  );

@@ -10,7 +10,8 @@ export const LOOK_ALIKE_TERMS = [
     creme de menthe, creme de cacao, balsamic cream, leche de coco, lait de coco, nata de coco,
     milk thistle, custard apple, swiss chard, swiss brown, jackfruit, jack daniels, romano bean,
     romano pepper, cheesecloth, caramel color, caramel colour, caramel coloring, risotto rice,
-    pudding rice, burro banana, chocolate mint leaves`,
+    pudding rice, burro banana, chocolate mint leaves, unsweetened chocolate,
+    unsweetened baking chocolate`,
   ),
   // Names that contain an egg or seafood term.
   defineFoods(
@@ -19,7 +20,7 @@ export const LOOK_ALIKE_TERMS = [
     king oyster, oyster plant, oyster leaf, oyster blade, chicken oyster, lobster mushroom,
     abalone mushroom, clamshell mushroom, crab apple, crab boil, seafood seasoning, scallop squash,
     salmonberry, fish mint, sushi rice, sushi nori, sushi vinegar, sushi ginger, sushi grade,
-    paella rice, drumstick, char grilled, char broiled, roe deer, lime caviar`,
+    paella rice, drumstick, char grilled, char broiled, roe deer, lime caviar, veal scallop`,
   ),
   // Seeds and nuts outside the FDA list of tree nuts.
   defineFoods(
@@ -36,7 +37,8 @@ export const LOOK_ALIKE_TERMS = [
     spaghetti sauce, pasta sauce, pizza sauce, pizza seasoning, masa harina, harina de maiz,
     masa dough, tortilla chip, rice cake, rice paper roll, rice paper wrap, lettuce wrap,
     collard wrap, pie spice, pie pumpkin, tart cherry, tart apple, tart green apple,
-    bread and butter pickle, noodle bean, bacon crumb`,
+    bread and butter pickle, noodle bean, bacon crumb, cornflake crumb, cornflake cereal,
+    bread machine yeast, bread yeast, nugget potato, marron glace, cake yeast`,
   ),
   // Words that are one edit away from a term.
   defineFoods(
@@ -46,6 +48,7 @@ export const LOOK_ALIKE_TERMS = [
     stuffed, spinach, parsley, pastured, calamata, cannellini, canellini, canella, mandarin,
     granular, granule, manchega, shallot, scallion, pickled, picante, picanha, poblano, habanero,
     tamarind, tapioca, caraway, ground, blanched, chopped, chunked, chinese, mineral, crushed,
-    crumble, sherry, portion, pectin`,
+    crumble, sherry, portion, pectin, shaoxing, crumbled, roasting, valencia, marzano, braising,
+    sambuca, chaurice`,
   ),
 ];

@@ -8,7 +8,7 @@ export const MILK_TERMS = [
     lactoperoxidase, lactulose, lactoserum, glycomacropeptide, recaldent, galactooligosaccharide,
     milkfat, butterfat, butter oil, milk solids, milk protein, skim milk, skimmed milk, whole milk,
     nonfat milk, cow milk, cows milk, goat milk, goats milk, sheep milk, sheeps milk, buffalo milk,
-    non dairy creamer, coffee whitener`,
+    non dairy creamer, coffee whitener, wpc, wpi, mpc, nfdm, smp`,
   ),
   // Milk, cream, butter and cultured products.
   defineFoods(
@@ -20,7 +20,9 @@ export const MILK_TERMS = [
     matsoni, ryazhenka, smetana, smen, samneh, niter kibbeh, kaymak, kajmak, ashta, kashk, jameed,
     qurut, clabber, jocoque, natilla, nata, panna, schlag, schmand, sahne, milch, lait, leche,
     leite, latte, beurre, burro, mantequilla, manteiga, gyunyu, yakult, calpis, chantilly,
-    cool whip, whipped topping`,
+    cool whip, whipped topping, half half, dream whip, elmlea, reddi wip, coffee mate, doi, thayir,
+    perugu, mast, susu, gatas, moloko, mleko, maslo, melk, labaneh, suzma, katyk, tarag, airag,
+    shubat, rahm, topfen, suero, top whip, mor kuzhambu`,
   ),
   // Cheeses: general, American and British.
   defineFoods(
@@ -29,7 +31,11 @@ export const MILK_TERMS = [
     monterey jack, swiss, muenster, velveeta, provel, cheez whiz, humboldt fog, maytag, teleme,
     liederkranz, stilton, stichelton, cheshire, wensleydale, gloucester, leicester, lancashire,
     caerphilly, shropshire blue, sage derby, yarg, dubliner, cashel blue, crowdie, cotswold,
-    stinking bishop`,
+    stinking bishop, harbison, kunik, gubbeen, hooligan, bayley hazen, point reyes,
+    rogue river blue, red hawk, mt tam, pleasant ridge, winnimere, moses sleeper, midnight moon,
+    bellavitano, tarentaise, coolea, durrus, milleens, ardrahan, berkswell, tunworth, baron bigod,
+    lincolnshire poacher, blue vinney, lanark blue, caboc, dunlop, red windsor, oka, laughing cow,
+    philadelphia, grayson, clothbound, washed rind, bloomy rind, ewephoria, roomano, ricota`,
   ),
   // Cheeses: Italian.
   defineFoods(
@@ -39,7 +45,10 @@ export const MILK_TERMS = [
     ricotta, mascarpone, provolone, provola, scamorza, caciocavallo, cacio, caciotta, asiago,
     fontina, fontal, taleggio, gorgonzola, dolcelatte, robiola, stracchino, crescenza, squacquerone,
     montasio, piave, bel paese, castelmagno, toma, tomino, ubriaco, fiore sardo, canestrato,
-    caprino, ragusano, bitto, raschera, sottocenere, primo sale`,
+    caprino, ragusano, bitto, raschera, sottocenere, primo sale, bra duro, bra tenero, casatica,
+    bagoss, puzzone, vezzena, casera, quartirolo, salva cremasco, formai, formaggella, formaggi,
+    murazzano, marzolino, casciotta, moliterno, piacentinu, vastedda, tuma, giuncata, prescinseua,
+    burrino, treccia, nodini, la tur, stravecchio, frico`,
   ),
   // Cheeses: French, Swiss and northern European.
   defineFoods(
@@ -52,7 +61,13 @@ export const MILK_TERMS = [
     delice de bourgogne, explorateur, fourme, mont dor, vacherin, raclette, gruyere, emmental,
     emmentaler, emmenthaler, appenzeller, sbrinz, tete de moine, gouda, edam, maasdam, leerdammer,
     leyden, beemster, havarti, danbo, danablu, danish blue, esrom, jarlsberg, gjetost, brunost,
-    vasterbotten, juustoleipa, tilsit, tilsiter, limburger, cambozola, babybel`,
+    vasterbotten, juustoleipa, tilsit, tilsiter, limburger, cambozola, babybel, saint felicien,
+    st felicien, st marcellin, st agur, abbaye de belloc, brebirousse, brebis, rocamadour, cabecou,
+    pelardon, selles sur cher, sainte maure, pouligny, salers, laguiole, gaperon, soumaintrain,
+    chaumes, saint albray, fromager, montrachet, faisselle, fougerus, vignotte, petit basque,
+    petit suisse, schabziger, challerhocker, etivaz, rocastin, harzer, romadur, obatzda, liptauer,
+    herve, passendale, chimay, prima donna, parrano, nokkelost, gamalost, samso, maribo, prastost,
+    hushallsost`,
   ),
   // Cheeses: Iberian, Latin American, eastern and Asian.
   defineFoods(
@@ -62,7 +77,11 @@ export const MILK_TERMS = [
     quesillo, requeson, requeijao, catupiry, cuajada, coalho, feta, halloumi, haloumi, hellim,
     kasseri, kefalotyri, kefalograviera, graviera, mizithra, myzithra, manouri, anthotyros, anari,
     saganaki, akkawi, nabulsi, shanklish, jibneh, tulum, kasar, kashkaval, sirene, bryndza, telemea,
-    oscypek, tvorog, twarog, sulguni, paneer, panir, chhurpi, rubing, kesong puti`,
+    oscypek, tvorog, twarog, sulguni, paneer, panir, chhurpi, rubing, kesong puti, serpa, nisa,
+    sao jorge, arzua, ibores, san simon, afuega, gamoneu, payoyo, mato, urda, skorup, kackavalj,
+    paski sir, korbaciky, parenica, hermelin, chechil, lighvan, domiati, rumi, mish, kopanisti,
+    ladotyri, metsovone, lor, kalari, bandel, minas, chontaleno, ayib, strachitunt, zimbro,
+    xynomizithra`,
   ),
   // Sauces, dishes, drinks and sweets.
   defineFoods(
@@ -72,6 +91,8 @@ export const MILK_TERMS = [
     buffalo sauce, risotto, caprese, mashed potato, caramel, butterscotch, toffee, fudge, cajeta,
     arequipe, manjar, brigadeiro, kulfi, kheer, rabri, rasgulla, rasmalai, sandesh, shrikhand, peda,
     burfi, barfi, sherbet, gelato, pudding, frosting, cappuccino, macchiato, mocha, cortado,
-    flat white, frappe, baileys`,
+    flat white, frappe, baileys, rosogolla, basundi, kalakand, payasam, phirni, cham cham, falooda,
+    muhallebi, malabi, sutlac, sahlab, blancmange, posset, syllabub, junket, milkshake, huancaina,
+    haydari, tirokafteri, borani, tartiflette`,
   ),
 ];

@@ -38,7 +38,7 @@ export const MIXTURE_TERMS = [
   // Confections and spreads.
   defineFoods(
     ['milk', 'soy'],
-    `chocolate, choc, ganache, couverture, margarine, oleo, candy melts`,
+    `chocolate, choc, ganache, couverture, margarine, oleo, candy melts, candy bar, m and ms`,
   ),
   defineFoods(['soy'], `dark chocolate, bittersweet chocolate`),
   defineFoods(['soy', 'wheat'], `oreo, biscoff, speculoos, cookie butter`),

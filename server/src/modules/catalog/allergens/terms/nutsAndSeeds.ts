@@ -14,18 +14,20 @@ export const NUT_AND_SEED_TERMS = [
     anacardo, anacardi, maranon, noix, nuez, nueces, noci, walnuss, akhrot, kurumi, pacana, pista,
     pistache, pistacchio, noisette, avellana, nocciola, nocciole, haselnuss, findik, pinoli, pignon,
     prunus dulcis, amygdalus, anacardium, juglans, carya, pistacia, corylus, bertholletia,
-    pinus pinea`,
+    pinus pinea, chilgoza, pesteh, ceviz, badem, fistik, gerdu, loz, snobar, hodu, hetao, xingren,
+    mandeln, nuss, nusse, noce, nozes, avela, castanha do para`,
   ),
   // Tree nut products.
   defineFoods(
     ['tree_nuts'],
     `marzipan, praline, pralin, orgeat, amaretto, frangelico, nocino, amandine, almondine, picada,
-    tarator, fesenjan, satsivi, churchkhela, charoset, haroset, amlou, waldorf`,
+    tarator, fesenjan, satsivi, churchkhela, charoset, haroset, amlou, waldorf, nougatine, nucatoli,
+    croccante, krokant, massepain, marzapane`,
   ),
   // With milk.
   defineFoods(
     ['tree_nuts', 'milk'],
-    `pesto, korma, pasanda, nogada, thandai, gianduja, gianduia, spumoni, rocky road`,
+    `pesto, korma, pasanda, nogada, thandai, gianduja, gianduia, spumoni, rocky road, gianduiotto`,
   ),
   // With egg.
   defineFoods(
@@ -37,7 +39,8 @@ export const NUT_AND_SEED_TERMS = [
     ['peanuts'],
     `peanut, groundnut oil, monkey nut, earthnut, beer nut, goober, arachis, arachide, darachide,
     arachidi, cacahuate, cacahuete, mani, amendoim, erdnuss, pinda, moongphali, mungfali, shengdana,
-    kacang, ttangkong, huasheng, mandelona`,
+    kacang, ttangkong, huasheng, mandelona, singdana, nkatenkwan, nkate, verkadalai, palli,
+    rakkasei, dau phong, karanga, nutter butter, erdnussol, pindakaas`,
   ),
   // Peanut products.
   defineFoods(
@@ -55,7 +58,8 @@ export const NUT_AND_SEED_TERMS = [
     ['sesame'],
     `sesame, sesamum, sesamo, sesam, sesamol, sesamin, benne, benniseed, gingelly, gingili, til,
     simsim, ajonjoli, gergelim, goma, nerigoma, irigoma, kurogoma, ellu, zhima, chamgireum, kkae,
-    wijen, susam, tahini, tahina, tahin, tehina`,
+    wijen, susam, tahini, tahina, tahin, tehina, kunjad, tahinli, nallennai, nuvvulu, shirogoma,
+    sezam, tehineh, tahineh`,
   ),
   // Sesame products.
   defineFoods(
@@ -63,6 +67,6 @@ export const NUT_AND_SEED_TERMS = [
     `hummus, houmous, hommus, humus, baba ganoush, baba ghanoush, baba ghanouj, mutabal, moutabal,
     halva, halvah, halawa, zaatar, zatar, zahtar, gomasio, gomashio, shichimi, nanami, togarashi,
     rayu, la yu, pasteli, gajak, tilgul, everything seasoning, everything spice,
-    everything bagel seasoning, bagel seasoning`,
+    everything bagel seasoning, bagel seasoning, rewri, rewari, goma dare, jian dui`,
   ),
 ];

@@ -7,7 +7,7 @@ function defineAbsenceClaims(
 ): TermGroup {
   return defineQualifiers(
     allergens,
-    `${combineTerms(nameList, 'free, less')}, ${combineTerms('no, without', nameList)}`,
+    `${combineTerms(nameList, 'free')}, ${combineTerms('no, without', nameList)}`,
   );
 }
 
@@ -23,7 +23,8 @@ export const QUALIFIER_TERMS = [
   defineAbsenceClaims(['sesame'], 'sesame'),
   // These claims leave the allergen's protein in the food.
   defineAbsenceClaims([], 'lactose, yolk, butter, cheese, cream'),
-  defineQualifiers(['wheat'], 'gf, sans gluten, sin gluten'),
+  defineQualifiers(['eggs'], 'eggless'),
+  defineQualifiers(['wheat'], 'gf, flourless, sans gluten, sin gluten'),
   defineQualifiers(
     ['milk', 'wheat'],
     'gluten and dairy free, dairy and gluten free',

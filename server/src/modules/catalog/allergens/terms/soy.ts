@@ -7,14 +7,17 @@ export const SOY_TERMS = [
     `soy, soya, soja, soia, soybean, glycine max, edamame, mukimame, daizu, kuromame, tofu, doufu,
     dubu, sundubu, tahu, tokwa, taho, douhua, bean curd, tempeh, tempe, natto, okara, yuba, kinako,
     aburaage, abura age, atsuage, agedashi, inari, koyadofu, ganmodoki, furu, sufu, kongnamul,
-    tau pok`,
+    tau pok, hiryuzu, fuzhu, meju, nutrela, dougan, tofurky, soyrizo, zunda, biji, kongguksu,
+    tau kwa, kedelai, yudofu`,
   ),
   // Ferments and additives.
   defineFoods(
     ['soy'],
     `miso, tamari, liquid aminos, doenjang, cheonggukjang, douchi, fermented black bean,
     salted black bean, tauco, taucheo, tao jiew, lecithin, tvp, textured vegetable protein,
-    vegetable protein, vegetable shortening, crisco, impossible burger, impossible beef`,
+    vegetable protein, vegetable shortening, crisco, impossible burger, impossible beef,
+    hot bean paste, chinese black bean, preserved black bean, douban, tuong ban,
+    burger style crumbles, veggie crumbles`,
   ),
   // Sauces brewed with wheat.
   defineFoods(
@@ -24,6 +27,9 @@ export const SOY_TERMS = [
     ssamjang, chunjang, jjajang, doubanjiang, toban djan, tianmianjiang, bean sauce,
     chili bean paste, yellow bean paste, black bean paste, stir fry sauce, tonkatsu sauce,
     katsu sauce, yakitori, yakiniku, sukiyaki, tare, bulgogi, kalbi, galbi, char siu, general tso,
-    maggi, golden mountain sauce, hydrolyzed vegetable protein, hydrolysed vegetable protein, hvp`,
+    maggi, golden mountain sauce, hydrolyzed vegetable protein, hydrolysed vegetable protein, hvp,
+    nimono, tsukudani, moromi, mapo, fried rice, chinese roast pork, chashu, kakuni, shogayaki,
+    gyudon, karaage, jangjorim, hong shao, lu rou, mongolian sauce, szechuan sauce, dumpling sauce,
+    kicap, see ew, black vinegar, chinkiang`,
   ),
 ];

@@ -15,7 +15,9 @@ export const WHEAT_TERMS = [
     `flour, floured, farine, harina, atta, wholemeal, bran, graham, panko, breadcrumb, crumb,
     crumbed, breaded, breading, batter, battered, pangrattato, chapelure, rusk, crouton, stuffing,
     gravy, veloute, espagnole, fu, mock duck, cereal, weetabix, bisquick, baking mix, hefeweizen,
-    witbier, weissbier, grape nuts`,
+    witbier, weissbier, grape nuts, wondra, upma, frumenty, fry mix, nugget, shake n bake,
+    coating mix, mehl, harees, haleem, lapsi, kofu, tipo 00, tipo 0, french fried onion,
+    baking spray, crackermeal`,
   ),
   // Pasta.
   defineFoods(
@@ -29,7 +31,10 @@ export const WHEAT_TERMS = [
     pastina, penne, pennette, perciatelli, pici, pizzoccheri, radiatori, rigate, rigatoni, risoni,
     rotelle, rotini, scialatielli, spaghetti, spaghettini, stelline, strozzapreti, tortiglioni,
     trenette, trofie, tubetti, vermicelli, ziti, jumbo shells, couscous, ptitim, maftoul,
-    moghrabieh, kritharaki`,
+    moghrabieh, kritharaki, sagne, lorighittas, strascinati, culurgiones, testaroli, fileja,
+    stringozzi, umbricelli, troccoli, sedani, sedanini, pipette, trottole, torchio, torchiette,
+    riccioli, reginette, spirali, rotelli, vesuvio, quadrucci, gramigna, capunti, lumaconi,
+    cencioli, chitarra, fregolina, sorprese, fusilloni, spaghettoni, eriste, berkoukes, trenne`,
   ),
   // Egg pasta and doughs.
   defineFoods(
@@ -37,7 +42,8 @@ export const WHEAT_TERMS = [
     `tagliatelle, tagliolini, taglierini, tajarin, pappardelle, garganelli, maltagliati, tonnarelli,
     fresh pasta, gnocchi, spaetzle, spatzle, nokedli, tarhonya, kluski, lokshen, farfel, hilopites,
     wonton, lo mein, chow mein, yi mein, egg roll, challah, tempura, katsu, tonkatsu, schnitzel,
-    milanesa, matzo ball, ladyfinger, savoiardi, angel food cake, fortune cookie, meatball, meatloaf`,
+    milanesa, matzo ball, ladyfinger, savoiardi, angel food cake, fortune cookie, meatball,
+    meatloaf, casoncelli, anolini, pansotti, sfoglia`,
   ),
   // Noodles, wrappers and dumplings.
   defineFoods(
@@ -45,7 +51,10 @@ export const WHEAT_TERMS = [
     `noodle, ramen, udon, soba, somen, hiyamugi, kishimen, yakisoba, lamian, mian, mee, misua,
     somyeon, kalguksu, ramyeon, ramyun, pancit canton, seviyan, semiya, reshteh, laghman, dumpling,
     momo, manti, pelmeni, khinkali, bao, baozi, mantou, youtiao, lumpia, samosa, sambusa, kachori,
-    mathri, papdi, empanada, kibbeh, tabbouleh, tabouli, fattoush, panzanella`,
+    mathri, papdi, empanada, kibbeh, tabbouleh, tabouli, fattoush, panzanella, mi, sujebi, knodel,
+    canederli, jjolmyeon, naengmyeon, jajangmyeon, biang biang, hoto, champon, mami, thukpa,
+    chuchvara, buuz, guotie, xiaolongbao, pastelito, saltena, fatayer, sfiha, pasty,
+    buckwheat flour noodle`,
   ),
   // Breads.
   defineFoods(
@@ -58,15 +67,20 @@ export const WHEAT_TERMS = [
     chapatti, phulka, paratha, parotta, puri, poori, bhatura, bhature, thepla, tortilla, burrito,
     chimichanga, bolillo, telera, pandesal, pav, banh mi, dough, pizza dough, pizza crust,
     pizza base, pizza flour, pie crust, pie shell, phyllo, filo, fillo, yufka, brik, warka, kataifi,
-    kadaif, cracker, saltine, triscuit, zwieback, wafer, oyster cracker`,
+    kadaif, cracker, saltine, triscuit, zwieback, wafer, oyster cracker, friselle, marraqueta,
+    malawach, jachnun, lepinja, obwarzanek, luchi, khakhra, sopaipilla, sopapilla, hardtack,
+    carasau, michetta, tigelle, crescia, hallulla, mollete, cemita, birote, broa, papo seco, brot,
+    brotchen, semmel, stottie, barm, farl, damper, kubaneh, somun, pogaca, shoti, matnakash, kesra,
+    baghrir, batbout, aish, feteer, baati, rumali, bing, shaobing, ritz, pissaladiere, gozleme,
+    bolani, kaiser, zopf, pan de cristal, langos, mandazi, kottu, porotta`,
   ),
   // With milk.
   defineFoods(
     ['wheat', 'milk'],
     `naan, nan, kulcha, sheermal, shokupan, english muffin, lefse, biscuit, shortbread, shortcrust,
-    pastry, pate brisee, feuilletine, vol au vent, palmier, pie, galette, turnover, strudel,
-    streusel, crumble topping, cobbler, digestive, pizza, calzone, stromboli, quesadilla, borek,
-    burek, bechamel, besciamella, mornay, white sauce, roux, beurre manie, chowder,
+    pastry, pate brisee, feuilletine, feuilletee, vol au vent, palmier, pie, galette, turnover,
+    strudel, streusel, crumble topping, cobbler, digestive, pizza, calzone, stromboli, quesadilla,
+    borek, burek, bechamel, besciamella, mornay, white sauce, roux, beurre manie, chowder,
     cream of mushroom, cream of chicken, cream of celery, trahana, tarhana, kishk, gulab jamun,
     jalebi, kunafa, knafeh, basbousa, kouign amann`,
   ),
@@ -82,6 +96,11 @@ export const WHEAT_TERMS = [
     brownie, blondie, waffle, stroopwafel, crepe, blini, blintz, popover, yorkshire pudding,
     bread pudding, french toast, cornbread, hush puppy, fritter, croquette, croqueta, arancini,
     quiche, kugel, knish, spanakopita, tiropita, khachapuri, pastitsio, moussaka, pierogi, vareniki,
-    piroshki, ravioli, tortellini, tortelloni, agnolotti, cappelletti, mezzelune, passatelli, gnudi`,
+    piroshki, ravioli, tortellini, tortelloni, agnolotti, cappelletti, mezzelune, passatelli, gnudi,
+    hotteok, taiyaki, castella, bierock, malasada, krumkake, dorayaki, anpan, ensaimada, ensaymada,
+    paczki, sufganiyot, berliner, kuchen, sachertorte, lebkuchen, kringle, semla, aebleskiver,
+    poffertjes, kaiserschmarrn, palacinke, syrniki, kulich, tsoureki, pastel de nata, bizcocho,
+    magdalena, savarin, rum baba, chouquette, lamington, hamantaschen, cornetto, maritozzo,
+    galaktoboureko, bougatsa`,
   ),
 ];
