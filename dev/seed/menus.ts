@@ -2,10 +2,8 @@ import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
 import type { Database } from '@noonplate/server/database/connection';
 import { runTransaction } from '@noonplate/server/database/transaction';
 import { listDishesBy } from '@noonplate/server/modules/catalog/dishRepository';
-import {
-  insertMenuDays,
-  listMenuEntries,
-} from '@noonplate/server/modules/catalog/menuRepository';
+import { insertMenuDays } from '@noonplate/server/modules/catalog/menuRepository';
+import { lockMetro } from '@noonplate/server/modules/metros/metroRepository';
 import {
   listDates,
   shiftDate,
@@ -35,23 +33,25 @@ export function publishSeedMenus(
     const chefEmails = SEED_STAFF.filter(
       account => account.role === 'chef',
     ).map(account => account.email);
-    // The lock serializes concurrent calls.
     const chefs = await transaction
       .selectFrom('users')
       .select(['metroId', 'timezone'])
       .where('email', 'in', chefEmails)
       .$narrowType<{ metroId: string }>()
-      .forUpdate()
+      .orderBy('metroId')
       .execute();
     let entryCount = 0;
     for (const { metroId, timezone } of chefs) {
+      await lockMetro(transaction, metroId);
       const today = toLocalDate(now, timezone);
-      const entries = await listMenuEntries(
-        transaction,
-        [metroId],
-        today,
-        shiftDate(today, PLANNING_DAY_COUNT),
-      );
+      // A menu that the chef emptied keeps its rows, and stays empty.
+      const entries = await transaction
+        .selectFrom('menuDays')
+        .select('date')
+        .distinct()
+        .where('metroId', '=', metroId)
+        .where('date', '>=', today)
+        .execute();
       const missingDates = listDates(today, PLANNING_DAY_COUNT + 1).filter(
         date => !entries.some(entry => entry.date === date),
       );

@@ -53,3 +53,17 @@ export function isDuplicateKeyError(
     (error as Error).message.endsWith(`${indexName}'`)
   );
 }
+
+export function assertDateInRange(
+  field: string,
+  date: string,
+  firstDate: string,
+  lastDate: string,
+): void {
+  if (date < firstDate || date > lastDate)
+    throw createFieldError(
+      field,
+      'out_of_range',
+      `must be between ${firstDate} and ${lastDate}, received ${date}`,
+    );
+}

@@ -1,5 +1,6 @@
 import type {
   Allergen,
+  AllergenDismissal,
   DeliveryAddress,
   Diet,
   Dish,
@@ -72,6 +73,8 @@ export type CoordinatesColumn = JSONColumnType<
 export type DietsColumn = JSONColumnType<Diet[]>;
 export type DishColumn = JSONColumnType<DishContent>;
 export type LineItemsColumn = JSONColumnType<LineItem[]>;
+export type DismissalsColumn = JSONColumnType<AllergenDismissal[]>;
+export type NumbersColumn = JSONColumnType<number[]>;
 export type RatingTagsColumn = JSONColumnType<RatingTag[]>;
 export type ScheduleDaysColumn = JSONColumnType<ScheduleDay[]>;
 export type StringsColumn = JSONColumnType<string[]>;

@@ -36,6 +36,18 @@ export function toPage<Row>(
   };
 }
 
+/** For a list whose sort key changes while it is read, so that only a row offset can serve as the cursor. */
+export async function readOffsetPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { cursor = '0', limit = LIMITS.pageSize.default }: PageQuery,
+): Promise<Page<Row>> {
+  const rows = (await query
+    .limit(limit + 1)
+    .offset(Number(cursor))
+    .execute()) as Row[];
+  return toPage(rows, limit, () => String(Number(cursor) + limit));
+}
+
 export function mapPage<Input, Output>(
   page: Page<Input>,
   mapItem: (item: Input) => Output,

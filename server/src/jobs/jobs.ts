@@ -5,6 +5,7 @@ import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
 import { failOverdueOrders } from '../modules/deliveries/failOverdueOrders';
+import { revalidateQueuedCustomers } from '../modules/kitchen/runKitchenEdit';
 import {
   deleteExpiredReminders,
   enqueueDueReminders,
@@ -18,6 +19,7 @@ import {
   planQueuedCustomers,
   startPlanningRun,
 } from '../modules/planning/eveningPlanning';
+import { trainDueModel } from '../modules/planning/prediction/trainDueModel';
 import { expireDueCoins } from '../modules/wallet/coinExpiry';
 import { deleteExpiredRows } from './deleteExpiredRows';
 
@@ -31,6 +33,12 @@ export interface Job {
 
 /** In the order in which one job's output is the next one's input. */
 export const JOBS: Job[] = [
+  {
+    name: 'revalidate-orders',
+    intervalSeconds: 1,
+    runBatch: revalidateQueuedCustomers,
+  },
+  { name: 'train-rating-models', intervalSeconds: 60, runBatch: trainDueModel },
   { name: 'start-planning', intervalSeconds: 5, runBatch: startPlanningRun },
   { name: 'plan-customers', intervalSeconds: 2, runBatch: planQueuedCustomers },
   {

@@ -14,6 +14,7 @@ export const ordersMigration = defineMigration([
     metro_id BIGINT NOT NULL,
     chef_id BIGINT NOT NULL,
     revision_id BIGINT NOT NULL,
+    allergen_dismissals JSON NOT NULL,
     is_active BOOLEAN NOT NULL DEFAULT TRUE,
     version INT NOT NULL DEFAULT 1,
     FOREIGN KEY (metro_id) REFERENCES metros (id),
@@ -27,6 +28,7 @@ export const ordersMigration = defineMigration([
     dish_id BIGINT NOT NULL,
     metro_id BIGINT NOT NULL,
     dish_revision_id BIGINT NOT NULL COMMENT 'A reservation names the revision that it checked, and fails if the dish was edited since.',
+    is_offered BOOLEAN NOT NULL DEFAULT TRUE COMMENT 'A removed dish keeps its row, which counts the portions of its remaining orders.',
     portion_cap INT NOT NULL,
     portions_taken INT NOT NULL DEFAULT 0,
     PRIMARY KEY (date, dish_id),
@@ -97,6 +99,14 @@ export const ordersMigration = defineMigration([
     PRIMARY KEY (priority, metro_id, user_id)`,
   ),
   defineTable(
+    'revalidation_requests',
+    `
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    user_id BIGINT NOT NULL,
+    due_at DATETIME(3) NOT NULL,
+    INDEX (due_at)`,
+  ),
+  defineTable(
     'ratings',
     `
     order_id BIGINT NOT NULL PRIMARY KEY,
@@ -116,6 +126,24 @@ export const ordersMigration = defineMigration([
     dish_id BIGINT NOT NULL PRIMARY KEY,
     rating_count INT NOT NULL,
     star_sum INT NOT NULL`,
+  ),
+  defineTable(
+    'rating_models',
+    `
+    metro_id BIGINT NOT NULL PRIMARY KEY,
+    due_at DATETIME(3) NOT NULL,
+    mean_stars DOUBLE NULL COMMENT 'Null before the first training run.',
+    FOREIGN KEY (metro_id) REFERENCES metros (id)`,
+  ),
+  // No foreign key to dishes, so that storing a model locks no dish row.
+  defineTable(
+    'dish_factors',
+    `
+    dish_id BIGINT NOT NULL PRIMARY KEY,
+    metro_id BIGINT NOT NULL,
+    rater_bias_sum DOUBLE NOT NULL,
+    factors JSON NOT NULL,
+    FOREIGN KEY (metro_id) REFERENCES rating_models (metro_id)`,
   ),
   defineTable(
     'favorites',

@@ -7,7 +7,7 @@ import {
 } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { createFieldError } from '../../errors';
+import { assertDateInRange } from '../../errors';
 import { shiftDate, toLocalDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import {
@@ -66,20 +66,6 @@ export function changeScheduleDays(
       await validateScheduleDays(transaction, customer.id, days),
     ),
   );
-}
-
-function assertDateInRange(
-  field: string,
-  date: string,
-  firstDate: string,
-  lastDate: string,
-): void {
-  if (date < firstDate || date > lastDate)
-    throw createFieldError(
-      field,
-      'out_of_range',
-      `must be between ${firstDate} and ${lastDate}, received ${date}`,
-    );
 }
 
 /** Replaces any earlier pause. */

@@ -1,3 +1,4 @@
+import type { AllergenDismissal } from '@noonplate/contracts';
 import { insertRow } from '../../database/batchWrites';
 import type { DishContent } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
@@ -11,6 +12,7 @@ export interface DishRecord {
   isActive: boolean;
   version: number;
   content: DishContent;
+  allergenDismissals: AllergenDismissal[];
   ratingCount: number;
   starSum: number;
 }
@@ -34,13 +36,53 @@ export function listDishesBy(
     .execute();
 }
 
-export async function insertDish(
+export type DishState = Pick<
+  DishRecord,
+  'content' | 'allergenDismissals' | 'isActive'
+>;
+
+export function insertDishRevision(
   database: Database,
-  owner: Pick<DishRecord, 'metroId' | 'chefId'>,
   content: DishContent,
 ): Promise<string> {
-  const revisionId = await insertRow(database, 'dishRevisions', {
+  return insertRow(database, 'dishRevisions', {
     content: JSON.stringify(content),
   });
-  return insertRow(database, 'dishes', { ...owner, revisionId });
+}
+
+export async function insertDish(
+  database: Database,
+  {
+    allergenDismissals = [],
+    ...dish
+  }: Pick<DishRecord, 'metroId' | 'chefId'> &
+    Partial<Omit<DishState, 'content'>>,
+  content: DishContent,
+): Promise<string> {
+  const revisionId = await insertDishRevision(database, content);
+  return insertRow(database, 'dishes', {
+    ...dish,
+    revisionId,
+    allergenDismissals: JSON.stringify(allergenDismissals),
+  });
+}
+
+/** Returns the new revision's id. */
+export async function reviseDish(
+  database: Database,
+  dish: DishRecord,
+  { content, allergenDismissals, isActive }: DishState,
+): Promise<string> {
+  const revisionId = await insertDishRevision(database, content);
+  await database
+    .updateTable('dishes')
+    .set({
+      revisionId,
+      isActive,
+      allergenDismissals: JSON.stringify(allergenDismissals),
+      version: dish.version + 1,
+    })
+    .where('id', '=', dish.id)
+    .execute();
+  return revisionId;
 }

@@ -1,4 +1,10 @@
-import { type Insertable, type Selectable, sql, type SqlBool } from 'kysely';
+import {
+  type Insertable,
+  type Selectable,
+  sql,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
@@ -40,6 +46,61 @@ export function listMenuEntries(
     .where('metroId', 'in', toIdList(metroIds))
     .where('date', '>=', firstDate)
     .where('date', '<=', lastDate)
+    .where('isOffered', '=', true)
+    .execute();
+}
+
+/** Includes removed dishes. Waits for the reservations in progress, so later reads see their orders. */
+export function lockMenuEntries(
+  transaction: Transaction,
+  metroId: string,
+  date: string,
+): Promise<MenuEntry[]> {
+  return transaction
+    .selectFrom('menuDays')
+    .selectAll()
+    .where('metroId', '=', metroId)
+    .where('date', '=', date)
+    .forUpdate()
+    .execute();
+}
+
+/** Offers exactly `entries` on the date. */
+export async function replaceMenuEntries(
+  transaction: Transaction,
+  metroId: string,
+  date: string,
+  entries: Pick<MenuEntry, 'dishId' | 'dishRevisionId' | 'portionCap'>[],
+): Promise<void> {
+  await transaction
+    .updateTable('menuDays')
+    .set({ isOffered: false })
+    .where('metroId', '=', metroId)
+    .where('date', '=', date)
+    .execute();
+  if (entries.length === 0) return;
+  await transaction
+    .insertInto('menuDays')
+    .values(entries.map(entry => ({ ...entry, metroId, date })))
+    .onDuplicateKeyUpdate({
+      isOffered: true,
+      portionCap: sql`VALUES(portion_cap)`,
+      dishRevisionId: sql`VALUES(dish_revision_id)`,
+    })
+    .execute();
+}
+
+export async function updateDishEntries(
+  transaction: Transaction,
+  dishId: string,
+  firstDate: string,
+  values: Updateable<MenuDays>,
+): Promise<void> {
+  await transaction
+    .updateTable('menuDays')
+    .set(values)
+    .where('dishId', '=', dishId)
+    .where('date', '>=', firstDate)
     .execute();
 }
 
@@ -52,6 +113,7 @@ export const selectMenuEntry = precompileQuery(
       .select('content')
       .where('date', '=', key.date)
       .where('dishId', '=', key.dishId)
+      .where('isOffered', '=', true)
       .where('metroId', '=', key.metroId),
 );
 
@@ -86,7 +148,7 @@ export async function applyPortionChanges(
   const conditions = totals.map(
     total => sql<SqlBool>`(date = ${total.date} AND dish_id = ${total.dishId}
       AND portions_taken + ${total.portionCount} <= portion_cap
-      AND dish_revision_id = COALESCE(${total.checkedRevisionId ?? null}, dish_revision_id))`,
+      ${total.checkedRevisionId ? sql`AND is_offered AND dish_revision_id = ${total.checkedRevisionId}` : sql``})`,
   );
   const { numAffectedRows } = await sql`
     UPDATE menu_days FORCE INDEX (PRIMARY) SET portions_taken = portions_taken + CASE ${sql.join(branches, sql` `)} END

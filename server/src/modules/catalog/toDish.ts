@@ -1,4 +1,5 @@
 import type { Dish } from '@noonplate/contracts';
+import { round } from 'es-toolkit';
 import type { Settings } from '../../context';
 import { getDishPhotoUrl } from '../photos/photoUrls';
 import type { DishRecord } from './dishRepository';
@@ -23,4 +24,11 @@ export function toDish(
     thumbnailUrl: photoKey && getDishPhotoUrl(settings, photoKey, 'thumbnail'),
     ...content,
   };
+}
+
+export function getAverageStars({
+  ratingCount,
+  starSum,
+}: DishRecord): number | null {
+  return ratingCount > 0 ? round(starSum / ratingCount, 1) : null;
 }

@@ -2,6 +2,7 @@ import type { Insertable, Selectable } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import type { Metros } from '../../database/tables';
+import type { Transaction } from '../../database/transaction';
 
 export type MetroRecord = Selectable<Metros>;
 
@@ -48,4 +49,17 @@ export function findServingMetro(
     .where('serviceZips.isActive', '=', true)
     .where('metros.isActive', '=', true)
     .executeTakeFirst();
+}
+
+/** Serializes the edits of a metro and of its dishes and menus. */
+export async function lockMetro(
+  transaction: Transaction,
+  metroId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('metros')
+    .select('id')
+    .where('id', '=', metroId)
+    .forUpdate()
+    .execute();
 }

@@ -28,6 +28,7 @@ export async function changeOpenOrder(
   userId: string,
   orderId: string,
   decide: (openOrder: OpenOrder) => OrderDecision | Promise<OrderDecision>,
+  actorId = userId,
 ): Promise<Order> {
   await runTransaction(context.database, async transaction => {
     const [preferences] = await lockPreferences(transaction, [userId]);
@@ -43,7 +44,12 @@ export async function changeOpenOrder(
       preferences: requirePreferences(preferences),
       now,
     });
-    await applyOrderChanges(transaction, [{ order, ...decision }], userId, now);
+    await applyOrderChanges(
+      transaction,
+      [{ order, ...decision }],
+      actorId,
+      now,
+    );
   });
   return getCustomerOrder(context, userId, orderId);
 }

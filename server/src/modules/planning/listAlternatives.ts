@@ -1,34 +1,36 @@
-import { type Alternative, MAX_ALTERNATIVE_COUNT } from '@noonplate/contracts';
-import { round } from 'es-toolkit';
+import {
+  type Alternative,
+  MAX_ALTERNATIVE_COUNT,
+  type OverrideOption,
+} from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../errors';
-import { getRequired } from '../../utils/collections';
 import { toDayNumber } from '../../utils/time';
-import { toDish } from '../catalog/toDish';
+import { getAverageStars, toDish } from '../catalog/toDish';
 import { listPreferences } from '../customers/preferenceRepository';
-import { findCustomerOrder } from '../orders/orderRepository';
+import { findCustomerOrder, type OrderRecord } from '../orders/orderRepository';
 import { assertOrderOpen } from '../orders/orderStates';
 import { listEligibleOptions, rankOptions } from './pickDish';
 import { loadPlanningData } from './planningData';
 import { explainPick } from './scoreDish';
 
-export async function listAlternatives(
+/** Ranks the other dishes that an open order could have. */
+export async function rankAlternatives(
   { database, clock, settings }: AppContext,
-  userId: string,
-  orderId: string,
-): Promise<Alternative[]> {
-  const order = requireFound(
-    await findCustomerOrder(database, userId, orderId),
-    `order ${orderId}`,
-  );
+  order: OrderRecord,
+  limit?: number,
+): Promise<OverrideOption[]> {
   assertOrderOpen(order, clock.now());
   const data = await loadPlanningData(
     database,
-    await listPreferences(database, [userId]),
+    await listPreferences(database, [order.userId]),
     order.date,
     order.date,
   );
-  const customer = getRequired(data.customersById, userId);
+  const customer = requireFound(
+    data.customersById.get(order.userId),
+    `customer of order ${order.id}`,
+  );
   const otherOptions = data
     .getMenu(order.metroId, order.date)
     .filter(option => option.dishId !== order.dishId);
@@ -38,11 +40,23 @@ export async function listAlternatives(
     order.date,
     order.quantity,
   )
-    .slice(0, MAX_ALTERNATIVE_COUNT)
-    .map(({ dish }) => ({
+    .slice(0, limit)
+    .map(({ dish, portionCap, portionsTaken }) => ({
       dish: toDish(settings, dish),
       ...explainPick(dish, customer, toDayNumber(order.date)),
-      averageStars:
-        dish.ratingCount > 0 ? round(dish.starSum / dish.ratingCount, 1) : null,
+      averageStars: getAverageStars(dish),
+      remainingPortionCount: portionCap - portionsTaken,
     }));
+}
+
+export async function listAlternatives(
+  context: AppContext,
+  userId: string,
+  orderId: string,
+): Promise<Alternative[]> {
+  const order = requireFound(
+    await findCustomerOrder(context.database, userId, orderId),
+    `order ${orderId}`,
+  );
+  return rankAlternatives(context, order, MAX_ALTERNATIVE_COUNT);
 }

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { PlanningRequests, PlanningRuns } from '../../database/tables';
@@ -70,4 +71,38 @@ export async function dequeuePlanningRequests(
       .execute();
   }
   return requests;
+}
+
+export function insertRevalidationRequests(
+  transaction: Transaction,
+  userIds: string[],
+  dueAt: Date,
+): Promise<void> {
+  return insertRows(
+    transaction,
+    'revalidationRequests',
+    userIds.map(userId => ({ userId, dueAt })),
+  );
+}
+
+/** Removes due requests and returns their user ids. A rollback puts them back. */
+export async function dequeueRevalidationRequests(
+  transaction: Transaction,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const requests = await transaction
+    .selectFrom('revalidationRequests')
+    .selectAll()
+    .where('dueAt', '<=', now)
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  if (requests.length > 0)
+    await transaction
+      .deleteFrom('revalidationRequests')
+      .where('id', 'in', toIdList(requests.map(request => request.id)))
+      .execute();
+  return requests.map(request => request.userId);
 }

@@ -18,6 +18,7 @@ import {
   listAlertedOrderIds,
   listAlertedStaff,
 } from './allergenAlertRepository';
+import { extendDishSnapshots } from './extendDishSnapshots';
 import type { PlanningCustomer } from './planningData';
 import type { PlanChange } from './planNotifications';
 
@@ -88,20 +89,21 @@ export async function recallConflictingOrders(
     ({ state }) => state === 'delivered' || FULFILLMENT_STATES.includes(state),
   );
   if (candidates.length === 0) return [];
-  const allConflicts = (
+  const views = (
     await listOrderViews(
       transaction,
       candidates.map(order => order.id),
     )
-  )
-    .filter(
-      order =>
-        order.state !== 'delivered' ||
-        order.date === toLocalDate(now, order.address.timezone),
-    )
-    .flatMap(order =>
-      findAllergenConflict(order, getRequired(customersById, order.userId)),
-    );
+  ).filter(
+    order =>
+      order.state !== 'delivered' ||
+      order.date === toLocalDate(now, order.address.timezone),
+  );
+  const allConflicts = (
+    await extendDishSnapshots(transaction, views, now)
+  ).flatMap(order =>
+    findAllergenConflict(order, getRequired(customersById, order.userId)),
+  );
   if (allConflicts.length === 0) return [];
 
   const alertedOrderIds = await listAlertedOrderIds(

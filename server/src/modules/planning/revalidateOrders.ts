@@ -15,9 +15,10 @@ import {
 } from '../orders/orderRepository';
 import { isOrderOpen } from '../orders/orderStates';
 import { listOrderViews } from '../orders/orderViewRepository';
-import { applyOrderChanges } from '../orders/orderWrites';
+import { applyOrderChanges, buildSkipPatch } from '../orders/orderWrites';
 import { toCustomerOrder } from '../orders/toOrder';
 import { listUsers } from '../users/userRepository';
+import { findConflictingDueOrders } from './findConflictingDueOrders';
 import { listEligibleOptions } from './pickDish';
 import { loadPlanningData, type PlanningData } from './planningData';
 import { buildPlanNotifications, type PlanChange } from './planNotifications';
@@ -151,6 +152,18 @@ export async function revalidateOrders(
     options,
     now,
   );
+  for (const order of await findConflictingDueOrders(
+    transaction,
+    orders,
+    data.customersById,
+    now,
+  )) {
+    changes.push({
+      order,
+      patch: buildSkipPatch('no_safe_meal'),
+      isDishRevoked: true,
+    });
+  }
   const planChanges = await describeChanges(transaction, changes);
   await enqueueNotifications(
     transaction,
@@ -160,7 +173,7 @@ export async function revalidateOrders(
   for (const order of unplannedOrders)
     await deleteOrderRow(transaction, order.id);
   await applyOrderChanges(transaction, changes, actorId, now);
-  return [...recalls, ...planChanges];
+  return sortBy([...recalls, ...planChanges], [change => change.order.date]);
 }
 
 export async function getReplanDate(

@@ -8,3 +8,9 @@ export interface Actor {
   timezone: string;
   tokenHash: Buffer;
 }
+
+export function getStaffMetroId({ role, metroId }: Actor): string {
+  if (metroId === null)
+    throw new Error(`an actor with role ${role} has no metroId`);
+  return metroId;
+}

@@ -1,0 +1,60 @@
+import { LIMITS, type Menu, type MenuCalendar } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
+import { getRequired, groupToMap, indexBy } from '../../utils/collections';
+import { listDates, shiftDate, toLocalDate } from '../../utils/time';
+import { listDishesBy } from '../catalog/dishRepository';
+import { listMenuEntries } from '../catalog/menuRepository';
+import { toDish } from '../catalog/toDish';
+import { type Actor, getStaffMetroId } from '../users/types';
+
+export async function getMenu(
+  { database, settings }: AppContext,
+  chef: Actor,
+  date: string,
+): Promise<Menu> {
+  const entries = await listMenuEntries(
+    database,
+    [getStaffMetroId(chef)],
+    date,
+    date,
+  );
+  const dishesById = indexBy(
+    await listDishesBy(
+      database,
+      'id',
+      entries.map(entry => entry.dishId),
+    ),
+    dish => dish.id,
+  );
+  const items = entries.map(entry => ({
+    ...entry,
+    dish: toDish(settings, getRequired(dishesById, entry.dishId)),
+  }));
+  return {
+    date,
+    items: items.sort((first, second) =>
+      first.dish.name.localeCompare(second.dish.name, 'en'),
+    ),
+  };
+}
+
+export async function getMenuCalendar(
+  { database, clock }: AppContext,
+  chef: Actor,
+): Promise<MenuCalendar> {
+  const today = toLocalDate(clock.now(), chef.timezone);
+  const entries = await listMenuEntries(
+    database,
+    [getStaffMetroId(chef)],
+    today,
+    shiftDate(today, LIMITS.menuHorizonDays),
+  );
+  const entriesByDate = groupToMap(entries, entry => entry.date);
+  return {
+    today,
+    days: listDates(today, LIMITS.menuHorizonDays + 1).map(date => ({
+      date,
+      dishCount: entriesByDate.get(date)?.length ?? 0,
+    })),
+  };
+}

@@ -1,0 +1,58 @@
+import type { MenuPreview, MenuRequest } from '@noonplate/contracts';
+import { maxBy, sumBy } from 'es-toolkit';
+import type { AppContext } from '../../context';
+import { listDishesBy } from '../catalog/dishRepository';
+import { isDishEligible } from '../catalog/findDishConflicts';
+import { listMenuEntries } from '../catalog/menuRepository';
+import { toDish } from '../catalog/toDish';
+import { type Actor, getStaffMetroId } from '../users/types';
+import { listScheduledCustomers } from './editRepository';
+import { computeMenuEffect, resolveDraft } from './menuEdits';
+
+export async function previewMenu(
+  { database, clock, settings }: AppContext,
+  chef: Actor,
+  date: string,
+  request: MenuRequest,
+): Promise<MenuPreview> {
+  const metroId = getStaffMetroId(chef);
+  const [dishes, entries, customers] = await Promise.all([
+    listDishesBy(database, 'metroId', [metroId]),
+    listMenuEntries(database, [metroId], date, date),
+    listScheduledCustomers(database, metroId, date),
+  ]);
+  const draft = resolveDraft(dishes, request);
+  const { replacedOrderCount, recalledOrderCount } = await computeMenuEffect(
+    database,
+    metroId,
+    date,
+    entries,
+    draft,
+    clock.now(),
+  );
+  const uncoveredCustomers = customers.filter(
+    customer =>
+      !draft.some(({ dish }) => isDishEligible(dish.content, customer)),
+  );
+  const best = maxBy(
+    dishes
+      .filter(dish => dish.isActive)
+      .map(dish => ({
+        dish,
+        customerCount: uncoveredCustomers.filter(customer =>
+          isDishEligible(dish.content, customer),
+        ).length,
+      })),
+    candidate => candidate.customerCount,
+  );
+  return {
+    replacedOrderCount,
+    recalledOrderCount,
+    customerCount: customers.length,
+    portionCount: sumBy(customers, customer => customer.mealsPerDay),
+    uncoveredCustomerCount: uncoveredCustomers.length,
+    suggestion: best?.customerCount
+      ? { dish: toDish(settings, best.dish), customerCount: best.customerCount }
+      : null,
+  };
+}

@@ -1,0 +1,133 @@
+import type {
+  Page,
+  ReviewFilter,
+  ReviewItem,
+  ReviewPage,
+  ReviewQuery,
+} from '@noonplate/contracts';
+import {
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
+import { readOffsetPage } from '../../database/pagination';
+import { toContainsPattern } from '../../database/search';
+import type { DB } from '../../database/tables';
+import type { OrderRecord } from '../orders/orderRepository';
+
+export type ReviewRow = Omit<ReviewItem, 'dishName' | 'canOverride'> &
+  Pick<OrderRecord, 'cutoffAt' | 'paymentStatus'>;
+type ReviewQueryBuilder = SelectQueryBuilder<
+  DB,
+  'orders' | 'users' | 'preferences',
+  ReviewRow
+>;
+
+export interface ReviewScope extends ReviewQuery {
+  metroId: string;
+  date: string;
+  /** The dishes whose names contain `search`. */
+  matchingDishIds: string[];
+}
+
+const FILTER_CONDITIONS: Record<ReviewFilter, RawBuilder<SqlBool>> = {
+  all: sql`TRUE`,
+  no_meal: sql`(state = 'skipped')`,
+  allergies: sql`(JSON_LENGTH(allergens) + JSON_LENGTH(other_allergies) > 0)`,
+};
+
+function selectReviewRows(database: Database): ReviewQueryBuilder {
+  return database
+    .selectFrom('orders')
+    .innerJoin('users', 'users.id', 'orders.userId')
+    .innerJoin('preferences', 'preferences.userId', 'orders.userId')
+    .select([
+      'orders.id',
+      'state',
+      'skipReason',
+      'quantity',
+      'reason',
+      'reasonTag',
+      'dishId',
+      'cutoffAt',
+      'paymentStatus',
+    ])
+    .select([
+      'name as customerName',
+      'diets',
+      'allergens',
+      'otherAllergies',
+      'dislikes',
+    ]);
+}
+
+function selectScope(
+  database: Database,
+  { metroId, date, search, matchingDishIds }: ReviewScope,
+): ReviewQueryBuilder {
+  const query = selectReviewRows(database)
+    .where('orders.metroId', '=', metroId)
+    .where('date', '=', date)
+    .where(builder =>
+      builder('state', 'not in', ['skipped', 'cancelled']).or(
+        'skipReason',
+        'in',
+        ['no_safe_meal', 'sold_out'],
+      ),
+    );
+  return search
+    ? query.where(builder =>
+        builder('name', 'like', toContainsPattern(search)).or(
+          'dishId',
+          'in',
+          toIdList(matchingDishIds),
+        ),
+      )
+    : query;
+}
+
+export function readReviewPage(
+  database: Database,
+  scope: ReviewScope,
+): Promise<Page<ReviewRow>> {
+  const query = selectScope(database, scope)
+    .where(FILTER_CONDITIONS[scope.filter ?? 'all'])
+    .orderBy(FILTER_CONDITIONS.no_meal, 'desc')
+    .orderBy(FILTER_CONDITIONS.allergies, 'desc')
+    .orderBy('name')
+    .orderBy('orders.id');
+  return readOffsetPage(query, scope);
+}
+
+export function countReviewRows(
+  database: Database,
+  scope: ReviewScope,
+): Promise<ReviewPage['counts']> {
+  const countWhere = (filter: ReviewFilter): RawBuilder<number> =>
+    sql`COALESCE(SUM(${FILTER_CONDITIONS[filter]}), 0)`;
+  return selectScope(database, scope)
+    .clearSelect()
+    .select([
+      countWhere('all').as('all'),
+      countWhere('no_meal').as('noMeal'),
+      countWhere('allergies').as('allergies'),
+    ])
+    .executeTakeFirstOrThrow()
+    .then(({ all, noMeal, allergies }) => ({
+      all,
+      no_meal: noMeal,
+      allergies,
+    }));
+}
+
+export function getReviewRow(
+  database: Database,
+  orderId: string,
+): Promise<ReviewRow> {
+  return selectReviewRows(database)
+    .where('orders.id', '=', orderId)
+    .executeTakeFirstOrThrow();
+}

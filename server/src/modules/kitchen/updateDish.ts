@@ -1,0 +1,169 @@
+import {
+  type DishPatchRequest,
+  type EditImpact,
+  LIMITS,
+  type SavedDish,
+} from '@noonplate/contracts';
+import { isEqual } from 'es-toolkit';
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { ApiError } from '../../errors';
+import { shiftDate, toLocalDate } from '../../utils/time';
+import {
+  type DishRecord,
+  type DishState,
+  reviseDish,
+} from '../catalog/dishRepository';
+import {
+  type DishComposition,
+  findDishConflicts,
+  isDishEligible,
+} from '../catalog/findDishConflicts';
+import { updateDishEntries } from '../catalog/menuRepository';
+import { normalizeDish, validateDish } from '../catalog/validateDish';
+import {
+  FULFILLMENT_STATES,
+  isOrderOpen,
+  PLANNED_STATES,
+} from '../orders/orderStates';
+import type { Actor } from '../users/types';
+import {
+  assertPhotoUploaded,
+  getChefDish,
+  requireMetroDish,
+} from './chefDishes';
+import {
+  type DishOrder,
+  listCustomersWithoutMeal,
+  listDishOrders,
+} from './editRepository';
+import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
+
+const COMPOSITION_FIELDS: (keyof DishComposition)[] = [
+  'ingredients',
+  'allergens',
+  'dietTags',
+];
+
+function hasCompositionChanged(dish: DishRecord, edited: DishState): boolean {
+  return COMPOSITION_FIELDS.some(
+    field =>
+      !isEqual(new Set(dish.content[field]), new Set(edited.content[field])),
+  );
+}
+
+function applyPatch(
+  dish: DishRecord,
+  { version = dish.version, ...patch }: DishPatchRequest,
+): DishState {
+  if (version !== dish.version)
+    throw new ApiError(
+      'stale_version',
+      `version must be ${dish.version}, received ${version}`,
+    );
+  const edited = normalizeDish({
+    ...dish.content,
+    allergenDismissals: dish.allergenDismissals,
+    active: dish.isActive,
+    ...patch,
+  });
+  // A dish that a newer dictionary would refuse can still be taken off the menus.
+  if (edited.isActive || hasCompositionChanged(dish, edited))
+    validateDish(edited);
+  return edited;
+}
+
+function hasAllergenConflict(dish: DishState, order: DishOrder): boolean {
+  return findDishConflicts(dish.content, order).some(
+    conflict => conflict.kind === 'allergen',
+  );
+}
+
+async function computeEffect(
+  database: Database,
+  dish: DishRecord,
+  edited: DishState,
+  today: string,
+  now: Date,
+): Promise<EditEffect> {
+  if (dish.isActive === edited.isActive && !hasCompositionChanged(dish, edited))
+    return { replacedOrderCount: 0, recalledOrderCount: 0, userIds: [] };
+  const lastDate = shiftDate(today, LIMITS.menuHorizonDays);
+  const orders = await listDishOrders(
+    database,
+    dish.metroId,
+    [dish.id],
+    shiftDate(today, -1),
+    lastDate,
+  );
+  const replacedOrders = orders.filter(
+    order =>
+      PLANNED_STATES.includes(order.state) &&
+      (!isDishEligible(edited.content, order) ||
+        (!edited.isActive && isOrderOpen(order, now))),
+  );
+  const recalledOrders = orders.filter(
+    order =>
+      (FULFILLMENT_STATES.includes(order.state) ||
+        (order.state === 'delivered' && order.date === today)) &&
+      hasAllergenConflict(edited, order) &&
+      !hasAllergenConflict(dish, order),
+  );
+  return {
+    replacedOrderCount: replacedOrders.length,
+    recalledOrderCount: recalledOrders.length,
+    // The other orders are revalidated too: their snapshots grow, and their customers may be editing preferences now.
+    userIds: [
+      ...[...recalledOrders, ...replacedOrders, ...orders].map(
+        order => order.userId,
+      ),
+      ...(await listCustomersWithoutMeal(
+        database,
+        dish.metroId,
+        today,
+        lastDate,
+      )),
+    ],
+  };
+}
+
+export async function previewDishEdit(
+  { database, clock }: AppContext,
+  chef: Actor,
+  dishId: string,
+  patch: DishPatchRequest,
+): Promise<EditImpact> {
+  const dish = await requireMetroDish(database, chef, dishId);
+  return computeEffect(
+    database,
+    dish,
+    applyPatch(dish, patch),
+    toLocalDate(clock.now(), chef.timezone),
+    clock.now(),
+  );
+}
+
+export async function updateDish(
+  context: AppContext,
+  chef: Actor,
+  dishId: string,
+  patch: DishPatchRequest,
+): Promise<SavedDish> {
+  await assertPhotoUploaded(context, patch.photoKey);
+  const changes = await runKitchenEdit(
+    context,
+    chef,
+    async (transaction, now) => {
+      const today = toLocalDate(now, chef.timezone);
+      const dish = await requireMetroDish(transaction, chef, dishId);
+      const edited = applyPatch(dish, patch);
+      const dishRevisionId = await reviseDish(transaction, dish, edited);
+      await updateDishEntries(transaction, dishId, today, {
+        dishRevisionId,
+        ...(!edited.isActive && { isOffered: false }),
+      });
+      return computeEffect(transaction, dish, edited, today, now);
+    },
+  );
+  return { ...(await getChefDish(context, chef, dishId)), ...changes };
+}

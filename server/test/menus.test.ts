@@ -1,0 +1,136 @@
+import { expect, test } from 'vitest';
+import { shiftDate } from '../src/utils/time';
+import {
+  createTestCustomer,
+  createTestDish,
+  createTestKitchen,
+  expectError,
+  expectSuccess,
+  listMessages,
+  listWeekOrders,
+  runJobs,
+  setUpTestServer,
+  TODAY,
+  TOMORROW,
+} from './support';
+
+const server = setUpTestServer();
+
+const PATH = `/chef/menus/${TOMORROW}`;
+const buildMenu = (dishes, portionCap = 10) => ({
+  items: dishes.map(dish => ({ dishId: dish.id, portionCap })),
+});
+
+test('publishing a menu plans its date, and a cap cannot drop below the portions taken', async () => {
+  const { metro, dishes } = await createTestKitchen(server, { dates: [] });
+  const customer = await createTestCustomer(server, {
+    preferences: { mealsPerDay: 3 },
+  });
+
+  await expectSuccess(metro.chef.put(PATH, buildMenu(dishes)));
+  await runJobs(server);
+
+  expect((await listWeekOrders(customer))[0].state).toBe('recommended');
+  expect((await expectSuccess(metro.chef.get(PATH))).items).toMatchObject([
+    { portionCap: 10, portionsTaken: 3 },
+  ]);
+  await expectError(
+    metro.chef.put(PATH, buildMenu(dishes, 2)),
+    'cap_below_taken',
+    { 'items.0.portionCap': 'out_of_range' },
+  );
+});
+
+test('removing a dish moves its orders, and it can no longer be swapped to', async () => {
+  const { metro, dishes } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const newDish = await createTestDish(server, metro);
+
+  expect(
+    (
+      await expectSuccess(
+        metro.chef.post(`${PATH}/preview`, buildMenu([newDish])),
+      )
+    ).replacedOrderCount,
+  ).toBe(1);
+  await expectSuccess(metro.chef.put(PATH, buildMenu([newDish])));
+
+  const [order] = await listWeekOrders(customer);
+  expect(order.dishId).toBe(newDish.id);
+  await expectError(
+    customer.post(`/orders/${order.id}/swap`, { dishId: dishes[0].id }),
+    'dish_ineligible',
+  );
+});
+
+test('coverage counts the scheduled customers without a safe meal, and adding the suggestion tells them once', async () => {
+  const { metro, dishes } = await createTestKitchen(server);
+  const veganDish = await createTestDish(server, metro, {
+    dietTags: ['vegan'],
+  });
+  const vegan = await createTestCustomer(server, {
+    preferences: { diets: ['vegan'] },
+  });
+  await createTestCustomer(server, {
+    preferences: { diets: ['vegan'] },
+    weekdays: [1],
+  });
+  await expectSuccess(
+    (await createTestCustomer(server)).post('/schedule/pause', {}),
+  );
+  await createTestCustomer(server, { preferences: { mealsPerDay: 2 } });
+
+  expect(
+    await expectSuccess(metro.chef.post(`${PATH}/preview`, buildMenu(dishes))),
+  ).toMatchObject({
+    customerCount: 2,
+    portionCount: 3,
+    uncoveredCustomerCount: 1,
+    suggestion: { dish: { id: veganDish.id }, customerCount: 1 },
+  });
+
+  for (const portionCap of [10, 20])
+    await expectSuccess(
+      metro.chef.put(PATH, buildMenu([...dishes, veganDish], portionCap)),
+    );
+  await runJobs(server);
+  expect((await listWeekOrders(vegan))[0]).toMatchObject({
+    skipReason: 'no_safe_meal',
+    hasAvailableDish: true,
+  });
+  expect(await listMessages(server, { kind: 'dish_available' })).toHaveLength(
+    1,
+  );
+});
+
+test('copying a week fills only the unpublished dates', async () => {
+  const { metro } = await createTestKitchen(server);
+  const { publishedDates } = await expectSuccess(
+    metro.chef.post('/chef/menu-copies', {
+      sourceDate: TODAY,
+      targetDate: shiftDate(TODAY, 7),
+      dayCount: 7,
+    }),
+  );
+  expect(publishedDates).toEqual(
+    [8, 9, 10, 11, 12, 13].map(dayCount => shiftDate(TODAY, dayCount)),
+  );
+  const { days } = await expectSuccess(metro.chef.get('/chef/menus'));
+  expect(days.filter(day => day.dishCount === 1)).toHaveLength(14);
+});
+
+test('a menu refuses a past date, a repeated dish and an inactive dish', async () => {
+  const { metro, dishes } = await createTestKitchen(server);
+  await expectError(
+    metro.chef.put(`/chef/menus/${shiftDate(TODAY, -1)}`, buildMenu(dishes)),
+    'invalid_input',
+  );
+  await expectError(
+    metro.chef.put(PATH, buildMenu([...dishes, ...dishes])),
+    'invalid_input',
+  );
+  await expectSuccess(
+    metro.chef.patch(`/chef/dishes/${dishes[0].id}`, { active: false }),
+  );
+  await expectError(metro.chef.put(PATH, buildMenu(dishes)), 'dish_inactive');
+});
