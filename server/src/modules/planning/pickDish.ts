@@ -1,9 +1,9 @@
+import { maxBy } from 'es-toolkit';
 import { toDayNumber } from '../../utils/time';
-import { isDishEligible } from '../catalog/findDishConflicts';
 import type { MenuEntry } from '../catalog/menuRepository';
 import { buildSkipPatch, type DishAssignment } from '../orders/orderWrites';
 import type { MenuOption, PlanningCustomer } from './planningData';
-import { explainPick, scoreDish } from './scoreDish';
+import { createDishScorer, explainPick } from './scoreDish';
 
 export interface DishPick {
   patch: DishAssignment;
@@ -18,9 +18,7 @@ export function listEligibleOptions(
   menu: MenuOption[],
   customer: PlanningCustomer,
 ): MenuOption[] {
-  return menu.filter(option =>
-    isDishEligible(option.dish.content, customer.preferences),
-  );
+  return menu.filter(option => customer.isEligible(option.dish.content));
 }
 
 /** Returns the options that have `quantity` portions left, best first. */
@@ -30,10 +28,10 @@ export function rankOptions(
   date: string,
   quantity: number,
 ): MenuOption[] {
-  const day = toDayNumber(date);
+  const scoreDish = createDishScorer(customer, toDayNumber(date));
   return eligibleOptions
     .filter(option => hasPortions(option, quantity))
-    .map(option => ({ option, score: scoreDish(option.dish, customer, day) }))
+    .map(option => ({ option, score: scoreDish(option.dish) }))
     .sort((first, second) => second.score - first.score)
     .map(({ option }) => option);
 }
@@ -46,7 +44,11 @@ export function pickDish(
   quantity: number,
 ): DishPick {
   const day = toDayNumber(date);
-  const [option] = rankOptions(eligibleOptions, customer, date, quantity);
+  const scoreDish = createDishScorer(customer, day);
+  const option = maxBy(
+    eligibleOptions.filter(entry => hasPortions(entry, quantity)),
+    entry => scoreDish(entry.dish),
+  );
   if (!option) {
     customer.dishIdsByDay.delete(day);
     return {

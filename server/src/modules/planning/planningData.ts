@@ -1,7 +1,10 @@
+import { memoize, once } from 'es-toolkit';
+import type { DishContent } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
 import { getRequired, groupToMap, indexBy } from '../../utils/collections';
 import { shiftDate, toDayNumber } from '../../utils/time';
 import { type DishRecord, listDishesBy } from '../catalog/dishRepository';
+import { isDishEligible } from '../catalog/findDishConflicts';
 import { listMenuEntries, type MenuEntry } from '../catalog/menuRepository';
 import {
   type AddressRecord,
@@ -14,8 +17,10 @@ import {
 } from '../customers/scheduleRepository';
 import { listOrderSummaries } from '../orders/orderRepository';
 import { holdsPortions } from '../orders/orderStates';
+import { loadRatingModel } from './prediction/modelRepository';
+import { RatingPredictor } from './prediction/ratingPredictor';
 import type { ScoringInput } from './scoreDish';
-import { buildTasteProfile } from './tasteProfile';
+import { buildTasteProfile, STAR_SCALE } from './tasteProfile';
 import { listDishRatings, listFavoriteDishIds } from './tasteRepository';
 
 export interface MenuOption extends MenuEntry {
@@ -23,7 +28,9 @@ export interface MenuOption extends MenuEntry {
 }
 
 export interface PlanningCustomer extends ScoringInput {
-  preferences: PreferenceRecord;
+  readonly preferences: PreferenceRecord;
+  /** `isDishEligible` for `preferences`, cached by the identity of `content`. */
+  isEligible: (content: DishContent) => boolean;
   /** Undefined before consent. */
   schedule: ScheduleRecord | undefined;
   addresses: AddressRecord[];
@@ -55,9 +62,16 @@ export async function loadPlanningData(
     firstDate,
     lastDate,
   );
+  const ratings = await listDishRatings(database, userIds);
+  const dishIds = new Set([...menuEntries, ...ratings].map(row => row.dishId));
   const dishesById = indexBy(
-    await listDishesBy(database, 'metroId', metroIds),
+    await listDishesBy(database, 'id', dishIds),
     dish => dish.id,
+  );
+  const predictor = new RatingPredictor(
+    await loadRatingModel(database, dishIds),
+    dishesById,
+    STAR_SCALE,
   );
   const menus = groupToMap(
     menuEntries.map(entry => ({
@@ -80,10 +94,7 @@ export async function loadPlanningData(
     ),
     order => order.userId,
   );
-  const ratingsByUserId = groupToMap(
-    await listDishRatings(database, userIds),
-    rating => rating.userId,
-  );
+  const ratingsByUserId = groupToMap(ratings, rating => rating.userId);
   const favoritesByUserId = groupToMap(
     await listFavoriteDishIds(database, userIds),
     favorite => favorite.userId,
@@ -108,10 +119,17 @@ export async function loadPlanningData(
             : [],
         ),
       ),
-      taste: buildTasteProfile(
-        ratingsByUserId.get(userId) ?? [],
-        favoriteDishIds,
-        dishesById,
+      isEligible: memoize((content: DishContent) =>
+        isDishEligible(content, preferences),
+      ),
+      baseScores: new Map(),
+      getTaste: once(() =>
+        buildTasteProfile(
+          ratingsByUserId.get(userId) ?? [],
+          favoriteDishIds,
+          dishesById,
+          predictor,
+        ),
       ),
     };
   });

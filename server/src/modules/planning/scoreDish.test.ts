@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { explainPick, scoreDish } from './scoreDish';
-import { buildTasteProfile } from './tasteProfile';
+import { indexBy } from '../../utils/collections';
+import { RatingPredictor } from './prediction/ratingPredictor';
+import { createDishScorer, explainPick } from './scoreDish';
+import { buildTasteProfile, STAR_SCALE } from './tasteProfile';
 
 const DAY_NUMBER = 20_000;
 
@@ -26,22 +28,31 @@ function buildInput({
   favoriteDishIds = [],
   calorieTarget = null,
   history = [],
+  dishes = [],
 } = {}) {
+  const dishesById = indexBy([RATED_DISH, ...dishes], dish => dish.id);
   return {
     userId,
     calorieTarget,
     dishIdsByDay: new Map(history),
-    taste: buildTasteProfile(
-      ratings.map(rating => ({
-        userId,
-        dishId: RATED_DISH.id,
-        stars: 4,
-        tags: [],
-        ...rating,
-      })),
-      favoriteDishIds,
-      new Map([[RATED_DISH.id, RATED_DISH]]),
-    ),
+    baseScores: new Map(),
+    getTaste: () =>
+      buildTasteProfile(
+        ratings.map(rating => ({
+          userId,
+          dishId: RATED_DISH.id,
+          stars: 4,
+          tags: [],
+          ...rating,
+        })),
+        favoriteDishIds,
+        dishesById,
+        new RatingPredictor(
+          { meansByMetroId: new Map(), parametersByDishId: new Map() },
+          dishesById,
+          STAR_SCALE,
+        ),
+      ),
   };
 }
 
@@ -95,16 +106,19 @@ test.each([
     },
   ],
 ])(
-  'scoreDish prefers %s for every userId',
+  'the score prefers %s for every userId',
   (_, preferredDish, otherDish, options) => {
     fc.assert(
       fc.property(fc.nat().map(String), userId => {
-        const input = buildInput({ ...options, userId });
-        expect(
-          scoreDish(buildDish('1', preferredDish), input, DAY_NUMBER),
-        ).toBeGreaterThan(
-          scoreDish(buildDish('2', otherDish), input, DAY_NUMBER),
+        const dishes = [
+          buildDish('1', preferredDish),
+          buildDish('2', otherDish),
+        ];
+        const scoreDish = createDishScorer(
+          buildInput({ ...options, userId, dishes }),
+          DAY_NUMBER,
         );
+        expect(scoreDish(dishes[0])).toBeGreaterThan(scoreDish(dishes[1]));
       }),
     );
   },
@@ -123,8 +137,8 @@ test.each([
       history: [[DAY_NUMBER + dayOffset, RATED_DISH.id]],
     });
     expect(
-      scoreDish(RATED_DISH, input, DAY_NUMBER) <
-        scoreDish(RATED_DISH, buildInput(), DAY_NUMBER),
+      createDishScorer(input, DAY_NUMBER)(RATED_DISH) <
+        createDishScorer(buildInput(), DAY_NUMBER)(RATED_DISH),
     ).toBe(isPenalized);
   },
 );

@@ -1,14 +1,14 @@
 import type { PickReason } from '@noonplate/contracts';
 import { clamp, maxBy } from 'es-toolkit';
-import {
-  predictStars,
-  type RatedDish,
-  type TasteProfile,
-} from './tasteProfile';
+import type { RatingTotal } from './prediction/ratingModel';
+import type { RatedDish, TasteProfile } from './tasteProfile';
 
 export interface ScoringInput {
   userId: string;
-  taste: TasteProfile;
+  /** Builds the profile on the first call, since a caller that checks only eligibility needs none. */
+  getTaste: () => TasteProfile;
+  /** A cache of the date-independent scores. Starts empty. */
+  baseScores: Map<RatedDish, number>;
   calorieTarget: number | null;
   /** The dishes eaten or planned, by day number. */
   dishIdsByDay: Map<number, string>;
@@ -22,7 +22,7 @@ export interface PickExplanation {
 // All weights are in stars.
 const FAVORITE_BOOST = 1;
 // Exceeds the range of all other terms, so a dish repeats only when no other dish is eligible.
-const REPEAT_PENALTY = 20;
+const REPEAT_PENALTY = 100;
 const REPEAT_WINDOW_DAYS = 7;
 const CALORIES_PER_STAR = 300;
 const TOO_SPICY_PENALTY = 0.75;
@@ -36,22 +36,23 @@ const MIN_POPULAR_RATING_COUNT = 3;
 const CALORIE_MATCH_TOLERANCE = 75;
 
 /** Nearer repeats weigh more, so unavoidable repeats are spread out. */
-function computeRepeatPenalty(
-  dishId: string,
+function computeRepeatPenalties(
   day: number,
   dishIdsByDay: Map<number, string>,
-): number {
-  let penalty = 0;
-  for (const [otherDay, otherDishId] of dishIdsByDay) {
+): Map<string, number> {
+  const penalties = new Map<string, number>();
+  for (const [otherDay, dishId] of dishIdsByDay) {
     const distance = Math.abs(day - otherDay);
-    if (
-      otherDishId === dishId &&
-      distance > 0 &&
-      distance <= REPEAT_WINDOW_DAYS
-    )
-      penalty += REPEAT_PENALTY + REPEAT_WINDOW_DAYS - distance;
+    if (distance > 0 && distance <= REPEAT_WINDOW_DAYS)
+      penalties.set(
+        dishId,
+        (penalties.get(dishId) ?? 0) +
+          REPEAT_PENALTY +
+          REPEAT_WINDOW_DAYS -
+          distance,
+      );
   }
-  return penalty;
+  return penalties;
 }
 
 /** A deterministic value in [0, 1) that spreads customers with equal scores over the menu. */
@@ -62,15 +63,13 @@ function computeTieBreak(userId: string, dishId: string, day: number): number {
   return (Math.imul(mixed ^ (mixed >>> 15), 0x27d4eb2f) >>> 0) / 2 ** 32;
 }
 
-export function scoreDish(
+function computeBaseScore(
   dish: RatedDish,
-  { userId, taste, calorieTarget, dishIdsByDay }: ScoringInput,
-  day: number,
+  { getTaste, calorieTarget }: ScoringInput,
 ): number {
+  const taste = getTaste();
   const { calories, flavorTags } = dish.content;
-  let score =
-    predictStars(dish, taste) -
-    computeRepeatPenalty(dish.id, day, dishIdsByDay);
+  let score = taste.predictStars(dish.id);
   if (taste.favoriteDishIds.has(dish.id)) score += FAVORITE_BOOST;
   if (calorieTarget !== null)
     score -= Math.abs(calories - calorieTarget) / CALORIES_PER_STAR;
@@ -81,34 +80,55 @@ export function scoreDish(
     Math.min(taste.portionSmallCount, MAX_FEEDBACK_COUNT) *
     LARGE_PORTION_BOOST *
     clamp((calories - TYPICAL_CALORIES) / 100, -2, 2);
-  return score + computeTieBreak(userId, dish.id, day) * TIE_BREAK_RANGE;
+  return score;
+}
+
+/** Returns a function that scores dishes for `day`, given the customer's current `dishIdsByDay`. */
+export function createDishScorer(
+  input: ScoringInput,
+  day: number,
+): (dish: RatedDish) => number {
+  const { userId, baseScores, dishIdsByDay } = input;
+  const repeatPenalties = computeRepeatPenalties(day, dishIdsByDay);
+  return dish => {
+    let baseScore = baseScores.get(dish);
+    if (baseScore === undefined)
+      baseScores.set(dish, (baseScore = computeBaseScore(dish, input)));
+    return (
+      baseScore -
+      (repeatPenalties.get(dish.id) ?? 0) +
+      computeTieBreak(userId, dish.id, day) * TIE_BREAK_RANGE
+    );
+  };
+}
+
+function isRatedHighly(total: RatingTotal | undefined): boolean {
+  return total !== undefined && total.starSum / total.ratingCount >= HIGH_STARS;
 }
 
 /** Returns the most specific statement that is true of the dish for this customer. */
 export function explainPick(
   dish: RatedDish,
-  { taste, calorieTarget, dishIdsByDay }: ScoringInput,
+  { getTaste, calorieTarget, dishIdsByDay }: ScoringInput,
   day: number,
 ): PickExplanation {
+  const taste = getTaste();
   if (taste.favoriteDishIds.has(dish.id))
     return { reason: 'favorite', reasonTag: null };
-  if ((taste.summariesByDishId.get(dish.id)?.averageStars ?? 0) >= HIGH_STARS)
+  if (isRatedHighly(taste.totalsByDishId.get(dish.id)))
     return { reason: 'rated_highly', reasonTag: null };
 
-  const likedTags = dish.content.flavorTags.filter(
-    tag => (taste.summariesByTag.get(tag)?.averageStars ?? 0) >= HIGH_STARS,
+  const likedTags = dish.content.flavorTags.filter(tag =>
+    isRatedHighly(taste.totalsByFlavorTag.get(tag)),
   );
   const likedTag = maxBy(
     likedTags,
-    tag => taste.summariesByTag.get(tag)?.effect ?? 0,
+    tag => taste.totalsByFlavorTag.get(tag)?.starSum ?? 0,
   );
   if (likedTag !== undefined)
     return { reason: 'liked_tag', reasonTag: likedTag };
 
-  if (
-    dish.ratingCount >= MIN_POPULAR_RATING_COUNT &&
-    dish.starSum / dish.ratingCount >= HIGH_STARS
-  )
+  if (dish.ratingCount >= MIN_POPULAR_RATING_COUNT && isRatedHighly(dish))
     return { reason: 'popular', reasonTag: null };
   if (
     calorieTarget !== null &&
@@ -117,7 +137,7 @@ export function explainPick(
     return { reason: 'calorie_match', reasonTag: null };
   const isNewThisWeek =
     dishIdsByDay.size > 0 &&
-    computeRepeatPenalty(dish.id, day, dishIdsByDay) === 0;
+    !computeRepeatPenalties(day, dishIdsByDay).has(dish.id);
   return {
     reason: isNewThisWeek ? 'variety' : 'preference_match',
     reasonTag: null,
