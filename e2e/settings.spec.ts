@@ -78,6 +78,7 @@ test('a chef changes the name and opens About on a small phone', async ({
   const chef = await accounts.signInAs('chef');
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, chef);
+  await page.getByRole('tab', { name: 'Account' }).click();
   await getButton(page, /^Settings/).click();
   await getButton(page, /^Profile/).click();
   await getButton(page, 'Back').click();

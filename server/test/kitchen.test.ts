@@ -170,13 +170,13 @@ test('labels print names in their own script, or romanized', async () => {
     'Ελένη Жукова',
     '山田さくら',
     '陳美玲',
+    '김민준',
   ];
-  for (const name of [...printedNames, '김민준'])
+  for (const name of [...printedNames, 'प्रिया'])
     await createTestCustomer(server, { signUp: { name } });
   await runJobsAt(server, '09:30');
   const text = (await readPageTexts(await kitchen.getLabelPath())).join();
-  for (const name of [...printedNames, 'GimMinJun'])
-    expect(text).toContain(name);
+  for (const name of [...printedNames, 'priya']) expect(text).toContain(name);
 });
 
 test('the longest ingredient list continues on further labels, each with all allergens', async () => {

@@ -3,7 +3,7 @@ import type {
   FailReason,
 } from '@noonplate/contracts/constants';
 
-/** Addressed to the courier. Only the reasons that a courier can choose have a label. */
+/** Addressed to the courier. Every reason that a courier can choose has a label. */
 export const COURIER_FAIL_REASON_LABELS: Record<CourierFailReason, string> &
   Partial<Record<FailReason, string>> = {
   customer_unavailable: 'Customer not available',
@@ -11,4 +11,5 @@ export const COURIER_FAIL_REASON_LABELS: Record<CourierFailReason, string> &
   access_denied: "Couldn't get into the building",
   damaged: 'Meal was damaged',
   other: 'Something else',
+  kitchen_shortage: 'The kitchen ran out',
 };

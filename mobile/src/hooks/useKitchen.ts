@@ -41,7 +41,7 @@ export function useStartDish(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => startDish(date, dishId),
-    onError: showErrorToast,
+    onError: error => showErrorToast(error),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: KITCHEN_QUERY_KEY }),
   });
@@ -81,6 +81,6 @@ export function useOpenLabels(
     mutationFn: async () => {
       await Linking.openURL(await createLabelUrl(date, dishId));
     },
-    onError: showErrorToast,
+    onError: error => showErrorToast(error),
   });
 }

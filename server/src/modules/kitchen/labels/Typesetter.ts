@@ -7,6 +7,16 @@ export interface TextStyle {
   size: number;
 }
 
+const EXTENDED_LATIN_PATTERN = /[\u0100-\u024f\u1e00-\u1eff]/;
+
+/**
+ * `ccmp` splits an extended Latin letter into base and mark, and PDFKit would then map every use of the base glyph
+ * to the accented letter. Explicit features bypass PDFKit's layout cache, so other text keeps the defaults.
+ */
+function getShapingOptions(text: string): object {
+  return EXTENDED_LATIN_PATTERN.test(text) ? { features: { ccmp: false } } : {};
+}
+
 /** Measures, wraps and draws text with font fallback, which PDFKit lacks. Lengths are in points. */
 export class Typesetter {
   readonly #document: PDFKit.PDFDocument;
@@ -26,7 +36,9 @@ export class Typesetter {
     const unitWidth =
       this.#unitWidths.get(key) ??
       sumBy(splitTextRuns(this.#fonts, text, weight), run =>
-        this.#document.font(run.fontName, 1).widthOfString(run.text),
+        this.#document
+          .font(run.fontName, 1)
+          .widthOfString(run.text, getShapingOptions(run.text)),
       );
     this.#unitWidths.set(key, unitWidth);
     return unitWidth * size;
@@ -68,10 +80,14 @@ export class Typesetter {
       this.#document
         .font(run.fontName, size)
         .text(run.text, runLeft, top + size, {
+          ...getShapingOptions(run.text),
           lineBreak: false,
           baseline: 'alphabetic',
         });
-      runLeft += this.#document.widthOfString(run.text);
+      runLeft += this.#document.widthOfString(
+        run.text,
+        getShapingOptions(run.text),
+      );
     }
   }
 }

@@ -5,7 +5,7 @@ import { once } from 'es-toolkit';
 import { create, type Font } from 'fontkit';
 
 export type FontWeight = 'regular' | 'bold';
-type FontName = FontWeight | 'cjk';
+type FontName = FontWeight | 'cjk' | 'hangul';
 
 interface FontFile {
   content: Buffer;
@@ -21,7 +21,7 @@ export interface TextRun {
 
 // Scripts that need neither reordering nor right-to-left layout.
 const SIMPLE_SCRIPT_PATTERN =
-  /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Common}\p{sc=Inherited}]/u;
+  /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Common}\p{sc=Inherited}]/u;
 
 async function readFont(specifier: string): Promise<FontFile> {
   const content = await readFile(
@@ -37,6 +37,9 @@ export const loadLabelFonts = once(async (): Promise<LabelFonts> => ({
   bold: await readFont(
     '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
   ),
+  hangul: await readFont(
+    '@expo-google-fonts/nanum-gothic/700Bold/NanumGothic_700Bold.ttf',
+  ),
   cjk: await readFont(
     '@expo-google-fonts/noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
   ),
@@ -49,7 +52,7 @@ function toCharacterRun(
 ): TextRun {
   const fontName =
     SIMPLE_SCRIPT_PATTERN.test(character) &&
-    ([weight, 'cjk'] as const).find(name =>
+    ([weight, 'cjk', 'hangul'] as const).find(name =>
       fonts[name].font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
     );
   return fontName

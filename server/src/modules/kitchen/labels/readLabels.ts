@@ -46,7 +46,10 @@ export async function* readLabels(
       yield {
         quantity: order.quantity,
         code: getOrderCode(order.id),
-        customerName: getRequired(usersById, order.userId).name,
+        customerName: getRequired(usersById, order.userId).name.replace(
+          /\p{Emoji_Presentation}/gu,
+          '',
+        ),
         address: `${compact([address.street, address.unit, address.zip]).join(', ')} · ${formatLocalTime(address.windowStart)}–${formatLocalTime(address.windowEnd)}`,
         dishName: dish.name,
         allergens:
