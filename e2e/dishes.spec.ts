@@ -31,8 +31,9 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
     Protein: '21 g',
     'Flavor tags': 'Thai, noodle',
     'Add ingredients':
-      'INGREDIENTS: Noodles (wheat flour, water), lime;\n• butter\n• tahini',
+      'INGREDIENTS: Noodles (wheat flour, water), lime;\n• butter',
   });
+  await getField(page, 'Add ingredients').pressSequentially('tahini');
   await getFindingButton(page, 'Wheat in Noodles', 'Declare').click();
   await getButton(page, 'Save dish').click();
   await expect(page.getByRole('alert')).toContainText(

@@ -36,6 +36,18 @@ export function IngredientsField({
     ? undefined
     : collectIngredients(value).find(text => !value.items.includes(text));
 
+  function updateDraft(draft: string): void {
+    const input = commitSeparatedIngredients({ ...value, draft });
+    // A pasted list is complete: its last entry must not be joined with the next text.
+    const isPastedList =
+      draft.length > value.draft.length + 1 && input.draft !== draft;
+    onChange(
+      isPastedList && !findIngredientError(input)
+        ? { items: collectIngredients(input), draft: '' }
+        : input,
+    );
+  }
+
   function replaceIngredient(text: string): void {
     const items = value.items.flatMap(item =>
       item === editedIngredient
@@ -106,9 +118,7 @@ export function IngredientsField({
         autoCapitalize="none"
         value={value.draft}
         errorMessage={limitError ?? fieldState.error?.message}
-        onChangeText={draft =>
-          onChange(commitSeparatedIngredients({ ...value, draft }))
-        }
+        onChangeText={updateDraft}
         onBlur={onBlur}
       />
       {!!draftIngredient && renderFindings(draftIngredient, false)}
