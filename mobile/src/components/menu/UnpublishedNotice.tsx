@@ -20,19 +20,16 @@ export function UnpublishedNotice({
     .slice(1, PLANNING_DAY_COUNT + 1)
     .filter(day => day.dishCount === 0)
     .map(day => day.date);
-  const [firstDate] = dates;
+  // The selected date has its own empty state.
+  const nextDate = dates.find(date => date !== selectedDate);
   return (
-    firstDate !== undefined && (
+    nextDate !== undefined && (
       <Notice
         tone="warning"
         icon="calendar"
         title={`${formatCount(dates.length, 'day')} without a menu`}
         message={`No meals are planned for ${dates.map(date => formatLocalDate(date, 'short')).join(' · ')}.`}
-        action={
-          dates.includes(selectedDate)
-            ? undefined
-            : { label: 'Open', onPress: () => onSelect(firstDate) }
-        }
+        action={{ label: 'Open', onPress: () => onSelect(nextDate) }}
       />
     )
   );

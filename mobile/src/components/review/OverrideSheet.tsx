@@ -1,4 +1,4 @@
-import type { ReviewItem } from '@noonplate/contracts';
+import type { Dish, ReviewItem } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { DishCard } from '@/components/dish/DishCard';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -24,13 +24,13 @@ export function OverrideSheet({
   const optionsQuery = useOverrideOptions(item.id);
   const { mutate, isPending } = useOverrideOrder(item.id);
 
-  function selectDish(dishId: string): void {
-    mutate(dishId, {
-      onSuccess: ({ customerName, dishName }) => {
+  function selectDish(dish: Dish): void {
+    mutate(dish.id, {
+      onSuccess: () => {
         onClose();
         showToast({
           tone: 'success',
-          message: `${customerName} now gets ${dishName}.`,
+          message: `${item.customerName} now gets ${dish.name}.`,
         });
       },
       onError: error =>
@@ -67,7 +67,7 @@ export function OverrideSheet({
                 caption={`${formatPickReason(option.reason, option.reasonTag, 'chef')} · ${option.remainingPortionCount.toLocaleString('en-US')}\u00A0left`}
                 averageStars={option.averageStars}
                 isDisabled={!isOnline || isPending}
-                onPress={() => selectDish(option.dish.id)}
+                onPress={() => selectDish(option.dish)}
               />
             ))
           )

@@ -27,7 +27,11 @@ export function RestrictionBadges({
           <Badge
             key={name}
             tone="warning"
-            label={isDetailed ? `Allergic to ${name.toLowerCase()}` : name}
+            label={
+              isDetailed
+                ? `Allergic to ${name.toLowerCase()}`
+                : name.charAt(0).toUpperCase() + name.slice(1)
+            }
           />
         ))}
         {item.diets.map(diet => (

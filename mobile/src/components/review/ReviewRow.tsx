@@ -95,14 +95,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.gutter,
     paddingVertical: spacing.gutter,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   headings: {
     paddingVertical: spacing.sm,
-    paddingRight: ICON_SIZE + spacing.sm,
+    paddingRight: ICON_SIZE + spacing.gutter,
   },
   customer: { flex: 2, gap: spacing.xxs },
   pick: { flex: 3, gap: spacing.xxs },

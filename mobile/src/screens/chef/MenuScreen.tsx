@@ -60,7 +60,7 @@ function DailyMenu({ calendar }: { calendar: MenuCalendar }): ReactElement {
     if (invalidItem) {
       showToast({
         tone: 'error',
-        message: `Check ${invalidItem.dish.name} before you publish.`,
+        message: [invalidItem.dish.name, getItemError(invalidItem)].join(': '),
       });
     } else {
       setSheet('publish');
