@@ -58,7 +58,7 @@ export async function* readLabels(
             : 'No major allergens declared',
         ingredients: `Ingredients: ${dish.ingredients.join(', ')}. Made in a shared kitchen.`,
         route: order.courierId
-          ? `Stop ${order.stopNumber} · Trip ${order.tripNumber} · ${getRequired(usersById, order.courierId).name}`
+          ? `Stop ${String(order.stopNumber)} · Trip ${String(order.tripNumber)} · ${getRequired(usersById, order.courierId).name}`
           : 'No courier yet',
         date: dateFormat.format(new Date(order.date)),
       };

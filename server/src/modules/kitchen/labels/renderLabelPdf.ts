@@ -37,7 +37,7 @@ function drawPage(
 /** Yields the PDF page by page, at the consumer's pace. Other requests run between pages. */
 export async function* renderLabelPdf(
   labels: AsyncIterable<Label>,
-): AsyncGenerator<Buffer | string> {
+): AsyncGenerator<Buffer> {
   const document = new PDFDocument({
     autoFirstPage: false,
     info: { Title: 'Noonplate labels' },
@@ -46,8 +46,7 @@ export async function* renderLabelPdf(
   for await (const label of labels) {
     for (const blocks of layOutLabel(typesetter, label)) {
       drawPage(document, typesetter, blocks);
-      for (let bytes = document.read(); bytes; bytes = document.read())
-        yield bytes;
+      while (document.readableLength > 0) yield document.read() as Buffer;
       await yieldToEventLoop();
     }
   }
