@@ -78,6 +78,7 @@ export function PagedList<Item>({
           </ScrollView>
         ) : (
           <FlashList
+            keyboardShouldPersistTaps="handled"
             data={items}
             keyExtractor={getItemKey}
             renderItem={({ item, index }) => (
