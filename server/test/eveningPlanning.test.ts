@@ -11,6 +11,7 @@ import {
   getPortionsTaken,
   getTodayOrder,
   listCharges,
+  listMessages,
   listWeekOrders,
   LOS_ANGELES,
   publishTestMenu,
@@ -148,4 +149,27 @@ test('a week has no repeated dish when the menu has enough dishes', async () => 
   expect(
     new Set((await listWeekOrders(customer)).map(order => order.dishId)).size,
   ).toBe(7);
+});
+
+test('the evening run notifies a sold_out customer once of a portion that another customer released', async () => {
+  await createTestKitchen(server, { dates: ['2027-03-12'], portionCap: 1 });
+  const firstCustomer = await createTestCustomer(server);
+  const soldOutCustomer = await createTestCustomer(server);
+  const order = (await listWeekOrders(firstCustomer)).find(Boolean);
+  await expectSuccess(firstCustomer.post(`/orders/${order.id}/skip`));
+
+  await runJobsAt(server, '18:00');
+  await runJobsAt(server, '18:00', TOMORROW);
+
+  expect((await listWeekOrders(soldOutCustomer)).find(Boolean)).toMatchObject({
+    skipReason: 'sold_out',
+    hasAvailableDish: true,
+  });
+  expect(
+    await listMessages(server, {
+      channel: 'push',
+      kind: 'dish_available',
+      userId: soldOutCustomer.id,
+    }),
+  ).toHaveLength(1);
 });

@@ -44,7 +44,7 @@ export async function updatePreferences(
         changes: await revalidateOrders(
           transaction,
           [userId],
-          { replanFromDate },
+          { replanFromDate, previousRestrictions: previous },
           userId,
           clock.now(),
         ),

@@ -100,3 +100,19 @@ test.each([
     );
   },
 );
+
+test.each([
+  ['Sesame', 'tahini', 'sesame'],
+  ['peanut', 'groundnut oil', 'peanuts'],
+  ['nuts', 'cashews', 'tree_nuts'],
+])(
+  'the other allergy %s conflicts with %s declared as %s',
+  (term, ingredient, allergen) => {
+    expect(
+      findConflicts(
+        { ingredients: [ingredient], allergens: [allergen] },
+        { otherAllergies: [term] },
+      ),
+    ).toEqual([{ kind: 'allergen', value: term }]);
+  },
+);

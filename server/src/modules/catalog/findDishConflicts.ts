@@ -41,9 +41,9 @@ const wordCandidateCache = new LRUCache<string, string[][]>({
 });
 
 /** A term matches an ingredient that has each of its words, so "red pepper" matches "red bell peppers". */
-function hasIngredient(dish: DishComposition, term: string): boolean {
+function hasIngredient(ingredients: string[], term: string): boolean {
   const termWords = wordCandidateCache.memo(term);
-  return dish.ingredients.some(ingredient => {
+  return ingredients.some(ingredient => {
     const ingredientWords = wordCandidateCache.memo(ingredient);
     return termWords.every(termCandidates =>
       ingredientWords.some(candidates =>
@@ -70,13 +70,16 @@ export function findDishConflicts(
       conflicts.push({ kind: 'allergen', value });
   }
   for (const value of restrictions.otherAllergies) {
-    if (hasIngredient(dish, value)) conflicts.push({ kind: 'allergen', value });
+    // A term can name a declared allergen that no ingredient names, such as "sesame" for tahini.
+    if (hasIngredient([...dish.ingredients, ...dish.allergens], value))
+      conflicts.push({ kind: 'allergen', value });
   }
   for (const value of restrictions.diets) {
     if (!satisfiesDiet(dish, value)) conflicts.push({ kind: 'diet', value });
   }
   for (const value of restrictions.dislikes) {
-    if (hasIngredient(dish, value)) conflicts.push({ kind: 'dislike', value });
+    if (hasIngredient(dish.ingredients, value))
+      conflicts.push({ kind: 'dislike', value });
   }
   return conflicts;
 }

@@ -24,9 +24,12 @@ import {
   replaceMenuEntries,
 } from '../catalog/menuRepository';
 import { isOrderOpen, PLANNED_STATES } from '../orders/orderStates';
-import { schedulePlanningRun } from '../planning/planningQueueRepository';
+import {
+  listCustomersWithoutMeal,
+  schedulePlanningRun,
+} from '../planning/planningQueueRepository';
 import { type Actor, getStaffMetroId } from '../users/types';
-import { listCustomersWithoutMeal, listDishOrders } from './editRepository';
+import { listDishOrders } from './editRepository';
 import { getMenu } from './menuReads';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 

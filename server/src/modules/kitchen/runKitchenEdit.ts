@@ -73,7 +73,7 @@ export async function runKitchenEdit(
   };
 }
 
-/** Revalidates one batch of the customers that kitchen edits have queued. Returns the batch size. */
+/** Revalidates one batch of the customers that kitchen edits and planning runs have queued. Returns the batch size. */
 export function revalidateQueuedCustomers({
   database,
   clock,

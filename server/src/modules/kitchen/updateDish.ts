@@ -26,17 +26,14 @@ import {
   isOrderOpen,
   PLANNED_STATES,
 } from '../orders/orderStates';
+import { listCustomersWithoutMeal } from '../planning/planningQueueRepository';
 import type { Actor } from '../users/types';
 import {
   assertPhotoUploaded,
   getChefDish,
   requireMetroDish,
 } from './chefDishes';
-import {
-  type DishOrder,
-  listCustomersWithoutMeal,
-  listDishOrders,
-} from './editRepository';
+import { type DishOrder, listDishOrders } from './editRepository';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
 const COMPOSITION_FIELDS: (keyof DishComposition)[] = [

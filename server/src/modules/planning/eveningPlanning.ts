@@ -1,4 +1,5 @@
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
+import { uniq } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { groupToMap } from '../../utils/collections';
@@ -16,6 +17,8 @@ import {
   claimPlanningRun,
   dequeuePlanningRequests,
   insertPlanningRequests,
+  insertRevalidationRequests,
+  listCustomersWithoutMeal,
   schedulePlanningRun,
 } from './planningQueueRepository';
 import { planOrders } from './planOrders';
@@ -90,6 +93,18 @@ export function startPlanningRun({
         await queueCustomers(transaction, metro, userIds, now);
       lastUserId = userIds.at(-1);
     }
+    // Other customers may have released portions since these days were skipped.
+    await insertRevalidationRequests(
+      transaction,
+      uniq(
+        await listCustomersWithoutMeal(
+          transaction,
+          metro.id,
+          ...getPlanningRange(metro, now),
+        ),
+      ),
+      now,
+    );
     await schedulePlanningRun(
       transaction,
       metro.id,

@@ -1,6 +1,10 @@
 import type { OrderChangeKind } from '@noonplate/contracts';
 import { ApiError } from '../../errors';
 import { toDayNumber } from '../../utils/time';
+import {
+  type FoodRestrictions,
+  isDishEligible,
+} from '../catalog/findDishConflicts';
 import type { OrderPatch, OrderRecord } from '../orders/orderRepository';
 import { computeCutoffTime, holdsPortions } from '../orders/orderStates';
 import {
@@ -19,6 +23,8 @@ import { resolveScheduledDay, type ScheduledDay } from './scheduledDays';
 export interface RevalidationOptions {
   /** The kitchen caused the change, so a substitute costs at most the old price. */
   isKitchenEdit?: boolean;
+  /** The restrictions before the preference edit that causes this revalidation. */
+  previousRestrictions?: FoodRestrictions | undefined;
   /** A pause has just begun, which also skips the dates that the customer ordered. */
   isPauseStart?: boolean;
   /** Recommended orders from this date on get a new pick, except the chef's overrides. */
@@ -182,6 +188,15 @@ export function revalidateOrder(
   if (order.state === 'skipped' && menu.length === 0) return 'unplanned';
   // A skipped order can have moved to a zone whose cutoff has passed.
   if (now >= destination.cutoffAt) return { patch };
+  // The customer's own request can run before the revalidation that a kitchen edit has queued.
+  const isRevokedByKitchen =
+    destination.metroId === order.metroId &&
+    (!heldOption ||
+      (!eligibleOptions.includes(heldOption) &&
+        !isDishEligible(
+          heldOption.dish.content,
+          options.previousRestrictions ?? customer.preferences,
+        )));
   const decision =
     order.state === 'skipped'
       ? pickDish(eligibleOptions, customer, order.date, quantity)
@@ -190,7 +205,7 @@ export function revalidateOrder(
           customer,
           eligibleOptions,
           quantity,
-          options,
+          isRevokedByKitchen ? { ...options, isKitchenEdit: true } : options,
         );
   // The customer has not confirmed a substitute, so a later day off must skip it.
   if (!day.skipReason && decision.patch.state !== undefined)
