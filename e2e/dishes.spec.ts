@@ -60,7 +60,10 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
   await getButton(page, 'Keep').click();
   await page.getByRole('checkbox', { name: 'Gluten-free' }).click();
   await getButton(page, 'Save dish').click();
-  await expect(page.getByRole('alert')).toContainText(/diet/i);
+  await expect(page.getByRole('alert')).toContainText(
+    "A gluten-free dish can't contain wheat.",
+  );
+  await expect(page.getByText(/The check can miss allergens/)).toBeVisible();
   await saveScreenshots(page, 'dish-form-diets');
   await page.getByRole('checkbox', { name: 'Gluten-free' }).click();
   await saveDish(page);

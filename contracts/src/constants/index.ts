@@ -1,4 +1,5 @@
 // Plain values only: the app bundles this entry point, and must not bundle TypeBox.
+export * from './diets';
 export * from './enums';
 export * from './errorCodes';
 export * from './limits';

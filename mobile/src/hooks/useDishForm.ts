@@ -14,6 +14,7 @@ import {
 import {
   createDishRequest,
   createDishValues,
+  describeDietContradiction,
   dishSchema,
   type DishValues,
   listUnresolvedFindings,
@@ -107,7 +108,9 @@ export function useDishForm(initialDish?: ChefDish): DishFormState {
               : '';
           message = `Declare or dismiss ${ALLERGEN_LABELS[finding.allergen].toLowerCase()} in “${finding.ingredient}”${suffix}.`;
         }
-      } else if (!hasErrorCode(error, 'diet_contradiction')) {
+      } else if (hasErrorCode(error, 'diet_contradiction')) {
+        message = describeDietContradiction(request) ?? message;
+      } else {
         throw error;
       }
       form.setError('root', { message });

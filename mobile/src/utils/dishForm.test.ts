@@ -1,4 +1,4 @@
-import { parsePriceCents } from './dishForm';
+import { describeDietContradiction, parsePriceCents } from './dishForm';
 import {
   collectIngredients,
   commitSeparatedIngredients,
@@ -74,4 +74,16 @@ test.each([
   ['', NaN],
 ])('parsePriceCents(%j) returns %d', (text, expectedCents) => {
   expect(parsePriceCents(text)).toBe(expectedCents);
+});
+
+test('describeDietContradiction names the diet and only the allergens that it excludes', () => {
+  expect(
+    describeDietContradiction({
+      dietTags: ['halal', 'vegan'],
+      allergens: ['milk', 'soy', 'eggs'],
+    }),
+  ).toMatch("A vegan dish can't contain milk or eggs.");
+  expect(
+    describeDietContradiction({ dietTags: ['vegan'], allergens: ['soy'] }),
+  ).toBeUndefined();
 });

@@ -7,9 +7,11 @@ import type {
 import {
   type Allergen,
   type Diet,
+  findDietContradiction,
   LIMITS,
 } from '@noonplate/contracts/constants';
 import { boolean, type InferType, mixed, object, string } from 'yup';
+import { ALLERGEN_LABELS, DIET_LABELS } from '@/constants/labels';
 import { createTextSchema } from './fieldSchemas';
 import { collectTerms } from './foodTerms';
 import {
@@ -183,4 +185,18 @@ export function listUnresolvedFindings(
         !values.allergens.includes(finding.allergen) &&
         !findDismissal(values.allergenDismissals, finding),
     );
+}
+
+export function describeDietContradiction({
+  dietTags,
+  allergens,
+}: Pick<DishValues, 'dietTags' | 'allergens'>): string | undefined {
+  const contradiction = findDietContradiction(dietTags, allergens);
+  if (!contradiction) {
+    return undefined;
+  }
+  const allergenNames = contradiction.allergens
+    .map(allergen => ALLERGEN_LABELS[allergen].toLowerCase())
+    .join(' or ');
+  return `A ${DIET_LABELS[contradiction.diet].toLowerCase()} dish can't contain ${allergenNames}. Remove that diet, or change the recipe.`;
 }

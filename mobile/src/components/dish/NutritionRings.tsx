@@ -27,9 +27,12 @@ export function NutritionRings({ dish }: NutritionRingsProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const align = isInline ? 'left' : 'center';
+  const valueCount = NUTRIENTS.filter(
+    ({ field }) => dish[field] !== null,
+  ).length;
 
   return (
-    <View style={styles.rings}>
+    <View style={[styles.rings, valueCount <= 2 && styles.leftAligned]}>
       {NUTRIENTS.map(({ field, name, unit, fullAmount }) => {
         const amount = dish[field];
         return (
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  leftAligned: { justifyContent: 'flex-start', columnGap: spacing.lg },
   nutrient: { alignItems: 'center', gap: spacing.xs },
   inline: { flexDirection: 'row' },
 });

@@ -122,6 +122,10 @@ export function IngredientsField({
         onBlur={onBlur}
       />
       {!!draftIngredient && renderFindings(draftIngredient, false)}
+      <AppText variant="caption" color="textSecondary">
+        The check can miss allergens, so an ingredient without a flag may still
+        contain one. Read each supplier's label.
+      </AppText>
       {(checksQuery.isError || checksQuery.isPaused) && (
         <Notice
           tone="warning"

@@ -2,21 +2,15 @@ import {
   type Allergen,
   ALLERGENS,
   type AllergenDismissal,
-  type Diet,
   DIETS,
   type DishRequest,
+  findDietContradiction,
 } from '@noonplate/contracts';
 import { intersection, uniq, uniqBy } from 'es-toolkit';
 import { ApiError } from '../../errors';
 import { normalizeLine, normalizeOptionalText } from '../../utils/text';
 import { detectAllergens } from './allergens/detectAllergens';
 import type { DishState } from './dishRepository';
-
-const ALLERGENS_EXCLUDED_BY_DIET: Partial<Record<Diet, Allergen[]>> = {
-  vegan: ['milk', 'eggs', 'fish', 'shellfish'],
-  vegetarian: ['fish', 'shellfish'],
-  gluten_free: ['wheat'],
-};
 
 type Detection = Omit<AllergenDismissal, 'reason'>;
 
@@ -104,17 +98,12 @@ export function validateDish({
       { allergens: 'required' },
     );
   }
-  for (const diet of dietTags) {
-    const excludedAllergens = intersection(
-      allergens,
-      ALLERGENS_EXCLUDED_BY_DIET[diet] ?? [],
+  const contradiction = findDietContradiction(dietTags, allergens);
+  if (contradiction) {
+    throw new ApiError(
+      'diet_contradiction',
+      `dietTags cannot include ${contradiction.diet} with the allergens ${contradiction.allergens.join(', ')}`,
+      { dietTags: 'invalid' },
     );
-    if (excludedAllergens.length > 0) {
-      throw new ApiError(
-        'diet_contradiction',
-        `dietTags cannot include ${diet} with the allergens ${excludedAllergens.join(', ')}`,
-        { dietTags: 'invalid' },
-      );
-    }
   }
 }
