@@ -13,40 +13,45 @@ const SAFE_INGREDIENTS = `eggplant, nutmeg, butternut squash, buckwheat, buckwhe
     olive oil, honey, celery, mustard seed, coconut, coconut milk, coconut cream, coconut oil,
     coconut flour, coconut aminos, chestnut, ginkgo nut, cola nut, shea butter, barley,
     pearl barley, rye, rye flour, chicken broth, crumbled bacon, San Marzano tomatoes,
-    Shaoxing wine, Swiss chard, tart cherries, aji amarillo, ras el hanout`;
+    Shaoxing wine, Swiss chard, tart cherries, aji amarillo, ras el hanout, cremini, cassava,
+    pasilla chiles, channa dal, simple syrup, curaçao, limeade, chicharron, cachaça, makhana,
+    arepa flour, donut peaches, ladyfinger bananas`;
 
 const ALLERGENIC_INGREDIENTS: [string[], string][] = [
   [
     ['shellfish'],
     `oyster, mussel, clam, scallop, squid, calamari, octopus, abalone, crawfish, langoustine,
-    belacan, vongole, saeujeot`,
+    belacan, vongole, saeujeot, opihi, Panopea generosa`,
   ],
-  [['soy'], `soybean oil, miso, natto, yuba, lecithin`],
-  [['peanuts'], `peanut oil, satay sauce, arachis oil`],
-  [['soy', 'wheat'], `soy sauce, teriyaki sauce, hoisin sauce, shoyu`],
+  [['soy'], `soybean oil, miso, natto, yuba, lecithin, taosi, E322`],
+  [['peanuts'], `peanut oil, satay sauce, arachis oil, domoda`],
+  [
+    ['soy', 'wheat'],
+    `soy sauce, teriyaki sauce, hoisin sauce, shoyu, black bean garlic sauce`,
+  ],
   [['eggs', 'wheat'], `egg pasta, egg noodles`],
   [
     ['wheat'],
     `spaghetti, penne, orzo, udon, panko, breadcrumbs, croutons, pita, flour tortilla,
-    all-purpose flour, farro, ramen noodles, wheat gluten, tipo 00, strozzapreti`,
+    all-purpose flour, farro, ramen noodles, wheat gluten, tipo 00, strozzapreti, strangozzi`,
   ],
-  [['eggs'], `mayonnaise, aioli, lysozyme, E1105`],
+  [['eggs'], `mayonnaise, aioli, lysozyme, E1105, phosvitin`],
   [['milk', 'tree_nuts'], `pesto`],
-  [['sesame'], `hummus, za'atar, halva, gingelly oil`],
+  [['sesame'], `hummus, za'atar, halva, gingelly oil, surigoma`],
   [
     ['fish'],
     `worcestershire sauce, dashi, bonito flakes, lox, catfish, branzino, Gadus morhua, mentaiko,
-    boquerones`,
+    boquerones, lavaret, Sardinops sagax`,
   ],
   [['eggs', 'fish', 'milk'], `caesar dressing`],
   [
     ['tree_nuts'],
-    `marzipan, pine nuts, almond milk, almond butter, cashew cream, Corylus avellana, kaju`,
+    `marzipan, pine nuts, almond milk, almond butter, cashew cream, Corylus avellana, kaju, kasuy`,
   ],
   [
     ['milk'],
     `tzatziki, parmesan, burrata, half-and-half, queso fresco, alfredo sauce, sodium caseinate,
-    Époisses, khoa`,
+    Époisses, khoa, Cahill's porter, Boar's Head cheese, garlic butter potatoes`,
   ],
   [['eggs', 'milk'], `hollandaise`],
   [['eggs', 'milk', 'wheat'], `brioche`],

@@ -11,7 +11,10 @@ export const LOOK_ALIKE_TERMS = [
     milk thistle, custard apple, swiss chard, swiss brown, jackfruit, jack daniels, romano bean,
     romano pepper, cheesecloth, caramel color, caramel colour, caramel coloring, risotto rice,
     pudding rice, burro banana, chocolate mint leaves, unsweetened chocolate,
-    unsweetened baking chocolate`,
+    unsweetened baking chocolate, creamer potato, butter bolete, buttercrunch lettuce,
+    ice cream bean, chocolate persimmon, creme de violette, creme de mure, creme de framboise,
+    creme de peche, cream ale, milk fed, jack bean, apple jack, panela sugar, oaxaca chile,
+    pasilla de oaxaca, hog head cheese, hogs head cheese, pork head cheese`,
   ),
   // Names that contain an egg or seafood term.
   defineFoods(
@@ -20,7 +23,10 @@ export const LOOK_ALIKE_TERMS = [
     king oyster, oyster plant, oyster leaf, oyster blade, chicken oyster, lobster mushroom,
     abalone mushroom, clamshell mushroom, crab apple, crab boil, seafood seasoning, scallop squash,
     salmonberry, fish mint, sushi rice, sushi nori, sushi vinegar, sushi ginger, sushi grade,
-    paella rice, drumstick, char grilled, char broiled, roe deer, lime caviar, veal scallop`,
+    paella rice, drumstick, char grilled, char broiled, roe deer, lime caviar, veal scallop,
+    easter egg radish, fishwort, caviar lentil, caviar lime, cowboy caviar, texas caviar,
+    eggplant caviar, cactus tuna, tuna fruit, hind shank, hind quarter, hind leg, mai tai,
+    chub pack, beef chub, chicken drum, turkey drum, emperor grape`,
   ),
   // Seeds and nuts outside the FDA list of tree nuts.
   defineFoods(
@@ -28,7 +34,9 @@ export const LOOK_ALIKE_TERMS = [
     `coconut, nutmeg, chestnut, tiger nut, ginkgo nut, gingko nut, cola nut, kola nut, shea nut,
     beech nut, hickory nut, pili nut, lychee nut, betel nut, areca nut, fox nut, lotus nut,
     corn nut, palm nut, sunflower lecithin, canola lecithin, rapeseed lecithin, chickpea miso,
-    chickpea tofu, burmese tofu`,
+    chickpea tofu, burmese tofu, nutsedge, nut grass, chufa, pecan wood, nuez moscada,
+    noce moscata, noce di cocco, nuez de coco, goma xantana, goma guar, noix de muscade,
+    noix de coco`,
   ),
   // Names that contain a wheat term.
   defineFoods(
@@ -38,7 +46,9 @@ export const LOOK_ALIKE_TERMS = [
     masa dough, tortilla chip, rice cake, rice paper roll, rice paper wrap, lettuce wrap,
     collard wrap, pie spice, pie pumpkin, tart cherry, tart apple, tart green apple,
     bread and butter pickle, noodle bean, bacon crumb, cornflake crumb, cornflake cereal,
-    bread machine yeast, bread yeast, nugget potato, marron glace, cake yeast`,
+    bread machine yeast, bread yeast, nugget potato, marron glace, cake yeast, breadnut, breadseed,
+    rice semolina, corn semolina, corn gluten, harina de arroz, farine de riz, farina di ceci,
+    farina di riso, arepa flour, donut peach, doughnut peach, donut nectarine, ladyfinger banana`,
   ),
   // Words that are one edit away from a term.
   defineFoods(
@@ -49,6 +59,8 @@ export const LOOK_ALIKE_TERMS = [
     granular, granule, manchega, shallot, scallion, pickled, picante, picanha, poblano, habanero,
     tamarind, tapioca, caraway, ground, blanched, chopped, chunked, chinese, mineral, crushed,
     crumble, sherry, portion, pectin, shaoxing, crumbled, roasting, valencia, marzano, braising,
-    sambuca, chaurice`,
+    sambuca, chaurice, cassava, pasilla, limeade, curacao, colombia, colombo, mongolia, monsoon,
+    kalahari, kingdom, hopping, mennonite, trappist, guyanese, placenta, chicharron, chicharo,
+    cachaca, makhana, lactone, andaman, shikoku, sycamore`,
   ),
 ];

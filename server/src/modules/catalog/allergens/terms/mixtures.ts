@@ -20,7 +20,7 @@ export const MIXTURE_TERMS = [
   defineFoods(['peanuts', 'soy'], `chili crisp, chile crisp, lao gan ma`),
   defineFoods(['peanuts', 'sesame'], `salsa macha, pipian`),
   defineFoods(['peanuts', 'sesame', 'tree_nuts'], `mole`),
-  defineFoods(['sesame', 'tree_nuts'], `dukkah, dukka, duqqa`),
+  defineFoods(['sesame', 'tree_nuts'], `dukkah, dukka, duqqa, taratour`),
   defineFoods(['fish', 'sesame'], `furikake`),
   // Doughs and foods thickened with bread.
   defineFoods(
