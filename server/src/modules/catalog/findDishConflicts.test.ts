@@ -105,6 +105,9 @@ test.each([
   ['Sesame', 'tahini', 'sesame'],
   ['peanut', 'groundnut oil', 'peanuts'],
   ['nuts', 'cashews', 'tree_nuts'],
+  ['Dairy', 'paneer', 'milk'],
+  ['gluten', 'couscous', 'wheat'],
+  ['seafood', 'shrimp', 'shellfish'],
 ])(
   'the other allergy %s conflicts with %s declared as %s',
   (term, ingredient, allergen) => {

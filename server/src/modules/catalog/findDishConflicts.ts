@@ -1,4 +1,4 @@
-import type { Diet, Dish, Preferences } from '@noonplate/contracts';
+import type { Allergen, Diet, Dish, Preferences } from '@noonplate/contracts';
 import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
@@ -53,6 +53,20 @@ function hasIngredient(ingredients: string[], term: string): boolean {
   });
 }
 
+/** Group names that customers type under other allergies. */
+const ALLERGEN_SYNONYMS: Partial<Record<Allergen, string[]>> = {
+  milk: ['dairy', 'lactose'],
+  wheat: ['gluten'],
+  fish: ['seafood'],
+  shellfish: ['seafood'],
+  peanuts: ['nuts'],
+  soy: ['soya'],
+};
+
+function listAllergenNames(allergen: Allergen): string[] {
+  return [allergen, ...(ALLERGEN_SYNONYMS[allergen] ?? [])];
+}
+
 function satisfiesDiet(dish: DishComposition, diet: Diet): boolean {
   return dish.dietTags.some(
     tag => tag === diet || STRICTER_DIETS[diet]?.includes(tag),
@@ -71,7 +85,12 @@ export function findDishConflicts(
   }
   for (const value of restrictions.otherAllergies) {
     // A term can name a declared allergen that no ingredient names, such as "sesame" for tahini.
-    if (hasIngredient([...dish.ingredients, ...dish.allergens], value))
+    if (
+      hasIngredient(
+        [...dish.ingredients, ...dish.allergens.flatMap(listAllergenNames)],
+        value,
+      )
+    )
       conflicts.push({ kind: 'allergen', value });
   }
   for (const value of restrictions.diets) {
