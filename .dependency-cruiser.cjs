@@ -3,7 +3,7 @@ const TEST_PATHS = ['\\.test\\.tsx?$', '^(mobile|server)/test/'];
 
 // Lowest layer first. A module imports only itself and the layers before its own.
 const MODULE_LAYERS = [
-  ['users', 'metros', 'notifications', 'photos', 'idempotency'],
+  ['users', 'metros', 'notifications', 'photos', 'idempotency', 'adminLog'],
   ['auth', 'customers', 'catalog', 'wallet', 'waitlist'],
   ['orders', 'payments'],
   ['billing', 'rewards'],

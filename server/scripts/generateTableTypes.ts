@@ -9,6 +9,7 @@ import { migrateDatabase } from '../src/database/migrate';
 const COLUMN_TYPES: Record<string, string> = {
   'address_revisions.content': 'AddressColumn',
   'addresses.drop_off': 'CoordinatesColumn',
+  'admin_log_entries.action': 'AdminAction',
   'card_refunds.status': 'CardRefundStatus',
   'coin_lots.source': 'CoinSource',
   'dish_factors.factors': 'NumbersColumn',

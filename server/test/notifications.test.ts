@@ -129,6 +129,7 @@ test('toggles mute queued pushes, but not the list, mandatory kinds or other use
     'card_refunded',
     'payment_failed',
     'schedule_paused',
+    'service_resumed',
     'top_up_failed',
   ];
   for (const channel of ['push', 'mail'])

@@ -130,6 +130,7 @@ export const NOTIFICATION_KINDS = [
   'dish_available',
   'allergen_alert',
   'schedule_paused',
+  'service_resumed',
   'top_up_completed',
   'top_up_failed',
   'card_refunded',
@@ -146,7 +147,11 @@ export const NOTIFICATION_CATEGORIES = [
 ] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
-export const PAUSE_REASONS = ['customer', 'payment_failed'] as const;
+export const PAUSE_REASONS = [
+  'customer',
+  'payment_failed',
+  'metro_inactive',
+] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];
 
 /**

@@ -1,5 +1,6 @@
 // Plain values only: the app bundles this entry point, and must not bundle TypeBox.
 export * from './diets';
+export * from './adminActions';
 export * from './enums';
 export * from './errorCodes';
 export * from './limits';

@@ -31,6 +31,8 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
 export const PAUSE_REASON_MESSAGES: Record<PauseReason, string> = {
   customer: 'You paused your meals.',
   payment_failed: 'We paused your meals after two declined payments.',
+  metro_inactive:
+    'We paused your meals when we stopped delivering to your area.',
 };
 
 /** Addressed to the customer. */

@@ -14,6 +14,7 @@ const DAY = 'orders/:orderId/day';
 const DETAIL = 'orders/:orderId';
 const TRACKING = 'orders/:orderId/tracking';
 const WALLET = 'wallet';
+const WEEK = 'week';
 
 const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   meal_reminder: { icon: 'clock', tone: 'warning', path: DAY },
@@ -29,7 +30,8 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   delivery_failed: { icon: 'x-circle', tone: 'error', path: DETAIL },
   payment_failed: { icon: 'credit-card', tone: 'error', path: DETAIL },
   allergen_alert: { icon: 'alert-triangle', tone: 'error', path: DETAIL },
-  schedule_paused: { icon: 'pause-circle', tone: 'error', path: WALLET },
+  schedule_paused: { icon: 'pause-circle', tone: 'error', path: WEEK },
+  service_resumed: { icon: 'play-circle', tone: 'success', path: WEEK },
   top_up_completed: { icon: 'plus-circle', tone: 'success', path: WALLET },
   top_up_failed: { icon: 'credit-card', tone: 'error', path: WALLET },
   card_refunded: { icon: 'rotate-ccw', tone: 'info', path: WALLET },

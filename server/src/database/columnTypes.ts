@@ -13,6 +13,7 @@ import type { JSONColumnType } from 'kysely';
 import type { Coordinates } from '../utils/geo';
 
 export type {
+  AdminAction,
   CoinSource,
   FailReason,
   NotificationKind,

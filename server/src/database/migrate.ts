@@ -5,6 +5,7 @@ import { ordersMigration } from './migrations/0002_orders';
 import { paymentsMigration } from './migrations/0003_payments';
 import { deliveriesMigration } from './migrations/0004_deliveries';
 import { notificationsMigration } from './migrations/0005_notifications';
+import { operationsMigration } from './migrations/0006_operations';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003_payments': paymentsMigration,
   '0004_deliveries': deliveriesMigration,
   '0005_notifications': notificationsMigration,
+  '0006_operations': operationsMigration,
 };
 
 /** Applies the pending migrations and returns their names. */

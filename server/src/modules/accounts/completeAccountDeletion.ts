@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
+import { eraseAdminNotes } from '../adminLog/adminLogRepository';
 import { deleteUserTokens } from '../auth/tokenRepository';
 import { eraseAddresses } from '../customers/addressRepository';
 import {
@@ -36,6 +37,7 @@ async function erasePersonalData(
   await eraseCards(transaction, userId);
   await eraseRatingData(transaction, userId);
   await eraseNotificationData(transaction, user);
+  await eraseAdminNotes(transaction, userId);
   await deleteWaitlistEntries(transaction, user.email);
   await eraseDeliveryData(transaction, photoStore, userId);
   // Neither placeholder is valid input, so neither can collide with a real email or code.

@@ -24,6 +24,7 @@ export const CATEGORY_BY_KIND: Record<
   top_up_failed: 'mandatory',
   card_refunded: 'mandatory',
   schedule_paused: 'mandatory',
+  service_resumed: 'mandatory',
   payment_failed: 'mandatory',
   allergen_alert: 'mandatory',
 };
