@@ -108,6 +108,7 @@ export const accountsMigration = defineMigration([
     revision_id BIGINT NOT NULL,
     drop_off JSON NULL COMMENT 'The courier position at the latest successful delivery.',
     is_default BOOLEAN NOT NULL,
+    is_served BOOLEAN NOT NULL DEFAULT TRUE,
     deleted_at DATETIME(3) NULL,
     INDEX (metro_id, user_id),
     FOREIGN KEY (user_id) REFERENCES users (id),

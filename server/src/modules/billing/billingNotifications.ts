@@ -7,6 +7,7 @@ export type CutoffSkipReason = keyof typeof CUTOFF_SKIP_SENTENCES;
 
 const CUTOFF_SKIP_SENTENCES = {
   no_safe_meal: 'The dish no longer fits your diet and allergies.',
+  metro_inactive: "We've stopped delivering to your area for now.",
   service_outage:
     "A problem on our side means we couldn't deliver it on time. We're sorry.",
 };

@@ -73,12 +73,15 @@ async function validateOrders(
 
   const result: ValidatedOrders = { accepted: [], rejected: [] };
   for (const order of orders) {
-    const { revisionId, content: address } = getRequired(
-      addressesByOrderId,
-      order.id,
-    );
+    const {
+      revisionId,
+      isServed,
+      content: address,
+    } = getRequired(addressesByOrderId, order.id);
     const dish = getRequired(dishesById, order.dishId);
-    if (
+    if (!isServed) {
+      result.rejected.push({ order, skipReason: 'metro_inactive' });
+    } else if (
       differenceInMinutes(
         toInstant(order.date, address.windowEnd, address.timezone),
         now,

@@ -9,6 +9,8 @@ import type { Coordinates } from '../../utils/geo';
 export interface AddressRecord extends Address {
   metroId: string;
   revisionId: string;
+  /** False while the address's metro is inactive or does not serve its ZIP. */
+  isServed: boolean;
 }
 
 /** Returns the users' current addresses, oldest first. */
@@ -29,6 +31,7 @@ export async function listAddresses(
       'metroId',
       'revisionId',
       'isDefault',
+      'isServed',
       'content',
     ])
     .where('addresses.userId', 'in', toIdList(userIds))
@@ -49,7 +52,7 @@ export async function insertAddress(
     content: JSON.stringify(content),
   });
   const id = await insertRow(database, 'addresses', { ...address, revisionId });
-  return { id, revisionId, ...address, ...content };
+  return { id, revisionId, isServed: true, ...address, ...content };
 }
 
 /** Pages through the customers who have an address in the metro. */
@@ -85,11 +88,12 @@ export async function reviseAddress(
     .set({
       metroId,
       revisionId,
+      isServed: true,
       ...(!isSameBuilding(address, content) && { dropOff: null }),
     })
     .where('id', '=', address.id)
     .execute();
-  return { ...address, ...content, metroId, revisionId };
+  return { ...address, ...content, metroId, revisionId, isServed: true };
 }
 
 export async function markAddressDeleted(

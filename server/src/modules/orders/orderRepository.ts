@@ -166,7 +166,12 @@ export function listOrderAddresses(
   database: Database,
   orderIds: string[],
 ): Promise<
-  { orderId: string; revisionId: string; content: DeliveryAddress }[]
+  {
+    orderId: string;
+    revisionId: string;
+    isServed: boolean;
+    content: DeliveryAddress;
+  }[]
 > {
   return database
     .selectFrom('orders')
@@ -179,6 +184,7 @@ export function listOrderAddresses(
     .select([
       'orders.id as orderId',
       'addressRevisions.id as revisionId',
+      'isServed',
       'content',
     ])
     .where('orders.id', 'in', toIdList(orderIds))

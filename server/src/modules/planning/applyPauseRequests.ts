@@ -15,6 +15,8 @@ import { revalidateOrders } from './revalidateOrders';
 const BATCH_SIZE = 200;
 
 const PAUSE_SENTENCES: Record<AutomaticPauseReason, string> = {
+  metro_inactive:
+    "We've stopped delivering to your area for now, so your upcoming meals are skipped. You won't be charged, and we'll tell you when we're back.",
   payment_failed:
     "Two payments in a row didn't go through. Update your card in Wallet, then resume your meals from Week.",
 };

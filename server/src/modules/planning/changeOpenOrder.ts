@@ -1,7 +1,8 @@
 import type { Order } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { requireFound } from '../../errors';
+import { ApiError, requireFound } from '../../errors';
+import { listAddresses } from '../customers/addressRepository';
 import {
   lockPreferences,
   type PreferenceRecord,
@@ -10,9 +11,10 @@ import {
 import { getCustomerOrder } from '../orders/orderReads';
 import {
   lockCustomerOrderBy,
+  type OrderPatch,
   type OrderRecord,
 } from '../orders/orderRepository';
-import { assertOrderOpen } from '../orders/orderStates';
+import { assertOrderOpen, holdsPortions } from '../orders/orderStates';
 import { applyOrderChanges, type OrderDecision } from '../orders/orderWrites';
 
 export interface OpenOrder {
@@ -20,6 +22,25 @@ export interface OpenOrder {
   order: OrderRecord;
   preferences: PreferenceRecord;
   now: Date;
+}
+
+/** Only a change that adds a delivery or moves it needs this check. */
+async function assertAddressServed(
+  transaction: Transaction,
+  order: OrderRecord,
+  { state = order.state, addressId = order.addressId }: OrderPatch,
+): Promise<void> {
+  if (
+    addressId === order.addressId &&
+    (holdsPortions(order.state) || !holdsPortions(state))
+  )
+    return;
+  const addresses = await listAddresses(transaction, [order.userId]);
+  if (!addresses.some(address => address.id === addressId && address.isServed))
+    throw new ApiError(
+      'zip_not_served',
+      `address ${addressId} is outside the service area`,
+    );
 }
 
 /** Locks a customer's order, checks its cutoff under the lock, and stores what `decide` returns. */
@@ -44,6 +65,7 @@ export async function changeOpenOrder(
       preferences: requirePreferences(preferences),
       now,
     });
+    await assertAddressServed(transaction, order, decision.patch);
     await applyOrderChanges(
       transaction,
       [{ order, ...decision }],

@@ -32,7 +32,7 @@ function describeChanges([change, ...otherChanges]: [
     return {
       kind: 'order_skipped',
       title: 'We had to skip a meal',
-      text: `We have no dish left that fits you on ${dates}. You won't be charged.`,
+      text: `${change.order.skipReason === 'metro_inactive' ? "We can't deliver to your address" : 'We have no dish left that fits you'} on ${dates}. You won't be charged.`,
     };
   }
   return otherChanges.length === 0 && change.dishName && change.previousDishName

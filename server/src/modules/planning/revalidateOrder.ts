@@ -170,9 +170,19 @@ export function revalidateOrder(
     .getMenu(order.metroId, order.date)
     .find(option => option.dishId === order.dishId);
   if (heldOption) heldOption.portionsTaken -= order.quantity;
-  if (day.skipReason && !isRequested) {
+  const isServed = customer.addresses.some(
+    address => address.id === destination.addressId && address.isServed,
+  );
+  const skipReason = isServed
+    ? !isRequested && day.skipReason
+    : 'metro_inactive';
+  if (skipReason) {
     customer.dishIdsByDay.delete(toDayNumber(order.date));
-    return { patch: { ...patch, ...buildSkipPatch(day.skipReason) } };
+    // A paused customer has already been told.
+    return {
+      patch: { ...patch, ...buildSkipPatch(skipReason), isRequested: false },
+      isDishRevoked: !isServed && day.skipReason !== 'paused',
+    };
   }
 
   if (order.skipReason === 'no_safe_meal' || order.skipReason === 'sold_out') {

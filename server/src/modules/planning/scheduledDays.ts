@@ -67,7 +67,7 @@ export function listUnplannedDays(
     const day = customer.orderDates.has(date)
       ? null
       : resolveScheduledDay(customer, date);
-    if (!day || now >= day.cutoffAt) continue;
+    if (!day?.address.isServed || now >= day.cutoffAt) continue;
     const menu = day.skipReason ? [] : data.getMenu(day.address.metroId, date);
     if (day.skipReason || menu.length > 0)
       unplannedDays.push({

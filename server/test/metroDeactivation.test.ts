@@ -1,0 +1,106 @@
+import { expect, test } from 'vitest';
+import { listDates, shiftDate } from '../src/utils/time';
+import {
+  addTestAddress,
+  createTestCustomer,
+  createTestKitchen,
+  createTestStaff,
+  expectError,
+  expectSuccess,
+  getPortionsTaken,
+  getTodayOrder,
+  listCharges,
+  listMessages,
+  listWeekOrders,
+  LOS_ANGELES,
+  runJobs,
+  runJobsAt,
+  setLocalTime,
+  setUpTestServer,
+  TODAY,
+  TOMORROW,
+} from './support';
+
+const server = setUpTestServer();
+
+async function changeMetro(metro, action: 'deactivate' | 'reactivate') {
+  const admin = await createTestStaff(server, 'admin');
+  await expectSuccess(admin.post(`/admin/metros/${metro.id}/${action}`));
+}
+
+test('deactivation skips 7 open orders and frees their portions, with one notice, no charge and no new order', async () => {
+  const { metro, dishes } = await createTestKitchen(server, {
+    dates: listDates(TODAY, 12),
+  });
+  const customer = await createTestCustomer(server, { startDate: TOMORROW });
+  const [order] = await listWeekOrders(customer);
+  await expectSuccess(customer.post(`/orders/${order.id}/confirm`));
+
+  await changeMetro(metro, 'deactivate');
+  await runJobs(server);
+  await expectError(
+    customer.post(`/orders/${order.id}/confirm`),
+    'zip_not_served',
+  );
+  for (const time of ['09:30', '18:00'])
+    await runJobsAt(server, time, TOMORROW);
+
+  expect(
+    await server.database.selectFrom('orders').select('skipReason').execute(),
+  ).toEqual(Array(7).fill({ skipReason: 'metro_inactive' }));
+  expect(await getPortionsTaken(server, dishes[0], shiftDate(TODAY, 3))).toBe(
+    0,
+  );
+  expect(
+    await listMessages(server, { channel: 'push', userId: customer.id }),
+  ).toMatchObject([{ kind: 'schedule_paused' }]);
+  expect(await listCharges(server)).toEqual([]);
+});
+
+test('after reactivation the schedule stays paused until the customer resumes', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  for (const action of ['deactivate', 'reactivate'] as const) {
+    await changeMetro(metro, action);
+    await runJobs(server);
+  }
+  expect((await getTodayOrder(customer)).skipReason).toBe('paused');
+  expect(
+    await listMessages(server, { channel: 'push', kind: 'service_resumed' }),
+  ).toHaveLength(1);
+
+  await expectSuccess(customer.post('/schedule/resume'));
+  expect((await getTodayOrder(customer)).state).toBe('recommended');
+});
+
+test('a deactivation just before the cutoff is not charged when no job runs in between', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  setLocalTime(server, '09:29:59');
+  await changeMetro(metro, 'deactivate');
+  await runJobsAt(server, '09:30');
+  expect((await getTodayOrder(customer)).skipReason).toBe('metro_inactive');
+  expect(await listCharges(server)).toEqual([]);
+});
+
+test("a visitor's one order is skipped with a notice, and their schedule keeps running", async () => {
+  await createTestKitchen(server);
+  const { metro } = await createTestKitchen(server, { location: LOS_ANGELES });
+  const customer = await createTestCustomer(server);
+  const addressId = await addTestAddress(customer, { zip: LOS_ANGELES.zip });
+  await expectSuccess(
+    customer.post(`/orders/${(await listWeekOrders(customer))[0].id}/address`, {
+      addressId,
+    }),
+  );
+
+  await changeMetro(metro, 'deactivate');
+  await runJobs(server);
+
+  expect(
+    (await listWeekOrders(customer)).map(order => order.skipReason),
+  ).toEqual(['metro_inactive', ...Array(6).fill(null)]);
+  expect(await listMessages(server, { channel: 'push' })).toMatchObject([
+    { kind: 'order_skipped' },
+  ]);
+});
