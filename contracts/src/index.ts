@@ -1,4 +1,5 @@
 export * from './addresses';
+export * from './adminMetros';
 export * from './auth';
 export * from './chefDishes';
 export * from './common';

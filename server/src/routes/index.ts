@@ -1,6 +1,7 @@
 import type { AppContext } from '../context';
 import type { App } from '../http/types';
 import { registerAddressRoutes } from './addresses';
+import { registerAdminMetroRoutes } from './adminMetros';
 import { registerAuthRoutes } from './auth';
 import { registerChefDishRoutes } from './chefDishes';
 import { registerCourierRoutes } from './courier';
@@ -28,6 +29,7 @@ import { registerZipRoutes } from './zips';
 
 export function registerRoutes(app: App, context: AppContext): void {
   registerAddressRoutes(app, context);
+  registerAdminMetroRoutes(app, context);
   registerAuthRoutes(app, context);
   registerChefDishRoutes(app, context);
   registerCourierRoutes(app, context);
