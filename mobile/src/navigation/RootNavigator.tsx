@@ -9,7 +9,7 @@ import { usePushNotifications } from '@/hooks/usePushNotifications';
 import { useSession, useSessionEndReason } from '@/hooks/useSession';
 import { AccountDeletedScreen } from '@/screens/auth/AccountDeletedScreen';
 import { navigationTheme } from '@/theme';
-import { AccountNavigator } from './AccountNavigator';
+import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { ChefNavigator } from './ChefNavigator';
 import { CourierNavigator } from './CourierNavigator';
@@ -26,7 +26,7 @@ const NAVIGATORS: Record<NavigatorName, ComponentType> = {
   customer: CustomerNavigator,
   courier: CourierNavigator,
   chef: ChefNavigator,
-  admin: AccountNavigator,
+  admin: AdminNavigator,
 };
 
 function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {

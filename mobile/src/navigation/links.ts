@@ -6,6 +6,7 @@ import {
   type ParamListBase,
   type PathConfigMap,
 } from '@react-navigation/native';
+import type { AdminStackParams } from './adminRoutes';
 import type { ChefStackParams } from './chefRoutes';
 import type { CourierStackParams } from './courierRoutes';
 import type { CustomerStackParams } from './customerRoutes';
@@ -24,7 +25,7 @@ function createPathResolver<Params extends ParamListBase>(config: {
 }
 
 /** The screen that each `noonplate://` path opens. */
-const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
+const PATH_RESOLVERS: Record<Role, PathResolver> = {
   customer: createPathResolver<CustomerStackParams>({
     screens: {
       Tabs: {
@@ -65,6 +66,21 @@ const PATH_RESOLVERS: Partial<Record<Role, PathResolver>> = {
       Notifications: 'notifications',
     },
   }),
+  admin: createPathResolver<AdminStackParams>({
+    screens: {
+      Tabs: {
+        screens: {
+          Overview: 'overview',
+          Support: 'support',
+          Dispatch: 'dispatch',
+          Manage: 'manage',
+          Account: 'account',
+        },
+      },
+      AdminOrder: ORDER_PATH,
+      Notifications: 'notifications',
+    },
+  }),
 };
 
 /** Undefined when `role` has no screen for `path`. */
@@ -72,5 +88,5 @@ export function getLinkAction(
   role: Role,
   path: string,
 ): NavigationAction | undefined {
-  return PATH_RESOLVERS[role]?.(path);
+  return PATH_RESOLVERS[role](path);
 }

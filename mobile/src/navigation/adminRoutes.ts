@@ -1,0 +1,30 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type AdminTabParams = {
+  Overview: undefined;
+  Support: undefined;
+  Dispatch: undefined;
+  Manage: undefined;
+  Account: undefined;
+};
+
+export type AdminStackParams = {
+  Tabs: NavigatorScreenParams<AdminTabParams> | undefined;
+  Settings: undefined;
+  Notifications: undefined;
+  AdminOrder: { orderId: string };
+};
+
+export type AdminScreenProps<Name extends keyof AdminStackParams> =
+  StackScreenProps<AdminStackParams, Name>;
+
+export type AdminTabScreenProps<Name extends keyof AdminTabParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<AdminTabParams, Name>,
+    StackScreenProps<AdminStackParams>
+  >;
