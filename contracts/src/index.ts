@@ -20,6 +20,7 @@ export * from './ratings';
 export * from './referrals';
 export * from './review';
 export * from './schedule';
+export * from './support';
 export * from './system';
 export * from './tracking';
 export * from './users';

@@ -37,6 +37,9 @@ const COLUMN_TYPES: Record<string, string> = {
   'referrals.state': 'ReferralState',
   'schedules.days': 'ScheduleDaysColumn',
   'schedules.pause_reason': 'PauseReason | null',
+  'support_messages.from_role': 'SupportRole',
+  'support_threads.status': 'SupportStatus',
+  'support_threads.topic': 'SupportTopic',
   'users.role': 'Role',
   'wallet_transactions.type': 'WalletTransactionType',
 };

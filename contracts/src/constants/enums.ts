@@ -137,6 +137,7 @@ export const NOTIFICATION_KINDS = [
   'coins_earned',
   'courier_arrived',
   'run_updated',
+  'support_reply',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -6,3 +6,4 @@ export * from './errorCodes';
 export * from './limits';
 export * from './patterns';
 export * from './rules';
+export * from './support';

@@ -1,5 +1,6 @@
 import {
   CUTOFF_LOCAL_TIME,
+  SUPPORT_LIMITS,
   type FieldErrorCode,
   LIMITS,
   RATING_EDIT_DAYS,
@@ -60,6 +61,11 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
     "We're still confirming your last top-up. You can add more once it's done.",
   top_up_failed:
     "That top-up didn't go through. Any charge for it goes back to your card.",
+  too_many_waiting_threads: `You have ${SUPPORT_LIMITS.waitingThreadCount} conversations waiting for us. Add this to one of them.`,
+  too_many_unanswered_messages: `We have your last ${SUPPORT_LIMITS.unansweredMessageCount} messages. You can send more once we reply.`,
+  thread_full: 'This conversation is full. Please start a new one.',
+  thread_changed: 'A new message just came in. Read it before you close this.',
+  credit_exceeds_subtotal: "That's more than is left to credit on this order.",
   idempotency_conflict:
     "That doesn't match what you sent before. Please start again.",
   payload_too_large: "That's too large to send.",

@@ -25,6 +25,9 @@ export type {
   ReferralState,
   Role,
   SkipReason,
+  SupportRole,
+  SupportStatus,
+  SupportTopic,
   WalletTransactionType,
 } from '@noonplate/contracts';
 

@@ -21,6 +21,8 @@ import { registerRatingRoutes } from './ratings';
 import { registerReferralRoutes } from './referrals';
 import { registerReviewRoutes } from './review';
 import { registerScheduleRoutes } from './schedule';
+import { registerSupportRoutes } from './support';
+import { registerSupportInboxRoutes } from './supportInbox';
 import { registerSystemRoutes } from './system';
 import { registerTrackingRoutes } from './tracking';
 import { registerWaitlistRoutes } from './waitlist';
@@ -49,6 +51,8 @@ export function registerRoutes(app: App, context: AppContext): void {
   registerReferralRoutes(app, context);
   registerReviewRoutes(app, context);
   registerScheduleRoutes(app, context);
+  registerSupportRoutes(app, context);
+  registerSupportInboxRoutes(app, context);
   registerSystemRoutes(app, context);
   registerTrackingRoutes(app, context);
   registerWaitlistRoutes(app, context);

@@ -12,6 +12,7 @@ import { eraseNotificationData } from '../notifications/erasureRepository';
 import { eraseCards } from '../payments/cardRepository';
 import { refundCashBalance } from '../payments/refundCashBalance';
 import { eraseRatingData } from '../ratings/erasureRepository';
+import { deleteSupportThreads } from '../support/supportRepository';
 import {
   getUserIncludingDeleted,
   lockUser,
@@ -37,6 +38,7 @@ async function erasePersonalData(
   await eraseCards(transaction, userId);
   await eraseRatingData(transaction, userId);
   await eraseNotificationData(transaction, user);
+  await deleteSupportThreads(transaction, userId);
   await eraseAdminNotes(transaction, userId);
   await deleteWaitlistEntries(transaction, user.email);
   await eraseDeliveryData(transaction, photoStore, userId);

@@ -3,10 +3,10 @@ import type {
   NotificationKind,
 } from '@noonplate/contracts';
 
-/** The toggle that mutes each kind's push. A `mandatory` kind cannot be muted and is also mailed. */
+/** The toggle that mutes each kind's push. An `unmutable` kind has none; a `mandatory` kind has none and is also mailed. */
 export const CATEGORY_BY_KIND: Record<
   NotificationKind,
-  NotificationCategory | 'mandatory'
+  NotificationCategory | 'mandatory' | 'unmutable'
 > = {
   meal_reminder: 'reminders',
   order_paid: 'orderUpdates',
@@ -21,6 +21,7 @@ export const CATEGORY_BY_KIND: Record<
   delivery_failed: 'deliveryUpdates',
   top_up_completed: 'orderUpdates',
   coins_earned: 'orderUpdates',
+  support_reply: 'unmutable',
   top_up_failed: 'mandatory',
   card_refunded: 'mandatory',
   schedule_paused: 'mandatory',
