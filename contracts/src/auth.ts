@@ -71,6 +71,12 @@ export const PasswordResetRequest = Type.Object({
 });
 export type PasswordResetRequest = Static<typeof PasswordResetRequest>;
 
+export const InvitationAcceptance = Type.Object({
+  invitationCode: RequiredText(64),
+  newPassword: NewPasswordInput,
+});
+export type InvitationAcceptance = Static<typeof InvitationAcceptance>;
+
 /** The current password, or a code from POST /me/reauthentication-codes. */
 export const Reauthentication = Type.Object({
   password: Type.Optional(PasswordInput),

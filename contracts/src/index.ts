@@ -1,5 +1,7 @@
 export * from './addresses';
+export * from './adminLog';
 export * from './adminMetros';
+export * from './adminStaff';
 export * from './auth';
 export * from './chefDishes';
 export * from './common';

@@ -1,5 +1,6 @@
 export const ROLES = ['customer', 'chef', 'courier', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
+export const STAFF_ROLES = ['chef', 'courier', 'admin'] as const;
 
 export const ONBOARDING_STEPS = [
   'preferences',

@@ -34,6 +34,11 @@ export const LIMITS = {
     grams: { max: 1000 },
     priceCents: { min: 100, max: 100_000 },
   },
+  radiusMiles: { min: 1, max: 60 },
+  zipListLength: 30_000,
+  zipListCount: 2000,
+  /** The minimum fits the largest order. */
+  bagCapacity: { min: 6, max: 500 },
   metroDishCount: 2000,
   menuDishCount: 100,
   menuHorizonDays: 27,

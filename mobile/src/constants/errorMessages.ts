@@ -27,6 +27,11 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   sms_unavailable: "We can't send text messages right now. Use your email.",
   zip_already_served: 'Good news: we deliver there now. Go back to sign up.',
   zip_not_served: "We don't deliver to that ZIP code yet.",
+  zip_taken:
+    'Another metro just took one of these ZIP codes. Check the list again.',
+  last_admin: "This is the only active admin, so they can't be deactivated.",
+  account_deactivated:
+    'This account has been deactivated. An admin can reactivate it.',
   stale_version:
     'This was changed on another device. Review the latest and save again.',
   limit_reached: "You can't add any more. Remove one first.",
@@ -96,6 +101,8 @@ const INVALID_CODE_MESSAGE =
 /** Replaces the general sentence for `invalid` on the fields of this name in every form. */
 export const INVALID_FIELD_MESSAGES: Partial<Record<string, string>> = {
   code: INVALID_CODE_MESSAGE,
+  invitationCode:
+    'That code is wrong, used or expired. Check your latest invitation, or ask an admin for a new one.',
   phoneCode: INVALID_CODE_MESSAGE,
   phone: 'Enter a US mobile number, with its area code.',
   password: "That's not your current password.",

@@ -58,6 +58,8 @@ export type MessageKind =
   | 'phone_code'
   | 'reauthentication_code'
   | 'password_reset_code'
+  | 'staff_invitation'
+  | 'waitlist_opened'
   | 'waitlist_confirmation';
 
 /** One row of a mail's table of amounts. */

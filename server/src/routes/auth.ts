@@ -1,4 +1,5 @@
 import {
+  InvitationAcceptance,
   NoContent,
   PasswordResetCodeRequest,
   PasswordResetRequest,
@@ -12,6 +13,7 @@ import type { AppContext } from '../context';
 import { ANY_ROLE, PUBLIC } from '../http/access';
 import { getClientAddress } from '../http/clientAddress';
 import type { App } from '../http/types';
+import { acceptInvitation } from '../modules/accounts/acceptInvitation';
 import { resetPassword } from '../modules/accounts/resetPassword';
 import { signIn } from '../modules/accounts/signIn';
 import { signUp, signUpWithPhone } from '../modules/accounts/signUp';
@@ -99,6 +101,18 @@ export function registerAuthRoutes(app: App, context: AppContext): void {
       schema: { body: PasswordResetRequest, response: { 200: Session } },
     },
     request => resetPassword(context, request.body, getClientAddress(request)),
+  );
+
+  app.post(
+    '/auth/invitation',
+    {
+      config: PUBLIC,
+      schema: { body: InvitationAcceptance, response: { 200: Session } },
+    },
+    async request => {
+      await limitSignUps(request);
+      return acceptInvitation(context, request.body);
+    },
   );
 
   app.post(

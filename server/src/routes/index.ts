@@ -1,7 +1,9 @@
 import type { AppContext } from '../context';
 import type { App } from '../http/types';
 import { registerAddressRoutes } from './addresses';
+import { registerAdminLogRoutes } from './adminLog';
 import { registerAdminMetroRoutes } from './adminMetros';
+import { registerAdminStaffRoutes } from './adminStaff';
 import { registerAuthRoutes } from './auth';
 import { registerChefDishRoutes } from './chefDishes';
 import { registerCourierRoutes } from './courier';
@@ -31,7 +33,9 @@ import { registerZipRoutes } from './zips';
 
 export function registerRoutes(app: App, context: AppContext): void {
   registerAddressRoutes(app, context);
+  registerAdminLogRoutes(app, context);
   registerAdminMetroRoutes(app, context);
+  registerAdminStaffRoutes(app, context);
   registerAuthRoutes(app, context);
   registerChefDishRoutes(app, context);
   registerCourierRoutes(app, context);

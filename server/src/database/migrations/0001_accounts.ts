@@ -37,6 +37,7 @@ export const accountsMigration = defineMigration([
     zip CHAR(5) NULL,
     timezone VARCHAR(64) NOT NULL COMMENT 'Determines the current date: the zone of the default address, or of the metro for staff.',
     created_at DATETIME(3) NOT NULL,
+    deactivated_at DATETIME(3) NULL COMMENT 'Set for staff who may not sign in.',
     deleted_at DATETIME(3) NULL,
     INDEX (role),
     FOREIGN KEY (referrer_id) REFERENCES users (id),
@@ -49,6 +50,14 @@ export const accountsMigration = defineMigration([
     user_id BIGINT NOT NULL,
     expires_at DATETIME(3) NOT NULL,
     INDEX (expires_at),
+    FOREIGN KEY (user_id) REFERENCES users (id)`,
+  ),
+  defineTable(
+    'staff_invitations',
+    `
+    user_id BIGINT NOT NULL PRIMARY KEY,
+    code_hash BINARY(32) NOT NULL UNIQUE,
+    expires_at DATETIME(3) NOT NULL,
     FOREIGN KEY (user_id) REFERENCES users (id)`,
   ),
   defineTable(

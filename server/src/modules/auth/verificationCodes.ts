@@ -5,7 +5,7 @@ import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 import { enqueueMessages } from '../notifications/enqueue';
-import { findUserBy } from '../users/userRepository';
+import { findUserBy, type UserRecord } from '../users/userRepository';
 import {
   type CodeHashes,
   deleteCode,
@@ -60,6 +60,15 @@ function hashCode(
   };
 }
 
+/** Staff set their first password only through an invitation. */
+function canResetPassword(user: UserRecord | undefined): boolean {
+  return (
+    !!user &&
+    !user.deactivatedAt &&
+    (user.role === 'customer' || user.passwordHash !== null)
+  );
+}
+
 /** Replaces the recipient's earlier code. An email without an account gets the same response, but no mail. */
 export async function sendCode(
   context: AppContext,
@@ -84,7 +93,7 @@ export async function sendCode(
       failureCount: 0,
       expiresAt,
     });
-    if (channel === 'mail' && !user) return;
+    if (channel === 'mail' && !canResetPassword(user)) return;
     const message = {
       channel,
       recipient,

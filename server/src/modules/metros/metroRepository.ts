@@ -1,8 +1,9 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import type { Metros } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
+import { requireFound } from '../../errors';
 
 export type MetroRecord = Selectable<Metros>;
 
@@ -13,28 +14,35 @@ export function insertMetro(
   return insertRow(database, 'metros', metro);
 }
 
-/** A ZIP that another metro already serves stays with that metro. */
+/** A ZIP that another metro already serves stays with that metro. Returns the inserted count. */
 export async function insertServiceZips(
   database: Database,
   metroId: string,
   zips: string[],
-): Promise<void> {
+): Promise<number> {
   await database
+    .deleteFrom('serviceZips')
+    .where('zip', 'in', zips)
+    .where('isActive', '=', false)
+    .execute();
+  const { numInsertedOrUpdatedRows } = await database
     .insertInto('serviceZips')
     .ignore()
     .values(zips.map(zip => ({ zip, metroId })))
-    .execute();
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows);
 }
 
-export function getMetro(
+export async function getMetro(
   database: Database,
   metroId: string,
 ): Promise<MetroRecord> {
-  return database
+  const metro = await database
     .selectFrom('metros')
     .selectAll()
     .where('id', '=', metroId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  return requireFound(metro, `metro ${metroId}`);
 }
 
 export function findServingMetro(
@@ -61,5 +69,58 @@ export async function lockMetro(
     .select('id')
     .where('id', '=', metroId)
     .forUpdate()
+    .execute();
+}
+
+export async function updateMetro(
+  database: Database,
+  metroId: string,
+  values: Updateable<Metros>,
+): Promise<void> {
+  await database
+    .updateTable('metros')
+    .set(values)
+    .where('id', '=', metroId)
+    .execute();
+}
+
+export async function listServiceZips(
+  database: Database,
+  metroId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('serviceZips')
+    .select('zip')
+    .where('metroId', '=', metroId)
+    .where('isActive', '=', true)
+    .orderBy('zip')
+    .execute();
+  return rows.map(row => row.zip);
+}
+
+/** Includes inactive metros, which keep their ZIPs. */
+export async function getMetrosByZip(
+  database: Database,
+  zips: string[],
+): Promise<Map<string, Pick<MetroRecord, 'id' | 'name'>>> {
+  if (zips.length === 0) return new Map();
+  const rows = await database
+    .selectFrom('serviceZips')
+    .innerJoin('metros', 'metros.id', 'serviceZips.metroId')
+    .select(['zip', 'id', 'name'])
+    .where('zip', 'in', zips)
+    .where('serviceZips.isActive', '=', true)
+    .execute();
+  return new Map(rows.map(row => [row.zip, row]));
+}
+
+export async function deactivateServiceZips(
+  database: Database,
+  zips: string[],
+): Promise<void> {
+  await database
+    .updateTable('serviceZips')
+    .set({ isActive: false })
+    .where('zip', 'in', zips)
     .execute();
 }

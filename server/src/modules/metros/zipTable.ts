@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import type { NamedZip } from '@noonplate/contracts';
 import { once } from 'es-toolkit';
 import { computeDistanceMeters, type Coordinates } from '../../utils/geo';
 
@@ -46,4 +47,16 @@ export function listZipsWithin(
   return [...loadZipTable().values()].filter(
     location => computeDistanceMeters(center, location) <= radiusMeters,
   );
+}
+
+export function toNamedZip(zip: string): NamedZip {
+  const location = findZipLocation(zip);
+  return {
+    zip,
+    locationName: location ? `${location.city}, ${location.state}` : null,
+  };
+}
+
+export function formatZipArea(zip: string): string {
+  return `${toNamedZip(zip).locationName ?? 'ZIP code'} ${zip}`;
 }

@@ -14,6 +14,7 @@ export function listAlertedStaff(
     .where(builder =>
       builder('role', '=', 'admin').or('metroId', 'in', toIdList(metroIds)),
     )
+    .where('deactivatedAt', 'is', null)
     .where('deletedAt', 'is', null)
     .execute();
 }

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 import { getZipAvailability } from '../metros/zipAvailability';
+import { formatZipArea } from '../metros/zipTable';
 import { enqueueMessages } from '../notifications/enqueue';
 import { insertWaitlistEntry } from './waitlistRepository';
 
@@ -12,16 +13,12 @@ export async function addWaitlistEntry(
   email: string,
   zipInput: string,
 ): Promise<WaitlistEntry> {
-  const { zip, isServed, city, state } = await getZipAvailability(
-    database,
-    zipInput,
-  );
+  const { zip, isServed } = await getZipAvailability(database, zipInput);
   if (isServed)
     throw new ApiError(
       'zip_already_served',
       `zip ${zip} is inside the service area`,
     );
-  const area = city && state ? `${city}, ${state} ${zip}` : `ZIP code ${zip}`;
   await runTransaction(database, async transaction => {
     const now = clock.now();
     if (
@@ -37,7 +34,7 @@ export async function addWaitlistEntry(
           userId: null,
           kind: 'waitlist_confirmation',
           title: "You're on the Noonplate waitlist",
-          text: `Thanks for your interest in Noonplate. We don't deliver to ${area} yet, and you're now on the waitlist for it.\n\nIf you didn't ask to join, you can ignore this email.`,
+          text: `Thanks for your interest in Noonplate. We don't deliver to ${formatZipArea(zip)} yet. We'll send you one email when we do.\n\nIf you didn't ask to join, you can ignore this email.`,
         },
       ],
       now,

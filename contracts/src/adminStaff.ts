@@ -1,0 +1,31 @@
+import Type, { type Static } from 'typebox';
+import { EmailInput, Id, Nullable, RequiredText } from './common';
+import { LIMITS, ROLES, STAFF_ROLES } from './constants';
+
+export const StaffMember = Type.Object({
+  id: Id,
+  role: Type.Enum(ROLES),
+  name: Type.String(),
+  email: Type.String(),
+  metroName: Nullable(Type.String()),
+  status: Type.Enum(['active', 'invited', 'invitation_expired', 'deactivated']),
+  /** A courier's portions per trip. */
+  bagCapacity: Nullable(Type.Integer()),
+});
+export type StaffMember = Static<typeof StaffMember>;
+
+export const InvitationRequest = Type.Object({
+  role: Type.Enum(STAFF_ROLES),
+  name: RequiredText(LIMITS.nameLength),
+  email: EmailInput,
+  /** Required for a chef or courier; ignored for an admin. */
+  metroId: Type.Optional(Nullable(Id)),
+});
+export type InvitationRequest = Static<typeof InvitationRequest>;
+
+export const BagCapacityRequest = Type.Object({
+  bagCapacity: Type.Integer({
+    minimum: LIMITS.bagCapacity.min,
+    maximum: LIMITS.bagCapacity.max,
+  }),
+});

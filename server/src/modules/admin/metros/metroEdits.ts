@@ -1,0 +1,262 @@
+import {
+  type AdminAction,
+  CUTOFF_LOCAL_TIME,
+  LIMITS,
+  type MetroDetail,
+  type MetroRequest,
+  type NewMetroRequest,
+} from '@noonplate/contracts';
+import { intersection, uniq } from 'es-toolkit';
+import pluralize from 'pluralize';
+import type { AppContext } from '../../../context';
+import {
+  ConcurrentUpdateError,
+  runTransaction,
+  type Transaction,
+} from '../../../database/transaction';
+import {
+  ApiError,
+  createFieldError,
+  isDuplicateKeyError,
+} from '../../../errors';
+import { formatLocalTime } from '../../../utils/format';
+import { normalizeLine } from '../../../utils/text';
+import { toMinuteOfDay } from '../../../utils/time';
+import { recordAdminAction } from '../../adminLog/adminLogRepository';
+import { createMetro } from '../../metros/createMetro';
+import {
+  deactivateServiceZips,
+  getMetro,
+  insertServiceZips,
+  listServiceZips,
+  lockMetro,
+  type MetroRecord,
+  updateMetro,
+} from '../../metros/metroRepository';
+import { resumeService, suspendService } from '../../planning/serviceChanges';
+import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
+import { getWindowBounds } from './metroReadRepository';
+import { classifyZips, filterZips, getMetroDetail } from './metroReads';
+
+interface MetroTarget {
+  adminId: string;
+  metroId: string;
+}
+
+/** Null when the edit changed nothing. */
+type LogEntry = { action: AdminAction; summary: string; note?: string } | null;
+
+function rethrowMetroWriteError(error: unknown): never {
+  if (isDuplicateKeyError(error, 'name'))
+    throw createFieldError('name', 'taken', 'belongs to another metro');
+  throw error;
+}
+
+function formatZipCount(zips: string[]): string {
+  return pluralize('ZIP code', zips.length, true);
+}
+
+async function openZips(
+  transaction: Transaction,
+  metroId: string,
+  zips: string[],
+  now: Date,
+): Promise<void> {
+  await resumeService(transaction, metroId, zips, now);
+  await notifyWaitlist(transaction, zips, now);
+}
+
+function runMetroEdit(
+  { database, clock }: AppContext,
+  { adminId, metroId }: MetroTarget,
+  applyEdit: (
+    transaction: Transaction,
+    metro: MetroRecord,
+    now: Date,
+  ) => Promise<LogEntry>,
+): Promise<MetroDetail> {
+  return runTransaction(database, async transaction => {
+    await lockMetro(transaction, metroId);
+    const now = clock.now();
+    const entry = await applyEdit(
+      transaction,
+      await getMetro(transaction, metroId),
+      now,
+    );
+    if (entry) await recordAdminAction(transaction, { ...entry, adminId }, now);
+    return getMetroDetail(transaction, metroId);
+  });
+}
+
+export function openMetro(
+  { database, clock }: AppContext,
+  adminId: string,
+  request: NewMetroRequest,
+): Promise<MetroDetail> {
+  return runTransaction(database, async transaction => {
+    const metro = await createMetro(transaction, {
+      ...request,
+      name: normalizeLine(request.name),
+    }).catch(rethrowMetroWriteError);
+    const zips = await listServiceZips(transaction, metro.id);
+    if (!zips.includes(metro.kitchenZip))
+      throw createFieldError('kitchenZip', 'taken', 'belongs to another metro');
+    const now = clock.now();
+    await openZips(transaction, metro.id, zips, now);
+    await recordAdminAction(
+      transaction,
+      {
+        adminId,
+        action: 'metro_created',
+        summary: `Created ${metro.name} with ${formatZipCount(zips)}`,
+      },
+      now,
+    );
+    return getMetroDetail(transaction, metro.id);
+  });
+}
+
+/** Customers chose their windows, so hours that exclude a saved window are refused. */
+async function validateHours(
+  transaction: Transaction,
+  metro: MetroRecord,
+  { deliveryStart, deliveryEnd }: MetroRequest,
+): Promise<void> {
+  if (deliveryStart <= CUTOFF_LOCAL_TIME)
+    throw createFieldError(
+      'deliveryStart',
+      'out_of_range',
+      `must follow ${CUTOFF_LOCAL_TIME}, received ${deliveryStart}`,
+    );
+  if (
+    toMinuteOfDay(deliveryEnd) - toMinuteOfDay(deliveryStart) <
+    LIMITS.windowMinutes.min
+  )
+    throw createFieldError(
+      'deliveryEnd',
+      'window_too_short',
+      `must be at least ${LIMITS.windowMinutes.min} minutes after ${deliveryStart}, received ${deliveryEnd}`,
+    );
+  const { earliestWindowStart, latestWindowEnd } = await getWindowBounds(
+    transaction,
+    metro.id,
+  );
+  if (
+    earliestWindowStart &&
+    deliveryStart > earliestWindowStart &&
+    deliveryStart > metro.deliveryStart
+  )
+    throw createFieldError(
+      'deliveryStart',
+      'taken',
+      `must not follow the saved windowStart ${earliestWindowStart}, received ${deliveryStart}`,
+    );
+  if (
+    latestWindowEnd &&
+    deliveryEnd < latestWindowEnd &&
+    deliveryEnd < metro.deliveryEnd
+  )
+    throw createFieldError(
+      'deliveryEnd',
+      'taken',
+      `must not precede the saved windowEnd ${latestWindowEnd}, received ${deliveryEnd}`,
+    );
+}
+
+export function editMetro(
+  context: AppContext,
+  target: MetroTarget,
+  request: MetroRequest,
+): Promise<MetroDetail> {
+  return runMetroEdit(context, target, async (transaction, metro) => {
+    const { deliveryStart, deliveryEnd } = request;
+    const name = normalizeLine(request.name);
+    await validateHours(transaction, metro, request);
+    await updateMetro(transaction, metro.id, {
+      name,
+      deliveryStart,
+      deliveryEnd,
+    }).catch(rethrowMetroWriteError);
+    const summary = [
+      name !== metro.name && `Renamed ${metro.name} to ${name}`,
+      (deliveryStart !== metro.deliveryStart ||
+        deliveryEnd !== metro.deliveryEnd) &&
+        `Set the hours of ${name} to ${formatLocalTime(deliveryStart)}–${formatLocalTime(deliveryEnd)}`,
+    ]
+      .filter(Boolean)
+      .join('. ');
+    return summary ? { action: 'metro_updated', summary } : null;
+  });
+}
+
+export function setMetroActive(
+  context: AppContext,
+  target: MetroTarget,
+  isActive: boolean,
+): Promise<MetroDetail> {
+  return runMetroEdit(context, target, async (transaction, metro, now) => {
+    if (metro.isActive === isActive) return null;
+    await updateMetro(transaction, metro.id, { isActive });
+    const zips = await listServiceZips(transaction, metro.id);
+    await (isActive ? openZips : suspendService)(
+      transaction,
+      metro.id,
+      zips,
+      now,
+    );
+    return isActive
+      ? { action: 'metro_reactivated', summary: `Reactivated ${metro.name}` }
+      : { action: 'metro_deactivated', summary: `Deactivated ${metro.name}` };
+  });
+}
+
+export function addZips(
+  context: AppContext,
+  target: MetroTarget,
+  requestedZips: string[],
+): Promise<MetroDetail> {
+  return runMetroEdit(context, target, async (transaction, metro, now) => {
+    const items = await classifyZips(transaction, metro, uniq(requestedZips));
+    for (const { zip, status } of items) {
+      if (status === 'other_metro')
+        throw new ApiError('zip_taken', `zip ${zip} belongs to another metro`);
+      if (status === 'unknown' || status === 'too_far')
+        throw createFieldError(
+          'zips',
+          'out_of_range',
+          `must be US ZIP codes within ${LIMITS.radiusMiles.max} miles of the kitchen, received ${zip}`,
+        );
+    }
+    const zips = filterZips(items, 'available');
+    if (zips.length === 0) return null;
+    if ((await insertServiceZips(transaction, metro.id, zips)) < zips.length)
+      throw new ConcurrentUpdateError();
+    if (metro.isActive) await openZips(transaction, metro.id, zips, now);
+    return {
+      action: 'zips_added',
+      summary: `Added ${formatZipCount(zips)} to ${metro.name}`,
+      note: zips.join(', '),
+    };
+  });
+}
+
+export function removeZips(
+  context: AppContext,
+  target: MetroTarget,
+  requestedZips: string[],
+): Promise<MetroDetail> {
+  return runMetroEdit(context, target, async (transaction, metro, now) => {
+    const zips = intersection(
+      await listServiceZips(transaction, metro.id),
+      requestedZips,
+    );
+    if (zips.length === 0) return null;
+    await deactivateServiceZips(transaction, zips);
+    if (metro.isActive) await suspendService(transaction, metro.id, zips, now);
+    return {
+      action: 'zips_removed',
+      summary: `Removed ${formatZipCount(zips)} from ${metro.name}`,
+      note: zips.join(', '),
+    };
+  });
+}

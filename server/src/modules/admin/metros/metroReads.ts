@@ -1,0 +1,116 @@
+import {
+  LIMITS,
+  type MetroDetail,
+  type PreviewedZip,
+  type ServiceArea,
+  type ServiceAreaPreview,
+  type ZipListPreview,
+  type ZipListRequest,
+} from '@noonplate/contracts';
+import type { Database } from '../../../database/connection';
+import { computeDistanceMeters, METERS_PER_MILE } from '../../../utils/geo';
+import { resolveServiceArea } from '../../metros/createMetro';
+import {
+  getMetro,
+  getMetrosByZip,
+  listServiceZips,
+  type MetroRecord,
+} from '../../metros/metroRepository';
+import { findZipLocation, toNamedZip } from '../../metros/zipTable';
+import { countWaitingPeople } from '../../waitlist/waitlistRepository';
+import { countCustomers, getWindowBounds } from './metroReadRepository';
+import { parseZipList } from './parseZipList';
+
+export async function getMetroDetail(
+  database: Database,
+  metroId: string,
+): Promise<MetroDetail> {
+  const metro = await getMetro(database, metroId);
+  const zips = await listServiceZips(database, metroId);
+  return {
+    ...metro,
+    ...(await getWindowBounds(database, metroId)),
+    zips: zips.map(toNamedZip),
+    zipCount: zips.length,
+    customerCount: await countCustomers(database, metroId, zips),
+    waitingCount: await countWaitingPeople(database, zips),
+  };
+}
+
+export async function previewServiceArea(
+  database: Database,
+  area: ServiceArea,
+): Promise<ServiceAreaPreview> {
+  const { kitchen, zips } = resolveServiceArea(area);
+  const metrosByZip = await getMetrosByZip(database, zips);
+  const availableZips = zips.filter(zip => !metrosByZip.has(zip));
+  return {
+    locationName: toNamedZip(kitchen.zip).locationName,
+    zipCount: availableZips.length,
+    takenZipCount: metrosByZip.size,
+    waitingCount: await countWaitingPeople(database, availableZips),
+  };
+}
+
+function getZipStatus(
+  metro: MetroRecord,
+  zip: string,
+  ownerId: string | undefined,
+): PreviewedZip['status'] {
+  if (ownerId) return ownerId === metro.id ? 'served' : 'other_metro';
+  const location = findZipLocation(zip);
+  if (!location) return 'unknown';
+  const distanceMeters = computeDistanceMeters(location, {
+    lat: metro.kitchenLat,
+    lng: metro.kitchenLng,
+  });
+  return distanceMeters > LIMITS.radiusMiles.max * METERS_PER_MILE
+    ? 'too_far'
+    : 'available';
+}
+
+export async function classifyZips(
+  database: Database,
+  metro: MetroRecord,
+  zips: string[],
+): Promise<PreviewedZip[]> {
+  const metrosByZip = await getMetrosByZip(database, zips);
+  return zips.map(zip => {
+    const owner = metrosByZip.get(zip);
+    return {
+      ...toNamedZip(zip),
+      status: getZipStatus(metro, zip, owner?.id),
+      metroName: owner?.name ?? null,
+    };
+  });
+}
+
+export function filterZips(
+  items: PreviewedZip[],
+  status: PreviewedZip['status'],
+): string[] {
+  return items.filter(item => item.status === status).map(item => item.zip);
+}
+
+export async function previewZipList(
+  database: Database,
+  metroId: string,
+  request: ZipListRequest,
+): Promise<ZipListPreview> {
+  const metro = await getMetro(database, metroId);
+  const { zips, ...list } = parseZipList(request);
+  const items = await classifyZips(database, metro, zips);
+  return {
+    ...list,
+    items,
+    customerCount: await countCustomers(
+      database,
+      metroId,
+      filterZips(items, 'served'),
+    ),
+    waitingCount: await countWaitingPeople(
+      database,
+      filterZips(items, 'available'),
+    ),
+  };
+}
