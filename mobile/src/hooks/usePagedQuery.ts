@@ -18,6 +18,7 @@ interface PagedQueryOptions<Item> {
     signal: AbortSignal,
   ) => Promise<Page<Item>>;
   meta?: QueryMeta;
+  refetchInterval?: number;
   subscribed?: boolean;
 }
 

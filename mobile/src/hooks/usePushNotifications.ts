@@ -10,7 +10,9 @@ import { getLinkAction } from '@/navigation/links';
 import { usePlatform } from '@/platform/PlatformContext';
 import type { PushRegistration } from '@/platform/types';
 import { registerDevice } from '@/services/deviceService';
+import { appStore } from '@/store/appStore';
 import { openPath } from '@/store/links';
+import { isSupportThreadOpenAtom } from '@/store/support';
 import { showToast } from '@/store/toasts';
 import { getNotificationPath } from '@/utils/notificationKinds';
 import { useMarkNotificationsRead } from './useNotifications';
@@ -63,7 +65,10 @@ export function usePushNotifications({ role, onboardingStep }: User): void {
       };
       if (message.isOpened) {
         openMessage();
-      } else {
+      } else if (
+        message.kind !== 'support_reply' ||
+        !appStore.get(isSupportThreadOpenAtom)
+      ) {
         showToast({
           title: message.title,
           message: message.text,

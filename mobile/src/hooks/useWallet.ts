@@ -28,6 +28,11 @@ function invalidateDependentQueries(queryClient: QueryClient): void {
   void invalidateOrders(queryClient);
 }
 
+export function invalidateWallet(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: WALLET_QUERY_KEY });
+  invalidateDependentQueries(queryClient);
+}
+
 /** Polls while a top-up is pending. */
 export function useWallet(): UseQueryResult<Wallet> {
   return useQuery({
@@ -93,10 +98,7 @@ export function useTopUp(): TopUp {
       setRetryKey(amountCents, undefined);
       queryClient.setQueryData(WALLET_QUERY_KEY, wallet);
     },
-    onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: WALLET_QUERY_KEY });
-      invalidateDependentQueries(queryClient);
-    },
+    onSettled: () => invalidateWallet(queryClient),
   });
 
   return {

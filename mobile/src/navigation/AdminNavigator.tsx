@@ -5,6 +5,7 @@ import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { AdminOrderScreen } from '@/screens/admin/AdminOrderScreen';
+import { AdminThreadScreen } from '@/screens/admin/AdminThreadScreen';
 import { DispatchScreen } from '@/screens/admin/DispatchScreen';
 import { ManageScreen } from '@/screens/admin/ManageScreen';
 import { OverviewScreen } from '@/screens/admin/OverviewScreen';
@@ -44,6 +45,7 @@ export function AdminNavigator(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={AdminTabs} />
       <Stack.Screen name="AdminOrder" component={AdminOrderScreen} />
+      <Stack.Screen name="AdminThread" component={AdminThreadScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsNavigator} />
     </Stack.Navigator>

@@ -23,6 +23,8 @@ import { AddressesScreen } from '@/screens/plan/AddressesScreen';
 import { DeliveryDaysScreen } from '@/screens/plan/DeliveryDaysScreen';
 import { EditAddressScreen } from '@/screens/plan/EditAddressScreen';
 import { PreferencesScreen } from '@/screens/plan/PreferencesScreen';
+import { SupportScreen } from '@/screens/support/SupportScreen';
+import { SupportThreadScreen } from '@/screens/support/SupportThreadScreen';
 import { AddCardScreen } from '@/screens/wallet/AddCardScreen';
 import { CardsScreen } from '@/screens/wallet/CardsScreen';
 import { TransactionsScreen } from '@/screens/wallet/TransactionsScreen';
@@ -68,6 +70,8 @@ export function CustomerNavigator(): ReactElement {
         <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
         <Stack.Screen name="Favorites" component={FavoritesScreen} />
         <Stack.Screen name="Referrals" component={ReferralsScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
+        <Stack.Screen name="SupportThread" component={SupportThreadScreen} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />
         <Stack.Screen name="Cards" component={CardsScreen} />
         <Stack.Screen name="AddCard" component={AddCardScreen} />

@@ -17,6 +17,7 @@ export type AdminStackParams = {
   Tabs: NavigatorScreenParams<AdminTabParams> | undefined;
   Settings: undefined;
   Notifications: undefined;
+  AdminThread: { threadId: string };
   AdminOrder: { orderId: string };
 };
 

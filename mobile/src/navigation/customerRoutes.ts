@@ -1,3 +1,4 @@
+import type { SupportTopic } from '@noonplate/contracts/constants';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -32,6 +33,8 @@ export type CustomerStackParams = {
   Cards: undefined;
   AddCard: undefined;
   Referrals: undefined;
+  Support: undefined;
+  SupportThread: { threadId?: string; orderId?: string; topic?: SupportTopic };
   DeliveryDays: undefined;
   Preferences: undefined;
   Addresses: undefined;

@@ -40,6 +40,7 @@ const PATH_RESOLVERS: Record<Role, PathResolver> = {
       OrderDetail: ORDER_PATH,
       OrderDay: `${ORDER_PATH}/day`,
       Tracking: `${ORDER_PATH}/tracking`,
+      Support: 'support',
       Referrals: 'referrals',
       Notifications: 'notifications',
       NotificationSettings: 'notifications/settings',

@@ -21,7 +21,11 @@ import { MealSettingsSection } from './MealSettingsSection';
 export function AccountScreen(): ReactElement {
   const navigation =
     useNavigation<
-      NavigationProp<{ Settings: undefined; Referrals: undefined }>
+      NavigationProp<{
+        Settings: undefined;
+        Referrals: undefined;
+        Support: undefined;
+      }>
     >();
   const queryClient = useQueryClient();
   const { data: user } = useCurrentUser();
@@ -76,6 +80,14 @@ export function AccountScreen(): ReactElement {
             title="Invite friends"
             subtitle={`Earn ${REFERRAL_REWARD_COINS} coins each`}
             onPress={() => navigation.navigate('Referrals')}
+          />
+        )}
+        {!isStaff && (
+          <SettingsRow
+            icon="message-circle"
+            title="Support"
+            subtitle="Chat with us"
+            onPress={() => navigation.navigate('Support')}
           />
         )}
         <SettingsRow

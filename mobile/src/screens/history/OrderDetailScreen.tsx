@@ -1,6 +1,7 @@
 import type { Order } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
 import { Icon } from '@/components/base/Icon';
+import { IconButton } from '@/components/base/IconButton';
 import { DishDetailsSheet } from '@/components/dish/DishDetailsSheet';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -92,6 +93,13 @@ export function OrderDetailScreen({
         <ScreenHeader
           title={order ? `Order ${order.code}` : 'Order'}
           onBack={() => navigation.goBack()}
+          trailing={
+            <IconButton
+              icon="message-circle"
+              label="Get help with this order"
+              onPress={() => navigation.navigate('SupportThread', { orderId })}
+            />
+          }
         />
       }
       footer={order?.dish && <ReorderButton dishId={order.dish.id} />}

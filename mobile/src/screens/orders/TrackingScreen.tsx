@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/base/IconButton';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
@@ -28,6 +29,18 @@ export function TrackingScreen({
         <ScreenHeader
           title="Your delivery"
           onBack={() => navigation.goBack()}
+          trailing={
+            <IconButton
+              icon="message-circle"
+              label="Get help with this delivery"
+              onPress={() =>
+                navigation.navigate('SupportThread', {
+                  orderId,
+                  topic: 'delivery',
+                })
+              }
+            />
+          }
         />
       }
       footer={

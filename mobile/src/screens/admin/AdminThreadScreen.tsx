@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { AgentPanel } from '@/components/support/AgentPanel';
+import { MessageComposer } from '@/components/support/MessageComposer';
+import { MessageList } from '@/components/support/MessageList';
+import { useMessageSender } from '@/hooks/useMessageSender';
+import { useSupportThread } from '@/hooks/useSupport';
+import type { AdminScreenProps } from '@/navigation/adminRoutes';
+
+export function AdminThreadScreen({
+  navigation,
+  route,
+}: AdminScreenProps<'AdminThread'>): ReactElement {
+  const { threadId } = route.params;
+  const query = useSupportThread('agent', threadId);
+  const sender = useMessageSender('agent', threadId);
+
+  function openOrder(orderId: string): void {
+    navigation.navigate('AdminOrder', { orderId });
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={query.data?.customerName ?? 'Conversation'}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        query.data && (
+          <MessageComposer
+            hasUnsentMessage={!!sender.unsentRequest}
+            onSend={text => sender.sendRequest({ text })}
+          />
+        )
+      }>
+      <QueryView query={query}>
+        {thread => (
+          <>
+            <AgentPanel thread={thread} onOpenOrder={openOrder} />
+            <MessageList
+              readerRole="agent"
+              thread={thread}
+              sender={sender}
+              onOpenOrder={openOrder}
+            />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
