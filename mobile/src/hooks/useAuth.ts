@@ -1,4 +1,5 @@
 import type {
+  InvitationAcceptance,
   PasswordResetRequest,
   PhoneSignUpRequest,
   Session,
@@ -8,6 +9,7 @@ import type {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '@/platform/PlatformContext';
 import {
+  acceptInvitation,
   resetPassword,
   sendPasswordResetCode,
   sendPhoneCode,
@@ -63,4 +65,13 @@ export function useSendCode(
       ? CODE_SENDERS[recipientField]
       : sendReauthenticationCode,
   });
+}
+
+export function useAcceptInvitation(): UseMutationResult<
+  Session,
+  Error,
+  InvitationAcceptance
+> {
+  const startSession = useStartSession();
+  return useMutation({ mutationFn: acceptInvitation, onSuccess: startSession });
 }

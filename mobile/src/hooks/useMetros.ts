@@ -1,7 +1,92 @@
-import type { Metro } from '@noonplate/contracts';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listMetros } from '@/services/metroService';
+import type {
+  Metro,
+  MetroDetail,
+  MetroRequest,
+  NewMetroRequest,
+  ServiceAreaPreview,
+  WaitlistDemand,
+  ZipListPreview,
+  ZipListRequest,
+} from '@noonplate/contracts';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  changeZips,
+  createMetro,
+  getMetro,
+  listMetros,
+  listWaitlistDemand,
+  previewServiceArea,
+  previewZipList,
+  setMetroActive,
+  updateMetro,
+  type ZipChange,
+} from '@/services/metroService';
+import { useManageMutation } from './useManageMutation';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+type MetroMutation<Variables> = UseMutationResult<
+  MetroDetail,
+  Error,
+  Variables
+>;
 
 export function useMetros(): UseQueryResult<Metro[]> {
   return useQuery({ queryKey: ['admin', 'metros'], queryFn: listMetros });
+}
+
+export function useMetro(metroId: string): UseQueryResult<MetroDetail> {
+  return useQuery({
+    queryKey: ['admin', 'metros', metroId],
+    queryFn: () => getMetro(metroId),
+  });
+}
+
+export function usePreviewServiceArea(): UseMutationResult<
+  ServiceAreaPreview,
+  Error,
+  NewMetroRequest
+> {
+  return useMutation({
+    mutationFn: ({ kitchenZip, radiusMiles }) =>
+      previewServiceArea({ kitchenZip, radiusMiles }),
+  });
+}
+
+export function useCreateMetro(): MetroMutation<NewMetroRequest> {
+  return useManageMutation(createMetro);
+}
+
+export function useUpdateMetro(metroId: string): MetroMutation<MetroRequest> {
+  return useManageMutation(request => updateMetro(metroId, request));
+}
+
+export function useSetMetroActive(metroId: string): MetroMutation<boolean> {
+  return useManageMutation(isActive => setMetroActive(metroId, isActive));
+}
+
+export function usePreviewZipList(
+  metroId: string,
+): UseMutationResult<ZipListPreview, Error, ZipListRequest> {
+  return useMutation({
+    mutationFn: request => previewZipList(metroId, request),
+  });
+}
+
+export function useChangeZips(
+  metroId: string,
+  change: ZipChange,
+): MetroMutation<string[]> {
+  return useManageMutation(zips => changeZips(metroId, change, zips));
+}
+
+export function useWaitlistDemand(): PagedQuery<WaitlistDemand> {
+  return usePagedQuery({
+    queryKey: ['admin', 'waitlist'],
+    fetchPage: listWaitlistDemand,
+  });
 }

@@ -12,6 +12,7 @@ import { OverviewScreen } from '@/screens/admin/OverviewScreen';
 import { SupportInboxScreen } from '@/screens/admin/SupportInboxScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import type { AdminStackParams, AdminTabParams } from './adminRoutes';
+import { ManageNavigator } from './ManageNavigator';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
 import { SettingsNavigator } from './SettingsNavigator';
 
@@ -47,6 +48,7 @@ export function AdminNavigator(): ReactElement {
       <Stack.Screen name="AdminOrder" component={AdminOrderScreen} />
       <Stack.Screen name="AdminThread" component={AdminThreadScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="ManageStack" component={ManageNavigator} />
       <Stack.Screen name="Settings" component={SettingsNavigator} />
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useSessionEndReason } from '@/hooks/useSession';
+import { AcceptInvitationScreen } from '@/screens/auth/AcceptInvitationScreen';
 import { PhoneSignInScreen } from '@/screens/auth/PhoneSignInScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -23,6 +24,10 @@ export function AuthNavigator(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="PhoneSignIn" component={PhoneSignInScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen
+        name="AcceptInvitation"
+        component={AcceptInvitationScreen}
+      />
       <Stack.Screen name="Waitlist" component={WaitlistScreen} />
     </Stack.Navigator>
   );

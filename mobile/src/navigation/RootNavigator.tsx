@@ -17,6 +17,7 @@ import { CustomerNavigator } from './CustomerNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { useInviteLink } from './useInviteLink';
 import { usePendingLink } from './usePendingLink';
+import { useStaffInvitationLink } from './useStaffInvitationLink';
 
 type NavigatorName = Role | 'auth' | 'onboarding';
 
@@ -36,6 +37,10 @@ function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
   const role = name === 'auth' || name === 'onboarding' ? null : name;
   usePendingLink(navigationRef, isReady ? role : null);
   useInviteLink(navigationRef, isReady && name === 'auth');
+  useStaffInvitationLink(navigationRef, {
+    isReady,
+    isSignedIn: name !== 'auth',
+  });
   return (
     <NavigationContainer
       ref={navigationRef}

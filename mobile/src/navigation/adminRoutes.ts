@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ManageStackParams } from './manageRoutes';
 
 export type AdminTabParams = {
   Overview: undefined;
@@ -15,6 +16,7 @@ export type AdminTabParams = {
 
 export type AdminStackParams = {
   Tabs: NavigatorScreenParams<AdminTabParams> | undefined;
+  ManageStack: NavigatorScreenParams<ManageStackParams>;
   Settings: undefined;
   Notifications: undefined;
   AdminThread: { threadId: string };

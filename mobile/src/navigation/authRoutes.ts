@@ -6,6 +6,7 @@ export type AuthStackParams = {
   SignIn: undefined;
   PhoneSignIn: undefined;
   ResetPassword: { email: string };
+  AcceptInvitation: { invitationCode: string } | undefined;
   Waitlist: { zip: string; locationName: string };
 };
 

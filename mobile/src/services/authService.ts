@@ -1,4 +1,5 @@
 import type {
+  InvitationAcceptance,
   PasswordResetRequest,
   PhoneSignUpRequest,
   Session,
@@ -44,4 +45,10 @@ export async function getCurrentUser(signal: AbortSignal): Promise<User> {
 export async function getUserByToken(token: string): Promise<User> {
   const headers = { Authorization: `Bearer ${token}` };
   return (await apiClient.get<User>('/me', { headers })).data;
+}
+
+export async function acceptInvitation(
+  request: InvitationAcceptance,
+): Promise<Session> {
+  return (await apiClient.post<Session>('/auth/invitation', request)).data;
 }

@@ -11,22 +11,21 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { ROLE_LABELS } from '@/constants/labels';
 import { useSignOut } from '@/hooks/useAuth';
 import { usePendingSummary } from '@/hooks/useCourierQueue';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
+import { formatStaffRole } from '@/utils/staffRole';
 import { MealSettingsSection } from './MealSettingsSection';
 
 export function AccountScreen(): ReactElement {
-  const navigation =
-    useNavigation<
-      NavigationProp<{
-        Settings: undefined;
-        Referrals: undefined;
-        Support: undefined;
-      }>
-    >();
+  const navigation = useNavigation<
+    NavigationProp<{
+      Settings: undefined;
+      Referrals: undefined;
+      Support: undefined;
+    }>
+  >();
   const queryClient = useQueryClient();
   const { data: user } = useCurrentUser();
   const signOut = useSignOut();
@@ -63,14 +62,7 @@ export function AccountScreen(): ReactElement {
             {user.email}
           </AppText>
         </View>
-        {isStaff && (
-          <Badge
-            tone="info"
-            label={[ROLE_LABELS[user.role], user.metroName]
-              .filter(Boolean)
-              .join(' · ')}
-          />
-        )}
+        {isStaff && <Badge tone="info" label={formatStaffRole(user)} />}
       </View>
       {!isStaff && <MealSettingsSection />}
       <TitledSection title="More">

@@ -85,6 +85,11 @@ export function SignInScreen({
         label="Get started"
         onPress={() => navigation.popTo('Welcome')}
       />
+      <AuthLink
+        prompt="Staff?"
+        label="Accept an invitation"
+        onPress={() => navigation.navigate('AcceptInvitation')}
+      />
     </AuthLayout>
   );
 }

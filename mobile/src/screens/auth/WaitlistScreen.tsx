@@ -35,14 +35,15 @@ export function WaitlistScreen({
       <Notice
         tone="success"
         title={locationName}
-        message={`Look for our confirmation at ${entry.email}.`}
+        message={`We'll email ${entry.email} as soon as we deliver there.`}
       />
       <AppButton label="Done" onPress={() => navigation.goBack()} />
     </AuthLayout>
   ) : (
     <AuthLayout title="Join the waitlist" onBack={() => navigation.goBack()}>
       <AppText color="textSecondary" align="center">
-        Leave your email to tell us you want Noonplate in {locationName}.
+        Leave your email, and we'll tell you when Noonplate comes to{' '}
+        {locationName}.
       </AppText>
       <FormTextField
         {...EMAIL_FIELD_PROPS}

@@ -1,0 +1,18 @@
+import type { MetroDetail } from '@noonplate/contracts';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ZipChange } from '@/services/metroService';
+
+export type ManageStackParams = {
+  NewMetro: undefined;
+  Metro: { metroId: string };
+  EditMetro: { metro: MetroDetail };
+  ZipList: { metroId: string; change: ZipChange };
+  Staff: undefined;
+  StaffMember: { userId: string };
+  InviteStaff: undefined;
+  WaitlistDemand: undefined;
+  AdminLog: undefined;
+};
+
+export type ManageScreenProps<Name extends keyof ManageStackParams> =
+  StackScreenProps<ManageStackParams, Name>;

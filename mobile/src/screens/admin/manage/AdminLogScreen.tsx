@@ -1,0 +1,72 @@
+import type { AdminLogEntry } from '@noonplate/contracts';
+import type { AdminAction } from '@noonplate/contracts/constants';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import type { IconName } from '@/components/base/Icon';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { PagedList } from '@/components/layout/PagedList';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useAdminLog } from '@/hooks/useAdminLog';
+import type { ManageScreenProps } from '@/navigation/manageRoutes';
+
+const ACTION_ICONS: Record<AdminAction, IconName> = {
+  metro_created: 'map',
+  metro_updated: 'edit-2',
+  metro_deactivated: 'power',
+  metro_reactivated: 'power',
+  zips_added: 'plus',
+  zips_removed: 'minus',
+  staff_invited: 'user-plus',
+  staff_updated: 'user',
+  staff_deactivated: 'user-x',
+  staff_reactivated: 'user-check',
+  duty_changed: 'truck',
+  order_reassigned: 'repeat',
+  order_failed: 'x-circle',
+  order_credited: 'dollar-sign',
+  thread_answered: 'message-circle',
+  thread_closed: 'check-circle',
+  refund_paid: 'dollar-sign',
+  messages_retried: 'send',
+  messages_discarded: 'trash-2',
+};
+
+function formatDetails({ adminName, createdAt, note }: AdminLogEntry): string {
+  const author = `${adminName ?? 'Server command'} · ${format(createdAt, 'MMM d, yyyy, h:mm a')}`;
+  return note ? `${note}\n${author}` : author;
+}
+
+export function AdminLogScreen({
+  navigation,
+}: ManageScreenProps<'AdminLog'>): ReactElement {
+  const query = useAdminLog();
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader title="Audit log" onBack={() => navigation.goBack()} />
+      }>
+      <PagedList<AdminLogEntry>
+        query={query}
+        gap={0}
+        getItemKey={entry => entry.id}
+        renderItem={entry => (
+          <SettingsRow
+            icon={ACTION_ICONS[entry.action]}
+            title={entry.summary}
+            subtitle={formatDetails(entry)}
+          />
+        )}
+        emptyView={
+          <EmptyView
+            icon="file-text"
+            title="Nothing recorded yet"
+            message="Every change that an admin makes will show up here."
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

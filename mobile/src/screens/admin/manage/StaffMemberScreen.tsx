@@ -1,0 +1,152 @@
+import type { StaffMember } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { IconCircle } from '@/components/base/IconCircle';
+import { SettingsRow } from '@/components/base/SettingsRow';
+import { Notice } from '@/components/feedback/Notice';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { BagCapacitySheet } from '@/components/manage/BagCapacitySheet';
+import { StaffBadge } from '@/components/manage/StaffBadge';
+import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useStaff, useStaffAction } from '@/hooks/useStaff';
+import type { ManageScreenProps } from '@/navigation/manageRoutes';
+import type { StaffAction } from '@/services/staffService';
+import { showErrorToast, showToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+import { formatStaffRole } from '@/utils/staffRole';
+import { formatCount } from '@/utils/text';
+
+function describeDeactivation({ status, role }: StaffMember): string {
+  if (status !== 'active') {
+    return 'Their invitation stops working.';
+  }
+  const message =
+    "They're signed out everywhere and can't sign in until you reactivate them.";
+  return role === 'courier'
+    ? `${message} Stops they haven't started go to other couriers. Reassign any started ones in Dispatch.`
+    : message;
+}
+
+function MemberActions({ member }: { member: StaffMember }): ReactElement {
+  const isCurrentUser = useCurrentUser().data.id === member.id;
+  const { mutate, isPending } = useStaffAction(member.id);
+  const [openSheet, setOpenSheet] = useState<
+    'bagCapacity' | 'deactivation' | null
+  >(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const isDeactivated = member.status === 'deactivated';
+
+  function runAction(action: StaffAction, message: string): void {
+    mutate(action, {
+      onSuccess: () => showToast({ tone: 'success', message }),
+      onError: showErrorToast,
+      onSettled: closeSheet,
+    });
+  }
+
+  if (isCurrentUser) {
+    return (
+      <Notice message="This is you. Another admin can deactivate your account." />
+    );
+  }
+  return (
+    <View>
+      {member.bagCapacity !== null && (
+        <SettingsRow
+          icon="shopping-bag"
+          title="Bag capacity"
+          subtitle={`${formatCount(member.bagCapacity, 'meal')} per trip`}
+          onPress={() => setOpenSheet('bagCapacity')}
+        />
+      )}
+      {!isDeactivated && member.status !== 'active' && (
+        <SettingsRow
+          icon="send"
+          title="Resend invitation"
+          subtitle="The earlier code stops working"
+          isDisabled={isPending}
+          onPress={() => runAction('resend-invitation', 'New invitation sent.')}
+        />
+      )}
+      {isDeactivated ? (
+        <SettingsRow
+          icon="user-check"
+          title="Reactivate account"
+          subtitle="Give them access again"
+          isDisabled={isPending}
+          onPress={() => runAction('reactivate', 'Account reactivated.')}
+        />
+      ) : (
+        <SettingsRow
+          icon="user-x"
+          title="Deactivate account"
+          subtitle="End their access to Noonplate"
+          onPress={() => setOpenSheet('deactivation')}
+        />
+      )}
+      {openSheet === 'bagCapacity' && (
+        <BagCapacitySheet courier={member} onClose={closeSheet} />
+      )}
+      <ConfirmSheet
+        isVisible={openSheet === 'deactivation' && !isDeactivated}
+        title={`Deactivate ${member.name}?`}
+        message={describeDeactivation(member)}
+        confirmLabel="Deactivate"
+        cancelLabel="Not now"
+        isLoading={isPending}
+        onConfirm={() => runAction('deactivate', 'Account deactivated.')}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+}
+
+export function StaffMemberScreen({
+  navigation,
+  route,
+}: ManageScreenProps<'StaffMember'>): ReactElement {
+  const { data: members, error, refetch } = useStaff();
+  const data = members?.find(({ id }) => id === route.params.userId);
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title="Team member" onBack={() => navigation.goBack()} />
+      }
+      onRefresh={refetch}>
+      <QueryView query={{ data, error, refetch }}>
+        {member => (
+          <>
+            <View style={styles.profile}>
+              <IconCircle
+                icon="user"
+                size={72}
+                color="white"
+                backgroundColor="brand"
+              />
+              <View style={styles.identity}>
+                <AppText variant="heading" align="center">
+                  {member.name}
+                </AppText>
+                <AppText align="center">{formatStaffRole(member)}</AppText>
+                <AppText selectable color="textSecondary" align="center">
+                  {member.email}
+                </AppText>
+              </View>
+              <StaffBadge status={member.status} />
+            </View>
+            <MemberActions member={member} />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { alignItems: 'center', gap: spacing.sm },
+  identity: { alignSelf: 'stretch', gap: spacing.xxs },
+});
