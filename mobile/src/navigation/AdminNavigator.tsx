@@ -6,10 +6,14 @@ import { TabBar } from '@/components/navigation/TabBar';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { AdminOrderScreen } from '@/screens/admin/AdminOrderScreen';
 import { AdminThreadScreen } from '@/screens/admin/AdminThreadScreen';
+import { AdminRunScreen } from '@/screens/admin/AdminRunScreen';
 import { DispatchScreen } from '@/screens/admin/DispatchScreen';
 import { ManageScreen } from '@/screens/admin/ManageScreen';
+import { ManualRefundsScreen } from '@/screens/admin/ManualRefundsScreen';
 import { OverviewScreen } from '@/screens/admin/OverviewScreen';
 import { SupportInboxScreen } from '@/screens/admin/SupportInboxScreen';
+import { UndeliverableMessagesScreen } from '@/screens/admin/UndeliverableMessagesScreen';
+import { UnknownPaymentsScreen } from '@/screens/admin/UnknownPaymentsScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import type { AdminStackParams, AdminTabParams } from './adminRoutes';
 import { ManageNavigator } from './ManageNavigator';
@@ -46,6 +50,13 @@ export function AdminNavigator(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={AdminTabs} />
       <Stack.Screen name="AdminOrder" component={AdminOrderScreen} />
+      <Stack.Screen name="AdminRun" component={AdminRunScreen} />
+      <Stack.Screen name="ManualRefunds" component={ManualRefundsScreen} />
+      <Stack.Screen
+        name="UndeliverableMessages"
+        component={UndeliverableMessagesScreen}
+      />
+      <Stack.Screen name="UnknownPayments" component={UnknownPaymentsScreen} />
       <Stack.Screen name="AdminThread" component={AdminThreadScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="ManageStack" component={ManageNavigator} />

@@ -9,7 +9,7 @@ import type { ManageStackParams } from './manageRoutes';
 export type AdminTabParams = {
   Overview: undefined;
   Support: undefined;
-  Dispatch: undefined;
+  Dispatch: { filter?: 'unassigned' | 'late' } | undefined;
   Manage: undefined;
   Account: undefined;
 };
@@ -21,6 +21,10 @@ export type AdminStackParams = {
   Notifications: undefined;
   AdminThread: { threadId: string };
   AdminOrder: { orderId: string };
+  AdminRun: { courierId: string; courierName: string };
+  UnknownPayments: undefined;
+  UndeliverableMessages: undefined;
+  ManualRefunds: undefined;
 };
 
 export type AdminScreenProps<Name extends keyof AdminStackParams> =

@@ -1,6 +1,7 @@
 import type { AppContext } from '../context';
 import { completeAccountDeletion } from '../modules/accounts/completeAccountDeletion';
 import { addRefundToRemainder } from '../modules/accounts/deletionRepository';
+import { refreshDailyTotals } from '../modules/admin/overview/dailyTotals';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
@@ -95,6 +96,11 @@ export const JOBS: Job[] = [
     name: 'send-sms',
     intervalSeconds: 1,
     runBatch: context => sendOutboxMessages(context, 'sms'),
+  },
+  {
+    name: 'refresh-daily-totals',
+    intervalSeconds: 60,
+    runBatch: refreshDailyTotals,
   },
   {
     name: 'delete-expired-rows',

@@ -2,7 +2,10 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
 import type { AppContext } from '../context';
+import { recordJobPolls } from './jobPolls';
 import { type Job, JOBS } from './jobs';
+
+const POLL_RECORD_INTERVAL_MS = 10_000;
 
 export interface Scheduler {
   /** Resolves when the running batches have finished. */
@@ -14,10 +17,12 @@ async function drainJob(
   context: AppContext,
   job: Job,
   signal?: AbortSignal,
+  onBatchSuccess?: () => Promise<void>,
 ): Promise<number> {
   let itemCount = 0;
   while (!signal?.aborted) {
     const batchSize = await job.runBatch(context);
+    await onBatchSuccess?.();
     if (batchSize === 0) break;
     itemCount += batchSize;
   }
@@ -36,6 +41,21 @@ export async function runDueJobs(
     itemCount = 0;
     for (const job of jobs) itemCount += await drainJob(context, job);
   } while (itemCount > 0);
+  await recordJobPolls(context, jobs);
+}
+
+/** The returned function writes at most once per `POLL_RECORD_INTERVAL_MS`. */
+function createPollRecorder(
+  context: AppContext,
+  job: Job,
+): () => Promise<void> {
+  let recordedAtMs = -Infinity;
+  return async () => {
+    const nowMs = context.clock.now().getTime();
+    if (Math.abs(nowMs - recordedAtMs) < POLL_RECORD_INTERVAL_MS) return;
+    recordedAtMs = nowMs;
+    await recordJobPolls(context, [job]);
+  };
 }
 
 async function pollJob(
@@ -43,9 +63,10 @@ async function pollJob(
   job: Job,
   signal: AbortSignal,
 ): Promise<void> {
+  const recordPoll = createPollRecorder(context, job);
   while (!signal.aborted) {
     try {
-      await drainJob(context, job, signal);
+      await drainJob(context, job, signal, recordPoll);
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, 'job failed');
     }

@@ -16,6 +16,23 @@ export function encodeCode(value: number, length: number): string {
   return code;
 }
 
+/** The inverse of `encodeCode`. Undefined if `code` has a character outside the alphabet. */
+export function decodeCode(code: string): number | undefined {
+  const digits = Array.from(code, character =>
+    CODE_ALPHABET.indexOf(character),
+  );
+  return digits.includes(-1)
+    ? undefined
+    : digits.reduceRight(
+        (value, digit) => value * CODE_ALPHABET.length + digit,
+        0,
+      );
+}
+
+export function countCodes(length: number): number {
+  return CODE_ALPHABET.length ** length;
+}
+
 export function generateCode(length: number): string {
-  return encodeCode(randomInt(CODE_ALPHABET.length ** length), length);
+  return encodeCode(randomInt(countCodes(length)), length);
 }

@@ -14,7 +14,7 @@ import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
 import { sizes, spacing } from '@/theme';
 
 interface FailDeliverySheetProps {
-  order: CourierOrder;
+  order: Pick<CourierOrder, 'code' | 'customerName'>;
   onConfirm: (reason: CourierFailReason) => Promise<void>;
   onClose: () => void;
 }

@@ -18,8 +18,10 @@ const STATE_TONES: Record<OrderState, Tone> = {
 
 export function OrderStateBadge({
   state,
+  label = ORDER_STATE_LABELS[state],
 }: {
   state: OrderState;
+  label?: string;
 }): ReactElement {
-  return <Badge label={ORDER_STATE_LABELS[state]} tone={STATE_TONES[state]} />;
+  return <Badge label={label} tone={STATE_TONES[state]} />;
 }

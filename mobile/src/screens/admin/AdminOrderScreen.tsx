@@ -1,6 +1,83 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FailDeliverySheet } from '@/components/courier/FailDeliverySheet';
+import { AdminOrderDetail } from '@/components/dispatch/AdminOrderDetail';
+import { ReassignSheet } from '@/components/dispatch/ReassignSheet';
+import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useAdminOrder, useFailOrder } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { AdminScreenProps } from '@/navigation/adminRoutes';
+import { showErrorToast } from '@/store/toasts';
+import { spacing } from '@/theme';
 
-export function AdminOrderScreen(): ReactElement {
-  return <ScreenHeader title="Order" />;
+export function AdminOrderScreen({
+  navigation,
+  route,
+}: AdminScreenProps<'AdminOrder'>): ReactElement {
+  const { orderId } = route.params;
+  const orderQuery = useAdminOrder(orderId);
+  const failOrder = useFailOrder(orderId);
+  const isOnline = useIsOnline();
+  const [sheetName, setSheetName] = useState<'reassign' | 'fail'>();
+  const order = orderQuery.data;
+
+  function closeSheet(): void {
+    setSheetName(undefined);
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={order ? `Order ${order.code}` : 'Order'}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        order?.canFail && (
+          <View style={styles.actions}>
+            <AppButton
+              variant="outline"
+              label="Fail order"
+              isDisabled={!isOnline}
+              onPress={() => setSheetName('fail')}
+              style={styles.action}
+            />
+            {order.canReassign && (
+              <AppButton
+                label={order.courierId ? 'Reassign' : 'Assign'}
+                isDisabled={!isOnline}
+                onPress={() => setSheetName('reassign')}
+                style={styles.action}
+              />
+            )}
+          </View>
+        )
+      }
+      onRefresh={orderQuery.refetch}>
+      <QueryView query={orderQuery}>
+        {loadedOrder => <AdminOrderDetail order={loadedOrder} />}
+      </QueryView>
+      {order && sheetName === 'reassign' && (
+        <ReassignSheet order={order} onClose={closeSheet} />
+      )}
+      {order && sheetName === 'fail' && (
+        <FailDeliverySheet
+          order={order}
+          onConfirm={reason =>
+            failOrder.mutateAsync(reason).then(closeSheet, showErrorToast)
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

@@ -45,4 +45,32 @@ export const operationsMigration = defineMigration([
     FOREIGN KEY (thread_id) REFERENCES support_threads (id) ON DELETE CASCADE,
     FOREIGN KEY (order_id) REFERENCES orders (id) ON DELETE SET NULL`,
   ),
+  defineTable(
+    'job_polls',
+    `
+    name VARCHAR(64) NOT NULL PRIMARY KEY,
+    polled_at DATETIME(3) NOT NULL COMMENT 'The last successful poll by any worker.'`,
+  ),
+  defineTable(
+    'daily_totals',
+    `
+    metro_id BIGINT NOT NULL,
+    date DATE NOT NULL,
+    order_count INT NOT NULL,
+    revenue_cents INT NOT NULL,
+    delivered_count INT NOT NULL,
+    on_time_count INT NOT NULL,
+    rating_count INT NOT NULL,
+    star_sum INT NOT NULL,
+    due_at DATETIME(3) NOT NULL COMMENT 'Time of the next refresh.',
+    PRIMARY KEY (metro_id, date)`,
+  ),
+  defineTable(
+    'manual_payouts',
+    `
+    source VARCHAR(16) NOT NULL,
+    source_id BIGINT NOT NULL COMMENT 'account_deletions.user_id or card_refunds.id.',
+    paid_cents INT NOT NULL COMMENT 'The total that admins have paid outside the gateway.',
+    PRIMARY KEY (source, source_id)`,
+  ),
 ]);

@@ -113,10 +113,10 @@ function buildRunNotification({
   };
 }
 
-async function storePlans(
+/** Returns the number of orders added to the runs. */
+export async function storeAssignments(
   transaction: Transaction,
   plans: RunPlan[],
-  now: Date,
 ): Promise<number> {
   const additions = plans.flatMap(({ courier, assignments }) =>
     assignments
@@ -136,8 +136,17 @@ async function storePlans(
       .filter(({ order }) => order.courierId !== null)
       .map(({ order, ...values }) => [order.id, values]),
   );
-  await enqueueNotifications(transaction, plans.map(buildRunNotification), now);
   return additions.length;
+}
+
+async function storePlans(
+  transaction: Transaction,
+  plans: RunPlan[],
+  now: Date,
+): Promise<number> {
+  const addedCount = await storeAssignments(transaction, plans);
+  await enqueueNotifications(transaction, plans.map(buildRunNotification), now);
+  return addedCount;
 }
 
 async function dispatchDay(

@@ -95,11 +95,14 @@ export function findPendingAttempt(
     .executeTakeFirst();
 }
 
+/** `courierId` limits the list to one run. */
 export function listPaidOrders(
   database: Database,
   { metroId, date }: MetroDate,
+  courierId?: string,
 ): Promise<DispatchOrder[]> {
-  return selectOrderViews(database)
+  const views = selectOrderViews(database);
+  return (courierId ? views.where('courierId', '=', courierId) : views)
     .select(builder =>
       builder
         .selectFrom('orderEvents')

@@ -1,0 +1,65 @@
+import Type, { type Static } from 'typebox';
+import { Id, LocalDate, LocalTime, Nullable, PageQuery } from './common';
+import { COURIER_FAIL_REASONS, LIMITS, ORDER_STATES } from './constants';
+import { Order } from './orders';
+
+export const CourierProgress = Type.Object({
+  id: Id,
+  name: Type.String(),
+  isOnDuty: Type.Boolean(),
+  orderCount: Type.Integer(),
+  /** Delivered or failed. */
+  finishedCount: Type.Integer(),
+  lateCount: Type.Integer(),
+});
+export type CourierProgress = Static<typeof CourierProgress>;
+
+export const DispatchSummary = Type.Object({
+  couriers: Type.Array(CourierProgress),
+  unassignedCount: Type.Integer(),
+  lateCount: Type.Integer(),
+});
+export type DispatchSummary = Static<typeof DispatchSummary>;
+
+export const AdminOrderQuery = Type.Object({
+  ...PageQuery.properties,
+  filter: Type.Optional(Type.Enum(['unassigned', 'late'])),
+  /** An order code, or part of a customer's name or email. Without it, the list covers today. */
+  search: Type.Optional(Type.String({ maxLength: LIMITS.searchLength })),
+});
+export type AdminOrderQuery = Static<typeof AdminOrderQuery>;
+
+export const AdminOrderSummary = Type.Object({
+  ...Type.Pick(Order, ['id', 'code', 'date', 'state', 'address']).properties,
+  customerName: Type.String(),
+  isLate: Type.Boolean(),
+});
+export type AdminOrderSummary = Static<typeof AdminOrderSummary>;
+
+export const AdminOrder = Type.Object({
+  ...Order.properties,
+  metroId: Id,
+  customerName: Type.String(),
+  /** Null for a deleted account. */
+  customerEmail: Nullable(Type.String()),
+  courierName: Nullable(Type.String()),
+  plannedLocalTime: Nullable(LocalTime),
+  isLate: Type.Boolean(),
+  canReassign: Type.Boolean(),
+  canFail: Type.Boolean(),
+  /** Oldest first. `actorName` is null for a job. */
+  timeline: Type.Array(
+    Type.Object({
+      state: Type.Enum(ORDER_STATES),
+      date: LocalDate,
+      localTime: LocalTime,
+      actorName: Nullable(Type.String()),
+    }),
+  ),
+});
+export type AdminOrder = Static<typeof AdminOrder>;
+
+export const FailOrderRequest = Type.Object({
+  reason: Type.Enum(COURIER_FAIL_REASONS),
+});
+export const ReassignRequest = Type.Object({ courierId: Id });

@@ -1,0 +1,111 @@
+import { readFile } from 'node:fs/promises';
+import { expect, openApp, refetchApp, test } from './support';
+import { expectProofPhoto, saveScreenshots } from './support/deliverySteps';
+import { getButton } from './support/locators';
+
+test('the admin reads the overview and resolves its attention items', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+}) => {
+  const customer = await accounts.signUp();
+  await devApi.creditWallet({ userId: customer.user.id, cashCents: 700 });
+  await customer.delete('/me', { password: customer.password });
+  await clock.advanceTo('09:30');
+  await clock.setTime('13:30');
+  await openApp(page, await accounts.signInAs('admin'));
+  await page.getByRole('radio', { name: 'New York' }).click();
+  await expect(page.getByText(/^\d+ locked$/)).toBeVisible();
+  await saveScreenshots(page, 'admin-overview');
+
+  await getButton(page, 'Next day').click();
+  await expect(page.getByText('Tue, Mar 2')).toBeVisible();
+  await getButton(page, 'Previous day').click();
+  await expect(page.getByText(/^[1-9]\d* orders · \$/)).toBeVisible();
+  await page.getByText('average rating').last().scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'admin-chart');
+
+  await getButton(page, /^1 unpaid refund/).click();
+  await expect(page.getByText('$7.00 · Deleted customer')).toBeVisible();
+  await saveScreenshots(page, 'admin-refunds');
+  await getButton(page, 'Mark as paid').click();
+  await getButton(page, "Yes, it's paid").click();
+  await expect(page.getByText('No refunds to pay')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /late orders/).click();
+  await expect(getButton(page, /Locked.*Late/).first()).toBeVisible();
+  await saveScreenshots(page, 'admin-late-orders');
+  await page.getByRole('tab', { name: 'Overview' }).click();
+  await getButton(page, /late background jobs/).click();
+  await expect(page.getByText('Lock orders')).toBeVisible();
+  await expect(page.getByText('1 unpaid refund')).toHaveCount(0);
+  await saveScreenshots(page, 'admin-late-jobs');
+});
+
+test('the admin finds an order, reassigns it, fails it and sees its later proof', async ({
+  page,
+  accounts,
+  clock,
+  apiUrl,
+  request,
+}) => {
+  const customer = await accounts.createCustomer();
+  await clock.advanceTo('09:30');
+  const { order } = await customer.get('/today');
+  await openApp(page, await accounts.signInAs('admin'));
+  await page.getByRole('radio', { name: 'New York' }).click();
+  await page.getByRole('tab', { name: 'Dispatch' }).click();
+  await expect(getButton(page, 'View run').first()).toBeVisible();
+  await saveScreenshots(page, 'admin-dispatch');
+  await getButton(page, 'View run').first().click();
+  await expect(page.getByText(/^Trip 1/)).toBeVisible();
+  await saveScreenshots(page, 'admin-run');
+  await getButton(page, 'Back').click();
+
+  const searchField = page.getByPlaceholder('Order code or customer');
+  await searchField.fill(order.code.toLowerCase());
+  await getButton(page, new RegExp(`^${order.code}.*Tue, Mar 2`)).click();
+  await expect(getButton(page, 'Reassign')).toBeVisible();
+  await saveScreenshots(page, 'admin-order');
+  await getButton(page, 'Reassign').click();
+  await page.getByRole('radio', { name: /left/ }).first().click();
+  await saveScreenshots(page, 'admin-reassign');
+  await getButton(page, 'Assign order').click();
+  await expect(page.getByText(/^Assigned to/)).toBeVisible();
+  const { courierId } = await customer.get(`/orders/${order.id}`);
+  expect(courierId).not.toBe(order.courierId);
+
+  await getButton(page, 'Fail order').click();
+  await page.getByRole('radio', { name: 'Meal was damaged' }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Mark as failed').click();
+  await expect(page.getByText(/went back to the customer/)).toBeVisible();
+  expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);
+
+  const courier = await accounts.signInAsCourier(courierId);
+  await request.post(`${apiUrl}/courier/orders/${order.id}/photo`, {
+    failOnStatusCode: true,
+    headers: { authorization: `Bearer ${courier.token}` },
+    multipart: {
+      photo: {
+        name: 'proof.jpg',
+        mimeType: 'image/jpeg',
+        buffer: await readFile('dev/seed/pictures/proof-photo.jpg'),
+      },
+    },
+  });
+  await refetchApp(page);
+  await expectProofPhoto(page);
+  await saveScreenshots(page, 'admin-order-failed');
+
+  await getButton(page, 'Back').click();
+  await searchField.clear();
+  await courier.put('/courier/duty', { isOnDuty: false });
+  await refetchApp(page);
+  const dutySwitch = page.getByRole('switch', { name: courier.user.name });
+  await expect(dutySwitch).not.toBeChecked();
+  await dutySwitch.click();
+  await expect(dutySwitch).toBeChecked();
+});

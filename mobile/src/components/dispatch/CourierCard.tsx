@@ -1,0 +1,95 @@
+import type { CourierProgress } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { TextAction } from '@/components/base/TextAction';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { useUpdateCourierDuty } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { showErrorToast } from '@/store/toasts';
+import { spacing } from '@/theme';
+
+interface CourierCardProps {
+  courier: CourierProgress;
+  onOpenRun: () => void;
+}
+
+export function CourierCard({
+  courier,
+  onOpenRun,
+}: CourierCardProps): ReactElement {
+  const { name, isOnDuty, orderCount, finishedCount, lateCount } = courier;
+  const isOnline = useIsOnline();
+  const updateDuty = useUpdateCourierDuty(courier.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function toggleDuty(): void {
+    if (isOnDuty && finishedCount < orderCount) {
+      updateDuty.reset();
+      setIsConfirming(true);
+    } else {
+      updateDuty.mutate(!isOnDuty, { onError: showErrorToast });
+    }
+  }
+
+  return (
+    <Card padding="none">
+      <View style={styles.content}>
+        <SwitchRow
+          icon="truck"
+          title={name}
+          subtitle={
+            (isOnDuty ? 'On duty' : 'Off duty') +
+            (orderCount === 0 ? ' · No orders' : '')
+          }
+          value={isOnDuty}
+          isDisabled={!isOnline || updateDuty.isPending}
+          onChange={toggleDuty}
+        />
+        {orderCount > 0 && (
+          <>
+            <ProgressBar
+              label={`Progress of ${name}`}
+              value={finishedCount}
+              max={orderCount}
+            />
+            <View style={styles.row}>
+              <View style={[styles.row, styles.progress]}>
+                <AppText color="textSecondary">
+                  {finishedCount} of {orderCount} done
+                </AppText>
+                {lateCount > 0 && (
+                  <Badge tone="error" label={`${lateCount} late`} />
+                )}
+              </View>
+              <TextAction label="View run" onPress={onOpenRun} />
+            </View>
+          </>
+        )}
+      </View>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={`Take ${name} off duty?`}
+        message="Orders they haven't started go to the other couriers on duty. Orders on the way stay with them."
+        confirmLabel="Take off duty"
+        cancelLabel="Keep on duty"
+        isLoading={updateDuty.isPending}
+        error={updateDuty.error}
+        onConfirm={() =>
+          updateDuty.mutate(false, { onSuccess: () => setIsConfirming(false) })
+        }
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progress: { flex: 1, flexWrap: 'wrap' },
+});

@@ -1,0 +1,64 @@
+import { useAtom } from 'jotai';
+import type { ReactElement, ReactNode } from 'react';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ChoiceChip } from '@/components/forms/ChoiceChip';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { useMetros } from '@/hooks/useMetros';
+import { selectedMetroIdAtom } from '@/store/selectedMetro';
+import { ChipRow } from './ChipRow';
+
+interface MetroLayoutProps {
+  header: ReactNode;
+  onCreateMetro: () => void;
+  /** The content scrolls itself. */
+  children: (metroId: string) => ReactNode;
+}
+
+/** A screen about one metro, with the choice of metro above its content. */
+export function MetroLayout({
+  header,
+  onCreateMetro,
+  children,
+}: MetroLayoutProps): ReactElement {
+  const metrosQuery = useMetros();
+  const [selectedId, setSelectedId] = useAtom(selectedMetroIdAtom);
+  const metros = metrosQuery.data ?? [];
+  const metro =
+    metros.find(({ id }) => id === selectedId) ??
+    metros.find(({ isActive }) => isActive) ??
+    metros[0];
+  return (
+    <ScreenLayout isScrollable={false} header={header}>
+      <QueryView query={metrosQuery}>
+        {() =>
+          metro ? (
+            <>
+              {metros.length > 1 && (
+                <ChipRow label="Metro">
+                  {metros.map(({ id, name, isActive }) => (
+                    <ChoiceChip
+                      key={id}
+                      role="radio"
+                      label={isActive ? name : `${name} (inactive)`}
+                      isSelected={id === metro.id}
+                      onPress={() => setSelectedId(id)}
+                    />
+                  ))}
+                </ChipRow>
+              )}
+              {children(metro.id)}
+            </>
+          ) : (
+            <EmptyView
+              icon="map-pin"
+              title="Open your first metro"
+              message="Set its kitchen and delivery area, then invite a chef and a courier."
+              action={{ label: 'Create a metro', onPress: onCreateMetro }}
+            />
+          )
+        }
+      </QueryView>
+    </ScreenLayout>
+  );
+}

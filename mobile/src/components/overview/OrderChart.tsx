@@ -1,0 +1,91 @@
+import type { DailyTotal } from '@noonplate/contracts';
+import { type ReactNode, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Rect, Svg } from 'react-native-svg';
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { IconButton } from '@/components/base/IconButton';
+import { colors, radii, spacing } from '@/theme';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatCents } from '@/utils/money';
+import { formatCount } from '@/utils/text';
+
+const CHART_HEIGHT = 112;
+const MIN_BAR_HEIGHT = 2;
+
+/** Paid orders per date. The arrows select a date too, because a bar is narrower than a touch target. */
+export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
+  const [selectedIndex, setSelectedIndex] = useState(days.length - 2);
+  const selectedDay = days[selectedIndex];
+  const maxCount = Math.max(1, ...days.map(day => day.orderCount));
+  return (
+    selectedDay && (
+      <Card padding="compact" style={styles.card}>
+        <View style={styles.row}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous day"
+            isDisabled={selectedIndex === 0}
+            onPress={() => setSelectedIndex(selectedIndex - 1)}
+          />
+          <View aria-live="polite" style={styles.column}>
+            <AppText variant="bodyStrong" align="center">
+              {formatLocalDate(selectedDay.date, 'short')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align="center">
+              {formatCount(selectedDay.orderCount, 'order')} ·{' '}
+              {formatCents(selectedDay.revenueCents)}
+            </AppText>
+          </View>
+          <IconButton
+            icon="chevron-right"
+            label="Next day"
+            isDisabled={selectedIndex === days.length - 1}
+            onPress={() => setSelectedIndex(selectedIndex + 1)}
+          />
+        </View>
+        <View aria-hidden style={styles.row}>
+          {days.map(({ date, orderCount }, index) => {
+            const height = Math.max(
+              MIN_BAR_HEIGHT,
+              (CHART_HEIGHT * orderCount) / maxCount,
+            );
+            const isSelected = index === selectedIndex;
+            return (
+              <Pressable
+                key={date}
+                tabIndex={-1}
+                onPress={() => setSelectedIndex(index)}
+                style={styles.column}>
+                <Svg width="100%" height={CHART_HEIGHT}>
+                  <Rect
+                    x="15%"
+                    width="70%"
+                    y={CHART_HEIGHT - height}
+                    height={height}
+                    rx={radii.badge}
+                    fill={colors.brand}
+                    fillOpacity={isSelected ? 1 : 0.35}
+                  />
+                </Svg>
+                <AppText
+                  variant={isSelected ? 'captionStrong' : 'caption'}
+                  color={isSelected ? 'brandText' : 'textSecondary'}
+                  align="center"
+                  maxFontSizeMultiplier={1.2}>
+                  {formatLocalDate(date, 'shortWeekday').charAt(0)}
+                </AppText>
+              </Pressable>
+            );
+          })}
+        </View>
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1, gap: spacing.xxs },
+});

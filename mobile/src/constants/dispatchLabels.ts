@@ -1,0 +1,20 @@
+import type { FailReason, OrderState } from '@noonplate/contracts';
+import { COURIER_FAIL_REASON_LABELS } from './courierLabels';
+import { ORDER_STATE_LABELS } from './orderLabels';
+
+/** Addressed to the admin. */
+export const ADMIN_STATE_LABELS: Record<OrderState, string> = {
+  ...ORDER_STATE_LABELS,
+  recommended: 'Planned',
+};
+
+export const ADMIN_FAIL_REASON_LABELS: Record<FailReason, string> = {
+  ...COURIER_FAIL_REASON_LABELS,
+  other: "Delivery couldn't be completed",
+  kitchen_shortage: 'Kitchen shortage',
+  card_declined: 'Card was declined',
+  no_card: 'No card on the account',
+  payment_timeout: "Payment wasn't confirmed in time",
+  allergen_conflict: 'Stopped for an allergen',
+  not_delivered: 'Still undelivered the next morning',
+};

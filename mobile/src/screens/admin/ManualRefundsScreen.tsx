@@ -1,0 +1,85 @@
+import type { ManualRefund } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { TextAction } from '@/components/base/TextAction';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { PagedList } from '@/components/layout/PagedList';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { AttentionCard } from '@/components/overview/AttentionCard';
+import { useAttentionList, useMarkRefundPaid } from '@/hooks/useOverview';
+import type { AdminScreenProps } from '@/navigation/adminRoutes';
+import { formatCents } from '@/utils/money';
+
+const SOURCE_MESSAGES: Record<ManualRefund['source'], string> = {
+  account_deletion:
+    "This part of a deleted account's balance couldn't go back to a card.",
+  late_charge:
+    'The card was charged after we gave up, and the processor rejected the refund.',
+};
+
+export function ManualRefundsScreen({
+  navigation,
+}: AdminScreenProps<'ManualRefunds'>): ReactElement {
+  const refundsQuery = useAttentionList('manual-refunds');
+  const markPaid = useMarkRefundPaid();
+  const [selectedRefund, setSelectedRefund] = useState<ManualRefund>();
+
+  function closeSheet(): void {
+    setSelectedRefund(undefined);
+    markPaid.reset();
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="Refunds to pay by hand"
+          onBack={() => navigation.goBack()}
+        />
+      }>
+      <PagedList
+        query={refundsQuery}
+        getItemKey={refund => refund.source + refund.sourceId}
+        renderItem={refund => (
+          <AttentionCard
+            title={`${formatCents(refund.amountCents)} · ${refund.customerName}`}
+            message={SOURCE_MESSAGES[refund.source]}
+            caption={
+              refund.chargeId
+                ? `Processor reference: ${refund.chargeId}`
+                : 'This customer had no card charges.'
+            }>
+            <TextAction
+              label="Mark as paid"
+              onPress={() => setSelectedRefund(refund)}
+            />
+          </AttentionCard>
+        )}
+        emptyView={
+          <EmptyView
+            icon="check-circle"
+            title="No refunds to pay"
+            message="Refunds appear here when they can't go back to a card."
+          />
+        }
+      />
+      {selectedRefund && (
+        <ConfirmSheet
+          isVisible
+          title={`Have you paid ${formatCents(selectedRefund.amountCents)}?`}
+          message="This records your payment and sends no money. It can't be undone."
+          confirmLabel="Yes, it's paid"
+          cancelLabel="Not yet"
+          isLoading={markPaid.isPending}
+          error={markPaid.error}
+          onConfirm={() =>
+            markPaid.mutate(selectedRefund, { onSuccess: closeSheet })
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

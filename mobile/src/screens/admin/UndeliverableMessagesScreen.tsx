@@ -1,0 +1,125 @@
+import type { ResolveMessagesRequest } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { TextAction } from '@/components/base/TextAction';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { AppButton } from '@/components/forms/AppButton';
+import { PagedList } from '@/components/layout/PagedList';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { AttentionCard } from '@/components/overview/AttentionCard';
+import { useAttentionList, useResolveMessages } from '@/hooks/useOverview';
+import type { AdminScreenProps } from '@/navigation/adminRoutes';
+import { showErrorToast, showToast } from '@/store/toasts';
+import { formatCount } from '@/utils/text';
+
+type IdRange = Omit<ResolveMessagesRequest, 'action'>;
+
+const CHANNEL_LABELS = { push: 'Push', mail: 'Email', sms: 'Text message' };
+
+export function UndeliverableMessagesScreen({
+  navigation,
+}: AdminScreenProps<'UndeliverableMessages'>): ReactElement {
+  const messagesQuery = useAttentionList('undeliverable-messages');
+  const retry = useResolveMessages();
+  const discard = useResolveMessages();
+  const [discardRange, setDiscardRange] = useState<IdRange>();
+  const newestId = messagesQuery.data?.[0]?.id;
+
+  function retryMessages(range: IdRange): void {
+    retry.mutate(
+      { ...range, action: 'retry' },
+      {
+        onSuccess: () =>
+          showToast({
+            message: 'Sending again. Anything that fails returns here.',
+          }),
+        onError: showErrorToast,
+      },
+    );
+  }
+
+  function closeSheet(): void {
+    setDiscardRange(undefined);
+    discard.reset();
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="Unsent messages"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        newestId && (
+          <>
+            <AppButton
+              label="Retry all"
+              isLoading={retry.isPending}
+              onPress={() => retryMessages({ maxId: newestId })}
+            />
+            <AppButton
+              variant="outline"
+              label="Discard all"
+              onPress={() => setDiscardRange({ maxId: newestId })}
+            />
+          </>
+        )
+      }>
+      <PagedList
+        query={messagesQuery}
+        getItemKey={message => message.id}
+        renderItem={({ id, title, channel, recipient, ageDays }) => (
+          <AttentionCard
+            title={title}
+            message={
+              CHANNEL_LABELS[channel] + (recipient ? ` to ${recipient}` : '')
+            }
+            caption={`First tried ${formatCount(ageDays, 'day')} ago`}>
+            <TextAction
+              label="Discard"
+              onPress={() => setDiscardRange({ minId: id, maxId: id })}
+            />
+            <TextAction
+              label="Retry"
+              isDisabled={retry.isPending}
+              onPress={() => retryMessages({ minId: id, maxId: id })}
+            />
+          </AttentionCard>
+        )}
+        emptyView={
+          <EmptyView
+            icon="check-circle"
+            title="No unsent messages"
+            message="Messages appear here after three days of failed attempts."
+          />
+        }
+      />
+      {discardRange && (
+        <ConfirmSheet
+          isVisible
+          title={
+            discardRange.minId
+              ? 'Discard this message?'
+              : 'Discard all unsent messages?'
+          }
+          message="A discarded message is never sent."
+          confirmLabel="Yes, discard"
+          cancelLabel="Keep"
+          isLoading={discard.isPending}
+          error={discard.error}
+          onConfirm={() =>
+            discard.mutate(
+              { ...discardRange, action: 'discard' },
+              { onSuccess: closeSheet },
+            )
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

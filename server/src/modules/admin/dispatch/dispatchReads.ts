@@ -1,0 +1,133 @@
+import type {
+  AdminOrder,
+  AdminOrderQuery,
+  AdminOrderSummary,
+  CourierRun,
+  DispatchSummary,
+  Page,
+} from '@noonplate/contracts';
+import { compact, uniq } from 'es-toolkit';
+import type { AppContext } from '../../../context';
+import type { Database } from '../../../database/connection';
+import { mapPage } from '../../../database/pagination';
+import { requireFound } from '../../../errors';
+import { getRequired, indexBy } from '../../../utils/collections';
+import { toLocalDate, toLocalTime } from '../../../utils/time';
+import { getCourierRun, isOrderLate } from '../../deliveries/courierRun';
+import { listOrderEvents } from '../../orders/orderRepository';
+import { FULFILLMENT_STATES } from '../../orders/orderStates';
+import {
+  type OrderView,
+  selectOrderViewById,
+} from '../../orders/orderViewRepository';
+import { toOrder } from '../../orders/toOrder';
+import { listUsers } from '../../users/userRepository';
+import {
+  getActiveCourier,
+  listCourierProgress,
+} from './adminCourierRepository';
+import { countDelayedOrders, readOrderPage } from './adminOrderRepository';
+import { getMetroToday } from './metroDayRepository';
+
+export async function getOrderView(
+  database: Database,
+  orderId: string,
+): Promise<OrderView> {
+  const [view] = await selectOrderViewById(database, { orderId });
+  return requireFound(view, `order ${orderId}`);
+}
+
+/** A run shows only today's orders, and an order with a proof photo is already at its door. */
+export function canReassignOrder(order: OrderView, now: Date): boolean {
+  return (
+    order.paymentStatus === 'paid' &&
+    FULFILLMENT_STATES.includes(order.state) &&
+    order.proofPhotoKey === null &&
+    order.date === toLocalDate(now, order.address.timezone)
+  );
+}
+
+function isPaidOrderLate(order: OrderView, now: Date): boolean {
+  return order.paymentStatus === 'paid' && isOrderLate(order, now);
+}
+
+export async function getDispatchSummary(
+  { database, clock }: AppContext,
+  metroId: string,
+): Promise<DispatchSummary> {
+  const now = clock.now();
+  const today = await getMetroToday(database, metroId, now);
+  const [couriers, delayedCounts] = await Promise.all([
+    listCourierProgress(database, today, now),
+    countDelayedOrders(database, today, now),
+  ]);
+  return { couriers, ...delayedCounts };
+}
+
+export async function getRunByCourierId(
+  context: AppContext,
+  courierId: string,
+): Promise<CourierRun> {
+  return getCourierRun(
+    context,
+    await getActiveCourier(context.database, courierId),
+  );
+}
+
+export async function listAdminOrders(
+  context: AppContext,
+  metroId: string,
+  query: AdminOrderQuery,
+): Promise<Page<AdminOrderSummary>> {
+  const now = context.clock.now();
+  const today = await getMetroToday(context.database, metroId, now);
+  return mapPage(
+    await readOrderPage(context.database, today, query, now),
+    view => ({
+      ...toOrder(context, view),
+      customerName: view.customerName,
+      isLate: isPaidOrderLate(view, now),
+    }),
+  );
+}
+
+export async function getAdminOrder(
+  context: AppContext,
+  orderId: string,
+): Promise<AdminOrder> {
+  const { database, clock } = context;
+  const view = await getOrderView(database, orderId);
+  const events = await listOrderEvents(database, orderId);
+  const usersById = indexBy(
+    await listUsers(
+      database,
+      uniq(
+        compact([
+          view.userId,
+          view.courierId,
+          ...events.map(event => event.actorId),
+        ]),
+      ),
+    ),
+    user => user.id,
+  );
+  const customer = getRequired(usersById, view.userId);
+  const { timezone } = view.address;
+  return {
+    ...toOrder(context, view),
+    metroId: view.metroId,
+    customerName: customer.name,
+    customerEmail: customer.deletedAt ? null : customer.email,
+    courierName: view.courierId && getRequired(usersById, view.courierId).name,
+    plannedLocalTime: view.plannedAt && toLocalTime(view.plannedAt, timezone),
+    isLate: isPaidOrderLate(view, clock.now()),
+    canReassign: canReassignOrder(view, clock.now()),
+    canFail: FULFILLMENT_STATES.includes(view.state),
+    timeline: events.map(({ state, occurredAt, actorId }) => ({
+      state,
+      date: toLocalDate(occurredAt, timezone),
+      localTime: toLocalTime(occurredAt, timezone),
+      actorName: actorId && getRequired(usersById, actorId).name,
+    })),
+  };
+}

@@ -1,0 +1,95 @@
+import type { DailyTotal, OrderState } from '@noonplate/contracts';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import type { Database } from '../../../database/connection';
+import type { DailyTotals } from '../../../database/tables';
+import type { MetroDate } from '../../deliveries/dispatchRepository';
+import type { MetroRecord } from '../../metros/metroRepository';
+import { WINDOW_END } from '../dispatch/orderConditions';
+
+const ZERO_TOTALS = {
+  orderCount: 0,
+  revenueCents: 0,
+  deliveredCount: 0,
+  onTimeCount: 0,
+  ratingCount: 0,
+  starSum: 0,
+};
+
+/** Returns one entry per date, in the order of `dates`. */
+export async function computeDailyTotals(
+  database: Database,
+  metroId: string,
+  dates: string[],
+): Promise<DailyTotal[]> {
+  if (dates.length === 0) return [];
+  const totals = await database
+    .selectFrom('orders')
+    .leftJoin(
+      'addressRevisions',
+      'addressRevisions.id',
+      'orders.addressRevisionId',
+    )
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .leftJoin('ratings', 'ratings.orderId', 'orders.id')
+    .select([
+      'orders.date',
+      sql<number>`COUNT(*)`.as('orderCount'),
+      sql<number>`COALESCE(SUM(quantity * unit_price_cents - refunded_cents), 0)`.as(
+        'revenueCents',
+      ),
+      sql<number>`COUNT(delivered_at)`.as('deliveredCount'),
+      sql<number>`COALESCE(SUM(delivered_at <= ${WINDOW_END}), 0)`.as(
+        'onTimeCount',
+      ),
+      sql<number>`COUNT(stars)`.as('ratingCount'),
+      sql<number>`COALESCE(SUM(stars), 0)`.as('starSum'),
+    ])
+    .where('orders.metroId', '=', metroId)
+    .where('orders.date', 'in', dates)
+    .where('paymentStatus', '=', 'paid')
+    .groupBy('orders.date')
+    .execute();
+  return dates.map(
+    date =>
+      totals.find(total => total.date === date) ?? { date, ...ZERO_TOTALS },
+  );
+}
+
+export function countOrdersByState(
+  database: Database,
+  { metroId, date }: MetroDate,
+): Promise<{ state: OrderState; cutoffAt: Date; orderCount: number }[]> {
+  return database
+    .selectFrom('orders')
+    .select(['state', 'cutoffAt', sql<number>`COUNT(*)`.as('orderCount')])
+    .where('metroId', '=', metroId)
+    .where('date', '=', date)
+    .groupBy(['state', 'cutoffAt'])
+    .execute();
+}
+
+export function listStoredTotals(
+  database: Database,
+  metroId: string,
+  dates: string[],
+): Promise<Selectable<DailyTotals>[]> {
+  return database
+    .selectFrom('dailyTotals')
+    .selectAll()
+    .where('metroId', '=', metroId)
+    .where('date', 'in', dates)
+    .execute();
+}
+
+export async function storeDailyTotals(
+  database: Database,
+  totals: Insertable<DailyTotals>[],
+): Promise<void> {
+  await database.replaceInto('dailyTotals').values(totals).execute();
+}
+
+export function listMetroTimezones(
+  database: Database,
+): Promise<Pick<MetroRecord, 'id' | 'timezone'>[]> {
+  return database.selectFrom('metros').select(['id', 'timezone']).execute();
+}

@@ -1,0 +1,112 @@
+import {
+  AdminOrder,
+  AdminOrderQuery,
+  AdminOrderSummary,
+  CourierRun,
+  DispatchSummary,
+  DutyRequest,
+  FailOrderRequest,
+  IdParams,
+  NoContent,
+  Page,
+  ReassignRequest,
+} from '@noonplate/contracts';
+import type { AppContext } from '../context';
+import { ADMIN } from '../http/access';
+import type { App } from '../http/types';
+import {
+  changeCourierDuty,
+  failOrderAsAdmin,
+} from '../modules/admin/dispatch/dispatchActions';
+import {
+  getAdminOrder,
+  getDispatchSummary,
+  getRunByCourierId,
+  listAdminOrders,
+} from '../modules/admin/dispatch/dispatchReads';
+import { reassignOrder } from '../modules/admin/dispatch/reassignOrder';
+
+export function registerAdminDispatchRoutes(
+  app: App,
+  context: AppContext,
+): void {
+  const config = ADMIN;
+
+  app.get(
+    '/admin/metros/:id/dispatch',
+    {
+      config,
+      schema: { params: IdParams, response: { 200: DispatchSummary } },
+    },
+    ({ params }) => getDispatchSummary(context, params.id),
+  );
+
+  app.get(
+    '/admin/metros/:id/orders',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        querystring: AdminOrderQuery,
+        response: { 200: Page(AdminOrderSummary) },
+      },
+    },
+    ({ params, query }) => listAdminOrders(context, params.id, query),
+  );
+
+  app.get(
+    '/admin/couriers/:id/run',
+    { config, schema: { params: IdParams, response: { 200: CourierRun } } },
+    ({ params }) => getRunByCourierId(context, params.id),
+  );
+
+  app.put(
+    '/admin/couriers/:id/duty',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        body: DutyRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params, body }, reply) => {
+      await changeCourierDuty(context, actor.id, params.id, body.isOnDuty);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.get(
+    '/admin/orders/:id',
+    { config, schema: { params: IdParams, response: { 200: AdminOrder } } },
+    ({ params }) => getAdminOrder(context, params.id),
+  );
+
+  app.post(
+    '/admin/orders/:id/reassign',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        body: ReassignRequest,
+        response: { 200: AdminOrder },
+      },
+    },
+    ({ actor, params, body }) =>
+      reassignOrder(context, actor.id, params.id, body.courierId),
+  );
+
+  app.post(
+    '/admin/orders/:id/fail',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        body: FailOrderRequest,
+        response: { 200: AdminOrder },
+      },
+    },
+    ({ actor, params, body }) =>
+      failOrderAsAdmin(context, actor.id, params.id, body.reason),
+  );
+}

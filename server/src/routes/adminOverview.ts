@@ -1,0 +1,102 @@
+import {
+  IdParams,
+  ManualRefund,
+  NoContent,
+  Overview,
+  Page,
+  PageQuery,
+  PayoutRequest,
+  ResolveMessagesRequest,
+  UndeliverableMessage,
+  UnknownPayment,
+} from '@noonplate/contracts';
+import type { AppContext } from '../context';
+import { readOffsetPage, readPage } from '../database/pagination';
+import { ADMIN } from '../http/access';
+import type { App } from '../http/types';
+import { listJobLags } from '../jobs/jobPolls';
+import {
+  selectUndeliverableMessages,
+  selectUnknownPayments,
+} from '../modules/admin/overview/attentionRepository';
+import { getOverview } from '../modules/admin/overview/getOverview';
+import { selectManualRefunds } from '../modules/admin/overview/payoutRepository';
+import {
+  markRefundPaid,
+  resolveMessages,
+} from '../modules/admin/overview/resolveAttention';
+
+export function registerAdminOverviewRoutes(
+  app: App,
+  context: AppContext,
+): void {
+  const config = ADMIN;
+  const { database, clock } = context;
+
+  app.get(
+    '/admin/metros/:id/overview',
+    { config, schema: { params: IdParams, response: { 200: Overview } } },
+    async ({ params }) =>
+      getOverview(context, params.id, await listJobLags(context)),
+  );
+
+  app.get(
+    '/admin/unknown-payments',
+    {
+      config,
+      schema: {
+        querystring: PageQuery,
+        response: { 200: Page(UnknownPayment) },
+      },
+    },
+    ({ query }) =>
+      readPage(
+        selectUnknownPayments(database, clock.now()),
+        'paymentAttempts.id',
+        query,
+      ),
+  );
+
+  app.get(
+    '/admin/undeliverable-messages',
+    {
+      config,
+      schema: {
+        querystring: PageQuery,
+        response: { 200: Page(UndeliverableMessage) },
+      },
+    },
+    ({ query }) =>
+      readPage(selectUndeliverableMessages(database, clock.now()), 'id', query),
+  );
+
+  app.post(
+    '/admin/undeliverable-messages/resolve',
+    {
+      config,
+      schema: { body: ResolveMessagesRequest, response: { 204: NoContent } },
+    },
+    async ({ actor, body }, reply) => {
+      await resolveMessages(context, actor.id, body);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.get(
+    '/admin/manual-refunds',
+    {
+      config,
+      schema: { querystring: PageQuery, response: { 200: Page(ManualRefund) } },
+    },
+    ({ query }) => readOffsetPage(selectManualRefunds(database), query),
+  );
+
+  app.post(
+    '/admin/manual-refunds/payouts',
+    { config, schema: { body: PayoutRequest, response: { 204: NoContent } } },
+    async ({ actor, body }, reply) => {
+      await markRefundPaid(context, actor.id, body);
+      return reply.code(204).send(null);
+    },
+  );
+}
