@@ -2,117 +2,173 @@ import { ROLES } from '@noonplate/contracts';
 import { expect, test } from 'vitest';
 import { createApp } from '../src/app';
 import {
+  buildAddressRequest,
   createApiClient,
-  createDispatchedOrder,
   createTestCustomer,
-  createTestCustomers,
   createTestKitchen,
   createTestStaff,
   creditTestWallet,
   expectError,
   expectSuccess,
   getTodayOrder,
-  insertTestUser,
+  listRegisteredRoutes,
+  LOS_ANGELES,
+  readAllTables,
+  runJobsAt,
   setUpTestServer,
-  signUpTestCustomer,
   TODAY,
   uploadProofPhoto,
 } from './support';
 
 const server = setUpTestServer();
 
-const OWN_ORDER_ROUTES = [
-  'GET /orders/:id',
-  'GET /orders/:id/alternatives',
-  'GET /orders/:id/checkout',
-  'POST /orders/:id/swap',
-  'POST /orders/:id/address',
-  'POST /orders/:id/confirm',
-  'POST /orders/:id/skip',
-  'POST /orders/:id/cancel',
-  'GET /tracking/:id',
-  'POST /ratings',
-  'PATCH /ratings/:id',
-];
-const ASSIGNED_ORDER_ROUTES = [
-  'POST /courier/orders/:id/start',
-  'POST /courier/orders/:id/deliver',
-  'POST /courier/orders/:id/fail',
-];
-const ROUTES_BY_ROLE = {
-  customer: [
-    ...OWN_ORDER_ROUTES,
-    'GET /today',
-    'GET /week',
-    `POST /days/${TODAY}/skip`,
-    `DELETE /days/${TODAY}/skip`,
-    'GET /addresses',
-    'POST /addresses',
-    'GET /preferences',
-    'PUT /preferences',
-    'GET /payment-methods',
-    'POST /payment-methods',
-    'GET /schedule',
-    'GET /schedule/terms',
-    'POST /schedule',
-    'GET /orders',
-    'GET /dishes/:id/reorder-options',
-    'GET /favorites',
-    'PUT /favorites/:id',
-    'DELETE /favorites/:id',
-    'GET /notification-settings',
-    'PATCH /notification-settings',
-    'GET /wallet',
-    'GET /wallet/transactions',
-  ],
-  courier: [
-    ...ASSIGNED_ORDER_ROUTES,
-    'POST /courier/orders/:id/photo',
-    'GET /courier/run',
-    'POST /courier/pings',
-  ],
-};
+// The expected access follows from the path, independently of what a route declares.
+const PUBLIC_PATHS =
+  /^\/(health|config|waitlist|zips|photos|labels|auth\/(?!signout))/;
+const ANY_ROLE_ROUTES =
+  /^(?!DELETE \/me$)\w+ \/(me|devices|notifications|auth\/signout)\b/;
+// A dish is not private to a customer.
+const SHARED_DISH_PATHS = /^\/(favorites|dishes)\//;
+const OWNER_MARKER = 'Zq7';
 
-function callRoute(client, route: string, id = '1', payload?: object) {
-  const [method, url] = route.replace(':id', id).split(' ');
-  return client.send({ method, url, payload });
+function listExpectedRoles({ name, url }) {
+  if (ANY_ROLE_ROUTES.test(name)) return ROLES;
+  return [/^\/(admin|chef|courier)\//.exec(url)?.[1] ?? 'customer'];
 }
 
-test.each([undefined, 'unknown-token'])(
-  'every private route returns 401 for the token %s',
-  async token => {
-    for (const route of [
-      ...Object.values(ROUTES_BY_ROLE).flat(),
-      'GET /me',
-      'PUT /me/profile',
-      'PUT /me/password',
-      'PUT /me/phone',
-      'DELETE /me/phone',
-      'POST /me/reauthentication-codes',
-      'POST /devices',
-      'GET /notifications',
-      'GET /notifications/unread-count',
-      'POST /notifications/read',
-      'POST /auth/signout',
-    ])
-      await expectError(
-        callRoute(createApiClient(server.app, token), route),
-        'unauthenticated',
-      );
-  },
-);
+/** Creates a customer and a kitchen whose names, address and messages hold OWNER_MARKER. */
+async function createOwnerData() {
+  const { metro, dishes } = await createTestKitchen(server, {
+    dishes: [{ name: OWNER_MARKER }],
+  });
+  const owner = await createTestCustomer(server, {
+    signUp: { name: OWNER_MARKER },
+    address: { street: OWNER_MARKER },
+  });
+  await creditTestWallet(server, owner, { cashCents: 500 });
+  await expectSuccess(owner.put(`/favorites/${dishes[0].id}`));
+  await runJobsAt(server, '09:30');
+  const orderId = (await getTodayOrder(owner)).id;
+  const idsByCollection = {
+    orders: orderId,
+    ratings: orderId,
+    tracking: orderId,
+    dishes: dishes[0].id,
+    addresses: owner.addressId,
+    'payment-methods': (await expectSuccess(owner.get('/payment-methods')))
+      .items[0].id,
+    threads: (
+      await expectSuccess(
+        owner.post('/support/threads', { text: OWNER_MARKER }),
+      )
+    ).id,
+  };
+  return { metro, idsByCollection };
+}
 
-test.each(ROLES)(
-  'the routes of other roles return 403 for the role %s',
-  async role => {
-    const user = await insertTestUser(server, role);
-    const routes = Object.entries(ROUTES_BY_ROLE).flatMap(
-      ([allowedRole, roleRoutes]) => (allowedRole === role ? [] : roleRoutes),
+test('every route refuses no token, each wrong role, another customer and other staff, and changes nothing', async () => {
+  const { metro, idsByCollection } = await createOwnerData();
+  const otherKitchen = await createTestKitchen(server, {
+    location: LOS_ANGELES,
+  });
+  const customer = await createTestCustomer(server, { zip: LOS_ANGELES.zip });
+  const usersByRole = {
+    customer: [customer],
+    chef: [otherKitchen.metro.chef],
+    courier: [
+      otherKitchen.courier,
+      await createTestStaff(server, 'courier', metro),
+    ],
+    admin: [await createTestStaff(server, 'admin')],
+  };
+  // Valid for every route with an id, so that validation cannot mask a missing ownership check.
+  const payload = {
+    ...buildAddressRequest(),
+    ...{
+      dishId: otherKitchen.dishes[0].id,
+      addressId: customer.addressId,
+      quantity: 1,
+      stars: 1,
+      reason: 'other',
+      text: 'Hello',
+      lastMessageId: '1',
+    },
+    ...{
+      missingPortionCount: 1,
+      portionCount: 1,
+      orderCount: 1,
+      refundCents: 1200,
+    },
+  };
+
+  function callRoute(client, { method, url: pattern }) {
+    if (pattern.endsWith('/photo'))
+      return uploadProofPhoto(client, idsByCollection.orders);
+    const url = pattern
+      .replace(':date', TODAY)
+      .replace(
+        /([\w-]+)\/:\w+/g,
+        (_, collection) => `${collection}/${idsByCollection[collection] ?? 1}`,
+      );
+    return client.send({
+      method,
+      url,
+      query: { missingPortionCount: '1' },
+      headers: { 'idempotency-key': 'key' },
+      payload: method === 'GET' ? undefined : payload,
+    });
+  }
+
+  const routes = await listRegisteredRoutes(server);
+  const initialTables = await readAllTables(server);
+  expect(routes.length).toBeGreaterThan(100);
+  for (const route of routes) {
+    expect(route.config.roles === 'public', route.name).toBe(
+      PUBLIC_PATHS.test(route.url),
     );
-    for (const route of routes)
-      await expectError(callRoute(user, route), 'forbidden');
-  },
-);
+    if (PUBLIC_PATHS.test(route.url)) continue;
+    const expectStatus = async (client, status) =>
+      expect((await callRoute(client, route)).status, route.name).toBe(status);
+
+    for (const token of [undefined, 'unknown-token'])
+      await expectStatus(createApiClient(server.app, token), 401);
+    for (const [role, users] of Object.entries(usersByRole)) {
+      const collection = /([\w-]+)\/:(id|\w+Id)\b/.exec(route.url)?.[1];
+      for (const user of users) {
+        if (!listExpectedRoles(route).includes(role))
+          await expectStatus(user, 403);
+        else if (role === 'admin' || SHARED_DISH_PATHS.test(route.url))
+          continue;
+        else if (collection) {
+          expect(idsByCollection, route.name).toHaveProperty(collection);
+          await expectStatus(user, 404);
+        } else if (route.method === 'GET') {
+          expect(
+            JSON.stringify(await expectSuccess(callRoute(user, route))),
+            route.name,
+          ).not.toContain(OWNER_MARKER);
+        }
+      }
+    }
+  }
+
+  const { orders: orderId, dishes: dishId } = idsByCollection;
+  await expectError(
+    customer.post('/ratings', { orderId, stars: 1 }),
+    'not_found',
+  );
+  await expectError(
+    customer.post('/support/threads', { orderId, text: 'Hello' }),
+    'not_found',
+  );
+  await expectError(
+    otherKitchen.metro.chef.put(`/chef/menus/${TODAY}`, {
+      items: [{ dishId, portionCap: 5 }],
+    }),
+    'not_found',
+  );
+  expect(await readAllTables(server)).toEqual(initialTables);
+});
 
 test('a route without config.roles cannot be registered', async () => {
   const app = await createApp(server.context);
@@ -120,24 +176,6 @@ test('a route without config.roles cannot be registered', async () => {
     'must declare config.roles',
   );
   await app.close();
-});
-
-test("another customer's order returns 404 and stays unchanged", async () => {
-  await createTestKitchen(server);
-  const [owner, otherCustomer] = await createTestCustomers(server, 2);
-  const order = await getTodayOrder(owner);
-  const payload = {
-    dishId: order.dishId,
-    addressId: otherCustomer.addressId,
-    orderId: order.id,
-    stars: 1,
-  };
-  for (const route of OWN_ORDER_ROUTES)
-    await expectError(
-      callRoute(otherCustomer, route, order.id, payload),
-      'not_found',
-    );
-  expect(await getTodayOrder(owner)).toEqual(order);
 });
 
 test("another customer's address returns 404 in an order and in a schedule", async () => {
@@ -158,35 +196,4 @@ test("another customer's address returns 404 in an order and in a schedule", asy
     }),
     'not_found',
   );
-});
-
-test("lists contain none of another customer's rows", async () => {
-  const { dishes } = await createTestKitchen(server);
-  const owner = await createTestCustomer(server);
-  await creditTestWallet(server, owner, { cashCents: 500 });
-  await expectSuccess(owner.put(`/favorites/${dishes[0].id}`));
-  const otherCustomer = await signUpTestCustomer(server);
-  for (const path of [
-    '/addresses',
-    '/payment-methods',
-    '/favorites',
-    '/wallet/transactions',
-  ])
-    expect((await otherCustomer.get(path)).body).toEqual({
-      items: [],
-      nextCursor: null,
-    });
-});
-
-test("another courier's order returns 404 and stays unchanged", async () => {
-  const { metro, customer, order } = await createDispatchedOrder(server);
-  const otherCourier = await createTestStaff(server, 'courier', metro);
-  for (const route of ASSIGNED_ORDER_ROUTES)
-    await expectError(
-      callRoute(otherCourier, route, order.id, { reason: 'other' }),
-      'not_found',
-    );
-  await expectError(uploadProofPhoto(otherCourier, order.id), 'not_found');
-  expect((await otherCourier.get('/courier/run')).body.items).toEqual([]);
-  expect(await getTodayOrder(customer)).toEqual(order);
 });

@@ -7,6 +7,7 @@ export * from './deliveries';
 export * from './kitchens';
 export * from './messages';
 export * from './payments';
+export * from './routes';
 export * from './storedData';
 export * from './testServer';
 export * from './users';

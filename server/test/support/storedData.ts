@@ -5,25 +5,27 @@ import { createLogger } from '../../src/logger';
 import { createApiClient } from './apiClient';
 import type { TestServer } from './testServer';
 
-/** Names the server's tables in which any column holds `text`, in any case. The fakes' tables are left out. */
-export async function findTablesContaining(
-  { database }: TestServer,
-  text: string,
-) {
+/** Returns the rows of each of the server's tables. The fakes' tables are left out. */
+export async function readAllTables({ database }: TestServer) {
   const { rows: tables } = await sql<{
     name: string;
-  }>`SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE() AND table_name NOT LIKE 'dev\\_%'`.execute(
+  }>`SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE()`.execute(
     database,
   );
-  const tableNames = [];
-  for (const { name } of tables) {
-    const { rows } = await sql`SELECT * FROM ${sql.table(name)}`.execute(
-      database,
-    );
-    if (JSON.stringify(rows).toLowerCase().includes(text.toLowerCase()))
-      tableNames.push(name);
-  }
-  return tableNames;
+  const entries = tables
+    .filter(({ name }) => !name.startsWith('dev_'))
+    .map(async ({ name }) => [
+      name,
+      (await sql`SELECT * FROM ${sql.table(name)}`.execute(database)).rows,
+    ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** Names the tables in which any column holds `text`, in any case. */
+export async function findTablesContaining(server: TestServer, text: string) {
+  return Object.entries(await readAllTables(server)).flatMap(([name, rows]) =>
+    JSON.stringify(rows).toLowerCase().includes(text.toLowerCase()) ? name : [],
+  );
 }
 
 /** Returns a second API and worker on the same database, which log everything into `logLines`. */
