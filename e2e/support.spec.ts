@@ -74,7 +74,7 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
 test('an allergic reaction shows advice at once, a lost response is retried without a duplicate, and the reply is pushed', async ({
   page,
   accounts,
-  clock,
+  devApi,
 }) => {
   const customer = await accounts.createCustomer();
   const { order } = await customer.get('/today');
@@ -116,7 +116,7 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   await admin.post(`/admin/support/threads/${items[0].id}/messages`, {
     text: 'Are you safe right now?',
   });
-  await clock.advanceTo('09:00');
+  await devApi.runJobs();
   await expect(page.getByText('Support replied')).toBeVisible();
   await expect(getButton(page, /New reply/)).toBeVisible();
   await saveScreenshots(page, 'support-list');

@@ -5,6 +5,7 @@ import {
   LocalDate,
   LocalTime,
   Nullable,
+  Page,
   PageQuery,
   RequiredText,
 } from './common';
@@ -83,6 +84,13 @@ export const SupportInboxQuery = Type.Object({
   status: Type.Optional(Type.Enum(SUPPORT_STATUSES)),
 });
 export type SupportInboxQuery = Static<typeof SupportInboxQuery>;
+
+/** Waiting times are measured against `serverTime`. */
+export const SupportInbox = Type.Object({
+  ...Page(SupportThreadSummary).properties,
+  serverTime: Instant,
+});
+export type SupportInbox = Static<typeof SupportInbox>;
 
 export const SupportCreditRequest = Type.Object({
   orderId: Id,

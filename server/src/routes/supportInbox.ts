@@ -2,15 +2,14 @@ import {
   IdempotencyHeaders,
   IdParams,
   OptionalIdempotencyHeaders,
-  Page,
   SupportCreditRequest,
   SupportCustomer,
+  SupportInbox,
   SupportInboxQuery,
   SupportReplyRequest,
   SupportSeenRequest,
   SupportThread,
   SupportThreadQuery,
-  SupportThreadSummary,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { ADMIN } from '../http/access';
@@ -35,10 +34,10 @@ export function registerSupportInboxRoutes(
       config: ADMIN,
       schema: {
         querystring: SupportInboxQuery,
-        response: { 200: Page(SupportThreadSummary) },
+        response: { 200: SupportInbox },
       },
     },
-    ({ actor, query }) => listInboxThreads(context.database, actor, query),
+    ({ actor, query }) => listInboxThreads(context, actor, query),
   );
 
   app.get(

@@ -1,9 +1,9 @@
 import type { CourierOrder } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '@/components/base/ActionTile';
 import { useCourierQueue } from '@/hooks/useCourierQueue';
-import { showToast } from '@/store/toasts';
+import { openExternalUrl } from '@/services/externalUrls';
 import { spacing } from '@/theme';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { getDirectionsUrl } from '@/utils/directions';
@@ -12,12 +12,6 @@ import type { Stop } from '@/utils/stops';
 interface StopActionTilesProps {
   stop: Stop;
   order: CourierOrder;
-}
-
-function openExternalUrl(url: string, errorMessage: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ tone: 'error', message: errorMessage }),
-  );
 }
 
 /** Call applies to `order`; the arrival applies to every started order of `stop`. */

@@ -23,15 +23,17 @@ interface AgentPanelProps {
 
 function AllergyLine({
   customer,
+  numberOfLines,
 }: {
   customer: SupportCustomer;
+  numberOfLines?: number;
 }): ReactElement {
   const names = [
     ...customer.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
     ...customer.otherAllergies,
   ];
   return names.length > 0 ? (
-    <AppText variant="label" color="error">
+    <AppText variant="label" color="error" numberOfLines={numberOfLines}>
       Allergies: {names.join(', ')}
     </AppText>
   ) : (
@@ -62,7 +64,7 @@ export function AgentPanel({
         </AppText>
       )}
       {customer ? (
-        <AllergyLine customer={customer} />
+        <AllergyLine customer={customer} numberOfLines={2} />
       ) : (
         <AppText color="textSecondary">
           {isError
@@ -100,6 +102,7 @@ export function AgentPanel({
               : customer.email
           }
           onClose={() => setSheet(null)}>
+          <AllergyLine customer={customer} />
           <CustomerDetails
             customer={customer}
             onOpenOrder={orderId => {

@@ -1,11 +1,13 @@
 import type {
   Page,
   PageQuery,
+  SupportInbox,
   SupportInboxQuery,
   SupportMessage,
   SupportThread,
   SupportThreadSummary,
 } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { mapPage } from '../../database/pagination';
 import { requireFound } from '../../errors';
@@ -76,11 +78,15 @@ export async function listCustomerThreads(
 }
 
 export async function listInboxThreads(
-  database: Database,
+  { database, clock }: AppContext,
   admin: Actor,
   query: SupportInboxQuery,
-): Promise<Page<SupportThreadSummary>> {
-  return loadSummaries(database, admin, await readInboxPage(database, query));
+): Promise<SupportInbox> {
+  const page = await readInboxPage(database, query);
+  return {
+    ...(await loadSummaries(database, admin, page)),
+    serverTime: clock.now().toISOString(),
+  };
 }
 
 export async function getThread(
