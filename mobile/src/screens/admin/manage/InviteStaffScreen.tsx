@@ -5,6 +5,7 @@ import {
 } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { InferType } from 'yup';
 import {
   EMAIL_FIELD_PROPS,
   NAME_FIELD_PROPS,
@@ -25,7 +26,7 @@ export function InviteStaffScreen(): ReactElement {
   const { data: metros = [] } = useMetros();
   const invite = useInviteStaffMember();
   const onlyMetro = metros.length === 1 ? metros[0] : undefined;
-  const form = useForm({
+  const form = useForm<InferType<typeof invitationSchema>>({
     resolver: yupResolver(invitationSchema),
     defaultValues: {
       name: '',
