@@ -1,19 +1,54 @@
 import { readFile } from 'node:fs/promises';
+import { connectDatabase } from '@noonplate/server/database/connection';
 import { expect, openApp, refetchApp, test } from './support';
 import { expectProofPhoto, saveScreenshots } from './support/deliverySteps';
 import { getButton } from './support/locators';
+
+/** Leaves one undeliverable mail, and no menu on March 9. */
+async function createAttentionRows(databaseUrl: string) {
+  const database = connectDatabase(databaseUrl, 1);
+  await database
+    .insertInto('outboxMessages')
+    .values({
+      channel: 'mail',
+      kind: 'waitlist_confirmation',
+      recipient: 'robin@example.com',
+      title: "You're on the waitlist",
+      text: '',
+      createdAt: new Date('2027-02-26'),
+    })
+    .execute();
+  await database
+    .updateTable('menuDays')
+    .set({ isOffered: false })
+    .where('date', '=', '2027-03-09')
+    .execute();
+  await database.destroy();
+}
 
 test('the admin reads the overview and resolves its attention items', async ({
   page,
   accounts,
   clock,
   devApi,
+  database,
+  apiUrl,
 }) => {
   const customer = await accounts.signUp();
   await devApi.creditWallet({ userId: customer.user.id, cashCents: 700 });
   await customer.delete('/me', { password: customer.password });
   await clock.advanceTo('09:30');
+  const cardholder = await accounts.createCustomer();
+  await devApi.updateGatewaySettings({ failureMode: 'timeout_before_charge' });
+  await page.request.post(`${apiUrl}/wallet/topup`, {
+    headers: {
+      authorization: `Bearer ${cardholder.token}`,
+      'idempotency-key': 'top-up-1',
+    },
+    data: { amountCents: 2500 },
+  });
   await clock.setTime('13:30');
+  await createAttentionRows(database.url);
   await openApp(page, await accounts.signInAs('admin'));
   await page.getByRole('radio', { name: 'New York' }).click();
   await expect(page.getByText(/^\d+ locked$/)).toBeVisible();
@@ -33,6 +68,23 @@ test('the admin reads the overview and resolves its attention items', async ({
   await getButton(page, "Yes, it's paid").click();
   await expect(page.getByText('No refunds to pay')).toBeVisible();
   await getButton(page, 'Back').click();
+
+  await getButton(page, /^1 unconfirmed payment/).click();
+  await expect(page.getByText('$25.00 top-up · Casey Morgan')).toBeVisible();
+  await saveScreenshots(page, 'admin-unknown-payments');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^1 unsent message/).click();
+  await expect(page.getByText('Email to robin@example.com')).toBeVisible();
+  await saveScreenshots(page, 'admin-messages');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('No unsent messages')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^1 missing menu/).click();
+  await expect(page.getByText('March 9')).toBeVisible();
+  await saveScreenshots(page, 'admin-missing-menus');
+  await getButton(page, 'Close').click();
 
   await getButton(page, /late orders/).click();
   await expect(getButton(page, /Locked.*Late/).first()).toBeVisible();

@@ -24,7 +24,7 @@ export type DispatchSummary = Static<typeof DispatchSummary>;
 export const AdminOrderQuery = Type.Object({
   ...PageQuery.properties,
   filter: Type.Optional(Type.Enum(['unassigned', 'late'])),
-  /** An order code, or part of a customer's name or email. Without it, the list covers today. */
+  /** An order code, or part of a customer's name or email. It replaces `filter` and the limit to today. */
   search: Type.Optional(Type.String({ maxLength: LIMITS.searchLength })),
 });
 export type AdminOrderQuery = Static<typeof AdminOrderQuery>;

@@ -187,7 +187,13 @@ test('an unknown payment becomes a manual refund when the gateway rejects its re
     },
   });
   expect(await listItems(admin, '/admin/unknown-payments')).toEqual([]);
-  expect(await listItems(admin, '/admin/manual-refunds')).toMatchObject([
-    { source: 'late_charge', amountCents: 1200 },
-  ]);
+  const [refund] = await listItems(admin, '/admin/manual-refunds');
+  const payout = {
+    source: 'late_charge',
+    sourceId: refund.sourceId,
+    amountCents: 1200,
+  };
+  expect(refund).toMatchObject(payout);
+  await expectSuccess(admin.post('/admin/manual-refunds/payouts', payout));
+  expect(await listItems(admin, '/admin/manual-refunds')).toEqual([]);
 });

@@ -57,17 +57,17 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
                 tabIndex={-1}
                 onPress={() => setSelectedIndex(index)}
                 style={styles.column}>
-                <Svg width="100%" height={CHART_HEIGHT}>
-                  <Rect
-                    x="15%"
-                    width="70%"
-                    y={CHART_HEIGHT - height}
-                    height={height}
-                    rx={radii.badge}
-                    fill={colors.brand}
-                    fillOpacity={isSelected ? 1 : 0.35}
-                  />
-                </Svg>
+                <View style={styles.bar}>
+                  <Svg width="70%" height={height}>
+                    <Rect
+                      width="100%"
+                      height={height}
+                      rx={radii.badge}
+                      fill={colors.brand}
+                      fillOpacity={isSelected ? 1 : 0.35}
+                    />
+                  </Svg>
+                </View>
                 <AppText
                   variant={isSelected ? 'captionStrong' : 'caption'}
                   color={isSelected ? 'brandText' : 'textSecondary'}
@@ -87,5 +87,10 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.gutter },
   row: { flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    height: CHART_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   column: { flex: 1, gap: spacing.xxs },
 });

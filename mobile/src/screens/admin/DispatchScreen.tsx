@@ -110,7 +110,9 @@ export function DispatchScreen({
   return (
     <MetroLayout
       header={<ScreenHeader title="Dispatch" />}
-      onCreateMetro={() => navigation.navigate('Manage')}>
+      onCreateMetro={() =>
+        navigation.navigate('ManageStack', { screen: 'NewMetro' })
+      }>
       {metroId => (
         <MetroDispatch
           // Clears the search when another screen selects a filter.

@@ -68,7 +68,9 @@ export function OverviewScreen({
           }
         />
       }
-      onCreateMetro={() => navigation.navigate('Manage')}>
+      onCreateMetro={() =>
+        navigation.navigate('ManageStack', { screen: 'NewMetro' })
+      }>
       {metroId => <MetroOverview metroId={metroId} navigation={navigation} />}
     </MetroLayout>
   );

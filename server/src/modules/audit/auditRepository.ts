@@ -149,8 +149,9 @@ export async function listAttemptTotals(
 ): Promise<AttemptTotals[]> {
   const { rows } = await sql<AttemptTotals>`
     SELECT id, status, IF(status IN ('succeeded', 'reversed'), amount_cents, 0) AS charged_cents,
-      (SELECT COALESCE(SUM(card_refunds.amount_cents), 0) FROM card_refunds
-        WHERE payment_attempt_id = payment_attempts.id AND card_refunds.status <> 'rejected') AS card_refund_cents
+      (SELECT COALESCE(SUM(IF(card_refunds.status = 'rejected', paid_cents, card_refunds.amount_cents)), 0) FROM card_refunds
+        LEFT JOIN manual_payouts ON source = 'late_charge' AND source_id = card_refunds.id
+        WHERE payment_attempt_id = payment_attempts.id) AS card_refund_cents
     FROM payment_attempts WHERE id > ${afterId} ORDER BY id LIMIT ${limit}`.execute(
     snapshot,
   );

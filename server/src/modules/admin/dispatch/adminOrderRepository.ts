@@ -1,6 +1,7 @@
-import type { AdminOrderQuery, Page } from '@noonplate/contracts';
-import { type RawBuilder, sql } from 'kysely';
+import type { AdminOrderQuery, Page, PageQuery } from '@noonplate/contracts';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import { toIdList } from '../../../database/idList';
 import { readOffsetPage } from '../../../database/pagination';
 import { toContainsPattern } from '../../../database/search';
 import { shiftDate } from '../../../utils/time';
@@ -39,11 +40,12 @@ export function countDelayedOrders(
 }
 
 /** A code matches in any metro and on any date. A customer matches with their recent meals in the metro. */
-async function buildSearchMatches(
+async function searchOrderIds(
   database: Database,
   { metroId, date }: MetroDate,
   search: string,
-): Promise<{ matches: RawBuilder<{ id: string }> }> {
+  pageQuery: PageQuery,
+): Promise<Page<{ id: string }>> {
   const lastOrder = await database
     .selectFrom('orders')
     .select('id')
@@ -55,15 +57,21 @@ async function buildSearchMatches(
     Number(lastOrder?.id ?? 0),
   );
   const pattern = toContainsPattern(search);
-  return {
-    matches: sql`(
-      SELECT id FROM orders WHERE id IN (${[0, ...codeIds]})
-      UNION
-      SELECT orders.id FROM users STRAIGHT_JOIN orders ON orders.user_id = users.id
-      WHERE (users.name LIKE ${pattern} OR users.email LIKE ${pattern.toLowerCase()})
-        AND orders.metro_id = ${metroId} AND orders.state <> 'skipped'
-        AND orders.date > ${shiftDate(date, -SEARCH_DAY_COUNT)} AND orders.date <= ${date})`,
-  };
+  const matches = sql<{ id: string; date: string }>`(
+    SELECT id, date FROM orders WHERE id IN (${[0, ...codeIds]})
+    UNION
+    SELECT orders.id, orders.date FROM users STRAIGHT_JOIN orders ON orders.user_id = users.id
+    WHERE (users.name LIKE ${pattern} OR users.email LIKE ${pattern.toLowerCase()})
+      AND orders.metro_id = ${metroId} AND orders.state <> 'skipped'
+      AND orders.date > ${shiftDate(date, -SEARCH_DAY_COUNT)} AND orders.date <= ${date})`;
+  return readOffsetPage(
+    database
+      .selectFrom(matches.as('matches'))
+      .select('id')
+      .orderBy('date', 'desc')
+      .orderBy('id'),
+    pageQuery,
+  );
 }
 
 export async function readOrderPage(
@@ -75,20 +83,29 @@ export async function readOrderPage(
   const query = selectOrderViews(database)
     .innerJoin('users', 'users.id', 'orders.userId')
     .select('users.name as customerName')
-    .$if(filter === 'unassigned', builder => builder.where(IS_UNASSIGNED))
-    .$if(filter === 'late', builder => builder.where(buildLateCondition(now)))
     .orderBy('orders.date', 'desc')
     .orderBy('orders.id');
-  if (!search?.trim())
-    return readOffsetPage(
-      query
-        .where('orders.metroId', '=', today.metroId)
-        .where('orders.date', '=', today.date),
+  if (search?.trim()) {
+    const { items, nextCursor } = await searchOrderIds(
+      database,
+      today,
+      search.trim(),
       pageQuery,
     );
-  const { matches } = await buildSearchMatches(database, today, search.trim());
+    const ids = toIdList(items.map(({ id }) => id));
+    return {
+      items: await query.where('orders.id', 'in', ids).execute(),
+      nextCursor,
+    };
+  }
   return readOffsetPage(
-    query.innerJoin(matches.as('matches'), 'matches.id', 'orders.id'),
+    query
+      .where('orders.metroId', '=', today.metroId)
+      .where('orders.date', '=', today.date)
+      .$if(filter === 'unassigned', builder => builder.where(IS_UNASSIGNED))
+      .$if(filter === 'late', builder =>
+        builder.where(buildLateCondition(now)),
+      ),
     pageQuery,
   );
 }
