@@ -14,6 +14,7 @@ test.each([
   '02134-1234 | 10001 – 0001',
   '21341234\n100010001',
   'Allston, MA 02134\nNew York, NY 10001',
+  'zip,city,population\n2134,Allston\tMA,21503\n10001,New York,21102',
   '1,2134,Allston\n2,10001,New York',
   'City\tPopulation\tZip\nAllston, MA\t21,503\t2134\nNew York\t21102\t10001',
   'zip,city,population\n2134,"Allston; MA","21,503"\n10001,New York,21102',

@@ -4,7 +4,7 @@ import {
   type ZipListRequest,
 } from '@noonplate/contracts';
 import { parse } from 'csv-parse/sync';
-import { compact, uniq } from 'es-toolkit';
+import { compact, maxBy, uniq } from 'es-toolkit';
 import { createFieldError } from '../../../errors';
 
 /** A word with a digit. `zip` is undefined when it is no spelling of a ZIP. */
@@ -66,16 +66,24 @@ function splitRecords(text: string, delimiter: string): string[][] {
   }
 }
 
+/** Returns the delimiter that occurs on the most lines. */
+function findDelimiter(text: string): string | undefined {
+  const lines = text.replace(/"[^"]*"/g, '').split(/[\r\n]+/);
+  const countLines = (delimiter: string): number =>
+    lines.filter(line => line.includes(delimiter)).length;
+  return maxBy(
+    DELIMITERS.filter(delimiter => countLines(delimiter) > 0),
+    countLines,
+  );
+}
+
 function parseRows(input: string): Cell[][] {
   const text = input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/(?<=\d) ?[\p{Pd}−] ?(?=\d)/gu, '-')
     .replace(THOUSANDS_PATTERN, '$1$2');
-  const unquotedText = text.replace(/"[^"]*"/g, '');
-  const delimiter = DELIMITERS.find(candidate =>
-    unquotedText.includes(candidate),
-  );
+  const delimiter = findDelimiter(text);
   return splitRecords(text, delimiter ?? '\t')
     .map(record =>
       record
