@@ -30,7 +30,7 @@ export function SkippedZipNotices({
       values: preview.items
         .filter(item => item.status === status)
         .map(({ zip, metroName }) =>
-          status === 'other_metro' ? `${zip} (${metroName})` : zip,
+          status === 'other_metro' && metroName ? `${zip} (${metroName})` : zip,
         ),
     }));
   return [

@@ -45,6 +45,15 @@ export function ManageScreen({
       <QueryView query={query}>
         {metros => (
           <>
+            <TitledSection title="Business">
+              {BUSINESS_ROWS.map(({ screen, ...rowProps }) => (
+                <SettingsRow
+                  key={screen}
+                  {...rowProps}
+                  onPress={() => navigation.navigate('ManageStack', { screen })}
+                />
+              ))}
+            </TitledSection>
             <TitledSection
               title="Metros"
               action={{ label: 'New metro', onPress: openNewMetro }}>
@@ -73,15 +82,6 @@ export function ManageScreen({
                       params: { metroId: metro.id },
                     })
                   }
-                />
-              ))}
-            </TitledSection>
-            <TitledSection title="Business">
-              {BUSINESS_ROWS.map(({ screen, ...rowProps }) => (
-                <SettingsRow
-                  key={screen}
-                  {...rowProps}
-                  onPress={() => navigation.navigate('ManageStack', { screen })}
                 />
               ))}
             </TitledSection>

@@ -25,7 +25,7 @@ function describeArea(area: ServiceAreaPreview): string {
     area.takenZipCount > 0
       ? ` Other metros keep ${formatCount(area.takenZipCount, 'ZIP code')} in that radius.`
       : '';
-  return `Sign-up opens right away in ${formatCount(area.zipCount, 'ZIP code')} around ${area.locationName}. ${describeOpening(area.waitingCount)}${takenText}`;
+  return `Sign-up opens right away in ${formatCount(area.zipCount, 'ZIP code')} around ${area.locationName ?? 'the kitchen'}. ${describeOpening(area.waitingCount)}${takenText}`;
 }
 
 export function NewMetroScreen(): ReactElement {

@@ -174,7 +174,7 @@ export function parseZipList({ text, columnIndexes }: ZipListRequest): ZipList {
       index,
       label: (
         header?.[index]?.text ??
-        `${rows.find(row => hasZip(row[index]))?.[index]?.text}…`
+        `${rows.find(row => hasZip(row[index]))?.[index]?.text ?? ''}…`
       ).slice(0, EXCERPT_LENGTH),
       isSelected: selectedIndexes.has(index),
     })),
