@@ -123,6 +123,22 @@ test('the main customer has a month of history, coins, cash and an open order', 
     expect((await api.get(url)).headers['content-type']).toBe('image/jpeg');
 });
 
+test('two threads wait in the inbox, and the main customer has a closed one', async () => {
+  const admin = await signInAs('admin');
+  const customer = await signInAs('customer');
+  expect((await admin.getJson('/admin/support/threads')).items).toMatchObject([
+    { topic: 'meal', orderId: expect.any(String) },
+    { topic: 'delivery', orderId: expect.any(String) },
+  ]);
+  expect((await customer.getJson('/support/threads')).items).toMatchObject([
+    {
+      status: 'closed',
+      hasUnreadReply: false,
+      lastMessage: { fromRole: 'agent' },
+    },
+  ]);
+});
+
 test('the ledger and the portion counts are consistent', () =>
   assertInvariants(database));
 

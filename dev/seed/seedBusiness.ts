@@ -22,6 +22,7 @@ import { SEED_CUSTOMERS } from './data/customers';
 import { readSeedPicture, seedKitchens } from './kitchens';
 import { publishSeedMenus } from './menus';
 import { playPastDay, SEED_TIMEZONE, type SeedContext } from './pastDay';
+import { seedSupportThreads } from './supportThreads';
 
 const HISTORY_DAY_COUNT = 30;
 const SIGN_UP_PERIOD_DAYS = 14;
@@ -102,7 +103,10 @@ export async function seedBusiness(
   }
 
   const [mainCustomerId] = proofKeysByUserId.keys();
-  if (mainCustomerId) await seedMainCustomerExtras(context, mainCustomerId);
+  if (mainCustomerId) {
+    await seedMainCustomerExtras(context, mainCustomerId);
+    await seedSupportThreads(context, shiftDate(today, -1), mainCustomerId);
+  }
   clock.setTime(startTime);
   while (
     (await startPlanningRun(context)) + (await planQueuedCustomers(context)) >

@@ -1,4 +1,6 @@
 import { expect, test, vi } from 'vitest';
+import { runTransaction } from '../src/database/transaction';
+import { recordAdminAction } from '../src/modules/adminLog/adminLogRepository';
 import { addCard } from '../src/modules/payments/addCard';
 import { listCardHistory } from '../src/modules/payments/cardRepository';
 import { updateUser } from '../src/modules/users/userRepository';
@@ -7,6 +9,7 @@ import {
   createLoggedServer,
   createTestCustomer,
   createTestKitchen,
+  createTestStaff,
   creditTestWallet,
   deliverTestOrder,
   expectError,
@@ -198,6 +201,37 @@ test('after deletion no table, log line or photo holds personal data', async () 
       comment: 'Greetings from Zebulon',
     }),
   );
+  const admin = await createTestStaff(loggedServer, 'admin');
+  const thread = await expectSuccess(
+    customer.send({
+      method: 'POST',
+      url: '/support/threads',
+      headers: { 'idempotency-key': 'thread-key' },
+      payload: {
+        orderId,
+        topic: 'allergic_reaction',
+        text: 'Rash on my elbow',
+      },
+    }),
+  );
+  await expectSuccess(
+    admin.post(`/admin/support/threads/${thread.id}/messages`, {
+      text: 'How is your elbow, Zebulon?',
+    }),
+  );
+  await runTransaction(server.database, transaction =>
+    recordAdminAction(
+      transaction,
+      {
+        adminId: admin.id,
+        customerId: customer.id,
+        action: 'thread_closed',
+        summary: 'Closed a support conversation',
+        note: 'Called Zebulon',
+      },
+      server.clock.now(),
+    ),
+  );
   await expectSuccess(customer.post('/me/reauthentication-codes'));
   const personalData = [
     'Zebulon',
@@ -205,6 +239,8 @@ test('after deletion no table, log line or photo holds personal data', async () 
     customer.email,
     '2125550142',
     'dragonfruit',
+    'elbow',
+    'thread-key',
     ...Object.values(address),
   ];
   for (const text of personalData)

@@ -139,6 +139,7 @@ export const NOTIFICATION_KINDS = [
   'courier_arrived',
   'run_updated',
   'support_reply',
+  'support_urgent',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -36,6 +36,7 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
   top_up_failed: { icon: 'credit-card', tone: 'error', path: WALLET },
   card_refunded: { icon: 'rotate-ccw', tone: 'info', path: WALLET },
   support_reply: { icon: 'message-circle', tone: 'info', path: 'support' },
+  support_urgent: { icon: 'alert-triangle', tone: 'error', path: 'support' },
   coins_earned: { icon: 'award', tone: 'success', path: WALLET },
 };
 

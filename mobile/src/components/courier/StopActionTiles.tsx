@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '@/components/base/ActionTile';
 import { useCourierQueue } from '@/hooks/useCourierQueue';
-import { openExternalUrl } from '@/services/externalUrls';
+import { openExternalUrl } from '@/utils/externalUrls';
 import { spacing } from '@/theme';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { getDirectionsUrl } from '@/utils/directions';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { ModalSheet } from '@/components/modals/ModalSheet';
-import { openExternalUrl } from '@/services/externalUrls';
+import { openExternalUrl } from '@/utils/externalUrls';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 

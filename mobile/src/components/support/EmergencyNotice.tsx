@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import { openExternalUrl } from '@/services/externalUrls';
+import { openExternalUrl } from '@/utils/externalUrls';
 
 /** Needs no connection. */
 export function EmergencyNotice(): ReactElement {

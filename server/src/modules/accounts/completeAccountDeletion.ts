@@ -8,6 +8,7 @@ import {
   lockPreferences,
 } from '../customers/preferenceRepository';
 import { eraseDeliveryData } from '../deliveries/eraseDeliveryData';
+import { deleteIdempotencyKeys } from '../idempotency/idempotencyRepository';
 import { eraseNotificationData } from '../notifications/erasureRepository';
 import { eraseCards } from '../payments/cardRepository';
 import { refundCashBalance } from '../payments/refundCashBalance';
@@ -39,6 +40,7 @@ async function erasePersonalData(
   await eraseRatingData(transaction, userId);
   await eraseNotificationData(transaction, user);
   await deleteSupportThreads(transaction, userId);
+  await deleteIdempotencyKeys(transaction, userId);
   await eraseAdminNotes(transaction, userId);
   await deleteWaitlistEntries(transaction, user.email);
   await eraseDeliveryData(transaction, photoStore, userId);

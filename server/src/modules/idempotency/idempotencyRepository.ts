@@ -47,3 +47,14 @@ export async function claimIdempotencyKey(
     );
   return false;
 }
+
+/** `requestHash` is an unkeyed digest of the request, which can be a support message. */
+export async function deleteIdempotencyKeys(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('idempotencyKeys')
+    .where('userId', '=', userId)
+    .execute();
+}

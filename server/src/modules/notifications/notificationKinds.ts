@@ -22,6 +22,7 @@ export const CATEGORY_BY_KIND: Record<
   top_up_completed: 'orderUpdates',
   coins_earned: 'orderUpdates',
   support_reply: 'unmutable',
+  support_urgent: 'mandatory',
   top_up_failed: 'mandatory',
   card_refunded: 'mandatory',
   schedule_paused: 'mandatory',

@@ -8,11 +8,11 @@ import { formatDate, formatLocalTime, formatMoney } from '../../utils/format';
 import { splitWords } from '../../utils/text';
 import type { MessageRecord } from './supportRepository';
 
-const AGENT_ACTIVITY_MINUTES = 30;
+const RECENT_MESSAGE_MINUTES = 30;
 const EMERGENCY_ADVICE =
   'Stop eating the meal. If you have trouble breathing, swelling of the face or throat, or feel faint, use your epinephrine if you have it and call 911 now. Don’t wait for our reply.';
 const REACTION_PATTERN =
-  /\b(allergic reaction|anaphyla\w+|epi ?pen|hives|(cant|cannot|trouble|hard to) breath\w*|(throat|lips?|tongue|face) (\w+ ){0,2}(swell\w*|swollen|closing))\b/;
+  /\b(allergic reaction|anaphyla\w+|epi ?pen|hives|(cant|can ?not|trouble|difficulty|(hard|struggling) to|short(ness)? of) breath\w*|swollen (throat|lips?|tongue|face)|(throat|lips?|tongue|face) (\w+ ){0,2}(swell\w*|swollen|closing))\b/;
 
 /** Detects a reaction that is reported under another topic. */
 export function mentionsAllergicReaction(text: string): boolean {
@@ -68,17 +68,19 @@ export function describeOrder(order: Order, tracking: Tracking): string {
   return `Your order ${order.dish ? `of ${order.dish.name} ` : ''}for ${formatDate(order.date)} ${describeState(order, tracking)}${refund}`;
 }
 
-/** Returns null for a reply that would repeat the previous one or, emergency advice aside, interrupt an agent. */
+/** Returns null for a reply that would repeat a recent one or, emergency advice aside, interrupt an agent. */
 export function composeAutomaticReply(
   orderDescription: string | null,
   needsEmergencyAdvice: boolean,
   earlierMessages: MessageRecord[],
   now: Date,
 ): string | null {
-  const activeSince = subMinutes(now, AGENT_ACTIVITY_MINUTES);
-  const isAgentActive = earlierMessages.some(
-    ({ fromRole, isAutomatic, createdAt }) =>
-      fromRole === 'agent' && !isAutomatic && createdAt > activeSince,
+  const recentSince = subMinutes(now, RECENT_MESSAGE_MINUTES);
+  const recentMessages = earlierMessages.filter(
+    message => message.createdAt > recentSince,
+  );
+  const isAgentActive = recentMessages.some(
+    ({ fromRole, isAutomatic }) => fromRole === 'agent' && !isAutomatic,
   );
   if (isAgentActive && !needsEmergencyAdvice) return null;
   const text = [
@@ -88,8 +90,6 @@ export function composeAutomaticReply(
   ]
     .filter(Boolean)
     .join('\n\n');
-  const previousReply = earlierMessages.findLast(
-    message => message.isAutomatic,
-  );
+  const previousReply = recentMessages.findLast(message => message.isAutomatic);
   return previousReply?.text.endsWith(text) ? null : text;
 }

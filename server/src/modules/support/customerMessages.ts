@@ -19,6 +19,7 @@ import {
   describeOrder,
   mentionsAllergicReaction,
 } from './automaticReply';
+import { notifyAdminsOfUrgentThread } from './notifyAdmins';
 import {
   clearUnreadReply,
   countWaitingThreads,
@@ -110,6 +111,8 @@ async function appendCustomerMessage(
       'too_many_waiting_threads',
       `a customer can have at most ${waitingThreadCount} waiting threads`,
     );
+  if (isUrgent && (startsWaiting || !thread.isUrgent))
+    await notifyAdminsOfUrgentThread(transaction, now);
   const reply = composeAutomaticReply(
     orderDescription,
     reportsReaction,
