@@ -1,4 +1,5 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { tokenStorage } from './tokenStorage';
 
 test('readToken returns the written token until removeToken', async () => {
@@ -7,6 +8,15 @@ test('readToken returns the written token until removeToken', async () => {
 
   await tokenStorage.removeToken();
   expect(await tokenStorage.readToken()).toBeNull();
+});
+
+test('readToken deletes the token of a previous installation', async () => {
+  await tokenStorage.writeToken('session-token');
+  const [, , { service }] = setGenericPassword.mock.lastCall;
+  await createAsyncStorage('installation').clear();
+
+  expect(await tokenStorage.readToken()).toBeNull();
+  expect(await getGenericPassword({ service })).toBe(false);
 });
 
 test('writeToken restricts the token to this device', async () => {

@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -7,9 +8,17 @@ import {
 import type { TokenStorage } from '../types';
 
 const KEYCHAIN_SERVICE = 'com.noonplate.app.session';
+const HAS_TOKEN_KEY = 'has-written-token';
+
+const installationStorage = createAsyncStorage('installation');
 
 export const tokenStorage: TokenStorage = {
   readToken: async () => {
+    // iOS keeps keychain items after an uninstall, but deletes AsyncStorage.
+    if (!(await installationStorage.getItem(HAS_TOKEN_KEY))) {
+      await tokenStorage.removeToken();
+      return null;
+    }
     const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
     return credentials ? credentials.password : null;
   },
@@ -22,6 +31,7 @@ export const tokenStorage: TokenStorage = {
     if (!result) {
       throw new Error(`Keychain write failed for service ${KEYCHAIN_SERVICE}`);
     }
+    await installationStorage.setItem(HAS_TOKEN_KEY, 'true');
   },
   removeToken: async () => {
     await resetGenericPassword({ service: KEYCHAIN_SERVICE });
