@@ -1,4 +1,4 @@
-// Bundles the production entry points into dist/. Registry packages stay external.
+// Bundles the production entry points into dist/, or the directory given as argument. Registry packages stay external.
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
@@ -6,7 +6,7 @@ import manifest from '../package.json' with { type: 'json' };
 await build({
   absWorkingDir: join(import.meta.dirname, '..'),
   entryPoints: ['src/main.ts', 'src/cli.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -1,13 +1,50 @@
 // Operator commands. Usage: cli <command>
 import { parseArgs } from 'node:util';
 import { INVITATION_VALIDITY_DAYS } from '@noonplate/contracts';
+import { attempt } from 'es-toolkit';
 import { loadDatabaseUrl } from './config';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { ApiError } from './errors';
 import { createAdmin } from './modules/admin/staff/createAdmin';
 import { auditData } from './modules/audit/auditData';
+import { exitOnOperatorError, OperatorError } from './operatorErrors';
+import { checkGatewayContract } from './providers/gatewayContract';
+import { loadOperatorProviders } from './providers/loadOperatorProviders';
 import { systemClock } from './providers/systemClock';
+import {
+  assertDatabaseMigrated,
+  assertDatabaseReachable,
+} from './startupChecks';
+
+const [commandName = '', ...commandArguments] = process.argv.slice(2);
+
+function parseRequiredOptions<Name extends string>(
+  ...names: Name[]
+): Record<Name, string> {
+  const [, values] = attempt(
+    (): Record<string, unknown> =>
+      parseArgs({
+        args: commandArguments,
+        options: Object.fromEntries(
+          names.map(name => [name, { type: 'string' } as const]),
+        ),
+      }).values,
+  );
+  if (!names.every(name => values?.[name]))
+    throw new OperatorError(
+      `usage: ${commandName} ${names.map(name => `--${name} <${name}>`).join(' ')}`,
+    );
+  return values as Record<Name, string>;
+}
+
+async function runWithDatabase(
+  operation: (database: Database) => Promise<void>,
+): Promise<void> {
+  const database = connectDatabase(loadDatabaseUrl(process.env));
+  await assertDatabaseReachable(database);
+  await operation(database);
+  await database.destroy();
+}
 
 async function runMigrations(database: Database): Promise<void> {
   const migrationNames = await migrateDatabase(database);
@@ -17,6 +54,7 @@ async function runMigrations(database: Database): Promise<void> {
 }
 
 async function runAudit(database: Database): Promise<void> {
+  await assertDatabaseMigrated(database);
   const violations = auditData(database, systemClock.now());
   let violationCount = 0;
   for await (const { check, entity, description } of violations) {
@@ -28,37 +66,56 @@ async function runAudit(database: Database): Promise<void> {
 }
 
 async function runCreateAdmin(database: Database): Promise<void> {
-  const { email, name } = parseArgs({
-    args: process.argv.slice(3),
-    options: { email: { type: 'string' }, name: { type: 'string' } },
-  }).values;
-  if (!email || !name)
-    throw new ApiError(
-      'invalid_input',
-      'usage: create-admin --email <email> --name <name>',
-    );
-  const code = await createAdmin(database, { email, name }, systemClock.now());
+  const admin = parseRequiredOptions('email', 'name');
+  await assertDatabaseMigrated(database);
+  const code = await createAdmin(database, admin, systemClock.now());
   process.stdout.write(
     `invitation code: ${code}\nIn the app, choose "Sign in", then "Accept an invitation". The code works once, for ${INVITATION_VALIDITY_DAYS} days.\n`,
   );
 }
 
-const COMMANDS = new Map([
-  ['audit', runAudit],
-  ['create-admin', runCreateAdmin],
-  ['migrate', runMigrations],
+async function runGatewayCheck(): Promise<void> {
+  const options = parseRequiredOptions(
+    'approved-token',
+    'same-card-token',
+    'declined-token',
+  );
+  const { paymentGateway } = await loadOperatorProviders(
+    process.env.PROVIDERS_MODULE,
+  );
+  if (!paymentGateway)
+    throw new OperatorError('PROVIDERS_MODULE must export paymentGateway');
+  const results = await checkGatewayContract(paymentGateway, {
+    approved: options['approved-token'],
+    sameCard: options['same-card-token'],
+    declined: options['declined-token'],
+  });
+  for (const { requirement, failure } of results) {
+    process.stdout.write(
+      failure === null
+        ? `passed: ${requirement}\n`
+        : `FAILED: ${requirement}: ${failure}\n`,
+    );
+    if (failure !== null) process.exitCode = 1;
+  }
+}
+
+const COMMANDS = new Map<string, () => Promise<void>>([
+  ['audit', () => runWithDatabase(runAudit)],
+  ['check-gateway', runGatewayCheck],
+  ['create-admin', () => runWithDatabase(runCreateAdmin)],
+  ['migrate', () => runWithDatabase(runMigrations)],
 ]);
 
-const runCommand = COMMANDS.get(process.argv[2] ?? '');
-if (!runCommand)
-  throw new Error(`command must be one of ${[...COMMANDS.keys()].join(', ')}`);
-const database = connectDatabase(loadDatabaseUrl(process.env));
-try {
-  await runCommand(database);
-} catch (error) {
-  if (!(error instanceof ApiError)) throw error;
-  process.stderr.write(`${error.message}\n`);
-  process.exitCode = 1;
-} finally {
-  await database.destroy();
+async function runCommand(): Promise<void> {
+  const command = COMMANDS.get(commandName);
+  if (!command)
+    throw new OperatorError(
+      `command must be one of ${[...COMMANDS.keys()].join(', ')}`,
+    );
+  await command();
+  // Exits once stdout is flushed, since the operator's providers can keep the event loop alive.
+  process.stdout.write('', () => process.exit());
 }
+
+await runCommand().catch(exitOnOperatorError);

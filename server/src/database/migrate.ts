@@ -1,4 +1,5 @@
 import { type Migration, Migrator } from 'kysely';
+import { getErrorCode, OperatorError } from '../operatorErrors';
 import type { Database } from './connection';
 import { accountsMigration } from './migrations/0001_accounts';
 import { ordersMigration } from './migrations/0002_orders';
@@ -16,16 +17,28 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006_operations': operationsMigration,
 };
 
-/** Applies the pending migrations and returns their names. */
-export async function migrateDatabase(database: Database): Promise<string[]> {
-  const migrator = new Migrator({
+function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database.withoutPlugins(),
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
   });
-  const { error, results = [] } = await migrator.migrateToLatest();
+}
+
+export async function listPendingMigrations(
+  database: Database,
+): Promise<string[]> {
+  return (await createMigrator(database).getMigrations())
+    .filter(migration => !migration.executedAt)
+    .map(migration => migration.name);
+}
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(database: Database): Promise<string[]> {
+  const { error, results = [] } =
+    await createMigrator(database).migrateToLatest();
   if (error) {
-    throw new Error(
-      `migration ${results.at(-1)?.migrationName ?? 'setup'} failed`,
+    throw new OperatorError(
+      `migration ${results.at(-1)?.migrationName ?? 'setup'} failed (${getErrorCode(error)})`,
       { cause: error },
     );
   }

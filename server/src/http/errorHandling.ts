@@ -5,10 +5,13 @@ import type {
   FastifyReply,
   FastifyRequest,
 } from 'fastify';
+import { isConnectionError } from '../database/connection';
 import { ApiError, RateLimitError } from '../errors';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
+  if (isConnectionError(error))
+    return new ApiError('service_unavailable', 'the database does not answer');
   if (error.statusCode === 413)
     return new ApiError('payload_too_large', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500)
@@ -22,7 +25,7 @@ export function sendErrorResponse(
   reply: FastifyReply,
 ): void {
   const { code, message, fields } = toApiError(error);
-  if (code === 'internal_error')
+  if (code === 'internal_error' || isConnectionError(error))
     request.log.error({ err: error }, 'request failed');
   if (error instanceof RateLimitError)
     void reply.header('Retry-After', error.retryAfterSeconds);

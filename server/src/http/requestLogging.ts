@@ -1,4 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+
+/** An id is a random prefix per process and a counter. */
+export function createRequestIdGenerator(): () => string {
+  const prefix = randomBytes(8).toString('hex');
+  let requestCount = 0;
+  return () => `${prefix}-${++requestCount}`;
+}
 
 /** Writes one line per request. It names the route's pattern, since the URL can hold a signature or a ZIP. */
 export class RequestLogController extends LogController {

@@ -7,6 +7,14 @@ import type {
   RawServerDefault,
 } from 'fastify';
 
+declare module 'fastify' {
+  // For the OpenAPI document: the bodies that have no JSON schema.
+  interface FastifyContextConfig {
+    hasPhotoUpload?: boolean;
+    responseMediaType?: string;
+  }
+}
+
 export type App = FastifyInstance<
   RawServerDefault,
   RawRequestDefaultExpression,

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { AppContext } from '../context';
 import type { DB } from '../database/tables';
 import { runTransaction } from '../database/transaction';
@@ -9,6 +9,7 @@ type RetentionRule = {
     table: Table;
     column: keyof DB[Table];
     retentionDays: number;
+    condition?: RawBuilder<unknown>;
   };
 }[keyof DB];
 
@@ -20,6 +21,14 @@ const RETENTION_RULES: RetentionRule[] = [
   { table: 'rateLimits', column: 'expiresAt', retentionDays: 0 },
   { table: 'idempotencyKeys', column: 'expiresAt', retentionDays: 0 },
   { table: 'courierPings', column: 'capturedAt', retentionDays: 7 },
+  { table: 'notifications', column: 'sentAt', retentionDays: 90 },
+  // Only undeliverable messages: a queued one is still sent after any downtime.
+  {
+    table: 'outboxMessages',
+    column: 'createdAt',
+    retentionDays: 30,
+    condition: sql`due_at IS NULL`,
+  },
 ];
 
 /** Deletes one batch per table of the rows past their retention, and returns the row count. */
@@ -28,9 +37,10 @@ export async function deleteExpiredRows({
   clock,
 }: AppContext): Promise<number> {
   let rowCount = 0;
-  for (const { table, column, retentionDays } of RETENTION_RULES) {
+  for (const rule of RETENTION_RULES) {
+    const { table, column, retentionDays, condition = sql`TRUE` } = rule;
     const { numAffectedRows } = await runTransaction(database, transaction =>
-      sql`DELETE FROM ${sql.table(table)} WHERE ${sql.ref(column)} <= ${subHours(clock.now(), retentionDays * 24)} LIMIT ${BATCH_SIZE}`.execute(
+      sql`DELETE FROM ${sql.table(table)} WHERE ${sql.ref(column)} <= ${subHours(clock.now(), retentionDays * 24)} AND ${condition} LIMIT ${BATCH_SIZE}`.execute(
         transaction,
       ),
     );

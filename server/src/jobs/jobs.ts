@@ -23,6 +23,7 @@ import {
 import { trainDueModel } from '../modules/planning/prediction/trainDueModel';
 import { expireDueCoins } from '../modules/wallet/coinExpiry';
 import { deleteExpiredRows } from './deleteExpiredRows';
+import { failPendingPayments } from './failPendingPayments';
 
 export interface Job {
   name: string;
@@ -56,7 +57,10 @@ export const JOBS: Job[] = [
   {
     name: 'settle-payments',
     intervalSeconds: 1,
-    runBatch: settlePendingPayments,
+    runBatch: context =>
+      context.paymentGateway
+        ? settlePendingPayments(context)
+        : failPendingPayments(context),
   },
   {
     name: 'fail-overdue-orders',

@@ -105,7 +105,10 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
 
   app.post(
     '/chef/dish-photos',
-    { config, schema: { response: { 200: DishPhotoUpload } } },
+    {
+      config: { ...config, hasPhotoUpload: true },
+      schema: { response: { 200: DishPhotoUpload } },
+    },
     async request => uploadDishPhoto(context, await readPhotoUpload(request)),
   );
 

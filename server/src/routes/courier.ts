@@ -75,8 +75,15 @@ export function registerCourierRoutes(app: App, context: AppContext): void {
     request => announceArrival(context, getAction(request), request.body),
   );
 
-  app.post('/courier/orders/:id/photo', { config, schema }, async request =>
-    saveProofPhoto(context, getAction(request), await readPhotoUpload(request)),
+  app.post(
+    '/courier/orders/:id/photo',
+    { config: { ...config, hasPhotoUpload: true }, schema },
+    async request =>
+      saveProofPhoto(
+        context,
+        getAction(request),
+        await readPhotoUpload(request),
+      ),
   );
 
   app.post(

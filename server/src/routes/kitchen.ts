@@ -95,13 +95,13 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
   app.get(
     '/labels/:metroId/:date/:dishId?',
     {
-      config: PUBLIC,
-      // A browser's PDF viewer is an embedded object, which the default policy blocks.
-      helmet: { contentSecurityPolicy: false },
+      config: { ...PUBLIC, responseMediaType: 'application/pdf' },
       schema: { params: LabelParams, querystring: SignatureQuery },
     },
     async ({ params, query }, reply) => {
       const pdf = await openLabelPdf(context, params, query);
+      // A browser's PDF viewer is an embedded object, which the default policy blocks.
+      reply.raw.removeHeader('Content-Security-Policy');
       return reply
         .type('application/pdf')
         .header(

@@ -6,9 +6,11 @@ import { readPhoto } from '../modules/photos/photoFiles';
 import { verifyPhotoSignature } from '../modules/photos/photoUrls';
 
 export function registerPhotoRoutes(app: App, context: AppContext): void {
+  const config = { ...PUBLIC, responseMediaType: 'image/jpeg' };
+
   app.get(
     '/photos/dishes/:fileName',
-    { config: PUBLIC, schema: { params: PhotoParams } },
+    { config, schema: { params: PhotoParams } },
     async ({ params }, reply) => {
       const content = await readPhoto(
         context.photoStore,
@@ -25,7 +27,7 @@ export function registerPhotoRoutes(app: App, context: AppContext): void {
   app.get(
     '/photos/proofs/:fileName',
     {
-      config: PUBLIC,
+      config,
       schema: { params: PhotoParams, querystring: SignatureQuery },
     },
     async ({ params, query }, reply) => {

@@ -14,6 +14,7 @@ export const notificationsMigration = defineMigration([
     sent_at DATETIME(3) NOT NULL,
     INDEX user_list (user_id, id),
     INDEX user_unread (user_id, is_read),
+    INDEX (sent_at),
     FOREIGN KEY (user_id) REFERENCES users (id)`,
   ),
   defineTable(
@@ -31,7 +32,8 @@ export const notificationsMigration = defineMigration([
     due_at DATETIME(3) NULL COMMENT 'Time of the next attempt; null once the message is undeliverable. A sent message is deleted.',
     expires_at DATETIME(3) NULL,
     created_at DATETIME(3) NOT NULL,
-    INDEX channel_due (channel, due_at)`,
+    INDEX channel_due (channel, due_at),
+    INDEX (created_at)`,
   ),
   defineTable(
     'devices',
