@@ -72,7 +72,7 @@ for (const [role, elementRole, name] of [
   ['customer', 'tab', 'Today'],
   ['courier', 'tab', 'Run'],
   ['chef', 'heading', 'Kitchen today'],
-  ['admin', 'heading', 'Account'],
+  ['admin', 'heading', 'Overview'],
 ] as const) {
   test(`sign-in as ${role} opens ${name}`, async ({ page, accounts }) => {
     const { user, password } = await accounts.signInAs(role);

@@ -72,6 +72,14 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await page.clock.install();
   await disconnectNetwork(await openApp(page, courier));
 
+  // The metro's orders exceed one courier's bag capacity and delivery windows.
+  await expect(page.getByText(/^Late · /).first()).toBeVisible();
+  await page
+    .getByText(/^Pick up \d+ meals? for trip 2/)
+    .scrollIntoViewIfNeeded();
+  await expect(page.getByText('Back to the kitchen').first()).toBeInViewport();
+  await saveScreenshot(page, 'run-trips');
+
   await openStop(page, courier, order);
   await startStop(page);
   await page.clock.fastForward('05:00');
@@ -91,13 +99,6 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await saveScreenshots(page, 'run-offline');
   await stopCard.scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'run-not-sent');
-  // The metro's orders exceed one courier's bag capacity and delivery windows.
-  await expect(page.getByText(/^Late · /).first()).toBeVisible();
-  await page
-    .getByText(/^Pick up \d+ meals? for trip 2/)
-    .scrollIntoViewIfNeeded();
-  await expect(page.getByText('Back to the kitchen').first()).toBeInViewport();
-  await saveScreenshot(page, 'run-trips');
   await openStop(page, courier, nextOrder);
   await startStop(page);
   await getButton(page, 'Back').click();

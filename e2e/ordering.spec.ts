@@ -77,10 +77,10 @@ test('acceptance 3: a swap at 09:29 shows the new dish as confirmed', async ({
   clock,
 }) => {
   const customer = await accounts.createCustomer();
+  await clock.advanceTo('09:29');
   const order = await getTodayOrder(customer);
   const [{ dish }] = (await customer.get(`/orders/${order.id}/alternatives`))
     .items;
-  await clock.advanceTo('09:29');
   await openApp(page, customer);
   await getButton(page, 'Swap').click();
   await getAlternatives(page).filter({ hasText: dish.name }).click();

@@ -6,7 +6,6 @@ import { insertMenuDays } from '@noonplate/server/modules/catalog/menuRepository
 import { lockMetro } from '@noonplate/server/modules/metros/metroRepository';
 import {
   listDates,
-  shiftDate,
   toDayNumber,
   toLocalDate,
 } from '@noonplate/server/utils/time';

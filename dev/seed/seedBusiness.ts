@@ -7,6 +7,7 @@ import {
 } from '@noonplate/server/modules/planning/eveningPlanning';
 import { storePhoto } from '@noonplate/server/modules/photos/photoFiles';
 import { planOrders } from '@noonplate/server/modules/planning/planOrders';
+import { trainDueModel } from '@noonplate/server/modules/planning/prediction/trainDueModel';
 import { listDishRatings } from '@noonplate/server/modules/planning/tasteRepository';
 import { addFavorite } from '@noonplate/server/modules/ratings/favorites';
 import { grantCoins } from '@noonplate/server/modules/wallet/credits';
@@ -108,6 +109,7 @@ export async function seedBusiness(
     await seedSupportThreads(context, shiftDate(today, -1), mainCustomerId);
   }
   clock.setTime(startTime);
+  while ((await trainDueModel(context)) > 0);
   while (
     (await startPlanningRun(context)) + (await planQueuedCustomers(context)) >
     0

@@ -13,11 +13,7 @@ import {
 } from '../orders/orderViewRepository';
 import { toOrder } from '../orders/toOrder';
 import type { Actor } from '../users/types';
-import {
-  getUserIncludingDeleted,
-  listUsers,
-  type UserRecord,
-} from '../users/userRepository';
+import { listUsers, type UserRecord } from '../users/userRepository';
 import { isCourierOnDuty } from './courierRepository';
 import { type AssignedOrderView, listRunOrders } from './deliveryRepository';
 import { computeSharingEnd } from './locationSharing';
