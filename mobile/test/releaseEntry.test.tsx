@@ -1,18 +1,31 @@
 import { render, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 
 jest.useFakeTimers();
 
-test('the release entry offers sign-in without a Maps key or Firebase file', async () => {
+// The Android time picker requires these native modules at import.
+for (const moduleName of [
+  'RNCDatePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+  'RNCTimePicker',
+]) {
+  NativeModules[moduleName] = {};
+}
+
+// Loaded outside the test, so that Babel's transforms do not count toward testTimeout.
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../index');
+
+const [, getRootComponent] = registerComponent.mock.calls.find(
+  ([appName]) => appName === 'Noonplate',
+);
+
+test(`the ${expectedPlatform} release entry offers sign-in without a Maps key or Firebase file`, async () => {
+  expect(Platform.OS).toBe(expectedPlatform);
   axios.defaults.adapter = () =>
     Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK'));
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../index');
-
-  const [, getRootComponent] = registerComponent.mock.calls.find(
-    ([appName]) => appName === 'Noonplate',
-  );
   const RootComponent = getRootComponent();
   render(<RootComponent />);
 
