@@ -139,4 +139,4 @@ test('no interleaving of edits, swaps, overrides and the cutoff leaves a conflic
     { numRuns: 20, endOnFailure: true },
   );
   expect(checkedOrderCount).toBeGreaterThan(100);
-}, 180_000);
+});

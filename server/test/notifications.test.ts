@@ -130,12 +130,16 @@ test('toggles mute queued pushes, but not the list, mandatory kinds or other use
     'payment_failed',
     'schedule_paused',
     'service_resumed',
+    'support_urgent',
     'top_up_failed',
   ];
-  for (const channel of ['push', 'mail'])
-    expect(await listSentKinds({ userId: user.id, channel })).toEqual(
-      mandatoryKinds,
-    );
+  const unmutedKinds = [...mandatoryKinds, 'support_reply'].sort();
+  expect(await listSentKinds({ userId: user.id, channel: 'mail' })).toEqual(
+    mandatoryKinds,
+  );
+  expect(await listSentKinds({ userId: user.id, channel: 'push' })).toEqual(
+    unmutedKinds,
+  );
   expect(await listSentKinds({ userId: otherUser.id })).toEqual(['delivered']);
   const { items } = await expectSuccess(user.get('/notifications'));
   expect(items).toHaveLength(NOTIFICATION_KINDS.length);
@@ -144,7 +148,7 @@ test('toggles mute queued pushes, but not the list, mandatory kinds or other use
       .filter(item => !item.isMuted)
       .map(({ kind }) => kind)
       .sort(),
-  ).toEqual(mandatoryKinds);
+  ).toEqual(unmutedKinds);
 });
 
 test.each([
