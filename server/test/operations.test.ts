@@ -6,6 +6,7 @@ import { runTransaction } from '../src/database/transaction';
 import { PUBLIC } from '../src/http/access';
 import { deleteExpiredRows } from '../src/jobs/deleteExpiredRows';
 import { collectDatabaseGauges } from '../src/metrics/databaseGauges';
+import { getCheckoutQuote } from '../src/modules/billing/getCheckoutQuote';
 import {
   advanceClock,
   createApiClient,
@@ -45,6 +46,13 @@ function insertOutboxMessages() {
     .execute();
 }
 
+function listAttempts() {
+  return server.database
+    .selectFrom('paymentAttempts')
+    .select('status')
+    .execute();
+}
+
 test('every response is uncacheable and has security headers and a request id that is unique across apps', async () => {
   const requestIds = new Set();
   for (const app of [
@@ -79,12 +87,23 @@ test('a connection that is lost inside a transaction answers 503', async () => {
   await app.close();
 });
 
-test('without a gateway, an order that needs the card fails at the cutoff and a wallet order is paid', async () => {
+test('without a gateway, a card order has a warning and fails at the cutoff with no attempt, and a wallet order is paid', async () => {
   await createTestKitchen(server);
   const cardCustomer = await createTestCustomer(server);
   const walletCustomer = await createTestCustomer(server);
   await creditTestWallet(server, cardCustomer, { cashCents: 500 });
   await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
+
+  const context = { ...server.context, paymentGateway: null };
+  for (const [customer, paymentWarning] of [
+    [cardCustomer, 'payments_unavailable'],
+    [walletCustomer, null],
+  ] as const) {
+    const order = await getTodayOrder(customer);
+    expect(
+      await getCheckoutQuote(context, customer.id, order.id),
+    ).toMatchObject({ paymentWarning });
+  }
 
   setLocalTime(server, '09:30');
   await runJobs(server, { paymentGateway: null });
@@ -92,14 +111,34 @@ test('without a gateway, an order that needs the card fails at the cutoff and a 
   expect(await getTodayOrder(cardCustomer)).toMatchObject({
     state: 'failed',
     paymentStatus: 'failed',
+    failReason: 'payments_unavailable',
   });
+  expect(await listAttempts()).toEqual([]);
   expect(await getWallet(cardCustomer)).toEqual({ cashCents: 500, coins: 0 });
   expect(
     await listMessages(server, { kind: 'payment_failed', channel: 'push' }),
-  ).toMatchObject([{ userId: cardCustomer.id }]);
+  ).toMatchObject([
+    {
+      userId: cardCustomer.id,
+      text: expect.stringContaining("We couldn't take card payments"),
+    },
+  ]);
   expect(await listMessages(server, { kind: 'receipt' })).toMatchObject([
     { userId: walletCustomer.id },
   ]);
+});
+
+test('an attempt that was pending when the gateway was removed is kept for reconciliation', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await setGatewayFailureMode(server, 'timeout_before_charge');
+  await runJobsAt(server, '09:30');
+
+  advanceClock(server, { minutes: 5 });
+  await runJobs(server, { paymentGateway: null });
+
+  expect((await getTodayOrder(customer)).failReason).toBe('payment_timeout');
+  expect(await listAttempts()).toEqual([{ status: 'abandoned' }]);
 });
 
 test('the gauges report job lag, queued and undeliverable messages and unknown payments', async () => {

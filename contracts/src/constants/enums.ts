@@ -73,6 +73,7 @@ export const PAYMENT_FAIL_REASONS = [
   'card_declined',
   'no_card',
   'payment_timeout',
+  'payments_unavailable',
 ] as const;
 export type PaymentFailReason = (typeof PAYMENT_FAIL_REASONS)[number];
 
@@ -189,11 +190,15 @@ export type ReferralEndReason = (typeof REFERRAL_END_REASONS)[number];
 export const CARD_EXPIRY_STATUSES = ['valid', 'expiring', 'expired'] as const;
 export type CardExpiryStatus = (typeof CARD_EXPIRY_STATUSES)[number];
 
-/** `card_declined`: the default card's latest charge was declined. */
+/**
+ * `card_declined`: the default card's latest charge was declined.
+ * `payments_unavailable`: the server has no payment gateway.
+ */
 export const PAYMENT_WARNINGS = [
   'no_card',
   'card_expired',
   'card_declined',
+  'payments_unavailable',
 ] as const;
 export type PaymentWarning = (typeof PAYMENT_WARNINGS)[number];
 

@@ -15,6 +15,7 @@ export const ADMIN_FAIL_REASON_LABELS: Record<FailReason, string> = {
   card_declined: 'Card was declined',
   no_card: 'No card on the account',
   payment_timeout: "Payment wasn't confirmed in time",
+  payments_unavailable: 'No card processor was set up',
   allergen_conflict: 'Stopped for an allergen',
   not_delivered: 'Still undelivered the next morning',
 };

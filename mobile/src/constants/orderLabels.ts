@@ -45,6 +45,8 @@ export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   card_declined: 'Your card was declined.',
   no_card: 'There was no card on your account to charge.',
   payment_timeout: "We couldn't confirm your payment in time.",
+  payments_unavailable:
+    "We couldn't take card payments, and your wallet didn't cover this meal.",
   allergen_conflict:
     "Don't eat this meal. It contains something you're allergic to, so we stopped the order.",
   kitchen_shortage: "The kitchen ran out of this dish. We're sorry.",

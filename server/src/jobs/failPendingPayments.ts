@@ -7,7 +7,7 @@ import { leaseOrderAttempts } from '../modules/payments/attemptRepository';
 const BATCH_SIZE = 500;
 
 /**
- * Replaces settlement in a process without a gateway: an order that needs its card fails at once.
+ * Fails the orders whose attempts were stored before the gateway was removed from the configuration.
  * An earlier process may have sent the charge, so the attempt is abandoned, and is reconciled
  * when a gateway is configured. Returns the batch size.
  */

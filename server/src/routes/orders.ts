@@ -47,8 +47,7 @@ export function registerOrderRoutes(app: App, context: AppContext): void {
       config: CUSTOMER,
       schema: { params: IdParams, response: { 200: CheckoutQuote } },
     },
-    ({ actor, params }) =>
-      getCheckoutQuote(context.database, actor.id, params.id),
+    ({ actor, params }) => getCheckoutQuote(context, actor.id, params.id),
   );
 
   app.post(

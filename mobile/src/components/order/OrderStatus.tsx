@@ -27,9 +27,11 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const arrivalMessage = `Delivery window: ${formatTimeWindow(order.address.windowStart, order.address.windowEnd)}`;
 
   if (order.state === 'failed') {
-    const cardAction = isPaymentFailure(order.failReason)
-      ? { label: 'See cards', onPress: () => navigation.navigate('Cards') }
-      : undefined;
+    const cardAction =
+      isPaymentFailure(order.failReason) &&
+      order.failReason !== 'payments_unavailable'
+        ? { label: 'See cards', onPress: () => navigation.navigate('Cards') }
+        : undefined;
     return (
       <Notice
         tone="error"

@@ -13,6 +13,7 @@ const WARNING_TITLES: Record<PaymentWarning, string> = {
   no_card: 'This meal needs a card',
   card_expired: 'Your card is out of date',
   card_declined: 'Your card was declined last time',
+  payments_unavailable: "We can't take cards right now",
 };
 
 /** Renders nothing unless the payment of the open `order` is likely to fail. */
@@ -21,18 +22,29 @@ export function PaymentWarningNotice({ order }: { order: Order }): ReactNode {
   const isOnline = useIsOnline();
   const { data: quote } = useCheckoutQuote(order);
 
-  return (
-    quote?.paymentWarning && (
+  if (!quote?.paymentWarning) {
+    return null;
+  }
+  const title = WARNING_TITLES[quote.paymentWarning];
+  if (quote.paymentWarning === 'payments_unavailable') {
+    return (
       <Notice
         tone="warning"
-        title={WARNING_TITLES[quote.paymentWarning]}
-        message={`If we can't charge ${formatCents(quote.cardCents)} at ${formatCutoffTime(order)}, this meal won't be sent.`}
-        action={{
-          label: quote.card ? 'Fix card' : 'Add card',
-          isDisabled: !isOnline,
-          onPress: () => navigation.navigate(quote.card ? 'Cards' : 'AddCard'),
-        }}
+        title={title}
+        message={`Your wallet is ${formatCents(quote.cardCents)} short. Unless card payments are back by ${formatCutoffTime(order)}, this meal won't be sent.`}
       />
-    )
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={title}
+      message={`If we can't charge ${formatCents(quote.cardCents)} at ${formatCutoffTime(order)}, this meal won't be sent.`}
+      action={{
+        label: quote.card ? 'Fix card' : 'Add card',
+        isDisabled: !isOnline,
+        onPress: () => navigation.navigate(quote.card ? 'Cards' : 'AddCard'),
+      }}
+    />
   );
 }

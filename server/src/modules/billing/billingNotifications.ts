@@ -17,6 +17,8 @@ const FAIL_SENTENCES: Record<FailReason, string> = {
   no_card: "You have no card on file, and your wallet didn't cover the meal.",
   payment_timeout:
     "We couldn't get an answer from your bank. If a charge appears, we'll refund it.",
+  payments_unavailable:
+    "We couldn't take card payments, and your wallet didn't cover the meal. You weren't charged.",
   customer_unavailable: "The courier couldn't reach you.",
   address_not_found: "The courier couldn't find your address.",
   access_denied: "The courier couldn't get into the building.",

@@ -1,5 +1,5 @@
 import type { CheckoutQuote, PaymentWarning } from '@noonplate/contracts';
-import type { Database } from '../../database/connection';
+import type { AppContext } from '../../context';
 import { requireFound } from '../../errors';
 import { findCustomerOrder, getSubtotalCents } from '../orders/orderRepository';
 import { findAttempt } from '../payments/attemptRepository';
@@ -9,10 +9,11 @@ import { splitPayment } from '../wallet/splitPayment';
 import { getBalances } from '../wallet/walletReads';
 
 async function getPaymentWarning(
-  database: Database,
+  { database, paymentGateway }: AppContext,
   card: CardRecord | undefined,
   date: string,
 ): Promise<PaymentWarning | null> {
+  if (!paymentGateway) return 'payments_unavailable';
   if (!card) return 'no_card';
   if (getExpiryStatus(card, date) === 'expired') return 'card_expired';
   const latestAttempt = await findAttempt(database, card.userId, {
@@ -22,10 +23,11 @@ async function getPaymentWarning(
 }
 
 export async function getCheckoutQuote(
-  database: Database,
+  context: AppContext,
   userId: string,
   orderId: string,
 ): Promise<CheckoutQuote> {
+  const { database } = context;
   const order = requireFound(
     await findCustomerOrder(database, userId, orderId),
     `order ${orderId}`,
@@ -44,7 +46,7 @@ export async function getCheckoutQuote(
     card: card ? toPaymentMethod(card, order.date) : null,
     paymentWarning:
       split.cardCents > 0
-        ? await getPaymentWarning(database, card, order.date)
+        ? await getPaymentWarning(context, card, order.date)
         : null,
   };
 }

@@ -109,6 +109,7 @@ async function validateOrders(
 async function lockAndDebitOrders(
   transaction: Transaction,
   accepted: ValidatedOrders['accepted'],
+  hasPaymentGateway: boolean,
   now: Date,
 ): Promise<void> {
   const amounts = accepted.map(({ order }) => ({
@@ -140,7 +141,10 @@ async function lockAndDebitOrders(
       ...split,
     };
     changes.push({ order, patch });
-    if (split.cardCents === 0) paidOrders.push({ ...order, ...patch });
+    const lockedOrder = { ...order, ...patch };
+    if (split.cardCents === 0) paidOrders.push(lockedOrder);
+    else if (!hasPaymentGateway)
+      failures.push({ order: lockedOrder, reason: 'payments_unavailable' });
     else if (card)
       attempts.push({
         userId: order.userId,
@@ -148,7 +152,7 @@ async function lockAndDebitOrders(
         providerToken: card.providerToken,
         amountCents: split.cardCents,
       });
-    else failures.push({ order: { ...order, ...patch }, reason: 'no_card' });
+    else failures.push({ order: lockedOrder, reason: 'no_card' });
   }
   await applyOrderChanges(transaction, changes, null, now);
   await insertPendingAttempts(transaction, attempts, now);
@@ -163,6 +167,7 @@ async function lockAndDebitOrders(
 export function lockDueOrders({
   database,
   clock,
+  paymentGateway,
 }: AppContext): Promise<number> {
   return runTransaction(database, async transaction => {
     const now = clock.now();
@@ -178,7 +183,12 @@ export function lockDueOrders({
       orders,
       now,
     );
-    await lockAndDebitOrders(transaction, accepted, now);
+    await lockAndDebitOrders(
+      transaction,
+      accepted,
+      paymentGateway !== null,
+      now,
+    );
     await enqueueNotifications(
       transaction,
       rejected.map(({ order, skipReason }) =>
