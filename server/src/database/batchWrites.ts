@@ -12,7 +12,7 @@ import type { DB } from './tables';
 type ColumnName<Table extends keyof DB> = keyof DB[Table] & string;
 
 const INSERT_CHUNK_SIZE = 2000;
-// A CASE expression is evaluated linearly for each row, so an update costs the square of this size.
+// FIELD is evaluated linearly for each row, so an update costs the square of this size.
 const UPDATE_CHUNK_SIZE = 250;
 
 /** Inserts one row and returns its generated id. */
@@ -38,15 +38,14 @@ export async function insertRows<Table extends keyof DB>(
   }
 }
 
-function buildCaseExpression(
+function buildValueByKey(
   keyColumn: string,
   values: [string, unknown][],
   defaultValue: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
-  const branches = values.map(
-    ([key, value]) => sql`WHEN ${Number(key)} THEN ${value}`,
-  );
-  return sql`CASE ${sql.ref(keyColumn)} ${sql.join(branches, sql` `)} ELSE ${defaultValue} END`;
+  // Each list is one parameter, which keeps the statement's syntax tree small.
+  const keys = values.map(([key]) => Number(key));
+  return sql`ELT(1 + FIELD(${sql.ref(keyColumn)}, ${keys}), ${defaultValue}, ${values.map(([, value]) => value)})`;
 }
 
 /** Sets different values on many rows, in one statement per chunk. An undefined value leaves its column unchanged. */
@@ -70,7 +69,7 @@ export async function updateRows<Table extends keyof DB>(
         const isUniform =
           values.length === updateChunk.length &&
           values.every(([, value]) => value === firstValue);
-        return sql`${sql.ref(column)} = ${isUniform ? firstValue : buildCaseExpression(keyColumn, values, sql.ref(column))}`;
+        return sql`${sql.ref(column)} = ${isUniform ? firstValue : buildValueByKey(keyColumn, values, sql.ref(column))}`;
       },
     );
     if (assignments.length === 0) continue;
@@ -93,7 +92,7 @@ export async function incrementRows<Table extends keyof DB>(
   for (const [key, amount] of increments)
     totals.set(key, (totals.get(key) ?? 0) + amount);
   for (const totalChunk of chunk([...totals], UPDATE_CHUNK_SIZE)) {
-    const amount = buildCaseExpression(keyColumn, totalChunk, sql`0`);
+    const amount = buildValueByKey(keyColumn, totalChunk, sql`0`);
     const keys = toIdList(totalChunk.map(([key]) => key));
     await sql`UPDATE ${sql.table(table)} SET ${sql.ref(column)} = ${sql.ref(column)} + ${amount} WHERE ${sql.ref(keyColumn)} IN ${keys}`.execute(
       database,

@@ -1,6 +1,13 @@
-import { CamelCasePlugin, type UnknownRow } from 'kysely';
+import { memoize } from 'es-toolkit';
+import {
+  CamelCasePlugin,
+  type PluginTransformResultArgs,
+  type QueryResult,
+  type UnknownRow,
+} from 'kysely';
 
 interface ColumnMapping {
+  column: string;
   key: string;
   convert: ((value: unknown) => unknown) | null;
 }
@@ -13,23 +20,26 @@ function getConverter(column: string): ColumnMapping['convert'] {
 
 /** Maps columns to camelCase keys, `id` and `*_id` to strings, and `is_*` and `has_*` to booleans. */
 export class RowMappingPlugin extends CamelCasePlugin {
-  readonly #mappings = new Map<string, ColumnMapping>();
+  readonly #getMapping = memoize((column: string): ColumnMapping => ({
+    column,
+    key: this.camelCase(column),
+    convert: getConverter(column),
+  }));
 
-  protected override mapRow(row: UnknownRow): UnknownRow {
-    const mappedRow: UnknownRow = {};
-    for (const column in row) {
-      let mapping = this.#mappings.get(column);
-      if (!mapping) {
-        mapping = {
-          key: this.camelCase(column),
-          convert: getConverter(column),
-        };
-        this.#mappings.set(column, mapping);
+  override transformResult({
+    result,
+  }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    const mappings = Object.keys(result.rows[0] ?? {}).map(column =>
+      this.#getMapping(column),
+    );
+    const rows = result.rows.map(row => {
+      const mappedRow: UnknownRow = {};
+      for (const { column, key, convert } of mappings) {
+        const value = row[column];
+        mappedRow[key] = convert && value !== null ? convert(value) : value;
       }
-      const value = row[column];
-      mappedRow[mapping.key] =
-        mapping.convert && value !== null ? mapping.convert(value) : value;
-    }
-    return mappedRow;
+      return mappedRow;
+    });
+    return Promise.resolve({ ...result, rows });
   }
 }

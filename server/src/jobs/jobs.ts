@@ -29,6 +29,8 @@ export interface Job {
   name: string;
   /** How often the job looks for due rows. The rows, not this interval, determine when work is due. */
   intervalSeconds: number;
+  /** Batches in progress per worker, so that one computes while another waits for the database. Defaults to 1. */
+  concurrency?: number;
   /** Processes one batch and returns its size; 0 means that nothing is due. */
   runBatch: (context: AppContext) => Promise<number>;
 }
@@ -42,7 +44,12 @@ export const JOBS: Job[] = [
   },
   { name: 'train-rating-models', intervalSeconds: 60, runBatch: trainDueModel },
   { name: 'start-planning', intervalSeconds: 5, runBatch: startPlanningRun },
-  { name: 'plan-customers', intervalSeconds: 2, runBatch: planQueuedCustomers },
+  {
+    name: 'plan-customers',
+    intervalSeconds: 0.5,
+    concurrency: 2,
+    runBatch: planQueuedCustomers,
+  },
   {
     name: 'enqueue-reminders',
     intervalSeconds: 5,
@@ -56,7 +63,8 @@ export const JOBS: Job[] = [
   { name: 'lock-orders', intervalSeconds: 1, runBatch: lockDueOrders },
   {
     name: 'settle-payments',
-    intervalSeconds: 1,
+    intervalSeconds: 0.25,
+    concurrency: 2,
     runBatch: context =>
       context.paymentGateway
         ? settlePendingPayments(context)

@@ -77,8 +77,13 @@ async function pollJob(
 /** Polls each job independently, so that a slow provider delays only the job that calls it. */
 export function startScheduler(context: AppContext, jobs = JOBS): Scheduler {
   const controller = new AbortController();
-  setMaxListeners(jobs.length, controller.signal);
-  const loops = jobs.map(job => pollJob(context, job, controller.signal));
+  const jobInstances = jobs.flatMap(job =>
+    Array<Job>(job.concurrency ?? 1).fill(job),
+  );
+  setMaxListeners(jobInstances.length, controller.signal);
+  const loops = jobInstances.map(job =>
+    pollJob(context, job, controller.signal),
+  );
   return {
     async stop(): Promise<void> {
       controller.abort();

@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 // Every zone changes its offset on a quarter hour.
 const OFFSET_PERIOD_MS = 15 * MINUTE_MS;
 
-// Zone lookups go through Intl and would dominate a batch, so their results are cached.
+// Zone lookups and date parsing would dominate a batch, so their results are cached.
 const zoneNumberCache = new LRUCache<string, number>({ max: 10_000 });
 const zoneLabelCache = new Map<string, string>();
 
@@ -92,12 +92,12 @@ export function listDates(firstDate: string, dayCount: number): string[] {
 
 /** Returns the number of days since 1970-01-01. */
 export function toDayNumber(date: string): number {
-  return Date.parse(date) / DAY_MS;
+  return getCachedNumber(date, () => Date.parse(date) / DAY_MS);
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return new Date(date).getUTCDay() || 7;
+  return new Date(toDayNumber(date) * DAY_MS).getUTCDay() || 7;
 }
 
 export function toMinuteOfDay(localTime: string): number {

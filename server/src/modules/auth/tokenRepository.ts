@@ -1,4 +1,5 @@
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
 import { precompileQuery } from '../../database/precompiledQuery';
 import type { AuthTokens } from '../../database/tables';
@@ -10,13 +11,29 @@ export async function insertToken(
   await database.insertInto('authTokens').values(token).execute();
 }
 
-export const selectTokenOwner = precompileQuery(
-  (database, { tokenHash }: { tokenHash: Buffer }) =>
+const selectTokenOwners = precompileQuery(
+  (database, { tokenHashes }: { tokenHashes: Buffer[] }) =>
     database
       .selectFrom('authTokens')
       .innerJoin('users', 'users.id', 'authTokens.userId')
-      .select(['users.id', 'role', 'metroId', 'timezone', 'expiresAt'])
-      .where('tokenHash', '=', tokenHash),
+      .select([
+        'users.id',
+        'role',
+        'metroId',
+        'timezone',
+        'expiresAt',
+        'tokenHash',
+      ])
+      .where('tokenHash', 'in', sql<Buffer>`(${tokenHashes})`),
+);
+
+/** The key is the token's hash in hexadecimal. */
+export const findTokenOwner = defineBatchedLookup(
+  (database, keys) =>
+    selectTokenOwners(database, {
+      tokenHashes: keys.map(key => Buffer.from(key, 'hex')),
+    }),
+  owner => owner.tokenHash.toString('hex'),
 );
 
 export async function updateTokenExpiry(

@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import type { Actor } from '../users/types';
 import {
   insertToken,
-  selectTokenOwner,
+  findTokenOwner,
   updateTokenExpiry,
 } from './tokenRepository';
 
@@ -37,7 +37,7 @@ export async function authenticateToken(
   token: string,
 ): Promise<Actor | null> {
   const tokenHash = hashToken(token);
-  const [owner] = await selectTokenOwner(database, { tokenHash });
+  const owner = await findTokenOwner(database, tokenHash.toString('hex'));
   const now = clock.now();
   if (!owner || owner.expiresAt <= now) return null;
   if (owner.expiresAt < addHours(now, IDLE_TIMEOUT_HOURS)) {

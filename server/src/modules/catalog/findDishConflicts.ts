@@ -41,7 +41,7 @@ const wordCandidateCache = new LRUCache<string, string[][]>({
 });
 
 /** A term matches an ingredient that has each of its words, so "red pepper" matches "red bell peppers". */
-function hasIngredient(ingredients: string[], term: string): boolean {
+function matchTerm(ingredients: string[], term: string): boolean {
   const termWords = wordCandidateCache.memo(term);
   return ingredients.some(ingredient => {
     const ingredientWords = wordCandidateCache.memo(ingredient);
@@ -51,6 +51,22 @@ function hasIngredient(ingredients: string[], term: string): boolean {
       ),
     );
   });
+}
+
+// Planning checks the same few terms against the same dishes for thousands of customers.
+const matchesByIngredients = new WeakMap<string[], Map<string, boolean>>();
+
+function hasIngredient(ingredients: string[], term: string): boolean {
+  let matches = matchesByIngredients.get(ingredients);
+  if (!matches)
+    matchesByIngredients.set(
+      ingredients,
+      (matches = new Map<string, boolean>()),
+    );
+  let isMatch = matches.get(term);
+  if (isMatch === undefined)
+    matches.set(term, (isMatch = matchTerm(ingredients, term)));
+  return isMatch;
 }
 
 /** Group names that customers type under other allergies. */
@@ -86,10 +102,8 @@ export function findDishConflicts(
   for (const value of restrictions.otherAllergies) {
     // A term can name a declared allergen that no ingredient names, such as "sesame" for tahini.
     if (
-      hasIngredient(
-        [...dish.ingredients, ...dish.allergens.flatMap(listAllergenNames)],
-        value,
-      )
+      hasIngredient(dish.ingredients, value) ||
+      matchTerm(dish.allergens.flatMap(listAllergenNames), value)
     )
       conflicts.push({ kind: 'allergen', value });
   }

@@ -7,10 +7,7 @@ import { getRequired, indexBy } from '../../utils/collections';
 import { toLocalDate, toLocalTime } from '../../utils/time';
 import { getMetro, type MetroRecord } from '../metros/metroRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
-import {
-  type OrderView,
-  selectOrderViewById,
-} from '../orders/orderViewRepository';
+import { type OrderView, listOrderViews } from '../orders/orderViewRepository';
 import { toOrder } from '../orders/toOrder';
 import type { Actor } from '../users/types';
 import { listUsers, type UserRecord } from '../users/userRepository';
@@ -109,7 +106,7 @@ export async function getAssignedOrderView(
   courierId: string,
   orderId: string,
 ): Promise<AssignedOrderView> {
-  const views = await selectOrderViewById(database, { orderId });
+  const views = await listOrderViews(database, [orderId]);
   return requireFound(
     views.find(
       (view): view is AssignedOrderView => view.courierId === courierId,

@@ -14,7 +14,7 @@ import { type DishRecord, listDishesBy } from '../catalog/dishRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import type { OrderRecord } from '../orders/orderRepository';
 import { getVisibleState, isOrderOpen } from '../orders/orderStates';
-import { selectOrderViewById } from '../orders/orderViewRepository';
+import { findOrderView } from '../orders/orderViewRepository';
 import { changeOpenOrder } from '../planning/changeOpenOrder';
 import { requireOrderableDish } from '../planning/dishChecks';
 import { rankAlternatives } from '../planning/listAlternatives';
@@ -84,9 +84,9 @@ async function requireMetroOrder(
   chef: Actor,
   orderId: string,
 ): Promise<OrderRecord> {
-  const orders = await selectOrderViewById(database, { orderId });
+  const order = await findOrderView(database, orderId);
   return requireFound(
-    orders.find(order => order.metroId === chef.metroId),
+    order?.metroId === chef.metroId ? order : null,
     `order ${orderId}`,
   );
 }

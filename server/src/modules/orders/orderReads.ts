@@ -12,8 +12,8 @@ import { listDates, shiftDate, toInstant, toLocalDate } from '../../utils/time';
 import type { Actor } from '../users/types';
 import {
   type OrderView,
-  selectOrderViewByDate,
-  selectOrderViewById,
+  findOrderViewByDate,
+  findOrderView,
   selectOrderViewsAfterDate,
 } from './orderViewRepository';
 import { toCustomerOrder } from './toOrder';
@@ -23,9 +23,9 @@ export async function getCustomerOrderView(
   userId: string,
   orderId: string,
 ): Promise<OrderView> {
-  const views = await selectOrderViewById(database, { orderId });
+  const view = await findOrderView(database, orderId);
   return requireFound(
-    views.find(view => view.userId === userId),
+    view?.userId === userId ? view : null,
     `order ${orderId}`,
   );
 }
@@ -46,10 +46,7 @@ export async function getDay(
   userId: string,
   date: string,
 ): Promise<Day> {
-  const [view] = await selectOrderViewByDate(context.database, {
-    userId,
-    date,
-  });
+  const view = await findOrderViewByDate(context.database, userId, date);
   return { date, order: view ? toCustomerOrder(context, view) : null };
 }
 

@@ -1,10 +1,11 @@
 import type { DeliveryAddress, RatingTag } from '@noonplate/contracts';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { defineBatchedLookup } from '../../database/batchedLookup';
 import type { DishContent } from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
-import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
 import type { DB } from '../../database/tables';
+import { groupToMap } from '../../utils/collections';
 import type { Coordinates } from '../../utils/geo';
 import type { OrderRecord } from './orderRepository';
 
@@ -71,15 +72,19 @@ export function selectOrderViews(
     ]);
 }
 
-export const selectOrderViewById = precompileQuery(
-  (database, { orderId }: { orderId: string }) =>
-    selectOrderViews(database).where('orders.id', '=', orderId),
+const selectOrderViewsByIds = precompileQuery(
+  (database, { orderIds }: { orderIds: number[] }) =>
+    selectOrderViews(database).where(
+      'orders.id',
+      'in',
+      sql<string>`(${orderIds})`,
+    ),
 );
 
-export const selectOrderViewByDate = precompileQuery(
-  (database, { userId, date }: { userId: string; date: string }) =>
+const selectOrderViewsByDate = precompileQuery(
+  (database, { userIds, date }: { userIds: number[]; date: string }) =>
     selectOrderViews(database)
-      .where('orders.userId', '=', userId)
+      .where('orders.userId', 'in', sql<string>`(${userIds})`)
       .where('orders.date', '=', date),
 );
 
@@ -90,11 +95,42 @@ export const selectOrderViewsAfterDate = precompileQuery(
       .where('orders.date', '>', date),
 );
 
-export function listOrderViews(
+export async function listOrderViews(
   database: Database,
-  orderIds: string[],
+  orderIds: readonly string[],
 ): Promise<OrderView[]> {
-  return selectOrderViews(database)
-    .where('orders.id', 'in', toIdList(orderIds))
-    .execute();
+  return orderIds.length > 0
+    ? selectOrderViewsByIds(database, { orderIds: orderIds.map(Number) })
+    : [];
+}
+
+export const findOrderView = defineBatchedLookup(
+  listOrderViews,
+  view => view.id,
+);
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+const findByDateAndUser = defineBatchedLookup(
+  async (database, keys) => {
+    const keysByDate = groupToMap(keys, key => key.slice(0, DATE_LENGTH));
+    const views = await Promise.all(
+      Array.from(keysByDate, ([date, dateKeys]) =>
+        selectOrderViewsByDate(database, {
+          date,
+          userIds: dateKeys.map(key => Number(key.slice(DATE_LENGTH))),
+        }),
+      ),
+    );
+    return views.flat();
+  },
+  view => view.date + view.userId,
+);
+
+export function findOrderViewByDate(
+  database: Database,
+  userId: string,
+  date: string,
+): Promise<OrderView | undefined> {
+  return findByDateAndUser(database, date + userId);
 }

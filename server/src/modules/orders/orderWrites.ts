@@ -43,13 +43,38 @@ export const NO_DISH = {
 };
 
 function listHeldPortions(
-  { date, dishId, state, quantity }: NewOrder,
+  {
+    date,
+    dishId,
+    state,
+    quantity,
+  }: Pick<NewOrder, 'date' | 'dishId' | 'state' | 'quantity'>,
   sign: 1 | -1,
   checkedRevisionId?: string,
 ): PortionChange[] {
   return dishId && holdsPortions(state)
     ? [{ date, dishId, portionCount: sign * quantity, checkedRevisionId }]
     : [];
+}
+
+function listPortionChanges({
+  order,
+  patch,
+  checkedRevisionId,
+}: OrderChange): PortionChange[] {
+  const {
+    dishId = order.dishId,
+    state = order.state,
+    quantity = order.quantity,
+  } = patch;
+  return [
+    ...listHeldPortions(order, -1),
+    ...listHeldPortions(
+      { date: order.date, dishId, state, quantity },
+      1,
+      checkedRevisionId,
+    ),
+  ];
 }
 
 /** Skips an order and removes its dish. A customer's own skip keeps the dish instead, for Undo. */
@@ -95,11 +120,5 @@ export async function applyOrderChanges(
     changes.map(({ order, patch }) => [order.id, patch]),
   );
   await insertOrderEvents(transaction, events);
-  await applyPortionChanges(
-    transaction,
-    changes.flatMap(({ order, patch, checkedRevisionId }) => [
-      ...listHeldPortions(order, -1),
-      ...listHeldPortions({ ...order, ...patch }, 1, checkedRevisionId),
-    ]),
-  );
+  await applyPortionChanges(transaction, changes.flatMap(listPortionChanges));
 }

@@ -5,8 +5,8 @@ import { ApiError } from '../../errors';
 import { callProvider } from '../../providers/callProvider';
 import type { PaymentGateway } from '../../providers/types';
 
-// A batch must finish within its lease even when every call times out.
-const CALLS_PER_SLOT = 8;
+// Two batches that share the limit must finish within their lease even when every call times out.
+const CALLS_PER_SLOT = 5;
 
 const limitersBySettings = new WeakMap<Settings, LimitFunction>();
 

@@ -3,19 +3,12 @@ import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
 import { listAddresses } from '../customers/addressRepository';
-import {
-  lockPreferences,
-  type PreferenceRecord,
-  requirePreferences,
-} from '../customers/preferenceRepository';
+import type { PreferenceRecord } from '../customers/preferenceRepository';
 import { getCustomerOrder } from '../orders/orderReads';
-import {
-  lockCustomerOrderBy,
-  type OrderPatch,
-  type OrderRecord,
-} from '../orders/orderRepository';
+import type { OrderPatch, OrderRecord } from '../orders/orderRepository';
 import { assertOrderOpen, holdsPortions } from '../orders/orderStates';
 import { applyOrderChanges, type OrderDecision } from '../orders/orderWrites';
+import { lockOrderWithPreferences } from './openOrderRepository';
 
 export interface OpenOrder {
   transaction: Transaction;
@@ -52,17 +45,17 @@ export async function changeOpenOrder(
   actorId = userId,
 ): Promise<Order> {
   await runTransaction(context.database, async transaction => {
-    const [preferences] = await lockPreferences(transaction, [userId]);
-    const order = requireFound(
-      await lockCustomerOrderBy(transaction, userId, 'id', orderId),
-      `order ${orderId}`,
-    );
+    const [row] = await lockOrderWithPreferences(transaction, {
+      userId,
+      orderId,
+    });
+    const order = requireFound(row, `order ${orderId}`);
     const now = context.clock.now();
     assertOrderOpen(order, now);
     const decision = await decide({
       transaction,
       order,
-      preferences: requirePreferences(preferences),
+      preferences: order,
       now,
     });
     await assertAddressServed(transaction, order, decision.patch);

@@ -47,6 +47,7 @@ async function queueCustomers(
     await listPreferences(transaction, userIds),
     firstDate,
     lastDate,
+    { shouldLoadTaste: false },
   );
   const unplannedDays = listDates(firstDate, PLANNING_DAY_COUNT).flatMap(date =>
     listUnplannedDays(data, date, now),

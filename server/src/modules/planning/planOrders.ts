@@ -31,9 +31,7 @@ export async function planOrders(
   )) {
     for (const {
       customer,
-      address,
-      cutoffAt,
-      skipReason,
+      day: { address, cutoffAt, skipReason },
       eligibleOptions,
     } of listUnplannedDays(data, date, now)) {
       const quantity = customer.preferences.mealsPerDay;
@@ -41,7 +39,7 @@ export async function planOrders(
         ? { patch: buildSkipPatch(skipReason) }
         : pickDish(eligibleOptions, customer, date, quantity);
       creations.push({
-        order: {
+        order: Object.assign(patch, {
           userId: customer.userId,
           date,
           metroId: address.metroId,
@@ -49,8 +47,7 @@ export async function planOrders(
           cutoffAt,
           quantity,
           createdAt: now,
-          ...patch,
-        },
+        }),
         checkedRevisionId,
       });
     }

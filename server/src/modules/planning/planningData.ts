@@ -51,6 +51,7 @@ export async function loadPlanningData(
   preferencesList: PreferenceRecord[],
   firstDate: string,
   lastDate: string,
+  { shouldLoadTaste } = { shouldLoadTaste: true },
 ): Promise<PlanningData> {
   const userIds = preferencesList.map(preferences => preferences.userId);
   const addresses = await listAddresses(database, userIds);
@@ -62,7 +63,8 @@ export async function loadPlanningData(
     firstDate,
     lastDate,
   );
-  const ratings = await listDishRatings(database, userIds);
+  const tasteUserIds = shouldLoadTaste ? userIds : [];
+  const ratings = await listDishRatings(database, tasteUserIds);
   const dishIds = new Set([...menuEntries, ...ratings].map(row => row.dishId));
   const dishesById = indexBy(
     await listDishesBy(database, 'id', dishIds),
@@ -90,13 +92,13 @@ export async function loadPlanningData(
     await listOrderSummaries(
       database,
       userIds,
-      shiftDate(firstDate, -HISTORY_DAY_COUNT),
+      shouldLoadTaste ? shiftDate(firstDate, -HISTORY_DAY_COUNT) : firstDate,
     ),
     order => order.userId,
   );
   const ratingsByUserId = groupToMap(ratings, rating => rating.userId);
   const favoritesByUserId = groupToMap(
-    await listFavoriteDishIds(database, userIds),
+    await listFavoriteDishIds(database, tasteUserIds),
     favorite => favorite.userId,
   );
 

@@ -17,7 +17,8 @@ export interface ScheduledDay {
   skipReason: SkipReason | null;
 }
 
-export interface UnplannedDay extends ScheduledDay {
+export interface UnplannedDay {
+  day: ScheduledDay;
   customer: PlanningCustomer;
   eligibleOptions: MenuOption[];
 }
@@ -71,7 +72,7 @@ export function listUnplannedDays(
     const menu = day.skipReason ? [] : data.getMenu(day.address.metroId, date);
     if (day.skipReason || menu.length > 0)
       unplannedDays.push({
-        ...day,
+        day,
         customer,
         eligibleOptions: listEligibleOptions(menu, customer),
       });

@@ -18,7 +18,7 @@ import { listOrderEvents } from '../../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 import {
   type OrderView,
-  selectOrderViewById,
+  findOrderView,
 } from '../../orders/orderViewRepository';
 import { toOrder } from '../../orders/toOrder';
 import { listUsers } from '../../users/userRepository';
@@ -33,7 +33,7 @@ export async function getOrderView(
   database: Database,
   orderId: string,
 ): Promise<OrderView> {
-  const [view] = await selectOrderViewById(database, { orderId });
+  const view = await findOrderView(database, orderId);
   return requireFound(view, `order ${orderId}`);
 }
 
