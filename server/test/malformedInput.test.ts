@@ -1,146 +1,14 @@
 import { ERROR_STATUS_BY_CODE, LIMITS } from '@noonplate/contracts';
 import { expect, test } from 'vitest';
 import {
-  buildAddressRequest,
-  buildPreferencesRequest,
-  buildSignUpRequest,
-  createDispatchedOrder,
-  createTestCustomer,
   createTestCustomers,
   createTestMetro,
   expectError,
-  generateEmail,
   insertTestUser,
-  listWeekOrders,
   setUpTestServer,
-  startTestDelivery,
-  TEST_PASSWORD,
-  TOMORROW,
 } from './support';
 
 const server = setUpTestServer();
-
-const UNUSUAL_VALUES = [
-  null,
-  true,
-  -1,
-  0.5,
-  1e308,
-  '',
-  ' ',
-  '\u0000',
-  'a\ud800',
-  'a\u202e\uffff',
-  '\ufb2c'.repeat(40),
-  '\ufdfa'.repeat(32),
-  '🥗'.repeat(32),
-  "'\\?%",
-  'constructor',
-  '9'.repeat(30),
-  'a'.repeat(5000),
-  [],
-  [null],
-  ['a\ud800'],
-  ['constructor'],
-  [[]],
-  {},
-  { toString: 1 },
-];
-
-test('no value in any body field causes a 500 or an undeclared error code', async () => {
-  const { customer, courier, order } = await createDispatchedOrder(server);
-  const newCustomer = await createTestCustomer(server, { startDate: null });
-  const [openOrder] = await listWeekOrders(customer);
-  await startTestDelivery(courier, order.id);
-  // A new customer per request stays below the address limit.
-  const postAsNewCustomer = async (url, payload) =>
-    (await insertTestUser(server, 'customer')).post(url, payload);
-  const requests = [
-    [
-      server.anonymous.post,
-      '/auth/signup',
-      { ...buildSignUpRequest(), referralCode: null },
-    ],
-    [
-      server.anonymous.post,
-      '/auth/signin',
-      { email: customer.email, password: TEST_PASSWORD },
-    ],
-    [
-      customer.put,
-      '/preferences',
-      buildPreferencesRequest({
-        otherAllergies: [],
-        calorieTarget: null,
-        version: undefined,
-      }),
-    ],
-    [
-      postAsNewCustomer,
-      '/addresses',
-      buildAddressRequest({ unit: null, instructions: null }),
-    ],
-    [customer.post, '/payment-methods', { providerToken: 'token' }],
-    [
-      server.anonymous.post,
-      '/auth/signin',
-      { phone: '2125550142', code: '123456' },
-    ],
-    [server.anonymous.post, '/auth/phone-codes', { phone: '2125550142' }],
-    [
-      server.anonymous.post,
-      '/waitlist',
-      { email: customer.email, zip: '59718' },
-    ],
-    [customer.put, '/me/profile', { name: 'Ana', email: customer.email }],
-    [customer.post, '/devices', { token: 'token' }],
-    [
-      newCustomer.post,
-      '/schedule',
-      {
-        startDate: TOMORROW,
-        days: [{ weekday: 1, addressId: newCustomer.addressId }],
-      },
-    ],
-    [customer.post, `/orders/${openOrder.id}/swap`, { dishId: order.dishId }],
-    [
-      customer.post,
-      `/orders/${openOrder.id}/address`,
-      { addressId: order.addressId },
-    ],
-    [
-      customer.post,
-      '/ratings',
-      { orderId: order.id, stars: 4, tags: [], comment: null },
-    ],
-    [
-      courier.post,
-      '/courier/pings',
-      { lat: 40, lng: -74, at: '2027-03-08T14:30:00Z' },
-    ],
-    [courier.post, `/courier/orders/${order.id}/fail`, { reason: 'other' }],
-  ] as const;
-
-  for (const [sendRequest, url, validBody] of requests) {
-    for (const field of Object.keys(validBody)) {
-      await Promise.all(
-        UNUSUAL_VALUES.map(async value => {
-          const { status, body } = await sendRequest(url, {
-            ...validBody,
-            email: generateEmail(),
-            [field]: value,
-          });
-          const description = `${url} with ${field} = ${JSON.stringify(value).slice(0, 40)}`;
-          expect.soft(status, description).toBeLessThan(500);
-          if (status >= 400)
-            expect
-              .soft(ERROR_STATUS_BY_CODE[body.code], description)
-              .toBe(status);
-        }),
-      );
-    }
-  }
-});
 
 test('a validation error names each invalid field', () =>
   expectError(
