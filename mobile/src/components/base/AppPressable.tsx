@@ -13,6 +13,9 @@ interface AppPressableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// react-native-web delays the pressed state by default, so a short tap never shows it. Phones have no delay.
+const PRESS_TIMING_PROPS = { delayPressIn: 0 };
+
 /** A Pressable with the minimum touch target and the pressed and disabled states. */
 export function AppPressable({
   role = 'button',
@@ -30,6 +33,7 @@ export function AppPressable({
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
+      {...PRESS_TIMING_PROPS}
       {...pressableProps}
     />
   );
