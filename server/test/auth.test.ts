@@ -159,7 +159,7 @@ describe('tokens', () => {
       [{ days: 60 }, 200],
       [{ hours: 23 }, 200],
       [{ days: 60 }, 200],
-      [{ days: 60, hours: 1 }, 401],
+      [{ days: 61 }, 401],
     ] as const) {
       advanceClock(server, idleDuration);
       expect((await customer.get('/me')).status).toBe(expectedStatus);

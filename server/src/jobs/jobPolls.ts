@@ -34,7 +34,8 @@ export async function listJobLags({
       lagSeconds: poll
         ? Math.max(
             0,
-            differenceInSeconds(clock.now(), poll.polledAt) - intervalSeconds,
+            differenceInSeconds(clock.now(), poll.polledAt) -
+              Math.ceil(intervalSeconds),
           )
         : null,
     };

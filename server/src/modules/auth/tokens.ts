@@ -10,8 +10,8 @@ import {
 } from './tokenRepository';
 
 const IDLE_TIMEOUT_HOURS = 60 * 24;
-/** The extra hour lets requests skip the expiry update without shortening the idle timeout. */
-const LIFETIME_HOURS = IDLE_TIMEOUT_HOURS + 1;
+/** The extra day lets requests skip the expiry update without shortening the idle timeout. */
+const LIFETIME_HOURS = IDLE_TIMEOUT_HOURS + 24;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -31,7 +31,7 @@ export async function issueToken(
   return token;
 }
 
-/** Returns null for an unknown or expired token. Extends the expiry at most once an hour. */
+/** Returns null for an unknown or expired token. Extends the expiry at most once a day. */
 export async function authenticateToken(
   { database, clock }: AppContext,
   token: string,

@@ -11,6 +11,10 @@ const MAX_EDGE_PIXELS = { full: 1400, thumbnail: 480 };
 const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// Each image is decoded once, and each libvips thread holds its own allocator arena.
+sharp.cache(false);
+sharp.concurrency(1);
+
 export function getPhotoName(
   collection: PhotoCollection,
   key: string,
