@@ -1,7 +1,15 @@
-// Bundles the production entry points into dist/, or the directory given as argument. Registry packages stay external.
+// Bundles the production entry points into dist/, or the directory given as argument.
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
+
+// These ship as hundreds of modules, of which the server uses few. Other registry packages stay external.
+const BUNDLED_PACKAGES = [
+  '@noonplate/contracts',
+  'date-fns',
+  'es-toolkit',
+  'typebox',
+];
 
 await build({
   absWorkingDir: join(import.meta.dirname, '..'),
@@ -13,6 +21,6 @@ await build({
   target: 'node20',
   sourcemap: true,
   external: Object.keys(manifest.dependencies).filter(
-    name => !name.startsWith('@noonplate/'),
+    name => !BUNDLED_PACKAGES.includes(name),
   ),
 });

@@ -1,16 +1,19 @@
 import { chunk } from 'es-toolkit';
 import {
+  type Insertable,
   type InsertObject,
   type RawBuilder,
   sql,
   type Updateable,
 } from 'kysely';
+import { raw } from 'mysql2';
 import type { Database } from './connection';
 import { toIdList } from './idList';
 import type { DB } from './tables';
 
 type ColumnName<Table extends keyof DB> = keyof DB[Table] & string;
 
+const COLUMN_DEFAULT = raw('DEFAULT');
 const INSERT_CHUNK_SIZE = 2000;
 // FIELD is evaluated linearly for each row, so an update costs the square of this size.
 const UPDATE_CHUNK_SIZE = 250;
@@ -28,13 +31,27 @@ export async function insertRow<Table extends keyof DB>(
   return String(insertId);
 }
 
+/** Passes the rows as one parameter, since building a syntax tree for them costs as much as the insert. */
 export async function insertRows<Table extends keyof DB>(
   database: Database,
   table: Table,
-  rows: InsertObject<DB, Table>[],
+  rows: Insertable<DB[Table]>[],
 ): Promise<void> {
-  for (const rowChunk of chunk(rows, INSERT_CHUNK_SIZE)) {
-    await database.insertInto(table).values(rowChunk).execute();
+  for (const rowChunk of chunk<Record<string, unknown>>(
+    rows,
+    INSERT_CHUNK_SIZE,
+  )) {
+    const columnSet = new Set<string>();
+    for (const row of rowChunk) for (const column in row) columnSet.add(column);
+    const columns = [...columnSet];
+    const values = rowChunk.map(row =>
+      columns.map(column =>
+        row[column] === undefined ? COLUMN_DEFAULT : row[column],
+      ),
+    );
+    await sql`INSERT INTO ${sql.table(table)} (${sql.join(columns.map(column => sql.ref(column)))}) VALUES ${values}`.execute(
+      database,
+    );
   }
 }
 

@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns';
-import { isEqual } from 'es-toolkit';
+import { isEqual, shuffle } from 'es-toolkit';
 import pluralize from 'pluralize';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
@@ -175,7 +175,8 @@ async function dispatchDay(
 /** Assigns the paid, unassigned orders to their metros' on-duty couriers. Returns the number assigned. */
 export async function dispatchOrders(context: AppContext): Promise<number> {
   let assignedCount = 0;
-  for (const day of await listDispatchableDays(context.database))
+  // In random order, so that concurrent workers mostly solve different metros.
+  for (const day of shuffle(await listDispatchableDays(context.database)))
     assignedCount += await dispatchDay(context, day);
   return assignedCount;
 }
