@@ -75,6 +75,10 @@ export function connectDatabase(
             'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
           ),
         );
+        // Above this many values, an IN list is planned from statistics, and stale ones turn a batch into a table scan.
+        await connection.executeQuery(
+          CompiledQuery.raw('SET SESSION eq_range_index_dive_limit = 1000'),
+        );
       },
     }),
     plugins: [new RowMappingPlugin()],

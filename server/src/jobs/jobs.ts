@@ -31,6 +31,8 @@ export interface Job {
   intervalSeconds: number;
   /** Batches in progress per worker, so that one computes while another waits for the database. Defaults to 1. */
   concurrency?: number;
+  /** While a `high` job has work, a `low` job of the same worker runs only one batch per interval. */
+  priority?: 'high' | 'low';
   /** Processes one batch and returns its size; 0 means that nothing is due. */
   runBatch: (context: AppContext) => Promise<number>;
 }
@@ -60,10 +62,16 @@ export const JOBS: Job[] = [
     intervalSeconds: 3600,
     runBatch: deleteExpiredReminders,
   },
-  { name: 'lock-orders', intervalSeconds: 1, runBatch: lockDueOrders },
+  {
+    name: 'lock-orders',
+    intervalSeconds: 1,
+    priority: 'high',
+    runBatch: lockDueOrders,
+  },
   {
     name: 'settle-payments',
     intervalSeconds: 0.25,
+    priority: 'high',
     concurrency: 2,
     runBatch: context =>
       context.paymentGateway
@@ -95,19 +103,36 @@ export const JOBS: Job[] = [
     runBatch: context => sendCardRefunds(context, addRefundToRemainder),
   },
   {
+    name: 'send-bulk-pushes',
+    intervalSeconds: 2,
+    priority: 'low',
+    runBatch: context =>
+      sendOutboxMessages(context, { channel: 'push', isBulk: true }),
+  },
+  {
+    name: 'send-bulk-mail',
+    intervalSeconds: 2,
+    priority: 'low',
+    runBatch: context =>
+      sendOutboxMessages(context, { channel: 'mail', isBulk: true }),
+  },
+  {
     name: 'send-pushes',
     intervalSeconds: 1,
-    runBatch: context => sendOutboxMessages(context, 'push'),
+    runBatch: context =>
+      sendOutboxMessages(context, { channel: 'push', isBulk: false }),
   },
   {
     name: 'send-mail',
     intervalSeconds: 1,
-    runBatch: context => sendOutboxMessages(context, 'mail'),
+    runBatch: context =>
+      sendOutboxMessages(context, { channel: 'mail', isBulk: false }),
   },
   {
     name: 'send-sms',
     intervalSeconds: 1,
-    runBatch: context => sendOutboxMessages(context, 'sms'),
+    runBatch: context =>
+      sendOutboxMessages(context, { channel: 'sms', isBulk: false }),
   },
   {
     name: 'refresh-daily-totals',

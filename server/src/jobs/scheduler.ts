@@ -12,20 +12,18 @@ export interface Scheduler {
   stop: () => Promise<void>;
 }
 
-/** Runs batches until none is due, and returns the number of items processed. */
+/** Runs batches until none is due or `shouldContinue` declines, and returns the number of items processed. */
 async function drainJob(
   context: AppContext,
   job: Job,
-  signal?: AbortSignal,
-  onBatchSuccess?: () => Promise<void>,
+  shouldContinue?: () => Promise<boolean>,
 ): Promise<number> {
   let itemCount = 0;
-  while (!signal?.aborted) {
-    const batchSize = await job.runBatch(context);
-    await onBatchSuccess?.();
-    if (batchSize === 0) break;
+  let batchSize: number;
+  do {
+    batchSize = await job.runBatch(context);
     itemCount += batchSize;
-  }
+  } while (batchSize > 0 && ((await shouldContinue?.()) ?? true));
   if (itemCount > 0)
     context.logger.info({ job: job.name, itemCount }, 'job completed');
   return itemCount;
@@ -61,15 +59,23 @@ function createPollRecorder(
 async function pollJob(
   context: AppContext,
   job: Job,
+  busyJobs: Set<Job>,
   signal: AbortSignal,
 ): Promise<void> {
   const recordPoll = createPollRecorder(context, job);
+  const shouldContinue = async (): Promise<boolean> => {
+    if (job.priority === 'high') busyJobs.add(job);
+    await recordPoll();
+    return !signal.aborted && (job.priority !== 'low' || busyJobs.size === 0);
+  };
   while (!signal.aborted) {
     try {
-      await drainJob(context, job, signal, recordPoll);
+      await drainJob(context, job, shouldContinue);
+      await recordPoll();
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, 'job failed');
     }
+    busyJobs.delete(job);
     await delay(job.intervalSeconds * 1000, undefined, { signal }).catch(noop);
   }
 }
@@ -78,11 +84,12 @@ async function pollJob(
 export function startScheduler(context: AppContext, jobs = JOBS): Scheduler {
   const controller = new AbortController();
   const jobInstances = jobs.flatMap(job =>
-    Array<Job>(job.concurrency ?? 1).fill(job),
+    Array.from({ length: job.concurrency ?? 1 }, () => ({ ...job })),
   );
   setMaxListeners(jobInstances.length, controller.signal);
+  const busyJobs = new Set<Job>();
   const loops = jobInstances.map(job =>
-    pollJob(context, job, controller.signal),
+    pollJob(context, job, busyJobs, controller.signal),
   );
   return {
     async stop(): Promise<void> {

@@ -22,6 +22,7 @@ export const notificationsMigration = defineMigration([
     `
     id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
     channel VARCHAR(8) COLLATE ascii_bin NOT NULL,
+    is_bulk BOOLEAN NOT NULL DEFAULT FALSE,
     user_id BIGINT NULL,
     recipient VARCHAR(320) NULL COMMENT 'Email address or phone number; null to look up the email or devices of user_id.',
     kind VARCHAR(32) NOT NULL,
@@ -32,7 +33,7 @@ export const notificationsMigration = defineMigration([
     due_at DATETIME(3) NULL COMMENT 'Time of the next attempt; null once the message is undeliverable. A sent message is deleted.',
     expires_at DATETIME(3) NULL,
     created_at DATETIME(3) NOT NULL,
-    INDEX channel_due (channel, due_at),
+    INDEX channel_due (channel, is_bulk, due_at),
     INDEX (created_at)`,
   ),
   defineTable(

@@ -13,6 +13,7 @@ import {
   leaseOutboxMessages,
   listEmails,
   type OutboxMessage,
+  type OutboxQueue,
   rescheduleOutboxMessages,
 } from './outboxRepository';
 import { renderMail } from './renderMail';
@@ -84,13 +85,14 @@ const CHANNELS = {
 /** Sends one batch of due messages, at least once each. Returns the batch size. */
 export async function sendOutboxMessages(
   context: AppContext,
-  channel: MessageChannel,
+  queue: OutboxQueue,
 ): Promise<number> {
+  const { channel } = queue;
   const { database, clock, logger } = context;
   const { createSender, concurrency } = CHANNELS[channel];
   const messages = await leaseOutboxMessages(
     database,
-    channel,
+    queue,
     clock.now(),
     concurrency * CALLS_PER_SLOT,
   );

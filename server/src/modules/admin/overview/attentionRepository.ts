@@ -63,7 +63,8 @@ export function selectUndeliverableMessages(
         ),
         sql<number>`TIMESTAMPDIFF(DAY, created_at, ${now})`.as('ageDays'),
       ])
-      // Naming every channel lets MySQL use the channel_due index.
+      // Naming every queue lets MySQL use the channel_due index.
+      .where('isBulk', 'in', [false, true])
       .where('channel', 'in', ['push', 'mail', 'sms'])
       .where('dueAt', 'is', null)
   );
