@@ -21,6 +21,7 @@ export async function updateAddressService(
   if (zips.length === 0) return [];
   const addresses = await transaction
     .selectFrom('addresses')
+    .modifyFront(sql`STRAIGHT_JOIN`)
     .innerJoin(
       'addressRevisions',
       'addressRevisions.id',
@@ -38,6 +39,8 @@ export async function updateAddressService(
       ),
     ])
     .where('isServed', '=', !isServed)
+    // Only an unserved address can still name another metro that had its ZIP.
+    .$if(!isServed, query => query.where('addresses.metroId', '=', metroId))
     .where('deletedAt', 'is', null)
     .where(sql`JSON_UNQUOTE(JSON_EXTRACT(content, '$.zip'))`, 'in', zips)
     .execute();

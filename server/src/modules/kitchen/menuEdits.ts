@@ -24,12 +24,9 @@ import {
   replaceMenuEntries,
 } from '../catalog/menuRepository';
 import { isOrderOpen, PLANNED_STATES } from '../orders/orderStates';
-import {
-  listCustomersWithoutMeal,
-  schedulePlanningRun,
-} from '../planning/planningQueueRepository';
+import { schedulePlanningRun } from '../planning/planningQueueRepository';
 import { type Actor, getStaffMetroId } from '../users/types';
-import { listDishOrders } from './editRepository';
+import { readEditScope } from './editRepository';
 import { getMenu } from './menuReads';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
@@ -68,15 +65,17 @@ export async function computeMenuEffect(
   const removedDishIds = entries
     .map(entry => entry.dishId)
     .filter(dishId => !draft.some(({ dish }) => dish.id === dishId));
-  const orders = (
-    await listDishOrders(database, metroId, removedDishIds, date, date)
-  ).filter(order => isOrderOpen(order, now));
+  const scope = await readEditScope(database, metroId, removedDishIds, [date]);
+  const orders = scope.orders.filter(order => isOrderOpen(order, now));
   return {
     replacedOrderCount: orders.filter(order =>
       PLANNED_STATES.includes(order.state),
     ).length,
     recalledOrderCount: 0,
-    userIds: orders.map(order => order.userId),
+    userIds: [
+      ...orders.map(order => order.userId),
+      ...scope.userIdsWithoutMeal,
+    ],
   };
 }
 
@@ -119,21 +118,7 @@ async function replaceMenu(
   );
   if (date > today && date <= shiftDate(today, PLANNING_DAY_COUNT))
     await schedulePlanningRun(transaction, metroId, now);
-  const effect = await computeMenuEffect(
-    transaction,
-    metroId,
-    date,
-    entries,
-    draft,
-    now,
-  );
-  return {
-    ...effect,
-    userIds: [
-      ...effect.userIds,
-      ...(await listCustomersWithoutMeal(transaction, metroId, date, date)),
-    ],
-  };
+  return computeMenuEffect(transaction, metroId, date, entries, draft, now);
 }
 
 export async function publishMenu(

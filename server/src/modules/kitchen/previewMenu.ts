@@ -16,20 +16,16 @@ export async function previewMenu(
   request: MenuRequest,
 ): Promise<MenuPreview> {
   const metroId = getStaffMetroId(chef);
-  const [dishes, entries, customers] = await Promise.all([
+  const [dishes, entries] = await Promise.all([
     listDishesBy(database, 'metroId', [metroId]),
     listMenuEntries(database, [metroId], date, date),
-    listScheduledCustomers(database, metroId, date),
   ]);
   const draft = resolveDraft(dishes, request);
-  const { replacedOrderCount, recalledOrderCount } = await computeMenuEffect(
-    database,
-    metroId,
-    date,
-    entries,
-    draft,
-    clock.now(),
-  );
+  const [customers, { replacedOrderCount, recalledOrderCount }] =
+    await Promise.all([
+      listScheduledCustomers(database, metroId, date),
+      computeMenuEffect(database, metroId, date, entries, draft, clock.now()),
+    ]);
   const uncoveredCustomers = customers.filter(
     customer =>
       !draft.some(({ dish }) => isDishEligible(dish.content, customer)),

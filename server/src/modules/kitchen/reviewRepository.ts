@@ -16,6 +16,7 @@ import { toIdList } from '../../database/idList';
 import { readOffsetPage } from '../../database/pagination';
 import { toContainsPattern } from '../../database/search';
 import type { DB } from '../../database/tables';
+import { selectMetroOrders } from '../metros/metroOrderRepository';
 import type { OrderRecord } from '../orders/orderRepository';
 
 export type ReviewRow = Omit<ReviewItem, 'dishName' | 'canOverride'> &
@@ -39,9 +40,10 @@ const FILTER_CONDITIONS: Record<ReviewFilter, RawBuilder<SqlBool>> = {
   allergies: sql`(JSON_LENGTH(allergens) + JSON_LENGTH(other_allergies) > 0)`,
 };
 
-function selectReviewRows(database: Database): ReviewQueryBuilder {
-  return database
-    .selectFrom('orders')
+function selectReviewRows(
+  orders: SelectQueryBuilder<DB, 'orders', object>,
+): ReviewQueryBuilder {
+  return orders
     .innerJoin('users', 'users.id', 'orders.userId')
     .innerJoin('preferences', 'preferences.userId', 'orders.userId')
     .select([
@@ -68,16 +70,15 @@ function selectScope(
   database: Database,
   { metroId, date, search, matchingDishIds }: ReviewScope,
 ): ReviewQueryBuilder {
-  const query = selectReviewRows(database)
-    .where('orders.metroId', '=', metroId)
-    .where('date', '=', date)
-    .where(builder =>
-      builder('state', 'not in', ['skipped', 'cancelled']).or(
-        'skipReason',
-        'in',
-        ['no_safe_meal', 'sold_out'],
-      ),
-    );
+  const query = selectReviewRows(
+    selectMetroOrders(database, metroId, [date]),
+  ).where(builder =>
+    builder('state', 'not in', ['skipped', 'cancelled']).or(
+      'skipReason',
+      'in',
+      ['no_safe_meal', 'sold_out'],
+    ),
+  );
   return search
     ? query.where(builder =>
         builder('name', 'like', toContainsPattern(search)).or(
@@ -127,7 +128,7 @@ export function getReviewRow(
   database: Database,
   orderId: string,
 ): Promise<ReviewRow> {
-  return selectReviewRows(database)
+  return selectReviewRows(database.selectFrom('orders'))
     .where('orders.id', '=', orderId)
     .executeTakeFirstOrThrow();
 }

@@ -26,14 +26,13 @@ import {
   isOrderOpen,
   PLANNED_STATES,
 } from '../orders/orderStates';
-import { listCustomersWithoutMeal } from '../planning/planningQueueRepository';
 import type { Actor } from '../users/types';
 import {
   assertPhotoUploaded,
   getChefDish,
   requireMetroDish,
 } from './chefDishes';
-import { type DishOrder, listDishOrders } from './editRepository';
+import { type DishOrder, listDishDates, readEditScope } from './editRepository';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
 const COMPOSITION_FIELDS: (keyof DishComposition)[] = [
@@ -85,13 +84,17 @@ async function computeEffect(
 ): Promise<EditEffect> {
   if (dish.isActive === edited.isActive && !hasCompositionChanged(dish, edited))
     return { replacedOrderCount: 0, recalledOrderCount: 0, userIds: [] };
-  const lastDate = shiftDate(today, LIMITS.menuHorizonDays);
-  const orders = await listDishOrders(
+  const dates = await listDishDates(
+    database,
+    dish.id,
+    shiftDate(today, -1),
+    shiftDate(today, LIMITS.menuHorizonDays),
+  );
+  const { orders, userIdsWithoutMeal } = await readEditScope(
     database,
     dish.metroId,
     [dish.id],
-    shiftDate(today, -1),
-    lastDate,
+    dates,
   );
   const replacedOrders = orders.filter(
     order =>
@@ -114,12 +117,7 @@ async function computeEffect(
       ...[...recalledOrders, ...replacedOrders, ...orders].map(
         order => order.userId,
       ),
-      ...(await listCustomersWithoutMeal(
-        database,
-        dish.metroId,
-        today,
-        lastDate,
-      )),
+      ...userIdsWithoutMeal,
     ],
   };
 }

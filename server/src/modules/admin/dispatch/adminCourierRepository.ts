@@ -1,9 +1,6 @@
 import type { CourierProgress } from '@noonplate/contracts';
-import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { requireFound } from '../../../errors';
-import type { MetroDate } from '../../deliveries/dispatchRepository';
-import { buildLateCondition } from './orderConditions';
 
 export interface ActiveCourier {
   id: string;
@@ -37,39 +34,17 @@ export async function getActiveCourier(
   );
 }
 
-export function listCourierProgress(
+export function listMetroCouriers(
   database: Database,
-  { metroId, date }: MetroDate,
-  now: Date,
-): Promise<CourierProgress[]> {
+  metroId: string,
+): Promise<Pick<CourierProgress, 'id' | 'name' | 'isOnDuty'>[]> {
   return database
     .selectFrom('couriers')
     .innerJoin('users', 'users.id', 'couriers.userId')
-    .leftJoin('deliveries', join =>
-      join
-        .onRef('deliveries.courierId', '=', 'users.id')
-        .on('deliveries.date', '=', date),
-    )
-    .leftJoin('orders', 'orders.id', 'deliveries.orderId')
-    .leftJoin(
-      'addressRevisions',
-      'addressRevisions.id',
-      'orders.addressRevisionId',
-    )
-    .select([
-      'users.id',
-      'users.name',
-      'isOnDuty',
-      sql<number>`COUNT(orders.id)`.as('orderCount'),
-      sql<number>`COALESCE(SUM(orders.state IN ('delivered', 'failed')), 0)`.as(
-        'finishedCount',
-      ),
-      sql<number>`COALESCE(SUM(${buildLateCondition(now)}), 0)`.as('lateCount'),
-    ])
+    .select(['id', 'name', 'isOnDuty'])
     .where('couriers.metroId', '=', metroId)
-    .where('users.deactivatedAt', 'is', null)
-    .groupBy(['users.id', 'users.name', 'isOnDuty'])
-    .orderBy('users.name')
-    .orderBy('users.id')
+    .where('deactivatedAt', 'is', null)
+    .orderBy('name')
+    .orderBy('id')
     .execute();
 }

@@ -1,12 +1,14 @@
 import type { AdminOrderQuery, Page, PageQuery } from '@noonplate/contracts';
-import { sql } from 'kysely';
+import { sumBy } from 'es-toolkit';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { toIdList } from '../../../database/idList';
 import { readOffsetPage } from '../../../database/pagination';
 import { toContainsPattern } from '../../../database/search';
+import type { DB } from '../../../database/tables';
 import { shiftDate } from '../../../utils/time';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
-import { FULFILLMENT_STATES } from '../../orders/orderStates';
+import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import {
   type OrderView,
   selectOrderViews,
@@ -16,13 +18,18 @@ import { buildLateCondition, IS_UNASSIGNED } from './orderConditions';
 
 const SEARCH_DAY_COUNT = 14;
 
-export function countDelayedOrders(
+export type OrderCounts = Record<
+  'orderCount' | 'unassignedCount' | 'lateCount',
+  number
+>;
+
+/** Counts the date's orders. The caller adds the grouping. */
+export function selectOrderCounts(
   database: Database,
   { metroId, date }: MetroDate,
   now: Date,
-): Promise<{ unassignedCount: number; lateCount: number }> {
-  return database
-    .selectFrom('orders')
+): SelectQueryBuilder<DB, 'orders', OrderCounts> {
+  return selectMetroOrders(database, metroId, [date])
     .leftJoin(
       'addressRevisions',
       'addressRevisions.id',
@@ -30,13 +37,37 @@ export function countDelayedOrders(
     )
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
     .select([
+      sql<number>`COUNT(*)`.as('orderCount'),
       sql<number>`COALESCE(SUM(${IS_UNASSIGNED}), 0)`.as('unassignedCount'),
       sql<number>`COALESCE(SUM(${buildLateCondition(now)}), 0)`.as('lateCount'),
+    ]);
+}
+
+export function countOrdersByCourier(
+  database: Database,
+  today: MetroDate,
+  now: Date,
+): Promise<
+  (OrderCounts & { courierId: string | null; finishedCount: number })[]
+> {
+  return selectOrderCounts(database, today, now)
+    .select([
+      sql<string | null>`deliveries.courier_id`.as('courierId'),
+      sql<number>`SUM(orders.state IN ('delivered', 'failed'))`.as(
+        'finishedCount',
+      ),
     ])
-    .where('orders.metroId', '=', metroId)
-    .where('orders.date', '=', date)
-    .where('state', 'in', FULFILLMENT_STATES)
-    .executeTakeFirstOrThrow();
+    .groupBy('courierId')
+    .execute();
+}
+
+export function sumDelayedCounts(
+  groups: OrderCounts[],
+): Omit<OrderCounts, 'orderCount'> {
+  return {
+    unassignedCount: sumBy(groups, group => group.unassignedCount),
+    lateCount: sumBy(groups, group => group.lateCount),
+  };
 }
 
 /** A code matches in any metro and on any date. A customer matches with their recent meals in the metro. */
@@ -74,38 +105,49 @@ async function searchOrderIds(
   );
 }
 
+function filterOrderIds(
+  database: Database,
+  { metroId, date }: MetroDate,
+  { filter, ...pageQuery }: AdminOrderQuery,
+  now: Date,
+): Promise<Page<{ id: string }>> {
+  return readOffsetPage(
+    selectMetroOrders(database, metroId, [date])
+      .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+      .select('orders.id')
+      .$if(filter === 'unassigned', query => query.where(IS_UNASSIGNED))
+      .$if(filter === 'late', query =>
+        query
+          .innerJoin(
+            'addressRevisions',
+            'addressRevisions.id',
+            'orders.addressRevisionId',
+          )
+          .where(buildLateCondition(now)),
+      )
+      .orderBy('orders.id'),
+    pageQuery,
+  );
+}
+
+/** Selects the page's ids first, so that only those orders are joined into views. */
 export async function readOrderPage(
   database: Database,
   today: MetroDate,
-  { filter, search, ...pageQuery }: AdminOrderQuery,
+  { search, ...query }: AdminOrderQuery,
   now: Date,
 ): Promise<Page<OrderView & { customerName: string }>> {
-  const query = selectOrderViews(database)
-    .innerJoin('users', 'users.id', 'orders.userId')
-    .select('users.name as customerName')
-    .orderBy('orders.date', 'desc')
-    .orderBy('orders.id');
-  if (search?.trim()) {
-    const { items, nextCursor } = await searchOrderIds(
-      database,
-      today,
-      search.trim(),
-      pageQuery,
-    );
-    const ids = toIdList(items.map(({ id }) => id));
-    return {
-      items: await query.where('orders.id', 'in', ids).execute(),
-      nextCursor,
-    };
-  }
-  return readOffsetPage(
-    query
-      .where('orders.metroId', '=', today.metroId)
-      .where('orders.date', '=', today.date)
-      .$if(filter === 'unassigned', builder => builder.where(IS_UNASSIGNED))
-      .$if(filter === 'late', builder =>
-        builder.where(buildLateCondition(now)),
-      ),
-    pageQuery,
-  );
+  const { items, nextCursor } = await (search?.trim()
+    ? searchOrderIds(database, today, search.trim(), query)
+    : filterOrderIds(database, today, query, now));
+  return {
+    items: await selectOrderViews(database)
+      .innerJoin('users', 'users.id', 'orders.userId')
+      .select('users.name as customerName')
+      .where('orders.id', 'in', toIdList(items.map(({ id }) => id)))
+      .orderBy('orders.date', 'desc')
+      .orderBy('orders.id')
+      .execute(),
+    nextCursor,
+  };
 }

@@ -22,11 +22,12 @@ import {
 } from '../../orders/orderViewRepository';
 import { toOrder } from '../../orders/toOrder';
 import { listUsers } from '../../users/userRepository';
+import { getActiveCourier, listMetroCouriers } from './adminCourierRepository';
 import {
-  getActiveCourier,
-  listCourierProgress,
-} from './adminCourierRepository';
-import { countDelayedOrders, readOrderPage } from './adminOrderRepository';
+  countOrdersByCourier,
+  readOrderPage,
+  sumDelayedCounts,
+} from './adminOrderRepository';
 import { getMetroToday } from './metroDayRepository';
 
 export async function getOrderView(
@@ -57,11 +58,24 @@ export async function getDispatchSummary(
 ): Promise<DispatchSummary> {
   const now = clock.now();
   const today = await getMetroToday(database, metroId, now);
-  const [couriers, delayedCounts] = await Promise.all([
-    listCourierProgress(database, today, now),
-    countDelayedOrders(database, today, now),
+  const [couriers, groups] = await Promise.all([
+    listMetroCouriers(database, metroId),
+    countOrdersByCourier(database, today, now),
   ]);
-  return { couriers, ...delayedCounts };
+  const groupsByCourierId = new Map(
+    groups.map(group => [group.courierId, group]),
+  );
+  return {
+    couriers: couriers.map(courier => {
+      const {
+        orderCount = 0,
+        finishedCount = 0,
+        lateCount = 0,
+      } = groupsByCourierId.get(courier.id) ?? {};
+      return { ...courier, orderCount, finishedCount, lateCount };
+    }),
+    ...sumDelayedCounts(groups),
+  };
 }
 
 export async function getRunByCourierId(

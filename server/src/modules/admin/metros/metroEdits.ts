@@ -35,7 +35,7 @@ import {
 } from '../../metros/metroRepository';
 import { resumeService, suspendService } from '../../planning/serviceChanges';
 import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
-import { getWindowBounds } from './metroReadRepository';
+import { getAddressTotals } from './metroReadRepository';
 import { classifyZips, filterZips, getMetroDetail } from './metroReads';
 
 interface MetroTarget {
@@ -137,7 +137,9 @@ async function validateHours(
       'window_too_short',
       `must be at least ${LIMITS.windowMinutes.min} minutes after ${deliveryStart}, received ${deliveryEnd}`,
     );
-  const { earliestWindowStart, latestWindowEnd } = await getWindowBounds(
+  if (deliveryStart <= metro.deliveryStart && deliveryEnd >= metro.deliveryEnd)
+    return;
+  const { earliestWindowStart, latestWindowEnd } = await getAddressTotals(
     transaction,
     metro.id,
   );

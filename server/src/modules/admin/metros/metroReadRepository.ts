@@ -1,7 +1,6 @@
 import type { Metro, MetroDetail } from '@noonplate/contracts';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
-import type { DB } from '../../../database/tables';
 
 export async function listMetros(database: Database): Promise<Metro[]> {
   const rows = await database
@@ -19,52 +18,34 @@ export async function listMetros(database: Database): Promise<Metro[]> {
   return rows.map(row => ({ ...row, zipCount: Number(row.zipCount) }));
 }
 
-function selectAddresses(
+/** Returns the window bounds of all the metro's addresses, and the number of its customers in `zips`. */
+export function getAddressTotals(
   database: Database,
   metroId: string,
-): SelectQueryBuilder<DB, 'addresses' | 'addressRevisions', object> {
+  zips: string[] = [],
+): Promise<
+  Pick<MetroDetail, 'customerCount' | 'earliestWindowStart' | 'latestWindowEnd'>
+> {
   return database
     .selectFrom('addresses')
+    .modifyFront(sql`STRAIGHT_JOIN`)
     .innerJoin(
       'addressRevisions',
       'addressRevisions.id',
       'addresses.revisionId',
     )
-    .where('metroId', '=', metroId)
-    .where('deletedAt', 'is', null);
-}
-
-export async function countCustomers(
-  database: Database,
-  metroId: string,
-  zips: string[],
-): Promise<number> {
-  if (zips.length === 0) return 0;
-  const { customerCount } = await selectAddresses(database, metroId)
-    .select(({ fn }) =>
-      fn.count('addresses.userId').distinct().as('customerCount'),
-    )
-    .where(sql`JSON_UNQUOTE(JSON_EXTRACT(content, '$.zip'))`, 'in', zips)
-    .executeTakeFirstOrThrow();
-  return Number(customerCount);
-}
-
-export function getWindowBounds(
-  database: Database,
-  metroId: string,
-): Promise<Pick<MetroDetail, 'earliestWindowStart' | 'latestWindowEnd'>> {
-  return selectAddresses(database, metroId)
     .select([
-      sql<
-        string | null
-      >`MIN(JSON_UNQUOTE(JSON_EXTRACT(content, '$.windowStart')))`.as(
+      sql<number>`COUNT(DISTINCT IF(JSON_VALUE(content, '$.zip') IN (${zips.length > 0 ? zips : null}), addresses.user_id, NULL))`.as(
+        'customerCount',
+      ),
+      sql<string | null>`MIN(JSON_VALUE(content, '$.windowStart'))`.as(
         'earliestWindowStart',
       ),
-      sql<
-        string | null
-      >`MAX(JSON_UNQUOTE(JSON_EXTRACT(content, '$.windowEnd')))`.as(
+      sql<string | null>`MAX(JSON_VALUE(content, '$.windowEnd'))`.as(
         'latestWindowEnd',
       ),
     ])
+    .where('metroId', '=', metroId)
+    .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow();
 }

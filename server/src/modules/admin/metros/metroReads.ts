@@ -18,7 +18,7 @@ import {
 } from '../../metros/metroRepository';
 import { findZipLocation, toNamedZip } from '../../metros/zipTable';
 import { countWaitingPeople } from '../../waitlist/waitlistRepository';
-import { countCustomers, getWindowBounds } from './metroReadRepository';
+import { getAddressTotals } from './metroReadRepository';
 import { parseZipList } from './parseZipList';
 
 export async function getMetroDetail(
@@ -29,10 +29,9 @@ export async function getMetroDetail(
   const zips = await listServiceZips(database, metroId);
   return {
     ...metro,
-    ...(await getWindowBounds(database, metroId)),
+    ...(await getAddressTotals(database, metroId, zips)),
     zips: zips.map(toNamedZip),
     zipCount: zips.length,
-    customerCount: await countCustomers(database, metroId, zips),
     waitingCount: await countWaitingPeople(database, zips),
   };
 }
@@ -100,14 +99,15 @@ export async function previewZipList(
   const metro = await getMetro(database, metroId);
   const { zips, ...list } = parseZipList(request);
   const items = await classifyZips(database, metro, zips);
+  const { customerCount } = await getAddressTotals(
+    database,
+    metroId,
+    filterZips(items, 'served'),
+  );
   return {
     ...list,
     items,
-    customerCount: await countCustomers(
-      database,
-      metroId,
-      filterZips(items, 'served'),
-    ),
+    customerCount,
     waitingCount: await countWaitingPeople(
       database,
       filterZips(items, 'available'),

@@ -8,7 +8,7 @@ import { sumBy } from 'es-toolkit';
 import type { AppContext } from '../../../context';
 import { listDates } from '../../../utils/time';
 import { computeCutoffTime, getVisibleState } from '../../orders/orderStates';
-import { countDelayedOrders } from '../dispatch/adminOrderRepository';
+import { sumDelayedCounts } from '../dispatch/adminOrderRepository';
 import { getMetroToday } from '../dispatch/metroDayRepository';
 import {
   countRows,
@@ -38,7 +38,6 @@ export async function getOverview(
   const [
     days,
     stateGroups,
-    delayedCounts,
     missingMenuDates,
     chefs,
     unknownPaymentCount,
@@ -46,8 +45,7 @@ export async function getOverview(
     manualRefundCount,
   ] = await Promise.all([
     listDailyTotals(context, today),
-    countOrdersByState(database, today),
-    countDelayedOrders(database, today, now),
+    countOrdersByState(database, today, now),
     today.isActive ? listMissingMenuDates(database, metroId, openDates) : [],
     listChefContacts(database, metroId),
     countRows(database, selectUnknownPayments(database, now)),
@@ -64,7 +62,7 @@ export async function getOverview(
       ),
     })).filter(({ orderCount }) => orderCount > 0),
     attention: {
-      ...delayedCounts,
+      ...sumDelayedCounts(stateGroups),
       lateJobs: jobLags.filter(
         ({ lagSeconds }) =>
           lagSeconds === null || lagSeconds > MAX_JOB_LAG_SECONDS,

@@ -3,7 +3,12 @@ import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { DailyTotals } from '../../../database/tables';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
+import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import type { MetroRecord } from '../../metros/metroRepository';
+import {
+  type OrderCounts,
+  selectOrderCounts,
+} from '../dispatch/adminOrderRepository';
 import { WINDOW_END } from '../dispatch/orderConditions';
 
 const ZERO_TOTALS = {
@@ -22,14 +27,16 @@ export async function computeDailyTotals(
   dates: string[],
 ): Promise<DailyTotal[]> {
   if (dates.length === 0) return [];
-  const totals = await database
-    .selectFrom('orders')
-    .leftJoin(
-      'addressRevisions',
-      'addressRevisions.id',
-      'orders.addressRevisionId',
-    )
+  const totals = await selectMetroOrders(database, metroId, dates)
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    // A NULL key skips the lookup for an undelivered order.
+    .leftJoin('addressRevisions', join =>
+      join.on(
+        'addressRevisions.id',
+        '=',
+        sql<string>`IF(delivered_at IS NULL, NULL, address_revision_id)`,
+      ),
+    )
     .leftJoin('ratings', 'ratings.orderId', 'orders.id')
     .select([
       'orders.date',
@@ -44,8 +51,6 @@ export async function computeDailyTotals(
       sql<number>`COUNT(stars)`.as('ratingCount'),
       sql<number>`COALESCE(SUM(stars), 0)`.as('starSum'),
     ])
-    .where('orders.metroId', '=', metroId)
-    .where('orders.date', 'in', dates)
     .where('paymentStatus', '=', 'paid')
     .groupBy('orders.date')
     .execute();
@@ -57,13 +62,11 @@ export async function computeDailyTotals(
 
 export function countOrdersByState(
   database: Database,
-  { metroId, date }: MetroDate,
-): Promise<{ state: OrderState; cutoffAt: Date; orderCount: number }[]> {
-  return database
-    .selectFrom('orders')
-    .select(['state', 'cutoffAt', sql<number>`COUNT(*)`.as('orderCount')])
-    .where('metroId', '=', metroId)
-    .where('date', '=', date)
+  today: MetroDate,
+  now: Date,
+): Promise<(OrderCounts & { state: OrderState; cutoffAt: Date })[]> {
+  return selectOrderCounts(database, today, now)
+    .select(['state', 'cutoffAt'])
     .groupBy(['state', 'cutoffAt'])
     .execute();
 }

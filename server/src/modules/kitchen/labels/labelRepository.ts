@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/connection';
+import { selectMetroOrders } from '../../metros/metroOrderRepository';
 
 export interface LabelFilter {
   metroId: string;
@@ -11,12 +12,9 @@ export async function listLabelOrderIds(
   database: Database,
   { metroId, date, dishId }: LabelFilter,
 ): Promise<string[]> {
-  const query = database
-    .selectFrom('orders')
+  const query = selectMetroOrders(database, metroId, [date])
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
     .select('orders.id')
-    .where('orders.metroId', '=', metroId)
-    .where('orders.date', '=', date)
     .where('orders.paymentStatus', '=', 'paid')
     .where('orders.state', '!=', 'failed')
     .orderBy('orders.dishId')

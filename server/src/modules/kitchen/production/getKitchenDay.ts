@@ -8,6 +8,7 @@ import { computeCutoffTime } from '../../orders/orderStates';
 import { getOrderCode } from '../../orders/toOrder';
 import { type Actor, getStaffMetroId } from '../../users/types';
 import {
+  findFirstWindowStart,
   listOrderTotals,
   listWithdrawnOrders,
   type OrderTotals,
@@ -27,9 +28,10 @@ export async function getKitchenDay(
   const metroId = getStaffMetroId(chef);
   const date = requestedDate ?? toLocalDate(clock.now(), chef.timezone);
   const isForecast = clock.now() < computeCutoffTime(date, chef.timezone);
-  const [allTotals, withdrawnOrders] = await Promise.all([
+  const [allTotals, withdrawnOrders, firstWindowStart] = await Promise.all([
     listOrderTotals(database, metroId, date),
     listWithdrawnOrders(database, metroId, date),
+    findFirstWindowStart(database, metroId, date, isForecast),
   ]);
   const [totals, pendingTotals] = partition(
     allTotals,
@@ -75,7 +77,7 @@ export async function getKitchenDay(
     portionCount: sumPortions(totals),
     orderCount: sumBy(totals, row => row.orderCount),
     pendingPortionCount: sumPortions(pendingTotals),
-    firstWindowStart: totals.map(row => row.firstWindowStart).sort()[0] ?? null,
+    firstWindowStart,
     items: orderBy(
       dishes.map(toKitchenDish),
       ['portionCount', 'name'],

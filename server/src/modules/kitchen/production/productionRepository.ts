@@ -2,6 +2,7 @@ import type { FailReason, OrderState } from '@noonplate/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { DB } from '../../../database/tables';
+import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import type { OrderRecord } from '../../orders/orderRepository';
 
 export interface DishDay {
@@ -16,7 +17,6 @@ export interface OrderTotals extends Pick<
   dishId: string;
   orderCount: number;
   portionCount: number;
-  firstWindowStart: string;
 }
 
 export type UnsentOrder = Pick<
@@ -26,6 +26,8 @@ export type UnsentOrder = Pick<
 
 /** States of an order whose meal is still in the kitchen. */
 export const UNSENT_STATES: readonly OrderState[] = ['locked', 'preparing'];
+
+const INACTIVE_STATES: OrderState[] = ['skipped', 'cancelled', 'failed'];
 
 const KITCHEN_FAIL_REASONS: FailReason[] = [
   'allergen_conflict',
@@ -39,16 +41,32 @@ function selectOrdersWithAddress(
   metroId: string,
   date: string,
 ): SelectQueryBuilder<DB, 'orders' | 'addresses' | 'addressRevisions', object> {
-  return database
-    .selectFrom('orders')
+  return selectMetroOrders(database, metroId, [date])
     .innerJoin('addresses', 'addresses.id', 'orders.addressId')
     .innerJoin('addressRevisions', join =>
       join.on('addressRevisions.id', '=', builder =>
         builder.fn.coalesce('orders.addressRevisionId', 'addresses.revisionId'),
       ),
-    )
-    .where('orders.metroId', '=', metroId)
-    .where('orders.date', '=', date);
+    );
+}
+
+/** Returns the earliest window start of the active orders, which must be paid unless `isForecast`. */
+export async function findFirstWindowStart(
+  database: Database,
+  metroId: string,
+  date: string,
+  isForecast: boolean,
+): Promise<string | null> {
+  const { firstWindowStart } = await selectOrdersWithAddress(
+    database,
+    metroId,
+    date,
+  )
+    .select(sql<string | null>`MIN(${windowStart})`.as('firstWindowStart'))
+    .where('orders.state', 'not in', INACTIVE_STATES)
+    .$if(!isForecast, query => query.where('orders.paymentStatus', '=', 'paid'))
+    .executeTakeFirstOrThrow();
+  return firstWindowStart;
 }
 
 /** Aggregates the active orders by dish, state and payment status. */
@@ -62,13 +80,12 @@ export function listOrderTotals(
     'orders.state',
     'orders.paymentStatus',
   ] as const;
-  return selectOrdersWithAddress(database, metroId, date)
-    .where('orders.state', 'not in', ['skipped', 'cancelled', 'failed'])
+  return selectMetroOrders(database, metroId, [date])
+    .where('orders.state', 'not in', INACTIVE_STATES)
     .select(groupColumns)
     .select([
       sql<number>`COUNT(*)`.as('orderCount'),
       sql<number>`CAST(SUM(orders.quantity) AS SIGNED)`.as('portionCount'),
-      sql<string>`MIN(${windowStart})`.as('firstWindowStart'),
     ])
     .groupBy(groupColumns)
     .$narrowType<{ dishId: string }>()
@@ -81,11 +98,8 @@ export function listWithdrawnOrders(
   metroId: string,
   date: string,
 ): Promise<{ id: string; dishId: string; failReason: FailReason | null }[]> {
-  return database
-    .selectFrom('orders')
+  return selectMetroOrders(database, metroId, [date])
     .select(['id', 'dishId', 'failReason'])
-    .where('metroId', '=', metroId)
-    .where('date', '=', date)
     .where('paymentStatus', '=', 'paid')
     .where('failReason', 'in', KITCHEN_FAIL_REASONS)
     .$narrowType<{ dishId: string }>()
