@@ -5,7 +5,8 @@ import { ApiError } from '../../errors';
 import { callProvider } from '../../providers/callProvider';
 import type { PaymentGateway } from '../../providers/types';
 
-// Two batches that share the limit must finish within their lease even when every call times out.
+// Two batches that share the limit finish within their lease even when every call times out.
+// With more, a lease can end first, and the call is repeated with the same idempotency key.
 const CALLS_PER_SLOT = 5;
 
 const limitersBySettings = new WeakMap<Settings, LimitFunction>();
