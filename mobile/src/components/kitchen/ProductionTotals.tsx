@@ -1,9 +1,6 @@
 import type { KitchenDay } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/base/AppText';
-import { Card } from '@/components/base/Card';
-import { spacing } from '@/theme';
+import { StatTiles } from '@/components/base/StatTiles';
 import { formatLocalTime } from '@/utils/localTime';
 
 export function ProductionTotals({ day }: { day: KitchenDay }): ReactElement {
@@ -22,25 +19,5 @@ export function ProductionTotals({ day }: { day: KitchenDay }): ReactElement {
       label: 'first window',
     },
   ];
-  return (
-    <View style={styles.row}>
-      {tiles.map(({ value, label }) => (
-        <Card
-          key={label}
-          variant="filled"
-          padding="compact"
-          style={styles.tile}>
-          <AppText variant="heading">{value}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
-        </Card>
-      ))}
-    </View>
-  );
+  return <StatTiles tiles={tiles} minTileWidth={80} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: 80 },
-});

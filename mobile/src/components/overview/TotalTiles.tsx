@@ -1,9 +1,6 @@
 import type { DailyTotal } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/base/AppText';
-import { Card } from '@/components/base/Card';
-import { spacing } from '@/theme';
+import { StatTiles } from '@/components/base/StatTiles';
 import {
   formatAverageRating,
   formatOnTimeShare,
@@ -25,25 +22,5 @@ export function TotalTiles({ days }: { days: DailyTotal[] }): ReactElement {
     { value: formatOnTimeShare(days), label: 'on time' },
     { value: formatAverageRating(days), label: 'average rating' },
   ];
-  return (
-    <View style={styles.grid}>
-      {tiles.map(({ value, label }) => (
-        <Card
-          key={label}
-          variant="filled"
-          padding="compact"
-          style={styles.tile}>
-          <AppText variant="heading">{value}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
-        </Card>
-      ))}
-    </View>
-  );
+  return <StatTiles tiles={tiles} minTileWidth="48%" />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '48%' },
-});

@@ -2,11 +2,10 @@ import { REFERRAL_REWARD_COINS } from '@noonplate/contracts/constants';
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
-import { IconCircle } from '@/components/base/IconCircle';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { ProfileHeader } from '@/components/layout/ProfileHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
@@ -14,7 +13,6 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useSignOut } from '@/hooks/useAuth';
 import { usePendingSummary } from '@/hooks/useCourierQueue';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { spacing } from '@/theme';
 import { formatStaffRole } from '@/utils/staffRole';
 import { MealSettingsSection } from './MealSettingsSection';
 
@@ -47,23 +45,13 @@ export function AccountScreen(): ReactElement {
     <ScreenLayout
       header={<ScreenHeader title="Account" />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-      <View style={styles.profile}>
-        <IconCircle
-          icon="user"
-          size={72}
-          color="white"
-          backgroundColor="brand"
-        />
-        <View style={styles.identity}>
-          <AppText variant="heading" align="center">
-            {user.name}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {user.email}
-          </AppText>
-        </View>
-        {isStaff && <Badge tone="info" label={formatStaffRole(user)} />}
-      </View>
+      <ProfileHeader
+        name={user.name}
+        badge={isStaff && <Badge tone="info" label={formatStaffRole(user)} />}>
+        <AppText color="textSecondary" align="center">
+          {user.email}
+        </AppText>
+      </ProfileHeader>
       {!isStaff && <MealSettingsSection />}
       <TitledSection title="More">
         {!isStaff && (
@@ -111,8 +99,3 @@ export function AccountScreen(): ReactElement {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  profile: { alignItems: 'center', gap: spacing.sm },
-  identity: { alignSelf: 'stretch', gap: spacing.xxs },
-});

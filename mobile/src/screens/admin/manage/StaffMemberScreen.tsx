@@ -1,11 +1,11 @@
 import type { StaffMember } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
-import { IconCircle } from '@/components/base/IconCircle';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { ProfileHeader } from '@/components/layout/ProfileHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { BagCapacitySheet } from '@/components/manage/BagCapacitySheet';
 import { StaffBadge } from '@/components/manage/StaffBadge';
@@ -16,7 +16,6 @@ import { useStaff, useStaffAction } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import type { StaffAction } from '@/services/staffService';
 import { showErrorToast, showToast } from '@/store/toasts';
-import { spacing } from '@/theme';
 import { formatStaffRole } from '@/utils/staffRole';
 import { formatCount } from '@/utils/text';
 
@@ -120,24 +119,14 @@ export function StaffMemberScreen({
       <QueryView query={{ data, error, refetch }}>
         {member => (
           <>
-            <View style={styles.profile}>
-              <IconCircle
-                icon="user"
-                size={72}
-                color="white"
-                backgroundColor="brand"
-              />
-              <View style={styles.identity}>
-                <AppText variant="heading" align="center">
-                  {member.name}
-                </AppText>
-                <AppText align="center">{formatStaffRole(member)}</AppText>
-                <AppText selectable color="textSecondary" align="center">
-                  {member.email}
-                </AppText>
-              </View>
-              <StaffBadge status={member.status} />
-            </View>
+            <ProfileHeader
+              name={member.name}
+              badge={<StaffBadge status={member.status} />}>
+              <AppText align="center">{formatStaffRole(member)}</AppText>
+              <AppText selectable color="textSecondary" align="center">
+                {member.email}
+              </AppText>
+            </ProfileHeader>
             <MemberActions member={member} />
           </>
         )}
@@ -145,8 +134,3 @@ export function StaffMemberScreen({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  profile: { alignItems: 'center', gap: spacing.sm },
-  identity: { alignSelf: 'stretch', gap: spacing.xxs },
-});
