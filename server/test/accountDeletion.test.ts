@@ -25,7 +25,7 @@ import {
   signUpTestCustomer,
   TEST_PASSWORD,
   TOMORROW,
-  topUp,
+  postTopUp,
   UNSERVED_ZIP,
 } from './support';
 
@@ -62,7 +62,7 @@ test('deletion needs the password, cancels open orders and revokes the token', a
 test("after a $50 top-up and a $12 meal, exactly $38 is refunded, although the refund's response is lost", async () => {
   const { courier } = await createTestKitchen(server);
   const customer = await createTestCustomer(server);
-  await expectSuccess(topUp(customer, 5000));
+  await expectSuccess(postTopUp(customer, 5000));
   await runJobsAt(server, '09:30');
   await deliverTestOrder(courier, (await getTodayOrder(customer)).id);
 
@@ -100,7 +100,7 @@ test('deletion waits for a locked order, and refunds its failed delivery', async
 test('the part of the balance that exceeds the earlier charges is stored for the admin', async () => {
   await createTestKitchen(server);
   const customer = await createTestCustomer(server, { startDate: null });
-  await expectSuccess(topUp(customer, 2500));
+  await expectSuccess(postTopUp(customer, 2500));
   await creditTestWallet(server, customer, { cashCents: 700 });
   await deleteAccount(customer);
   await runJobs(server);
@@ -113,7 +113,7 @@ test('the balance is refunded against the newest charge first', async () => {
   const { courier } = await createTestKitchen(server);
   const customer = await createTestCustomer(server);
   for (const amountCents of [5000, 10_000, 2500]) {
-    await expectSuccess(topUp(customer, amountCents, `key-${amountCents}`));
+    await expectSuccess(postTopUp(customer, amountCents, `key-${amountCents}`));
     advanceClock(server, { minutes: 1 });
   }
   await runJobsAt(server, '09:30');
@@ -131,7 +131,7 @@ test('the balance is refunded against the newest charge first', async () => {
 test('a rejected refund is added to the remainder once, although two workers receive the rejection', async () => {
   await createTestKitchen(server);
   const customer = await createTestCustomer(server, { startDate: null });
-  await expectSuccess(topUp(customer, 2500));
+  await expectSuccess(postTopUp(customer, 2500));
   await creditTestWallet(server, customer, { cashCents: 700 });
   await deleteAccount(customer);
 

@@ -51,7 +51,7 @@ const getDropOff = async () =>
       .executeTakeFirstOrThrow()
   ).dropOff;
 
-async function deliverAt(courier, orderId, position) {
+async function deliverOrderAt(courier, orderId, position) {
   await startTestDelivery(courier, orderId);
   await expectSuccess(uploadProofPhoto(courier, orderId));
   await expectSuccess(
@@ -208,7 +208,7 @@ test('pings are deleted after 7 days', async () => {
 
 test("an accurate delivery position shortens the next day's estimate, until the street is edited", async () => {
   const { courier, customer, order } = await createDispatchedOrder(server);
-  await deliverAt(courier, order.id, { ...DROP_OFF, accuracyMeters: 10 });
+  await deliverOrderAt(courier, order.id, { ...DROP_OFF, accuracyMeters: 10 });
   await runJobsAt(server, '09:30', TOMORROW);
   const { id } = await getTodayOrder(customer);
   setLocalTime(server, '12:10', TOMORROW);
@@ -234,13 +234,13 @@ test.each([
   { lat: 41.5, lng: -73.98, accuracyMeters: 5 },
 ])('position %j is not stored as a drop-off point', async position => {
   const { courier, order } = await createDispatchedOrder(server);
-  await deliverAt(courier, order.id, position);
+  await deliverOrderAt(courier, order.id, position);
   expect(await getDropOff()).toBeNull();
 });
 
 test('account deletion erases the drop-off point', async () => {
   const { courier, customer, order } = await createDispatchedOrder(server);
-  await deliverAt(courier, order.id, { ...DROP_OFF, accuracyMeters: 10 });
+  await deliverOrderAt(courier, order.id, { ...DROP_OFF, accuracyMeters: 10 });
   expect(await getDropOff()).toEqual(DROP_OFF);
   await expectSuccess(customer.delete('/me', { password: TEST_PASSWORD }));
   await runJobs(server);

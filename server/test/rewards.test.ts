@@ -34,7 +34,7 @@ async function createReferrer() {
   return { courier, referrer, referralCode, listReferrals };
 }
 
-async function deliverOn(date, courier, customer) {
+async function deliverOrderOn(date, courier, customer) {
   await runJobsAt(server, '09:30', date);
   await deliverTestOrder(courier, (await getTodayOrder(customer)).id);
 }
@@ -51,8 +51,8 @@ test("the invitee's first delivery, and no later one, earns the referrer 200 coi
     { state: 'pending', coins: 0, inviteeName: 'Test' },
   ]);
 
-  await deliverOn(TODAY, courier, invitee);
-  await deliverOn(TOMORROW, courier, invitee);
+  await deliverOrderOn(TODAY, courier, invitee);
+  await deliverOrderOn(TOMORROW, courier, invitee);
 
   expect(await listReferrals()).toMatchObject([
     { state: 'qualified', coins: 200 },
@@ -93,7 +93,7 @@ test('a shared card ends the referral at qualification, also after the card is r
   );
   await expectSuccess(invitee.delete(`/payment-methods/${sharedCard.id}`));
 
-  await deliverOn(TODAY, courier, invitee);
+  await deliverOrderOn(TODAY, courier, invitee);
 
   expect(await listReferrals()).toMatchObject([
     { state: 'expired_unqualified', endReason: 'self_referral' },
@@ -120,7 +120,7 @@ test('19 deliveries in 30 days earn 100 coins, and 20 earn 200', async () => {
   const customer = await createTestCustomer(server);
   const rewardCounts = [];
   for (const date of dates) {
-    await deliverOn(date, courier, customer);
+    await deliverOrderOn(date, courier, customer);
     rewardCounts.push(
       (await listTransactions(customer)).filter(
         ({ type, coins }) => type === 'coin_earn' && coins === 100,
@@ -135,7 +135,7 @@ test('a delivery counts toward loyalty for 30 days', async () => {
   const customer = await createTestCustomer(server);
   const getCount = async () =>
     (await expectSuccess(customer.get('/wallet'))).loyaltyOrderCount;
-  await deliverOn(TODAY, courier, customer);
+  await deliverOrderOn(TODAY, courier, customer);
   advanceClock(server, { days: 29, hours: 23 });
   expect(await getCount()).toBe(1);
   advanceClock(server, { hours: 1 });

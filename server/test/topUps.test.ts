@@ -14,7 +14,7 @@ import {
   setGatewayFailureMode,
   setUpTestServer,
   TEST_CARD_NUMBERS,
-  topUp,
+  postTopUp,
 } from './support';
 
 const server = setUpTestServer();
@@ -27,7 +27,7 @@ async function createCustomer(options = {}) {
 test('50 concurrent top-ups with one key charge and credit once, and mail one receipt', async () => {
   const customer = await createCustomer();
   expect(
-    await collectStatuses(range(50).map(() => topUp(customer, 5000))),
+    await collectStatuses(range(50).map(() => postTopUp(customer, 5000))),
   ).toEqual(Array(50).fill(200));
   await runJobs(server);
   expect(await listCharges(server)).toMatchObject([{ amountCents: 5000 }]);
@@ -41,12 +41,12 @@ test('a top-up needs a key, a preset amount, and the same amount for a repeated 
     customer.post('/wallet/topup', { amountCents: 2500 }),
     'invalid_input',
   );
-  await expectError(topUp(customer, 2600), 'invalid_input');
-  await expectSuccess(topUp(customer, 2500));
-  await expectError(topUp(customer, 5000), 'idempotency_conflict');
-  expect((await expectSuccess(topUp(customer, 5000, 'key-2'))).cashCents).toBe(
-    7500,
-  );
+  await expectError(postTopUp(customer, 2600), 'invalid_input');
+  await expectSuccess(postTopUp(customer, 2500));
+  await expectError(postTopUp(customer, 5000), 'idempotency_conflict');
+  expect(
+    (await expectSuccess(postTopUp(customer, 5000, 'key-2'))).cashCents,
+  ).toBe(7500);
 });
 
 test.each([
@@ -56,8 +56,8 @@ test.each([
   'with card %s a top-up fails with %s and credits nothing',
   async (cardNumber, code) => {
     const customer = await createCustomer({ cardNumber });
-    await expectError(topUp(customer, 2500), code);
-    await expectError(topUp(customer, 2500), code);
+    await expectError(postTopUp(customer, 2500), code);
+    await expectError(postTopUp(customer, 2500), code);
     expect((await getWallet(customer)).cashCents).toBe(0);
   },
 );
@@ -72,11 +72,11 @@ test.each([
   async (failureMode, minutes, expectedCents) => {
     const customer = await createCustomer();
     await setGatewayFailureMode(server, failureMode);
-    expect(await topUp(customer, 2500)).toMatchObject({
+    expect(await postTopUp(customer, 2500)).toMatchObject({
       status: 202,
       body: { cashCents: 0, pendingTopUpCents: 2500 },
     });
-    await expectError(topUp(customer, 2500, 'key-2'), 'top_up_pending');
+    await expectError(postTopUp(customer, 2500, 'key-2'), 'top_up_pending');
 
     advanceClock(server, { minutes });
     await setGatewayFailureMode(server, 'none');
@@ -90,7 +90,7 @@ test.each([
     expect(await listMessages(server, { channel: 'push' })).toMatchObject([
       { kind: expectedCents ? 'top_up_completed' : 'top_up_failed' },
     ]);
-    expect((await topUp(customer, 2500)).status).toBe(
+    expect((await postTopUp(customer, 2500)).status).toBe(
       expectedCents ? 200 : 409,
     );
   },
@@ -99,11 +99,11 @@ test.each([
 test('a charge that completes after its top-up failed is refunded to the card', async () => {
   const customer = await createCustomer();
   await setGatewayFailureMode(server, 'timeout_before_charge');
-  await topUp(customer, 2500);
+  await postTopUp(customer, 2500);
   advanceClock(server, { minutes: 45 });
   await setGatewayFailureMode(server, 'none');
   await runJobs(server);
-  await expectError(topUp(customer, 2500), 'top_up_failed');
+  await expectError(postTopUp(customer, 2500), 'top_up_failed');
 
   const { providerToken, idempotencyKey } = await server.database
     .selectFrom('paymentAttempts')

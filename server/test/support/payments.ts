@@ -30,7 +30,11 @@ export async function getWallet(customer: TestUser) {
   return { cashCents, coins };
 }
 
-export function topUp(customer: TestUser, amountCents: number, key = 'key-1') {
+export function postTopUp(
+  customer: TestUser,
+  amountCents: number,
+  key = 'key-1',
+) {
   return customer.send({
     method: 'POST',
     url: '/wallet/topup',
