@@ -8,7 +8,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { logMessage } from './messageLog';
 
-export interface SmtpListener {
+interface SmtpListener {
   url: string;
   close: () => Promise<void>;
 }

@@ -5,7 +5,7 @@ import { groupBy, kebabCase, mapValues } from 'es-toolkit';
 import { SEED_CUSTOMERS } from './data/customers';
 import { SEED_METROS } from './data/metros';
 
-export interface SeedAccount {
+interface SeedAccount {
   role: Role;
   metro: string | null;
   name: string;

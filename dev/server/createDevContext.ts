@@ -11,7 +11,7 @@ import { createFakeSmsSender } from '../fakes/fakeSmsSender';
 import { startSmtpListener } from '../fakes/smtpListener';
 import { getPhotoDirectory } from './devDatabase';
 
-export interface DevContext {
+interface DevContext {
   context: AppContext;
   smtpUrl: string;
   close: () => Promise<void>;

@@ -75,7 +75,6 @@ export const PAYMENT_FAIL_REASONS = [
   'payment_timeout',
   'payments_unavailable',
 ] as const;
-export type PaymentFailReason = (typeof PAYMENT_FAIL_REASONS)[number];
 
 export const FAIL_REASONS = [
   ...COURIER_FAIL_REASONS,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** SVG markup of each Fluent Emoji icon, by Iconify name. */
-export type IconSet = Record<string, { body: string }>;
+type IconSet = Record<string, { body: string }>;
 
 const GOLDEN_ANGLE_DEGREES = 137.508;
 

@@ -5,7 +5,7 @@ import { invalidateOrders } from './useOrders';
 import { useHasTimePassed } from './useServerNow';
 
 /** Whether server time has reached `deadline`. Reloads the orders at that moment. */
-export function useOrderDeadline(deadline: string): boolean {
+function useOrderDeadline(deadline: string): boolean {
   const queryClient = useQueryClient();
   const hasPassed = useHasTimePassed(Date.parse(deadline));
   const hadPassedRef = useRef(hasPassed);

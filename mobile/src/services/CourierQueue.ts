@@ -16,7 +16,7 @@ const RETRYABLE_CODES: ApiErrorCode[] = [
   'service_unavailable',
 ];
 
-export interface CourierQueueOptions {
+interface CourierQueueOptions {
   userId: string;
   cacheStorage: CacheStorage;
   photoStorage: Pick<PhotoStorage, 'savePhoto' | 'removePhoto'>;

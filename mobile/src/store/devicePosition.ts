@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import type { Coordinates } from '@/platform/types';
 
-export interface CapturedPosition extends Coordinates {
+interface CapturedPosition extends Coordinates {
   accuracyMeters: number;
   /** Server time of the GPS fix, in epoch milliseconds. */
   capturedAtMs: number;

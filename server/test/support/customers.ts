@@ -20,7 +20,7 @@ import { NEW_YORK, TEST_PASSWORD, TODAY } from './constants';
 import type { TestServer } from './testServer';
 import { generateEmail, insertTestUser, type TestUser } from './users';
 
-export interface TestCustomer extends TestUser {
+interface TestCustomer extends TestUser {
   addressId: string;
 }
 

@@ -13,7 +13,7 @@ export type FoodRestrictions = Pick<
   'allergens' | 'otherAllergies' | 'diets' | 'dislikes'
 >;
 
-export interface DishConflict {
+interface DishConflict {
   kind: 'allergen' | 'diet' | 'dislike';
   /** The allergen, diet or free-text term of the customer. */
   value: string;

@@ -2,7 +2,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { CourierPings, Couriers } from '../../database/tables';
 
-export type CourierPing = Selectable<CourierPings>;
+type CourierPing = Selectable<CourierPings>;
 
 export async function insertCourier(
   database: Database,

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns';
 import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 
-export interface IdempotentRequest {
+interface IdempotentRequest {
   userId: string;
   /** The Idempotency-Key header. Without it, no request counts as a repeat. */
   requestKey: string | undefined;

@@ -73,10 +73,7 @@ export async function claimOrdersPastCutoff(
   return rows;
 }
 
-export type OrderSummary = Pick<
-  OrderRecord,
-  'userId' | 'date' | 'dishId' | 'state'
->;
+type OrderSummary = Pick<OrderRecord, 'userId' | 'date' | 'dishId' | 'state'>;
 
 export function listOrderSummaries(
   database: Database,

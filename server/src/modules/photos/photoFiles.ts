@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { ApiError, requireFound } from '../../errors';
 import type { PhotoStore } from '../../providers/types';
 
-export type PhotoCollection = 'dishes' | 'proofs';
+type PhotoCollection = 'dishes' | 'proofs';
 export type PhotoSize = keyof typeof MAX_EDGE_PIXELS;
 
 const MAX_EDGE_PIXELS = { full: 1400, thumbnail: 480 };

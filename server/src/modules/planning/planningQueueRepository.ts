@@ -6,7 +6,7 @@ import type { PlanningRequests, PlanningRuns } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { groupToMap } from '../../utils/collections';
 
-export type PlanningRequest = Selectable<PlanningRequests>;
+type PlanningRequest = Selectable<PlanningRequests>;
 
 export async function schedulePlanningRun(
   database: Database,

@@ -17,7 +17,7 @@ export interface ScheduledDay {
   skipReason: SkipReason | null;
 }
 
-export interface UnplannedDay {
+interface UnplannedDay {
   day: ScheduledDay;
   customer: PlanningCustomer;
   eligibleOptions: MenuOption[];

@@ -14,7 +14,7 @@ export interface ScoringInput {
   dishIdsByDay: Map<number, string>;
 }
 
-export interface PickExplanation {
+interface PickExplanation {
   reason: PickReason;
   reasonTag: string | null;
 }

@@ -2,7 +2,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Favorites } from '../../database/tables';
 
-export type FavoriteRecord = Selectable<Favorites>;
+type FavoriteRecord = Selectable<Favorites>;
 
 export function listFavoriteRecords(
   database: Database,

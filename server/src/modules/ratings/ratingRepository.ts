@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Ratings } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 
-export type RatingRecord = Selectable<Ratings>;
+type RatingRecord = Selectable<Ratings>;
 
 export function findRating(
   transaction: Transaction,

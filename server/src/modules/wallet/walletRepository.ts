@@ -23,7 +23,7 @@ import type {
 import type { Transaction } from '../../database/transaction';
 
 export type CoinLot = Selectable<CoinLots>;
-export type LedgerRecord = Selectable<WalletTransactions>;
+type LedgerRecord = Selectable<WalletTransactions>;
 
 /** A signed change of either the cash balance or one coin lot. */
 export interface LedgerEntry {
@@ -134,7 +134,7 @@ export function listOrderDebits(
     .execute();
 }
 
-export interface LedgerView extends LedgerRecord {
+interface LedgerView extends LedgerRecord {
   dishContent: DishContent | null;
   failReason: FailReason | null;
   coinSource: CoinSource | null;
