@@ -93,7 +93,15 @@ export async function* auditData(
     .setAccessMode('read only')
     .execute();
   try {
-    yield* checkSnapshot(snapshot, now, pageSize);
+    // MySQL 8.4 can misread a snapshot through a secondary index while the rows are being updated (docs/audit.md).
+    // A stored violation appears in every pass over one snapshot, so only those of both passes are reported.
+    const firstPassKeys = new Set<string>();
+    for await (const violation of checkSnapshot(snapshot, now, pageSize))
+      firstPassKeys.add(JSON.stringify(violation));
+    if (firstPassKeys.size === 0) return;
+    for await (const violation of checkSnapshot(snapshot, now, pageSize)) {
+      if (firstPassKeys.has(JSON.stringify(violation))) yield violation;
+    }
   } finally {
     await snapshot.rollback().execute();
   }
