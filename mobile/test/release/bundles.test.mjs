@@ -26,7 +26,8 @@ const HERMESC_PATH = path.join(
 
 const APP_SOURCE_PATTERN =
   /^(mobile\/(?!test\/)|contracts\/src\/|node_modules\/)/;
-const SERVER_SOURCE_PATTERN = /^(server\/(?!test\/)|contracts\/src\/)/;
+const SERVER_SOURCE_PATTERN =
+  /^(server\/(?!test\/)|contracts\/src\/)|^node_modules\/(date-fns|es-toolkit|typebox)\//;
 const TYPEBOX_SOURCE_PATTERN = /node_modules\/(@sinclair\/)?typebox\//;
 const TEST_DATA_PATTERNS = [
   /[fF]ake(PaymentGateway|Push|SmsSender|Clock|Card)/,
