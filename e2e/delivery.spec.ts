@@ -238,9 +238,17 @@ test('pings continue on every screen and stop after the last delivery', async ({
   await getButton(page, 'Mark delivered').click();
   await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
   pingCount = 0;
-  const runPoll = page.waitForResponse('**/courier/run');
-  await page.clock.fastForward(PING_INTERVAL_MS * 3);
-  await runPoll;
+  let runPollCount = 0;
+  page.on('response', response => {
+    runPollCount += Number(response.url().endsWith('/courier/run'));
+  });
+  // Sending the queued delivery restarts the poll's timer, so one jump may trigger no poll.
+  await expect
+    .poll(async () => {
+      await page.clock.fastForward(PING_INTERVAL_MS * 3);
+      return runPollCount;
+    })
+    .toBeGreaterThan(0);
   expect(pingCount).toBe(0);
 });
 
