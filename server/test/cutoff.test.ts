@@ -70,7 +70,10 @@ test('a charged order stays closed for a process whose clock is behind', async (
 
 test('two concurrent workers charge, debit, notify and dispatch each of 520 orders once', async () => {
   const { courier } = await createTestKitchen(server);
-  const customers = await createTestCustomers(server, 520);
+  // One building, since solving 520 stops twice would take most of the suite's time.
+  const customers = await createTestCustomers(server, 520, {
+    address: { street: '1 Main St' },
+  });
   await creditTestWallet(server, customers[0], { cashCents: 3000 });
   setLocalTime(server, '09:30');
   await Promise.all([runJobs(server), runJobs(server)]);

@@ -121,7 +121,7 @@ test('of 800 orders with one decline and one timeout, 798 are paid at once and o
   const [declinedCustomer] = await createTestCustomers(server, 1, {
     cardNumber: TEST_CARD_NUMBERS.declined,
   });
-  await createTestCustomers(server, 798);
+  await createTestCustomers(server, 798, { address: { street: '1 Main St' } });
   const { paymentGateway, mailer } = server.context;
   const retriedKeys = [];
   const overrides = {

@@ -32,13 +32,14 @@ export async function createTableSnapshot(
   async function restoreTables(names: string[]) {
     if (names.length === 0) return;
     await connection.transaction().execute(async transaction => {
+      await sql`SET foreign_key_checks = 0`.execute(transaction);
       for (const name of names) {
-        const hint = sql`/*+ SET_VAR(foreign_key_checks = OFF) */`;
-        await sql`DELETE ${hint} FROM ${sql.table(name)}`.execute(transaction);
-        await sql`INSERT ${hint} INTO ${sql.table(name)} SELECT * FROM ${getCopy(name)}`.execute(
+        await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
+        await sql`INSERT INTO ${sql.table(name)} SELECT * FROM ${getCopy(name)}`.execute(
           transaction,
         );
       }
+      await sql`SET foreign_key_checks = 1`.execute(transaction);
     });
   }
 
