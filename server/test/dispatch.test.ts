@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { runTransaction } from '../src/database/transaction';
 import { lockDueOrders } from '../src/modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../src/modules/billing/settlePendingPayments';
+import { listDispatchableDays } from '../src/modules/deliveries/dispatchableDays';
 import { dispatchOrders } from '../src/modules/deliveries/dispatchOrders';
-import { listDispatchableDays } from '../src/modules/deliveries/dispatchRepository';
 import { lockOrders } from '../src/modules/orders/orderRepository';
 import { leaseOrderAttempts } from '../src/modules/payments/attemptRepository';
 import { toLocalTime } from '../src/utils/time';
@@ -295,7 +295,7 @@ test('dispatchOrders waits while an order past its cutoff is not locked yet', as
     await lockDueOrders(server.context);
   });
   await settlePendingPayments(server.context);
-  expect(await listDispatchableDays(server.database)).toHaveLength(1);
+  expect(await listDispatchableDays(server.context)).toHaveLength(1);
   expect(await dispatchOrders(server.context)).toBe(0);
   await lockDueOrders(server.context);
   await settlePendingPayments(server.context);
@@ -314,7 +314,7 @@ test('dispatchOrders discards a plan whose courier went off duty after the input
   const database = server.database.withPlugin({
     transformQuery: ({ node }) => node,
     transformResult: async ({ result }) => {
-      // Only listPaidOrders, the last read before the search, selects departedAt.
+      // listPaidOrders, the last read before the search, is the first to select departedAt.
       if (result.rows.some(row => 'departedAt' in row)) await endDuty();
       return result;
     },
@@ -346,4 +346,39 @@ test('the orders of a courier who goes off duty are reassigned', async () => {
   await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
   await runJobs(server);
   expect(await listStops(otherCourier)).toEqual([[1, customer.id]]);
+});
+
+test('a courier who goes off duty resets a postponed dispatch check', async () => {
+  const { metro, courier } = await createDispatchedOrder(server);
+  await createTestStaff(server, 'courier', metro);
+  await runJobsAt(server, '10:00');
+  const { dueAt } = await server.database
+    .selectFrom('dispatchChecks')
+    .select('dueAt')
+    .executeTakeFirstOrThrow();
+  expect(toLocalTime(dueAt, NEW_YORK.timezone)).toBe('10:05');
+  await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
+  expect(await dispatchOrders(server.context)).toBe(1);
+});
+
+test('a dispatch check is not postponed if an order lost its courier during the check', async () => {
+  const { metro, courier } = await createDispatchedOrder(server);
+  await createTestStaff(server, 'courier', metro);
+  setLocalTime(server, '10:00');
+  const checkQueryIds = new Set();
+  const database = server.database.withPlugin({
+    transformQuery: ({ node, queryId }) => {
+      // Only listUnassignedDays has this table alias.
+      if (JSON.stringify(node).includes('candidates'))
+        checkQueryIds.add(queryId);
+      return node;
+    },
+    transformResult: async ({ result, queryId }) => {
+      if (checkQueryIds.has(queryId))
+        await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
+      return result;
+    },
+  });
+  expect(await dispatchOrders({ ...server.context, database })).toBe(0);
+  expect(await dispatchOrders(server.context)).toBe(1);
 });

@@ -13,6 +13,7 @@ import {
   listMessages,
   listWeekOrders,
   LOS_ANGELES,
+  NEW_YORK,
   runJobs,
   runJobsAt,
   setLocalTime,
@@ -71,6 +72,35 @@ test('after reactivation the schedule stays paused until the customer resumes', 
 
   await expectSuccess(customer.post('/schedule/resume'));
   expect((await getTodayOrder(customer)).state).toBe('recommended');
+});
+
+test('status changes that are queued together are applied in order', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await changeMetro(metro, 'deactivate');
+  await changeMetro(metro, 'reactivate');
+  await runJobs(server);
+  expect((await getTodayOrder(customer)).skipReason).toBe('paused');
+  await expectSuccess(customer.post('/schedule/resume'));
+  expect((await getTodayOrder(customer)).state).toBe('recommended');
+});
+
+test('a queued deactivation pauses the customers of a ZIP that is removed before the job runs', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const admin = await createTestStaff(server, 'admin');
+  await changeMetro(metro, 'deactivate');
+  await expectSuccess(
+    admin.post(`/admin/metros/${metro.id}/zips/remove`, {
+      zips: [NEW_YORK.zip],
+    }),
+  );
+  await changeMetro(metro, 'reactivate');
+  await runJobs(server);
+  expect((await getTodayOrder(customer)).skipReason).toBe('metro_inactive');
+  expect(
+    await listMessages(server, { channel: 'push', userId: customer.id }),
+  ).toMatchObject([{ kind: 'schedule_paused' }]);
 });
 
 test('a deactivation just before the cutoff is not charged when no job runs in between', async () => {

@@ -21,6 +21,7 @@ import {
   startPlanningRun,
 } from '../modules/planning/eveningPlanning';
 import { trainDueModel } from '../modules/planning/prediction/trainDueModel';
+import { applyQueuedStatusChanges } from '../modules/planning/serviceChanges';
 import { expireDueCoins } from '../modules/wallet/coinExpiry';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { failPendingPayments } from './failPendingPayments';
@@ -39,6 +40,11 @@ export interface Job {
 
 /** In the order in which one job's output is the next one's input. */
 export const JOBS: Job[] = [
+  {
+    name: 'apply-metro-changes',
+    intervalSeconds: 1,
+    runBatch: applyQueuedStatusChanges,
+  },
   {
     name: 'revalidate-orders',
     intervalSeconds: 1,

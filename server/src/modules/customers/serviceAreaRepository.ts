@@ -11,7 +11,18 @@ interface AffectedAddress {
   pauseReason: PauseReason | null;
 }
 
-/** Marks the addresses in `zips` as served by the metro or not, and returns those that changed. */
+export async function markMetroAddressesUnserved(
+  transaction: Transaction,
+  metroId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('addresses')
+    .set({ isServed: false })
+    .where('metroId', '=', metroId)
+    .execute();
+}
+
+/** Gives the unserved addresses in `zips` to the metro, or marks the metro's addresses there unserved. Returns those addresses. */
 export async function updateAddressService(
   transaction: Transaction,
   metroId: string,
@@ -38,9 +49,12 @@ export async function updateAddressService(
         'isScheduled',
       ),
     ])
-    .where('isServed', '=', !isServed)
     // Only an unserved address can still name another metro that had its ZIP.
-    .$if(!isServed, query => query.where('addresses.metroId', '=', metroId))
+    .where(builder =>
+      isServed
+        ? builder('isServed', '=', false)
+        : builder('addresses.metroId', '=', metroId),
+    )
     .where('deletedAt', 'is', null)
     .where(sql`JSON_UNQUOTE(JSON_EXTRACT(content, '$.zip'))`, 'in', zips)
     .execute();

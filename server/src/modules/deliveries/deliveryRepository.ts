@@ -1,4 +1,5 @@
-import type { Selectable, Updateable } from 'kysely';
+import { uniqBy } from 'es-toolkit';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import { updateRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
@@ -10,6 +11,8 @@ import {
   type OrderView,
   selectOrderViews,
 } from '../orders/orderViewRepository';
+import { resetDispatchCheck } from './dispatchCheckRepository';
+import type { MetroDate } from './dispatchRepository';
 
 type Assignment = Pick<
   Selectable<Deliveries>,
@@ -61,29 +64,36 @@ export const selectRunStops = precompileQuery(
       .orderBy('stopNumber'),
 );
 
-export function listUnfinishedOrders(
+/** Lists the unfinished orders that precede the `date` of their metro in `currentDays`, which must not be empty. */
+export async function listOverdueOrderIds(
   database: Database,
+  currentDays: MetroDate[],
   cutoffBefore: Date,
-): Promise<{ id: string; date: string; timezone: string }[]> {
-  return database
-    .selectFrom('orders')
-    .innerJoin('metros', 'metros.id', 'orders.metroId')
-    .select(['orders.id', 'date', 'timezone'])
-    .where('state', 'in', FULFILLMENT_STATES)
-    .where('cutoffAt', '<', cutoffBefore)
-    .execute();
+  limit: number,
+): Promise<string[]> {
+  const conditions = currentDays.map(
+    ({ metroId, date }) => sql`(metro_id = ${metroId} AND date < ${date})`,
+  );
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM orders FORCE INDEX (state_cutoff)
+    WHERE state IN (${FULFILLMENT_STATES}) AND cutoff_at < ${cutoffBefore} AND (${sql.join(conditions, sql` OR `)})
+    LIMIT ${limit}`.execute(database);
+  return rows.map(row => row.id);
 }
 
+/** Removes `orders` from the courier's run, and makes the next dispatch poll look for them. */
 export async function deleteDeliveries(
   transaction: Transaction,
   courierId: string,
-  orderIds: string[],
+  orders: Pick<OrderView, 'id' | 'cutoffAt'>[],
 ): Promise<void> {
   await transaction
     .deleteFrom('deliveries')
-    .where('orderId', 'in', toIdList(orderIds))
+    .where('orderId', 'in', toIdList(orders.map(order => order.id)))
     .where('courierId', '=', courierId)
     .execute();
+  for (const { cutoffAt } of uniqBy(orders, order => order.cutoffAt.getTime()))
+    await resetDispatchCheck(transaction, cutoffAt);
 }
 
 export function updateDeliveries(

@@ -13,12 +13,14 @@ import {
 import { lockOrders } from '../orders/orderRepository';
 import { computeChargeRetryTime } from '../payments/chargeTiming';
 import { updateDeliveries } from './deliveryRepository';
+import { listDispatchableDays } from './dispatchableDays';
 import {
   type DispatchOrder,
   findPendingAttempt,
   hasOrderAwaitingLock,
   insertDeliveries,
-  listDispatchableDays,
+  listAssignedOrders,
+  listDispatchOrders,
   listOnDutyCouriers,
   listPaidOrders,
   lockMetroCouriers,
@@ -58,23 +60,22 @@ async function validatePlans(
   const plannedOrders = plans.flatMap(plan =>
     plan.assignments.map(({ order }) => order),
   );
+  const orderIds = plannedOrders.map(order => order.id);
+  const courierIds = plans.map(plan => plan.courier.userId);
   await lockMetroCouriers(transaction, day.metroId);
-  await lockOrders(
-    transaction,
-    plannedOrders.map(order => order.id),
-  );
+  await lockOrders(transaction, orderIds);
   const couriersById = indexBy(
     await listOnDutyCouriers(transaction, day.metroId),
     courier => courier.userId,
   );
-  const currentOrders = await listPaidOrders(transaction, day);
-  const currentOrdersById = indexBy(currentOrders, order => order.id);
-  const courierIds = new Set<string | null>(
-    plans.map(plan => plan.courier.userId),
+  const currentOrdersById = indexBy(
+    await listDispatchOrders(transaction, orderIds),
+    order => order.id,
   );
+  const runOrders = await listAssignedOrders(transaction, courierIds, day.date);
   const listRunEntries = (orders: DispatchOrder[]): unknown[] =>
     orders
-      .filter(order => courierIds.has(order.courierId))
+      .filter(({ courierId }) => courierId && courierIds.includes(courierId))
       .map(order => [
         order.id,
         order.courierId,
@@ -85,7 +86,7 @@ async function validatePlans(
     plans.every(({ courier }) =>
       isEqual(courier, couriersById.get(courier.userId)),
     ) &&
-    isEqual(listRunEntries(inputOrders), listRunEntries(currentOrders)) &&
+    isEqual(listRunEntries(inputOrders), listRunEntries(runOrders)) &&
     plannedOrders.every(({ id, courierId }) => {
       const current = currentOrdersById.get(id);
       return (
@@ -172,11 +173,11 @@ async function dispatchDay(
   );
 }
 
-/** Assigns the paid, unassigned orders to their metros' on-duty couriers. Returns the number assigned. */
+/** Assigns one sector of each metro's paid, unassigned orders to its on-duty couriers. Returns the number assigned. */
 export async function dispatchOrders(context: AppContext): Promise<number> {
   let assignedCount = 0;
   // In random order, so that concurrent workers mostly solve different metros.
-  for (const day of shuffle(await listDispatchableDays(context.database)))
+  for (const day of shuffle(await listDispatchableDays(context)))
     assignedCount += await dispatchDay(context, day);
   return assignedCount;
 }

@@ -1,14 +1,15 @@
-import { type Insertable, sql } from 'kysely';
+import type { OrderState } from '@noonplate/contracts';
+import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
-import type { Deliveries } from '../../database/tables';
+import { toIdList } from '../../database/idList';
+import type { DB, Deliveries } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { PLANNED_STATES } from '../orders/orderStates';
-import {
-  type OrderView,
-  selectOrderViews,
-} from '../orders/orderViewRepository';
+import type { OrderView } from '../orders/orderViewRepository';
 import type { AttemptRecord } from '../payments/attemptRepository';
+
+export const UNSTARTED_STATES: readonly OrderState[] = ['locked', 'preparing'];
 
 export interface MetroDate {
   metroId: string;
@@ -20,39 +21,22 @@ export interface DispatchCourier {
   bagCapacity: number;
 }
 
-export interface DispatchOrder extends OrderView {
+export interface DispatchOrder extends Pick<
+  OrderView,
+  | 'id'
+  | 'date'
+  | 'state'
+  | 'quantity'
+  | 'address'
+  | 'dropOff'
+  | 'courierId'
+  | 'tripNumber'
+  | 'stopNumber'
+  | 'plannedAt'
+  | 'deliveredAt'
+> {
   /** When the order went out for delivery. It stays set after a delivery or a failure. */
   departedAt: Date | null;
-}
-
-/** Lists the metro days that have a paid, unassigned order and a courier on duty. */
-export async function listDispatchableDays(
-  database: Database,
-): Promise<MetroDate[]> {
-  const metros = await database
-    .selectFrom('couriers')
-    .select('metroId')
-    .distinct()
-    .where('isOnDuty', '=', true)
-    .execute();
-  if (metros.length === 0) return [];
-  // `candidates` is covered by the state_cutoff index, so only the rows of unassigned orders are read.
-  return database
-    .selectFrom('orders as candidates')
-    .leftJoin('deliveries', 'deliveries.orderId', 'candidates.id')
-    .innerJoin('orders', 'orders.id', 'candidates.id')
-    .modifyFront(sql`STRAIGHT_JOIN`)
-    .select(['orders.metroId', 'orders.date'])
-    .distinct()
-    .where('candidates.state', 'in', ['locked', 'preparing'])
-    .where('deliveries.orderId', 'is', null)
-    .where('orders.paymentStatus', '=', 'paid')
-    .where(
-      'orders.metroId',
-      'in',
-      metros.map(metro => metro.metroId),
-    )
-    .execute();
 }
 
 export async function hasOrderAwaitingLock(
@@ -95,23 +79,46 @@ export function findPendingAttempt(
     .executeTakeFirst();
 }
 
-/** `courierId` limits the list to one run. */
+function selectDispatchOrders(
+  database: Database,
+): SelectQueryBuilder<DB, 'orders' | 'deliveries', DispatchOrder> {
+  return database
+    .selectFrom('orders')
+    .innerJoin('addresses', 'addresses.id', 'orders.addressId')
+    .innerJoin(
+      'addressRevisions',
+      'addressRevisions.id',
+      'orders.addressRevisionId',
+    )
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select([
+      'orders.id',
+      'orders.date',
+      'state',
+      'quantity',
+      'content as address',
+      'dropOff',
+      'courierId',
+      'tripNumber',
+      'stopNumber',
+      'plannedAt',
+      'deliveredAt',
+      // The condition skips the lookup for an order that cannot have the event.
+      sql<Date | null>`IF(state IN (${UNSTARTED_STATES}), NULL, (
+        SELECT occurred_at FROM order_events
+        WHERE order_events.order_id = orders.id AND order_events.state = 'out_for_delivery' LIMIT 1))`.as(
+        'departedAt',
+      ),
+    ])
+    .orderBy('orders.id');
+}
+
+/** Also lists the assigned orders whose payment status has changed since. */
 export function listPaidOrders(
   database: Database,
   { metroId, date }: MetroDate,
-  courierId?: string,
 ): Promise<DispatchOrder[]> {
-  const views = selectOrderViews(database);
-  return (courierId ? views.where('courierId', '=', courierId) : views)
-    .select(builder =>
-      builder
-        .selectFrom('orderEvents')
-        .select('occurredAt')
-        .whereRef('orderEvents.orderId', '=', 'orders.id')
-        .where('orderEvents.state', '=', 'out_for_delivery')
-        .limit(1)
-        .as('departedAt'),
-    )
+  return selectDispatchOrders(database)
     .where('orders.metroId', '=', metroId)
     .where('orders.date', '=', date)
     .where(builder =>
@@ -120,7 +127,26 @@ export function listPaidOrders(
         builder('deliveries.orderId', 'is not', null),
       ]),
     )
-    .orderBy('orders.id')
+    .execute();
+}
+
+export function listAssignedOrders(
+  database: Database,
+  courierIds: string[],
+  date: string,
+): Promise<DispatchOrder[]> {
+  return selectDispatchOrders(database)
+    .where('courierId', 'in', toIdList(courierIds))
+    .where('deliveries.date', '=', date)
+    .execute();
+}
+
+export function listDispatchOrders(
+  database: Database,
+  orderIds: string[],
+): Promise<DispatchOrder[]> {
+  return selectDispatchOrders(database)
+    .where('orders.id', 'in', toIdList(orderIds))
     .execute();
 }
 

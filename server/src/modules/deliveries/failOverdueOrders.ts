@@ -1,46 +1,52 @@
 import { subHours } from 'date-fns';
-import { chunk } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
-import { shiftDate, toInstant } from '../../utils/time';
+import { getNextOccurrence, shiftDate, toLocalDate } from '../../utils/time';
 import { failOrders } from '../billing/failOrders';
+import { listMetroTimezones } from '../metros/metroRepository';
 import { lockOrders } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
-import { listUnfinishedOrders } from './deliveryRepository';
+import { listOverdueOrderIds } from './deliveryRepository';
 
 const OVERDUE_LOCAL_TIME = '06:00';
 // Less than the shortest time from a cutoff to the next OVERDUE_LOCAL_TIME, across zones and daylight saving.
 const MIN_OVERDUE_HOURS = 18;
 const BATCH_SIZE = 500;
 
-/** Fails and refunds the orders still undelivered on the next morning. Returns their number. */
+/** Returns the earliest date whose orders are not overdue. */
+function getDeliveryDate(now: Date, timezone: string): string {
+  const nextDeadline = getNextOccurrence(now, OVERDUE_LOCAL_TIME, timezone);
+  return shiftDate(toLocalDate(nextDeadline, timezone), -1);
+}
+
+/** Fails and refunds one batch of the orders still undelivered on the next morning. Returns the batch size. */
 export async function failOverdueOrders({
   database,
   clock,
 }: AppContext): Promise<number> {
   const now = clock.now();
-  const candidates = await listUnfinishedOrders(
+  const metros = await listMetroTimezones(database);
+  if (metros.length === 0) return 0;
+  const orderIds = await listOverdueOrderIds(
     database,
+    metros.map(({ id, timezone }) => ({
+      metroId: id,
+      date: getDeliveryDate(now, timezone),
+    })),
     subHours(now, MIN_OVERDUE_HOURS),
+    BATCH_SIZE,
   );
-  const overdueIds = candidates
-    .filter(
-      ({ date, timezone }) =>
-        now >= toInstant(shiftDate(date, 1), OVERDUE_LOCAL_TIME, timezone),
-    )
-    .map(order => order.id);
-  for (const orderIds of chunk(overdueIds, BATCH_SIZE)) {
-    await runTransaction(database, async transaction => {
-      const orders = (await lockOrders(transaction, orderIds)).filter(order =>
-        FULFILLMENT_STATES.includes(order.state),
-      );
-      await failOrders(
-        transaction,
-        orders.map(order => ({ order, reason: 'not_delivered' })),
-        null,
-        now,
-      );
-    });
-  }
-  return overdueIds.length;
+  if (orderIds.length === 0) return 0;
+  await runTransaction(database, async transaction => {
+    const orders = (await lockOrders(transaction, orderIds)).filter(order =>
+      FULFILLMENT_STATES.includes(order.state),
+    );
+    await failOrders(
+      transaction,
+      orders.map(order => ({ order, reason: 'not_delivered' })),
+      null,
+      now,
+    );
+  });
+  return orderIds.length;
 }

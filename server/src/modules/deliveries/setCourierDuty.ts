@@ -7,6 +7,7 @@ import type { Actor } from '../users/types';
 import { updateCourier } from './courierRepository';
 import { getCourierRun } from './courierRun';
 import { deleteDeliveries, selectRunStops } from './deliveryRepository';
+import { UNSTARTED_STATES } from './dispatchRepository';
 
 type Courier = Pick<Actor, 'id' | 'timezone'>;
 
@@ -30,9 +31,7 @@ export async function setCourierDuty(
   await deleteDeliveries(
     transaction,
     courier.id,
-    orders
-      .filter(({ state }) => state === 'locked' || state === 'preparing')
-      .map(order => order.id),
+    orders.filter(order => UNSTARTED_STATES.includes(order.state)),
   );
 }
 

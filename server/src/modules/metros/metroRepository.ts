@@ -124,3 +124,9 @@ export async function deactivateServiceZips(
     .where('zip', 'in', zips)
     .execute();
 }
+
+export function listMetroTimezones(
+  database: Database,
+): Promise<Pick<MetroRecord, 'id' | 'timezone'>[]> {
+  return database.selectFrom('metros').select(['id', 'timezone']).execute();
+}

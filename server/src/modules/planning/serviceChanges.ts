@@ -1,7 +1,21 @@
 import { difference, uniq } from 'es-toolkit';
-import type { Transaction } from '../../database/transaction';
+import type { AppContext } from '../../context';
+import { runTransaction, type Transaction } from '../../database/transaction';
 import { insertPauseRequests } from '../customers/scheduleRepository';
-import { updateAddressService } from '../customers/serviceAreaRepository';
+import {
+  markMetroAddressesUnserved,
+  updateAddressService,
+} from '../customers/serviceAreaRepository';
+import {
+  listServiceZips,
+  lockMetro,
+  updateMetro,
+} from '../metros/metroRepository';
+import {
+  dequeueStatusChanges,
+  findChangedMetroId,
+  insertStatusChange,
+} from '../metros/statusChangeRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import {
   insertRevalidationRequests,
@@ -64,4 +78,51 @@ export async function resumeService(
     })),
     now,
   );
+}
+
+/**
+ * Stores the metro's status, and queues the work per customer for `applyQueuedStatusChanges`. A deactivation
+ * marks the addresses at once, so that the cutoff charges no order there. The caller must hold the metro's lock.
+ */
+export async function changeMetroStatus(
+  transaction: Transaction,
+  metroId: string,
+  isActive: boolean,
+): Promise<void> {
+  await updateMetro(transaction, metroId, { isActive });
+  if (!isActive) await markMetroAddressesUnserved(transaction, metroId);
+  await insertStatusChange(transaction, metroId, isActive);
+}
+
+/**
+ * Applies the metro's queued status changes to its current ZIPs, so a call must precede each change of those.
+ * Returns the number of changes. The caller must hold the metro's lock.
+ */
+export async function applyStatusChanges(
+  transaction: Transaction,
+  metroId: string,
+  now: Date,
+): Promise<number> {
+  const changes = await dequeueStatusChanges(transaction, metroId);
+  for (const { isActive } of changes)
+    await (isActive ? resumeService : suspendService)(
+      transaction,
+      metroId,
+      await listServiceZips(transaction, metroId),
+      now,
+    );
+  return changes.length;
+}
+
+/** Applies one metro's queued status changes. Returns their number. */
+export async function applyQueuedStatusChanges({
+  database,
+  clock,
+}: AppContext): Promise<number> {
+  const metroId = await findChangedMetroId(database);
+  if (metroId === undefined) return 0;
+  return runTransaction(database, async transaction => {
+    await lockMetro(transaction, metroId);
+    return applyStatusChanges(transaction, metroId, clock.now());
+  });
 }

@@ -9,7 +9,7 @@ import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { deleteDeliveries } from '../../deliveries/deliveryRepository';
 import { storeAssignments } from '../../deliveries/dispatchOrders';
 import {
-  listPaidOrders,
+  listAssignedOrders,
   lockMetroCouriers,
 } from '../../deliveries/dispatchRepository';
 import { planDispatch } from '../../deliveries/planDispatch';
@@ -31,7 +31,11 @@ async function lockReassignment(
 ): Promise<void> {
   const order = await getOrderView(transaction, orderId);
   await lockMetroCouriers(transaction, order.metroId);
-  const runOrders = await listPaidOrders(transaction, order, courierId);
+  const runOrders = await listAssignedOrders(
+    transaction,
+    [courierId],
+    order.date,
+  );
   await lockOrders(transaction, [orderId, ...runOrders.map(({ id }) => id)]);
 }
 
@@ -62,9 +66,13 @@ async function moveOrderToRun(
   now: Date,
 ): Promise<void> {
   if (order.courierId)
-    await deleteDeliveries(transaction, order.courierId, [order.id]);
+    await deleteDeliveries(transaction, order.courierId, [order]);
   const metro = await getMetro(transaction, order.metroId);
-  const runOrders = await listPaidOrders(transaction, order, courier.id);
+  const runOrders = await listAssignedOrders(
+    transaction,
+    [courier.id],
+    order.date,
+  );
   const plans = await runInTimeSlices(
     planDispatch({
       kitchen: { lat: metro.kitchenLat, lng: metro.kitchenLng },

@@ -33,7 +33,12 @@ import {
   type MetroRecord,
   updateMetro,
 } from '../../metros/metroRepository';
-import { resumeService, suspendService } from '../../planning/serviceChanges';
+import {
+  applyStatusChanges,
+  changeMetroStatus,
+  resumeService,
+  suspendService,
+} from '../../planning/serviceChanges';
 import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
 import { getAddressTotals } from './metroReadRepository';
 import { classifyZips, filterZips, getMetroDetail } from './metroReads';
@@ -198,17 +203,18 @@ export function setMetroActive(
 ): Promise<MetroDetail> {
   return runMetroEdit(context, target, async (transaction, metro, now) => {
     if (metro.isActive === isActive) return null;
-    await updateMetro(transaction, metro.id, { isActive });
+    await changeMetroStatus(transaction, metro.id, isActive);
+    if (!isActive)
+      return {
+        action: 'metro_deactivated',
+        summary: `Deactivated ${metro.name}`,
+      };
     const zips = await listServiceZips(transaction, metro.id);
-    await (isActive ? openZips : suspendService)(
-      transaction,
-      metro.id,
-      zips,
-      now,
-    );
-    return isActive
-      ? { action: 'metro_reactivated', summary: `Reactivated ${metro.name}` }
-      : { action: 'metro_deactivated', summary: `Deactivated ${metro.name}` };
+    await notifyWaitlist(transaction, zips, now);
+    return {
+      action: 'metro_reactivated',
+      summary: `Reactivated ${metro.name}`,
+    };
   });
 }
 
@@ -231,6 +237,7 @@ export function addZips(
     }
     const zips = filterZips(items, 'available');
     if (zips.length === 0) return null;
+    await applyStatusChanges(transaction, metro.id, now);
     if ((await insertServiceZips(transaction, metro.id, zips)) < zips.length)
       throw new ConcurrentUpdateError();
     if (metro.isActive) await openZips(transaction, metro.id, zips, now);
@@ -253,6 +260,7 @@ export function removeZips(
       requestedZips,
     );
     if (zips.length === 0) return null;
+    await applyStatusChanges(transaction, metro.id, now);
     await deactivateServiceZips(transaction, zips);
     if (metro.isActive) await suspendService(transaction, metro.id, zips, now);
     return {

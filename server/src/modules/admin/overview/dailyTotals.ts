@@ -5,9 +5,9 @@ import type { AppContext } from '../../../context';
 import { runTransaction } from '../../../database/transaction';
 import { listDates, shiftDate, toLocalDate } from '../../../utils/time';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
+import { listMetroTimezones } from '../../metros/metroRepository';
 import {
   computeDailyTotals,
-  listMetroTimezones,
   listStoredTotals,
   storeDailyTotals,
 } from './totalsRepository';

@@ -4,7 +4,6 @@ import type { Database } from '../../../database/connection';
 import type { DailyTotals } from '../../../database/tables';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
-import type { MetroRecord } from '../../metros/metroRepository';
 import {
   type OrderCounts,
   selectOrderCounts,
@@ -89,10 +88,4 @@ export async function storeDailyTotals(
   totals: Insertable<DailyTotals>[],
 ): Promise<void> {
   await database.replaceInto('dailyTotals').values(totals).execute();
-}
-
-export function listMetroTimezones(
-  database: Database,
-): Promise<Pick<MetroRecord, 'id' | 'timezone'>[]> {
-  return database.selectFrom('metros').select(['id', 'timezone']).execute();
 }
