@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { runTransaction } from '../src/database/transaction';
+import { completeAccountDeletion } from '../src/modules/accounts/completeAccountDeletion';
 import { recordAdminAction } from '../src/modules/adminLog/adminLogRepository';
 import { addCard } from '../src/modules/payments/addCard';
 import { listCardHistory } from '../src/modules/payments/cardRepository';
@@ -28,6 +29,7 @@ import {
   postTopUp,
   UNSERVED_ZIP,
 } from './support';
+import { waitForBlockedRead } from './support/locks';
 
 const server = setUpTestServer();
 
@@ -76,6 +78,30 @@ test("after a $50 top-up and a $12 meal, exactly $38 is refunded, although the r
   expect(await listCharges(server)).toMatchObject([
     { amountCents: 5000, refundedCents: 3800 },
   ]);
+});
+
+test('deletion waits for a pending top-up that its non-locking read missed', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await setGatewayFailureMode(server, 'timeout_before_charge');
+  await postTopUp(customer, 5000);
+  await deleteAccount(customer);
+  await runJobs(server);
+  const setAttemptStatus = (database, status) =>
+    database.updateTable('paymentAttempts').set({ status }).execute();
+  await setAttemptStatus(server.database, 'declined');
+
+  const { completedCount } = await runTransaction(
+    server.database,
+    async transaction => {
+      await setAttemptStatus(transaction, 'pending');
+      const pendingCount = completeAccountDeletion(server.context);
+      await waitForBlockedRead(server, 'payment_attempts');
+      return { completedCount: pendingCount };
+    },
+  );
+
+  expect(await completedCount).toBe(0);
 });
 
 test('deletion waits for a locked order, and refunds its failed delivery', async () => {

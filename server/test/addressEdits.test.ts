@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { runTransaction } from '../src/database/transaction';
+import { updateMetro } from '../src/modules/metros/metroRepository';
 import {
   addTestAddress,
   buildAddressRequest,
@@ -13,6 +15,7 @@ import {
   setLocalTime,
   setUpTestServer,
 } from './support';
+import { waitForBlockedRead } from './support/locks';
 
 const server = setUpTestServer();
 
@@ -137,4 +140,25 @@ test("another customer's address gives 404", async () => {
   await expectError(other.put(path, buildAddressRequest()), 'not_found');
   await expectError(other.post(`${path}/default`), 'not_found');
   await expectError(other.delete(path), 'not_found');
+});
+
+test('an edit that races the deactivation of its metro is refused', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const addressId = await addTestAddress(customer, { street: '5 Old St' });
+
+  const { response } = await runTransaction(
+    server.database,
+    async transaction => {
+      await updateMetro(transaction, metro.id, { isActive: false });
+      const pendingResponse = customer.put(
+        `/addresses/${addressId}`,
+        buildAddressRequest({ street: '9 New St' }),
+      );
+      await waitForBlockedRead(server, 'metros');
+      return { response: pendingResponse };
+    },
+  );
+
+  expect((await response).body).toMatchObject({ code: 'zip_not_served' });
 });

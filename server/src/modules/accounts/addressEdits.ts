@@ -27,6 +27,7 @@ import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
 import type { PlanChange } from '../planning/planNotifications';
 import { revalidateOrders, toPlanChanges } from '../planning/revalidateOrders';
 import { lockActiveUser, updateUser } from '../users/userRepository';
+import { lockServiceArea } from './serviceAreaRepository';
 
 type AddressEdit = (
   transaction: Transaction,
@@ -68,6 +69,7 @@ async function editAddress(
   const { address, changes } = await runTransaction(
     context.database,
     async transaction => {
+      await lockServiceArea(transaction);
       await lockActiveUser(transaction, userId);
       await lockPreferences(transaction, [userId]);
       const addresses = await listAddresses(transaction, [userId]);
@@ -115,18 +117,18 @@ async function promoteToDefault(
   return { ...address, isDefault: true };
 }
 
-export async function updateAddress(
+export function updateAddress(
   context: AppContext,
   userId: string,
   addressId: string,
   request: AddressRequest,
 ): Promise<SavedAddress> {
-  const { metroId, content } = await resolveAddress(context.database, request);
   return editAddress(
     context,
     userId,
     addressId,
     async (transaction, address) => {
+      const { metroId, content } = await resolveAddress(transaction, request);
       const revised = await reviseAddress(
         transaction,
         address,

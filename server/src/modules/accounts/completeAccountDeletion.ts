@@ -23,6 +23,7 @@ import { deleteWaitlistEntries } from '../waitlist/waitlistRepository';
 import { expireAllCoins } from '../wallet/coinExpiry';
 import {
   claimReadyDeletion,
+  hasPendingAttempt,
   markDeletionCompleted,
 } from './deletionRepository';
 
@@ -62,6 +63,7 @@ export function completeAccountDeletion(context: AppContext): Promise<number> {
     if (userId === undefined) return 0;
     await lockUser(transaction, userId);
     await lockPreferences(transaction, [userId]);
+    if (await hasPendingAttempt(transaction, userId)) return 0;
     const now = context.clock.now();
     const unrefundedCents = await refundCashBalance(transaction, userId, now);
     await expireAllCoins(transaction, userId, now);

@@ -53,6 +53,20 @@ export async function claimReadyDeletion(
   return row?.userId;
 }
 
+/** A locking read, since MySQL 8.4 can omit a row from the subqueries of `claimReadyDeletion` (docs/audit.md). */
+export async function hasPendingAttempt(
+  transaction: Transaction,
+  userId: string,
+): Promise<boolean> {
+  const attempts = await transaction
+    .selectFrom('paymentAttempts')
+    .select('status')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute();
+  return attempts.some(attempt => attempt.status === 'pending');
+}
+
 export async function markDeletionCompleted(
   transaction: Transaction,
   userId: string,
