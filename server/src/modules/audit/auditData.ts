@@ -10,6 +10,7 @@ import {
   WALLET_CHECKS,
 } from './auditChecks';
 import {
+  type AuditScope,
   type KeysetPage,
   listAttemptTotals,
   listCoinLotTotals,
@@ -45,7 +46,7 @@ function* checkRows<Row extends { id: string }>(
 
 async function* checkSnapshot(
   snapshot: Transaction,
-  now: Date,
+  scope: AuditScope,
   limit: number,
 ): AsyncGenerator<Violation> {
   async function* checkPages<Row extends { id: string }>(
@@ -54,13 +55,13 @@ async function* checkSnapshot(
     listRows: (
       snapshot: Transaction,
       page: KeysetPage,
-      now: Date,
+      scope: AuditScope,
     ) => Promise<Row[]>,
   ): AsyncGenerator<Violation> {
     let rows: Row[] = [];
     do {
       const afterId = Number(rows.at(-1)?.id ?? 0);
-      rows = await listRows(snapshot, { afterId, limit }, now);
+      rows = await listRows(snapshot, { afterId, limit }, scope);
       yield* checkRows(entityType, checks, rows);
     } while (rows.length === limit);
   }
@@ -70,12 +71,29 @@ async function* checkSnapshot(
   yield* checkPages('coin lot', COIN_LOT_CHECKS, listCoinLotTotals);
   yield* checkPages('order', ORDER_CHECKS, listOrderTotals);
   yield* checkPages('payment attempt', ATTEMPT_CHECKS, listAttemptTotals);
-  for (const { metroId, date } of await listMenus(snapshot))
+  for (const { metroId, date } of await listMenus(snapshot, scope))
     yield* checkRows(
       'dish',
       PORTION_CHECKS,
       await listPortionTotals(snapshot, metroId, date),
     );
+}
+
+/** Yields every violation in `scope`. `snapshot` must be a REPEATABLE READ transaction. */
+export async function* auditSnapshot(
+  snapshot: Transaction,
+  scope: AuditScope,
+  pageSize = PAGE_SIZE,
+): AsyncGenerator<Violation> {
+  // MySQL 8.4 can misread a snapshot through a secondary index while the rows are being updated (docs/audit.md).
+  // A stored violation appears in every pass over one snapshot, so only those of both passes are reported.
+  const firstPassKeys = new Set<string>();
+  for await (const violation of checkSnapshot(snapshot, scope, pageSize))
+    firstPassKeys.add(JSON.stringify(violation));
+  if (firstPassKeys.size === 0) return;
+  for await (const violation of checkSnapshot(snapshot, scope, pageSize)) {
+    if (firstPassKeys.has(JSON.stringify(violation))) yield violation;
+  }
 }
 
 /**
@@ -93,15 +111,7 @@ export async function* auditData(
     .setAccessMode('read only')
     .execute();
   try {
-    // MySQL 8.4 can misread a snapshot through a secondary index while the rows are being updated (docs/audit.md).
-    // A stored violation appears in every pass over one snapshot, so only those of both passes are reported.
-    const firstPassKeys = new Set<string>();
-    for await (const violation of checkSnapshot(snapshot, now, pageSize))
-      firstPassKeys.add(JSON.stringify(violation));
-    if (firstPassKeys.size === 0) return;
-    for await (const violation of checkSnapshot(snapshot, now, pageSize)) {
-      if (firstPassKeys.has(JSON.stringify(violation))) yield violation;
-    }
+    yield* auditSnapshot(snapshot, { now }, pageSize);
   } finally {
     await snapshot.rollback().execute();
   }

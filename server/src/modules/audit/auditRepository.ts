@@ -14,6 +14,13 @@ export interface KeysetPage {
   limit: number;
 }
 
+export interface AuditScope {
+  /** An order counts as open when its cutoff is after this time. */
+  now: Date;
+  /** Excludes the orders and menus of earlier dates. */
+  firstDate?: string | undefined;
+}
+
 export interface WalletTotals {
   id: string;
   cashCents: number;
@@ -83,6 +90,12 @@ function sumLedger(
     FROM wallet_transactions WHERE ${LEDGER_JOINS[table]})`;
 }
 
+function buildDateCondition(
+  firstDate: string | undefined,
+): RawBuilder<boolean> {
+  return firstDate ? sql`date >= ${firstDate}` : sql`TRUE`;
+}
+
 export async function listWalletTotals(
   snapshot: Transaction,
   { afterId, limit }: KeysetPage,
@@ -123,6 +136,7 @@ export async function listCoinLotTotals(
 export async function listOrderTotals(
   snapshot: Transaction,
   { afterId, limit }: KeysetPage,
+  { firstDate }: AuditScope,
 ): Promise<OrderTotals[]> {
   const isDebit = sql`user_id = orders.user_id AND type <> 'refund'`;
   const isRefund = sql`user_id = orders.user_id AND type = 'refund'`;
@@ -137,7 +151,7 @@ export async function listOrderTotals(
       payment_attempts.charge_id,
       EXISTS (SELECT 1 FROM menu_days WHERE date = orders.date AND dish_id = orders.dish_id) AS has_menu_entry
     FROM orders LEFT JOIN payment_attempts ON payment_attempts.order_id = orders.id
-    WHERE orders.id > ${afterId} ORDER BY orders.id LIMIT ${limit}`.execute(
+    WHERE orders.id > ${afterId} AND ${buildDateCondition(firstDate)} ORDER BY orders.id LIMIT ${limit}`.execute(
     snapshot,
   );
   return rows;
@@ -160,10 +174,12 @@ export async function listAttemptTotals(
 
 export function listMenus(
   snapshot: Transaction,
+  { firstDate }: AuditScope,
 ): Promise<{ metroId: string; date: string }[]> {
   return snapshot
     .selectFrom('menuDays')
     .select(['metroId', 'date'])
+    .where(buildDateCondition(firstDate))
     .distinct()
     .execute();
 }
@@ -188,7 +204,7 @@ export async function listPortionTotals(
 export async function listOpenOrders(
   snapshot: Transaction,
   { afterId, limit }: KeysetPage,
-  now: Date,
+  { now }: AuditScope,
 ): Promise<OpenOrder[]> {
   // With the index `state_cutoff`, every page would sort all open orders.
   const { rows } = await sql<OpenOrder>`
