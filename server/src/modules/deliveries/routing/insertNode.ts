@@ -3,18 +3,21 @@ import { LATENESS_WEIGHT, type Route } from './route';
 import type { Solution } from './solution';
 
 const BLINK_PROBABILITY = 0.01;
+const FULL_SCAN_PROBABILITY = 0.05;
 
 /**
- * Inserts `node` at the cheapest position: in a trip that has spare capacity and accepts its `readyTime`,
- * or as a new trip after a depot visit. A "blink" skips a position at random. The added lateness is an
- * estimate that is 0 exactly when the insertion adds none.
+ * Inserts `node` at the cheapest position next to one of `neighbors`, or of all positions if it is undefined:
+ * in a trip that has spare capacity and accepts its `readyTime`, or as a new trip after a depot visit. A "blink"
+ * skips a position at random. The added lateness is an estimate that is 0 exactly when the insertion adds none.
+ * Returns false if no position accepts the node.
  */
-export function insertNode(
+function insertAtBestPosition(
   solution: Solution,
   node: number,
   random: Random,
-): void {
-  const { network } = solution;
+  neighbors: number[] | undefined,
+): boolean {
+  const { network, routes, positions } = solution;
   const row = network.travelRows[node] as Float64Array;
   const demand = network.demands[node] as number;
   const readyTime = network.readyTimes[node] as number;
@@ -28,7 +31,21 @@ export function insertNode(
   let bestIndex = 0;
   let isNewTrip = false;
 
-  for (const route of solution.routes) {
+  const rangeCount = neighbors ? neighbors.length : routes.length;
+  for (let rangeIndex = 0; rangeIndex < rangeCount; rangeIndex++) {
+    let route: Route | undefined;
+    let startIndex = 0;
+    let endIndex: number;
+    if (neighbors) {
+      const neighbor = neighbors[rangeIndex] as number;
+      route = positions.routes[neighbor];
+      if (!route) continue;
+      endIndex = positions.indexes[neighbor] as number;
+      startIndex = endIndex - 1;
+    } else {
+      route = routes[rangeIndex] as Route;
+      endIndex = route.nodes.length - 1;
+    }
     const maxLoad = route.vehicle.capacity - demand;
     if (maxLoad < 0) continue;
     const {
@@ -40,7 +57,7 @@ export function insertNode(
       tripLoads,
     } = route;
     const lastIndex = nodes.length - 1;
-    for (let index = 0; index <= lastIndex; index++) {
+    for (let index = startIndex; index <= endIndex; index++) {
       const previous = nodes[index] as number;
       const inboundLeg = row[previous] as number;
       const startTime = Math.max(
@@ -100,12 +117,29 @@ export function insertNode(
     }
   }
 
-  if (!bestRoute)
-    throw new RangeError(
-      `demand ${demand} of node ${node} exceeds the capacity of every vehicle`,
-    );
+  if (!bestRoute) return false;
   solution.backUpRoute(bestRoute);
   if (isNewTrip) bestRoute.nodes.splice(bestIndex + 1, 0, node, 0);
   else bestRoute.nodes.splice(bestIndex + 1, 0, node);
   bestRoute.updateSchedule();
+  return true;
+}
+
+/** In a large problem, most insertions scan only the positions next to the node's neighbors. */
+export function insertNode(
+  solution: Solution,
+  node: number,
+  random: Random,
+): void {
+  const { insertionNeighbors, demands } = solution.network;
+  if (
+    insertionNeighbors &&
+    random.next() >= FULL_SCAN_PROBABILITY &&
+    insertAtBestPosition(solution, node, random, insertionNeighbors[node])
+  )
+    return;
+  if (!insertAtBestPosition(solution, node, random, undefined))
+    throw new RangeError(
+      `demand ${demands[node] as number} of node ${node} exceeds the capacity of every vehicle`,
+    );
 }

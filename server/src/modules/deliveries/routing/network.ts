@@ -1,6 +1,8 @@
-import type { RoutingProblem } from './types';
+import type { RoutingNode, RoutingProblem } from './types';
 
 const MAX_NEIGHBOR_COUNT = 100;
+const MAX_INSERTION_NEIGHBOR_COUNT = 50;
+const MAX_FULL_SCAN_STOP_COUNT = 200;
 
 /** A problem in typed arrays, indexed by node. */
 export interface Network extends Pick<RoutingProblem, 'getTravelTime'> {
@@ -15,6 +17,20 @@ export interface Network extends Pick<RoutingProblem, 'getTravelTime'> {
   travelRows: (Float64Array | undefined)[];
   /** For each movable node, the movable nodes in ascending travel time. */
   neighbors: number[][];
+  /**
+   * For each movable node, the nearest nodes whose windows are near its own. Undefined if every insertion
+   * scans all positions: in a small problem, and in one with fixed trips, whose nodes are in no list.
+   */
+  insertionNeighbors: number[][] | undefined;
+}
+
+/** Returns whether the gap between the two windows is at most the duration of the window of `node`. */
+function isWindowNear(node: RoutingNode, neighbor: RoutingNode): boolean {
+  const gap = Math.max(
+    node.readyTime - neighbor.dueTime,
+    neighbor.readyTime - node.dueTime,
+  );
+  return gap <= node.dueTime - node.readyTime;
 }
 
 /** Yields after each row. */
@@ -32,19 +48,31 @@ export function* buildNetwork({
   );
   const travelRows: Network['travelRows'] = nodes.map(() => undefined);
   const neighbors: number[][] = nodes.map(() => []);
+  const insertionNeighbors: Network['insertionNeighbors'] =
+    fixedNodes.size === 0 && movableNodes.length > MAX_FULL_SCAN_STOP_COUNT
+      ? nodes.map(() => [])
+      : undefined;
   for (const node of movableNodes) {
     const row = new Float64Array(nodes.length).map((_, toNode) =>
       getTravelTime(node, toNode),
     );
     travelRows[node] = row;
     // The tie-break gives nodes at one position different lists, each starting with the node itself.
-    neighbors[node] = movableNodes
-      .toSorted(
-        (left, right) =>
-          (row[left] as number) - (row[right] as number) ||
-          Math.abs(left - node) - Math.abs(right - node),
-      )
-      .slice(0, MAX_NEIGHBOR_COUNT);
+    const sortedNodes = movableNodes.toSorted(
+      (left, right) =>
+        (row[left] as number) - (row[right] as number) ||
+        Math.abs(left - node) - Math.abs(right - node),
+    );
+    neighbors[node] = sortedNodes.slice(0, MAX_NEIGHBOR_COUNT);
+    if (insertionNeighbors)
+      insertionNeighbors[node] = sortedNodes
+        .filter(neighbor =>
+          isWindowNear(
+            nodes[node] as RoutingNode,
+            nodes[neighbor] as RoutingNode,
+          ),
+        )
+        .slice(0, MAX_INSERTION_NEIGHBOR_COUNT);
     yield;
   }
   return {
@@ -56,6 +84,7 @@ export function* buildNetwork({
     movableNodes,
     travelRows,
     neighbors,
+    insertionNeighbors,
     getTravelTime,
   };
 }

@@ -46,55 +46,73 @@ const stopArbitrary = fc
     serviceDuration: fc.nat(5),
   })
   .map(stop => ({ ...stop, dueTime: stop.readyTime + stop.windowDuration }));
-const problemArbitrary = fc
-  .tuple(
-    fc.array(stopArbitrary, { maxLength: 30, size: 'max' }),
-    fc.array(
-      fc.record({
-        capacity: fc.integer({ min: 6, max: 15 }),
-        readyTime: fc.nat(50),
-      }),
-      { minLength: 1, maxLength: 4 },
-    ),
-  )
-  .map(([stops, vehicles]) => buildProblem(stops, vehicles));
+const createProblemArbitrary = (minLength, maxLength) =>
+  fc
+    .tuple(
+      fc.array(stopArbitrary, { minLength, maxLength, size: 'max' }),
+      fc.array(
+        fc.record({
+          capacity: fc.integer({ min: 6, max: 15 }),
+          readyTime: fc.nat(50),
+        }),
+        { minLength: 1, maxLength: 4 },
+      ),
+    )
+    .map(([stops, vehicles]) => buildProblem(stops, vehicles));
 
-function assertProperty(predicate) {
-  return fc.assert(fc.asyncProperty(problemArbitrary, fc.nat(), predicate));
+function assertProperty(
+  predicate,
+  { minStopCount = 0, maxStopCount = 30, numRuns = 100 } = {},
+) {
+  return fc.assert(
+    fc.asyncProperty(
+      createProblemArbitrary(minStopCount, maxStopCount),
+      fc.nat(),
+      predicate,
+    ),
+    { numRuns },
+  );
 }
 
-test('planRoutes visits each stop once, within capacity, at the earliest possible times', () =>
-  assertProperty(async (problem, seed) => {
-    const { nodes, vehicles, getTravelTime } = problem;
-    const routes = await solveProblem(problem, seed);
-    expect(
-      routes
-        .flat(2)
-        .map(visit => visit.node)
-        .sort((left, right) => left - right),
-    ).toEqual(range(1, nodes.length));
-    for (const [index, trips] of routes.entries()) {
-      let time = vehicles[index].readyTime;
-      for (const trip of trips) {
-        expect(trip).not.toHaveLength(0);
-        expect(
-          sumBy(trip, ({ node }) => nodes[node].demand),
-        ).toBeLessThanOrEqual(vehicles[index].capacity);
-        let previous = 0;
-        for (const { node, startTime } of trip) {
-          expect(startTime).toBeCloseTo(
-            Math.max(
-              time + getTravelTime(previous, node),
-              nodes[node].readyTime,
-            ),
-          );
-          time = startTime + nodes[node].serviceDuration;
-          previous = node;
+test.each([
+  { maxStopCount: 30 },
+  // Large enough for the insertion next to neighbors.
+  { minStopCount: 201, maxStopCount: 250, numRuns: 5 },
+])(
+  'planRoutes visits each of up to $maxStopCount stops once, within capacity, at the earliest possible times',
+  options =>
+    assertProperty(async (problem, seed) => {
+      const { nodes, vehicles, getTravelTime } = problem;
+      const routes = await solveProblem(problem, seed);
+      expect(
+        routes
+          .flat(2)
+          .map(visit => visit.node)
+          .sort((left, right) => left - right),
+      ).toEqual(range(1, nodes.length));
+      for (const [index, trips] of routes.entries()) {
+        let time = vehicles[index].readyTime;
+        for (const trip of trips) {
+          expect(trip).not.toHaveLength(0);
+          expect(
+            sumBy(trip, ({ node }) => nodes[node].demand),
+          ).toBeLessThanOrEqual(vehicles[index].capacity);
+          let previous = 0;
+          for (const { node, startTime } of trip) {
+            expect(startTime).toBeCloseTo(
+              Math.max(
+                time + getTravelTime(previous, node),
+                nodes[node].readyTime,
+              ),
+            );
+            time = startTime + nodes[node].serviceDuration;
+            previous = node;
+          }
+          time += getTravelTime(previous, 0) + DEPOT.serviceDuration;
         }
-        time += getTravelTime(previous, 0) + DEPOT.serviceDuration;
       }
-    }
-  }));
+    }, options),
+);
 
 test('planRoutes returns equal routes for equal arguments and modifies none', () =>
   assertProperty(async (problem, seed) => {

@@ -45,6 +45,7 @@ function removeString(
     // A trip without stops loses its depot visit.
     else if (node !== 0 || keptNodes.at(-1) !== 0) keptNodes.push(node);
   }
+  for (const node of removedNodes) solution.positions.routes[node] = undefined;
   solution.backUpRoute(route);
   route.nodes = keptNodes;
   route.updateSchedule();

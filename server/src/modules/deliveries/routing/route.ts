@@ -4,6 +4,12 @@ import type { PlannedRoute, Vehicle, Visit } from './types';
 /** The cost of one time unit of lateness, in time units of travel. */
 export const LATENESS_WEIGHT = 10_000;
 
+/** Each stop's route and its position there. A stop that is in no route has an undefined route. */
+export interface NodePositions {
+  routes: (Route | undefined)[];
+  indexes: Int32Array;
+}
+
 /** One vehicle's node sequence, and per position the values that evaluate an insertion in O(1). */
 export class Route {
   /** Starts and ends with the depot (0), which also separates trips. An empty route is `[0]`. */
@@ -24,6 +30,7 @@ export class Route {
   constructor(
     private readonly network: Network,
     readonly vehicle: Vehicle,
+    private readonly positions: NodePositions,
   ) {
     this.nodes = [0, ...vehicle.fixedTrips.flatMap(trip => [...trip, 0])];
     this.updateSchedule();
@@ -123,10 +130,13 @@ export class Route {
       tripLoads,
     } = this;
     const { dueTimes, serviceDurations } = this.network;
+    const { routes, indexes } = this.positions;
     let latestDeparture = Infinity;
     let lateCount = 0;
     for (let index = nodes.length - 1; index > 0; index--) {
       const node = nodes[index] as number;
+      routes[node] = this;
+      indexes[node] = index;
       const dueTime = dueTimes[node] as number;
       const startTime = startTimes[index] as number;
       const latestArrival = Math.min(

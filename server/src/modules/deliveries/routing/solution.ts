@@ -1,10 +1,11 @@
 import type { Network } from './network';
-import { Route } from './route';
+import { type NodePositions, Route } from './route';
 import type { Vehicle } from './types';
 
 /** The routes under search. A change copies only the routes that it touches, for `rollBackChanges`. */
 export class Solution {
   readonly routes: Route[];
+  readonly positions: NodePositions;
   private readonly routesByNode: (Route | undefined)[];
   private backups: { route: Route; nodes: number[] }[] = [];
 
@@ -12,7 +13,13 @@ export class Solution {
     readonly network: Network,
     vehicles: Vehicle[],
   ) {
-    this.routes = vehicles.map(vehicle => new Route(network, vehicle));
+    this.positions = {
+      routes: Array.from(network.demands, () => undefined),
+      indexes: new Int32Array(network.demands.length),
+    };
+    this.routes = vehicles.map(
+      vehicle => new Route(network, vehicle, this.positions),
+    );
     this.routesByNode = Array.from(network.demands, () => undefined);
   }
 
