@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { insertRows } from '../src/database/batchWrites';
 import {
   getOrderCode,
   listOrderIdsWithCode,
@@ -15,10 +17,13 @@ import {
   getTodayOrder,
   getWallet,
   LOS_ANGELES,
+  NEW_YORK,
   runJobsAt,
   setLocalTime,
   setUpTestServer,
   startTestDelivery,
+  TODAY,
+  TOMORROW,
   uploadProofPhoto,
 } from './support';
 
@@ -169,4 +174,34 @@ test('search matches a code, name or email in any case, and treats wildcards lit
   expect(listOrderIdsWithCode(getOrderCode('7'), 1_000_000)).toEqual([
     7, 923_528,
   ]);
+});
+
+test("search pages through a customer's meals, newest first", async () => {
+  const { admin, customer, metro } = await createScenario();
+  await runJobsAt(server, '09:30', TOMORROW);
+  const path = `/admin/metros/${metro.id}/orders?limit=1&search=${encodeURIComponent(customer.email)}`;
+  const { items, nextCursor } = await expectSuccess(admin.get(path));
+  expect(items).toMatchObject([{ date: TOMORROW }]);
+  expect(
+    await expectSuccess(admin.get(`${path}&cursor=${nextCursor}`)),
+  ).toMatchObject({ items: [{ date: TODAY }], nextCursor: null });
+});
+
+test('a search that matches over 1,000 users finds the order of the last one', async () => {
+  await insertRows(
+    server.database,
+    'users',
+    range(1000).map(index => ({
+      role: 'customer',
+      email: `namesake${index}@example.com`,
+      name: 'Test customer',
+      referralCode: `N${index}`,
+      timezone: NEW_YORK.timezone,
+      createdAt: server.clock.now(),
+    })),
+  );
+  const { admin, order, metro } = await createScenario();
+  expect(
+    await listItems(admin, `/admin/metros/${metro.id}/orders?search=test+cust`),
+  ).toMatchObject([{ id: order.id }]);
 });

@@ -16,4 +16,10 @@ export const metroJobsMigration = defineMigration([
     is_active BOOLEAN NOT NULL,
     FOREIGN KEY (metro_id) REFERENCES metros (id)`,
   ),
+  `ALTER TABLE deliveries ADD window_end_at DATETIME(3)
+    COMMENT 'A copy of the end of the window, which saves reports a lookup. If NULL, they read the address.'`,
+  // INVISIBLE keeps the generated column out of SELECT *, whose rows can then be inserted again.
+  `ALTER TABLE address_revisions ADD content_zip VARCHAR(5) AS (JSON_VALUE(content, '$.zip')) VIRTUAL INVISIBLE`,
+  'CREATE INDEX content_zip ON address_revisions (content_zip)',
+  'CREATE INDEX metro_revision ON addresses (metro_id, deleted_at, revision_id, user_id)',
 ]);

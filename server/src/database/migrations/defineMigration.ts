@@ -1,4 +1,8 @@
 import { type Migration, sql } from 'kysely';
+import { getErrorCode } from '../../operatorErrors';
+
+// MySQL has no IF NOT EXISTS for a column or an index that an interrupted run has added.
+const ALREADY_APPLIED_CODES = ['ER_DUP_FIELDNAME', 'ER_DUP_KEYNAME'];
 
 export function defineTable(name: string, definition: string): string {
   // MySQL commits DDL immediately. IF NOT EXISTS lets an interrupted migration run again.
@@ -9,7 +13,11 @@ export function defineMigration(statements: string[]): Migration {
   return {
     async up(database): Promise<void> {
       for (const statement of statements) {
-        await sql.raw(statement).execute(database);
+        try {
+          await sql.raw(statement).execute(database);
+        } catch (error) {
+          if (!ALREADY_APPLIED_CODES.includes(getErrorCode(error))) throw error;
+        }
       }
     },
   };

@@ -31,13 +31,9 @@ export async function updateAddressService(
 ): Promise<AffectedAddress[]> {
   if (zips.length === 0) return [];
   const addresses = await transaction
-    .selectFrom('addresses')
+    .selectFrom('addressRevisions')
     .modifyFront(sql`STRAIGHT_JOIN`)
-    .innerJoin(
-      'addressRevisions',
-      'addressRevisions.id',
-      'addresses.revisionId',
-    )
+    .innerJoin('addresses', 'addresses.revisionId', 'addressRevisions.id')
     .leftJoin('schedules', 'schedules.userId', 'addresses.userId')
     .select([
       'addresses.id',
@@ -56,7 +52,7 @@ export async function updateAddressService(
         : builder('addresses.metroId', '=', metroId),
     )
     .where('deletedAt', 'is', null)
-    .where(sql`JSON_UNQUOTE(JSON_EXTRACT(content, '$.zip'))`, 'in', zips)
+    .where('contentZip', 'in', zips)
     .execute();
   await updateRows(
     transaction,

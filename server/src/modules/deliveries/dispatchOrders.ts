@@ -28,6 +28,7 @@ import {
 } from './dispatchRepository';
 import { planDispatch, type RunPlan } from './planDispatch';
 import { runInTimeSlices } from './routing/runInTimeSlices';
+import { getDeliveryWindow } from './travelModel';
 
 // A leased attempt older than this counts as a retry, which dispatch does not wait for.
 const FIRST_CHARGE_TIMEOUT_MINUTES = 2;
@@ -127,6 +128,7 @@ export async function storeAssignments(
         orderId: order.id,
         date: order.date,
         courierId: courier.userId,
+        windowEndAt: getDeliveryWindow(order).end,
       })),
   );
   await insertDeliveries(transaction, additions);

@@ -4,19 +4,20 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { toIdList } from '../../../database/idList';
 import { readOffsetPage } from '../../../database/pagination';
-import { toContainsPattern } from '../../../database/search';
 import type { DB } from '../../../database/tables';
-import { shiftDate } from '../../../utils/time';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import {
   type OrderView,
   selectOrderViews,
 } from '../../orders/orderViewRepository';
-import { listOrderIdsWithCode } from '../../orders/toOrder';
-import { buildLateCondition, IS_UNASSIGNED } from './orderConditions';
-
-const SEARCH_DAY_COUNT = 14;
+import {
+  buildLateCondition,
+  buildWindowJoinCondition,
+  IS_UNASSIGNED,
+  IS_UNFINISHED,
+} from './orderConditions';
+import { searchOrderIds } from './orderSearchRepository';
 
 export type OrderCounts = Record<
   'orderCount' | 'unassignedCount' | 'lateCount',
@@ -30,12 +31,10 @@ export function selectOrderCounts(
   now: Date,
 ): SelectQueryBuilder<DB, 'orders', OrderCounts> {
   return selectMetroOrders(database, metroId, [date])
-    .leftJoin(
-      'addressRevisions',
-      'addressRevisions.id',
-      'orders.addressRevisionId',
-    )
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .leftJoin('addressRevisions', join =>
+      join.on(buildWindowJoinCondition(IS_UNFINISHED)),
+    )
     .select([
       sql<number>`COUNT(*)`.as('orderCount'),
       sql<number>`COALESCE(SUM(${IS_UNASSIGNED}), 0)`.as('unassignedCount'),
@@ -70,41 +69,6 @@ export function sumDelayedCounts(
   };
 }
 
-/** A code matches in any metro and on any date. A customer matches with their recent meals in the metro. */
-async function searchOrderIds(
-  database: Database,
-  { metroId, date }: MetroDate,
-  search: string,
-  pageQuery: PageQuery,
-): Promise<Page<{ id: string }>> {
-  const lastOrder = await database
-    .selectFrom('orders')
-    .select('id')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const codeIds = listOrderIdsWithCode(
-    search.replace(/^(order)?[\s#]*/i, '').toUpperCase(),
-    Number(lastOrder?.id ?? 0),
-  );
-  const pattern = toContainsPattern(search);
-  const matches = sql<{ id: string; date: string }>`(
-    SELECT id, date FROM orders WHERE id IN (${[0, ...codeIds]})
-    UNION
-    SELECT orders.id, orders.date FROM users STRAIGHT_JOIN orders ON orders.user_id = users.id
-    WHERE (users.name LIKE ${pattern} OR users.email LIKE ${pattern.toLowerCase()})
-      AND orders.metro_id = ${metroId} AND orders.state <> 'skipped'
-      AND orders.date > ${shiftDate(date, -SEARCH_DAY_COUNT)} AND orders.date <= ${date})`;
-  return readOffsetPage(
-    database
-      .selectFrom(matches.as('matches'))
-      .select('id')
-      .orderBy('date', 'desc')
-      .orderBy('id'),
-    pageQuery,
-  );
-}
-
 function filterOrderIds(
   database: Database,
   { metroId, date }: MetroDate,
@@ -118,10 +82,8 @@ function filterOrderIds(
       .$if(filter === 'unassigned', query => query.where(IS_UNASSIGNED))
       .$if(filter === 'late', query =>
         query
-          .innerJoin(
-            'addressRevisions',
-            'addressRevisions.id',
-            'orders.addressRevisionId',
+          .leftJoin('addressRevisions', join =>
+            join.on(buildWindowJoinCondition(IS_UNFINISHED)),
           )
           .where(buildLateCondition(now)),
       )

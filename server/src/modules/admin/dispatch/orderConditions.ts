@@ -4,15 +4,27 @@ import { FULFILLMENT_STATES } from '../../orders/orderStates';
 
 // These expressions read `orders`, `deliveries` and `address_revisions`.
 
-/** `cutoff_at` is a fixed local time in the address's zone, so an offset from it needs no time zone tables. */
-export const WINDOW_END = sql<Date>`(orders.cutoff_at + INTERVAL
+/**
+ * Without `window_end_at`, the end comes from the address. `cutoff_at` is a fixed local time in the
+ * address's zone, so an offset from it needs no time zone tables.
+ */
+export const WINDOW_END = sql<Date>`COALESCE(deliveries.window_end_at, orders.cutoff_at + INTERVAL
   (TIME_TO_SEC(JSON_VALUE(address_revisions.content, '$.windowEnd')) - TIME_TO_SEC(${CUTOFF_LOCAL_TIME})) SECOND)`;
 
-const IS_UNFINISHED = sql<boolean>`(orders.payment_status = 'paid' AND orders.state IN (${FULFILLMENT_STATES}))`;
+/** Joins `address_revisions` only where `isNeeded` is true and `WINDOW_END` reads it. A NULL key skips the lookup. */
+export function buildWindowJoinCondition(
+  isNeeded: RawBuilder<boolean>,
+): RawBuilder<boolean> {
+  return sql<boolean>`address_revisions.id = IF(deliveries.window_end_at IS NULL AND ${isNeeded}, orders.address_revision_id, NULL)`;
+}
 
-export const IS_UNASSIGNED = sql<boolean>`(${IS_UNFINISHED} AND deliveries.order_id IS NULL)`;
+export const IS_UNFINISHED = sql<boolean>`(orders.state IN (${FULFILLMENT_STATES}) AND orders.payment_status = 'paid')`;
+
+export const IS_UNASSIGNED = sql<boolean>`(deliveries.order_id IS NULL AND ${IS_UNFINISHED})`;
 
 /** Matches the paid, unfinished orders for which `isOrderLate` is true. */
 export function buildLateCondition(now: Date): RawBuilder<boolean> {
-  return sql<boolean>`(${IS_UNFINISHED} AND ${WINDOW_END} < IF(deliveries.planned_at > ${now}, deliveries.planned_at, CAST(${now} AS DATETIME(3))))`;
+  // A TIMESTAMP literal is parsed once, and a string once per row.
+  const time = sql`TIMESTAMP ${now}`;
+  return sql<boolean>`(${IS_UNFINISHED} AND ${WINDOW_END} < IF(deliveries.planned_at > ${time}, deliveries.planned_at, ${time}))`;
 }

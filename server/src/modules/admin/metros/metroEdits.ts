@@ -1,6 +1,5 @@
 import {
   type AdminAction,
-  CUTOFF_LOCAL_TIME,
   LIMITS,
   type MetroDetail,
   type MetroRequest,
@@ -21,7 +20,6 @@ import {
 } from '../../../errors';
 import { formatLocalTime } from '../../../utils/format';
 import { normalizeLine } from '../../../utils/text';
-import { toMinuteOfDay } from '../../../utils/time';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { createMetro } from '../../metros/createMetro';
 import {
@@ -40,8 +38,14 @@ import {
   suspendService,
 } from '../../planning/serviceChanges';
 import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
-import { getAddressTotals } from './metroReadRepository';
-import { classifyZips, filterZips, getMetroDetail } from './metroReads';
+import {
+  classifyZips,
+  filterZips,
+  getMetroAddressTotals,
+  getMetroDetail,
+  getMetroSettings,
+} from './metroReads';
+import { validateHours } from './validateHours';
 
 interface MetroTarget {
   adminId: string;
@@ -50,6 +54,12 @@ interface MetroTarget {
 
 /** Null when the edit changed nothing. */
 type LogEntry = { action: AdminAction; summary: string; note?: string } | null;
+
+type MetroEdit = (
+  transaction: Transaction,
+  metro: MetroRecord,
+  now: Date,
+) => Promise<LogEntry>;
 
 function rethrowMetroWriteError(error: unknown): never {
   if (isDuplicateKeyError(error, 'name'))
@@ -71,15 +81,11 @@ async function openZips(
   await notifyWaitlist(transaction, zips, now);
 }
 
-function runMetroEdit(
+function commitMetroEdit(
   { database, clock }: AppContext,
   { adminId, metroId }: MetroTarget,
-  applyEdit: (
-    transaction: Transaction,
-    metro: MetroRecord,
-    now: Date,
-  ) => Promise<LogEntry>,
-): Promise<MetroDetail> {
+  applyEdit: MetroEdit,
+): Promise<void> {
   return runTransaction(database, async transaction => {
     await lockMetro(transaction, metroId);
     const now = clock.now();
@@ -89,8 +95,16 @@ function runMetroEdit(
       now,
     );
     if (entry) await recordAdminAction(transaction, { ...entry, adminId }, now);
-    return getMetroDetail(transaction, metroId);
   });
+}
+
+async function runMetroEdit(
+  context: AppContext,
+  target: MetroTarget,
+  applyEdit: MetroEdit,
+): Promise<MetroDetail> {
+  await commitMetroEdit(context, target, applyEdit);
+  return getMetroDetail(context.database, target.metroId);
 }
 
 export function openMetro(
@@ -121,55 +135,6 @@ export function openMetro(
   });
 }
 
-/** Customers chose their windows, so hours that exclude a saved window are refused. */
-async function validateHours(
-  transaction: Transaction,
-  metro: MetroRecord,
-  { deliveryStart, deliveryEnd }: MetroRequest,
-): Promise<void> {
-  if (deliveryStart <= CUTOFF_LOCAL_TIME)
-    throw createFieldError(
-      'deliveryStart',
-      'out_of_range',
-      `must follow ${CUTOFF_LOCAL_TIME}, received ${deliveryStart}`,
-    );
-  if (
-    toMinuteOfDay(deliveryEnd) - toMinuteOfDay(deliveryStart) <
-    LIMITS.windowMinutes.min
-  )
-    throw createFieldError(
-      'deliveryEnd',
-      'window_too_short',
-      `must be at least ${LIMITS.windowMinutes.min} minutes after ${deliveryStart}, received ${deliveryEnd}`,
-    );
-  if (deliveryStart <= metro.deliveryStart && deliveryEnd >= metro.deliveryEnd)
-    return;
-  const { earliestWindowStart, latestWindowEnd } = await getAddressTotals(
-    transaction,
-    metro.id,
-  );
-  if (
-    earliestWindowStart &&
-    deliveryStart > earliestWindowStart &&
-    deliveryStart > metro.deliveryStart
-  )
-    throw createFieldError(
-      'deliveryStart',
-      'taken',
-      `must not follow the saved windowStart ${earliestWindowStart}, received ${deliveryStart}`,
-    );
-  if (
-    latestWindowEnd &&
-    deliveryEnd < latestWindowEnd &&
-    deliveryEnd < metro.deliveryEnd
-  )
-    throw createFieldError(
-      'deliveryEnd',
-      'taken',
-      `must not precede the saved windowEnd ${latestWindowEnd}, received ${deliveryEnd}`,
-    );
-}
-
 export function editMetro(
   context: AppContext,
   target: MetroTarget,
@@ -196,26 +161,34 @@ export function editMetro(
   });
 }
 
-export function setMetroActive(
+export async function setMetroActive(
   context: AppContext,
   target: MetroTarget,
   isActive: boolean,
 ): Promise<MetroDetail> {
-  return runMetroEdit(context, target, async (transaction, metro, now) => {
-    if (metro.isActive === isActive) return null;
-    await changeMetroStatus(transaction, metro.id, isActive);
-    if (!isActive)
+  // The edit changes no address total, so their slow query runs concurrently.
+  const [addressTotals] = await Promise.all([
+    getMetroAddressTotals(context.database, target.metroId),
+    commitMetroEdit(context, target, async (transaction, metro, now) => {
+      if (metro.isActive === isActive) return null;
+      await changeMetroStatus(transaction, metro.id, isActive);
+      if (!isActive)
+        return {
+          action: 'metro_deactivated',
+          summary: `Deactivated ${metro.name}`,
+        };
+      const zips = await listServiceZips(transaction, metro.id);
+      await notifyWaitlist(transaction, zips, now);
       return {
-        action: 'metro_deactivated',
-        summary: `Deactivated ${metro.name}`,
+        action: 'metro_reactivated',
+        summary: `Reactivated ${metro.name}`,
       };
-    const zips = await listServiceZips(transaction, metro.id);
-    await notifyWaitlist(transaction, zips, now);
-    return {
-      action: 'metro_reactivated',
-      summary: `Reactivated ${metro.name}`,
-    };
-  });
+    }),
+  ]);
+  return {
+    ...(await getMetroSettings(context.database, target.metroId)),
+    ...addressTotals,
+  };
 }
 
 export function addZips(

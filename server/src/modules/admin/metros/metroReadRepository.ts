@@ -1,6 +1,12 @@
 import type { Metro, MetroDetail } from '@noonplate/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import type { DB } from '../../../database/tables';
+
+export type AddressTotals = Pick<
+  MetroDetail,
+  'customerCount' | 'earliestWindowStart' | 'latestWindowEnd'
+>;
 
 export async function listMetros(database: Database): Promise<Metro[]> {
   const rows = await database
@@ -23,11 +29,13 @@ export function getAddressTotals(
   database: Database,
   metroId: string,
   zips: string[] = [],
-): Promise<
-  Pick<MetroDetail, 'customerCount' | 'earliestWindowStart' | 'latestWindowEnd'>
-> {
+): Promise<AddressTotals> {
+  // The optimizer prefers `metro_id`, which does not cover the query.
+  const table = sql<DB['addresses']>`addresses`.as<'addresses'>(
+    sql`addresses FORCE INDEX (metro_revision)`,
+  );
   return database
-    .selectFrom('addresses')
+    .selectFrom(table)
     .modifyFront(sql`STRAIGHT_JOIN`)
     .innerJoin(
       'addressRevisions',

@@ -18,21 +18,38 @@ import {
 } from '../../metros/metroRepository';
 import { findZipLocation, toNamedZip } from '../../metros/zipTable';
 import { countWaitingPeople } from '../../waitlist/waitlistRepository';
-import { getAddressTotals } from './metroReadRepository';
+import { type AddressTotals, getAddressTotals } from './metroReadRepository';
 import { parseZipList } from './parseZipList';
+
+export async function getMetroSettings(
+  database: Database,
+  metroId: string,
+): Promise<Omit<MetroDetail, keyof AddressTotals>> {
+  const metro = await getMetro(database, metroId);
+  const zips = await listServiceZips(database, metroId);
+  return {
+    ...metro,
+    zips: zips.map(toNamedZip),
+    zipCount: zips.length,
+    waitingCount: await countWaitingPeople(database, zips),
+  };
+}
+
+export async function getMetroAddressTotals(
+  database: Database,
+  metroId: string,
+): Promise<AddressTotals> {
+  const zips = await listServiceZips(database, metroId);
+  return getAddressTotals(database, metroId, zips);
+}
 
 export async function getMetroDetail(
   database: Database,
   metroId: string,
 ): Promise<MetroDetail> {
-  const metro = await getMetro(database, metroId);
-  const zips = await listServiceZips(database, metroId);
   return {
-    ...metro,
-    ...(await getAddressTotals(database, metroId, zips)),
-    zips: zips.map(toNamedZip),
-    zipCount: zips.length,
-    waitingCount: await countWaitingPeople(database, zips),
+    ...(await getMetroSettings(database, metroId)),
+    ...(await getMetroAddressTotals(database, metroId)),
   };
 }
 

@@ -8,7 +8,14 @@ import {
   type OrderCounts,
   selectOrderCounts,
 } from '../dispatch/adminOrderRepository';
-import { WINDOW_END } from '../dispatch/orderConditions';
+import {
+  buildWindowJoinCondition,
+  WINDOW_END,
+} from '../dispatch/orderConditions';
+
+const IS_DELIVERED = sql<boolean>`orders.state = 'delivered'`;
+// A NULL key skips the lookup for an undelivered order.
+const DELIVERED_ORDER_ID = sql<string>`IF(${IS_DELIVERED}, orders.id, NULL)`;
 
 const ZERO_TOTALS = {
   orderCount: 0,
@@ -27,16 +34,15 @@ export async function computeDailyTotals(
 ): Promise<DailyTotal[]> {
   if (dates.length === 0) return [];
   const totals = await selectMetroOrders(database, metroId, dates)
-    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
-    // A NULL key skips the lookup for an undelivered order.
-    .leftJoin('addressRevisions', join =>
-      join.on(
-        'addressRevisions.id',
-        '=',
-        sql<string>`IF(delivered_at IS NULL, NULL, address_revision_id)`,
-      ),
+    .leftJoin('deliveries', join =>
+      join.on('deliveries.orderId', '=', DELIVERED_ORDER_ID),
     )
-    .leftJoin('ratings', 'ratings.orderId', 'orders.id')
+    .leftJoin('addressRevisions', join =>
+      join.on(buildWindowJoinCondition(IS_DELIVERED)),
+    )
+    .leftJoin('ratings', join =>
+      join.on('ratings.orderId', '=', DELIVERED_ORDER_ID),
+    )
     .select([
       'orders.date',
       sql<number>`COUNT(*)`.as('orderCount'),
