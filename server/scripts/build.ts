@@ -3,11 +3,13 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
-// These ship as hundreds of modules, of which the server uses few. Other registry packages stay external.
+// These ship as dozens or hundreds of modules, and each loaded module costs memory. Other registry packages stay external.
 const BUNDLED_PACKAGES = [
   '@noonplate/contracts',
   'date-fns',
   'es-toolkit',
+  'kysely',
+  'libphonenumber-js',
   'typebox',
 ];
 
