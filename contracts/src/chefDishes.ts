@@ -89,7 +89,10 @@ export type EditImpact = Static<typeof EditImpact>;
 
 export const KitchenChanges = Type.Object({
   ...EditImpact.properties,
-  /** Those of the first LIMITS.immediateRevalidationCount customers. A job changes the rest within seconds. */
+  /**
+   * Those of the first LIMITS.immediateRevalidationCount customers, or of up to LIMITS.immediateRecallCount
+   * in a recall. A job changes the rest within seconds.
+   */
   changedOrders: Type.Array(
     Type.Object({
       id: Id,

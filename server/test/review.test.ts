@@ -45,6 +45,8 @@ test('the review lists problems first, with counts, filters, search and paging',
     counts: { all: 3, no_meal: 1, allergies: 1 },
   });
   expect(await listNames(`cursor=${page.nextCursor}`)).toEqual(['Ana']);
+  expect(await listNames('limit=1')).toEqual(['Zed']);
+  expect(await listNames('cursor=1')).toEqual(['José', 'Ana']);
   expect(await listNames('filter=allergies')).toEqual(['José']);
   expect(await listNames('search=+JOSE')).toEqual(['José']);
   expect(await listNames('search=rice')).toEqual(['José', 'Ana']);

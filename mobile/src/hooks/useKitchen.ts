@@ -1,4 +1,9 @@
-import type { KitchenDay, ShortagePreview } from '@noonplate/contracts';
+import type {
+  KitchenDay,
+  LabelPart,
+  LabelUrlRequest,
+  ShortagePreview,
+} from '@noonplate/contracts';
 import {
   useMutation,
   type UseMutationResult,
@@ -11,6 +16,7 @@ import { Linking } from 'react-native';
 import {
   createLabelUrl,
   getKitchenDay,
+  listLabelParts,
   previewShortage,
   reportShortage,
   startDish,
@@ -72,14 +78,26 @@ export function useReportShortage(
   });
 }
 
+export function useLabelParts(
+  date: string,
+  dishId: string | undefined,
+): UseQueryResult<LabelPart[]> {
+  return useQuery({
+    queryKey: [...KITCHEN_QUERY_KEY, 'labelParts', { date, dishId }],
+    queryFn: ({ signal }) => listLabelParts(date, dishId, signal),
+    staleTime: 0,
+    refetchInterval: KITCHEN_POLL_INTERVAL_MS,
+  });
+}
+
 /** Opens the PDF in the system's viewer, which prints it. */
 export function useOpenLabels(
   date: string,
-  dishId: string | undefined,
+  request: LabelUrlRequest,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      await Linking.openURL(await createLabelUrl(date, dishId));
+      await Linking.openURL(await createLabelUrl(date, request));
     },
     onError: error => showErrorToast(error),
   });

@@ -1,6 +1,9 @@
 import type {
   KitchenDay,
+  LabelPart,
+  LabelPartPage,
   LabelUrl,
+  LabelUrlRequest,
   ShortagePreview,
 } from '@noonplate/contracts';
 import { apiClient } from './apiClient';
@@ -49,13 +52,24 @@ export async function reportShortage(
   });
 }
 
-export async function createLabelUrl(
+export async function listLabelParts(
   date: string,
   dishId: string | undefined,
+  signal: AbortSignal,
+): Promise<LabelPart[]> {
+  return (
+    await apiClient.get<LabelPartPage>(`/chef/kitchen/${date}/label-parts`, {
+      params: { dishId },
+      signal,
+    })
+  ).data.items;
+}
+
+export async function createLabelUrl(
+  date: string,
+  request: LabelUrlRequest,
 ): Promise<string> {
   return (
-    await apiClient.post<LabelUrl>(`/chef/kitchen/${date}/label-urls`, {
-      dishId,
-    })
+    await apiClient.post<LabelUrl>(`/chef/kitchen/${date}/label-urls`, request)
   ).data.url;
 }

@@ -103,6 +103,7 @@ export function ProductionSheet({
               date={date}
               dishId={dishId}
               labelCount={portionCount}
+              orderCount={dish.orderCount}
             />
           )}
           {unsentPortionCount > 0 && (

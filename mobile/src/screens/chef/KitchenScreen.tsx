@@ -48,6 +48,7 @@ export function KitchenScreen({
           <PrintLabelsButton
             date={shownDay.date}
             labelCount={shownDay.portionCount}
+            orderCount={shownDay.orderCount}
           />
         )
       }

@@ -1,16 +1,46 @@
-import { sql } from 'kysely';
+import { daysInWeek } from 'date-fns/constants';
+import { memoize, range } from 'es-toolkit';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { toIdList } from '../../database/idList';
 import { getWeekday } from '../../utils/time';
 import type { FoodRestrictions } from '../catalog/findDishConflicts';
-import { selectMetroOrders } from '../metros/metroOrderRepository';
 import type { OrderRecord } from '../orders/orderRepository';
+import { selectDishOrders } from './dishOrderRepository';
 
-export type DishOrder = Pick<
+const ORDER_COLUMNS = [
+  'orders.userId',
+  'date',
+  'state',
+  'cutoffAt',
+  'paymentStatus',
+] as const;
+
+type DishOrder = Pick<
   OrderRecord,
   'userId' | 'date' | 'state' | 'cutoffAt' | 'paymentStatus'
-> &
-  FoodRestrictions;
+>;
+
+/** Rows of one result share the `restrictions` object when its values are equal, so checks can be memoized. */
+type WithRestrictions<Row> = Row & { restrictions: FoodRestrictions };
+
+// JSON_OBJECT would build a document for each row.
+const restrictionsJson =
+  sql<string>`CONCAT('{"diets":', diets, ',"allergens":', allergens,
+  ',"otherAllergies":', other_allergies, ',"dislikes":', dislikes, '}')`.as(
+    'restrictions',
+  );
+
+function parseRestrictions<Row extends { restrictions: string }>(
+  rows: Row[],
+): WithRestrictions<Omit<Row, 'restrictions'>>[] {
+  const parseJson = memoize(
+    (json: string) => JSON.parse(json) as FoodRestrictions,
+  );
+  return rows.map(row => ({
+    ...row,
+    restrictions: parseJson(row.restrictions),
+  }));
+}
 
 /** Lists the dates in a range whose menu has or had the dish. No other date has an order of it. */
 export async function listDishDates(
@@ -29,64 +59,70 @@ export async function listDishDates(
   return rows.map(row => row.date);
 }
 
-/** Reads, in one pass over `dates`, the orders of `dishIds` and the customers for whom no dish was available. */
-export async function readEditScope(
+export function listDishOrders(
   database: Database,
   metroId: string,
   dishIds: string[],
-  dates: string[],
-): Promise<{ orders: DishOrder[]; userIdsWithoutMeal: string[] }> {
-  if (dates.length === 0) return { orders: [], userIdsWithoutMeal: [] };
-  const hasDish = sql<boolean | null>`dish_id IN ${toIdList(dishIds)}`;
-  const isWithoutMeal = sql<
-    boolean | null
-  >`skip_reason IN ('no_safe_meal', 'sold_out')`;
-  const rows = await selectMetroOrders(database, metroId, dates)
-    .innerJoin('preferences', 'preferences.userId', 'orders.userId')
-    .select([
-      'orders.userId',
-      'date',
-      'state',
-      'cutoffAt',
-      'paymentStatus',
-      'diets',
-      'allergens',
-      'otherAllergies',
-      'dislikes',
-      hasDish.as('hasDish'),
-      isWithoutMeal.as('isWithoutMeal'),
-    ])
-    .where(sql<boolean>`(${hasDish} OR ${isWithoutMeal})`)
+  date: string,
+): Promise<DishOrder[]> {
+  return selectDishOrders(database, metroId, dishIds, [date])
+    .select(ORDER_COLUMNS)
     .execute();
-  return {
-    orders: rows.filter(row => row.hasDish),
-    userIdsWithoutMeal: rows
-      .filter(row => row.isWithoutMeal)
-      .map(row => row.userId),
-  };
 }
 
-export type ScheduledCustomer = FoodRestrictions & { mealsPerDay: number };
+export async function listOrdersWithRestrictions(
+  database: Database,
+  metroId: string,
+  dishId: string,
+  dates: string[],
+): Promise<WithRestrictions<DishOrder>[]> {
+  const rows = await selectDishOrders(database, metroId, [dishId], dates)
+    .innerJoin('preferences', 'preferences.userId', 'orders.userId')
+    .select([...ORDER_COLUMNS, restrictionsJson])
+    .execute();
+  return parseRestrictions(rows);
+}
+
+/** Lists the customers for whom no dish was available on one of `dates`. */
+export async function listUserIdsWithoutMeal(
+  database: Database,
+  metroId: string,
+  dates: string[],
+): Promise<string[]> {
+  const rows = await selectDishOrders(database, metroId, null, dates)
+    .select('userId')
+    .where('skipReason', 'in', ['no_safe_meal', 'sold_out'])
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+/** Tests each element of `schedules.days`, which takes half the time of JSON_CONTAINS. */
+function buildScheduledCondition(date: string): RawBuilder<boolean> {
+  const conditions = range(daysInWeek).map(
+    index => sql`JSON_EXTRACT(days, ${`$[${index}].weekday`}) = ${getWeekday(date)}
+      AND JSON_UNQUOTE(JSON_EXTRACT(days, ${`$[${index}].addressId`})) = addresses.id`,
+  );
+  return sql`(${sql.join(conditions, sql` OR `)})`;
+}
 
 /** Lists the customers whose schedule has a delivery in the metro on `date`. */
-export function listScheduledCustomers(
+export async function listScheduledCustomers(
   database: Database,
   metroId: string,
   date: string,
-): Promise<ScheduledCustomer[]> {
-  return database
+): Promise<WithRestrictions<{ mealsPerDay: number }>[]> {
+  const rows = await database
     .selectFrom('addresses')
     .modifyFront(sql`STRAIGHT_JOIN`)
     .innerJoin('schedules', 'schedules.userId', 'addresses.userId')
     .innerJoin('preferences', 'preferences.userId', 'addresses.userId')
-    .select(['diets', 'allergens', 'otherAllergies', 'dislikes', 'mealsPerDay'])
+    .select(['mealsPerDay', restrictionsJson])
     .where('metroId', '=', metroId)
     .where('startDate', '<=', date)
-    .where(
-      sql<boolean>`JSON_CONTAINS(days, JSON_OBJECT('weekday', ${getWeekday(date)}, 'addressId', CAST(addresses.id AS CHAR)))`,
-    )
+    .where(buildScheduledCondition(date))
     .where(
       sql<boolean>`(${date} BETWEEN pause_start_date AND COALESCE(pause_end_date, DATE(${date}))) IS NOT TRUE`,
     )
     .execute();
+  return parseRestrictions(rows);
 }

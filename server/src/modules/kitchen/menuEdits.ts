@@ -26,7 +26,7 @@ import {
 import { isOrderOpen, PLANNED_STATES } from '../orders/orderStates';
 import { schedulePlanningRun } from '../planning/planningQueueRepository';
 import { type Actor, getStaffMetroId } from '../users/types';
-import { readEditScope } from './editRepository';
+import { listDishOrders, listUserIdsWithoutMeal } from './editRepository';
 import { getMenu } from './menuReads';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
@@ -65,8 +65,9 @@ export async function computeMenuEffect(
   const removedDishIds = entries
     .map(entry => entry.dishId)
     .filter(dishId => !draft.some(({ dish }) => dish.id === dishId));
-  const scope = await readEditScope(database, metroId, removedDishIds, [date]);
-  const orders = scope.orders.filter(order => isOrderOpen(order, now));
+  const orders = (
+    await listDishOrders(database, metroId, removedDishIds, date)
+  ).filter(order => isOrderOpen(order, now));
   return {
     replacedOrderCount: orders.filter(order =>
       PLANNED_STATES.includes(order.state),
@@ -74,7 +75,7 @@ export async function computeMenuEffect(
     recalledOrderCount: 0,
     userIds: [
       ...orders.map(order => order.userId),
-      ...scope.userIdsWithoutMeal,
+      ...(await listUserIdsWithoutMeal(database, metroId, [date])),
     ],
   };
 }

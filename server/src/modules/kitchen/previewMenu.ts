@@ -1,8 +1,11 @@
 import type { MenuPreview, MenuRequest } from '@noonplate/contracts';
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, memoize, sumBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { listDishesBy } from '../catalog/dishRepository';
-import { isDishEligible } from '../catalog/findDishConflicts';
+import {
+  type FoodRestrictions,
+  isDishEligible,
+} from '../catalog/findDishConflicts';
 import { listMenuEntries } from '../catalog/menuRepository';
 import { toDish } from '../catalog/toDish';
 import { type Actor, getStaffMetroId } from '../users/types';
@@ -26,9 +29,11 @@ export async function previewMenu(
       listScheduledCustomers(database, metroId, date),
       computeMenuEffect(database, metroId, date, entries, draft, clock.now()),
     ]);
+  const isCovered = memoize((restrictions: FoodRestrictions) =>
+    draft.some(({ dish }) => isDishEligible(dish.content, restrictions)),
+  );
   const uncoveredCustomers = customers.filter(
-    customer =>
-      !draft.some(({ dish }) => isDishEligible(dish.content, customer)),
+    customer => !isCovered(customer.restrictions),
   );
   const best = maxBy(
     dishes
@@ -36,7 +41,7 @@ export async function previewMenu(
       .map(dish => ({
         dish,
         customerCount: uncoveredCustomers.filter(customer =>
-          isDishEligible(dish.content, customer),
+          isDishEligible(dish.content, customer.restrictions),
         ).length,
       })),
     candidate => candidate.customerCount,

@@ -21,6 +21,11 @@ import type { OrderRecord } from '../orders/orderRepository';
 
 export type ReviewRow = Omit<ReviewItem, 'dishName' | 'canOverride'> &
   Pick<OrderRecord, 'cutoffAt' | 'paymentStatus'>;
+type ScopeQueryBuilder = SelectQueryBuilder<
+  DB,
+  'orders' | 'preferences',
+  object
+>;
 type ReviewQueryBuilder = SelectQueryBuilder<
   DB,
   'orders' | 'users' | 'preferences',
@@ -40,12 +45,15 @@ const FILTER_CONDITIONS: Record<ReviewFilter, RawBuilder<SqlBool>> = {
   allergies: sql`(JSON_LENGTH(allergens) + JSON_LENGTH(other_allergies) > 0)`,
 };
 
-function selectReviewRows(
+function joinPreferences(
   orders: SelectQueryBuilder<DB, 'orders', object>,
-): ReviewQueryBuilder {
+): ScopeQueryBuilder {
+  return orders.innerJoin('preferences', 'preferences.userId', 'orders.userId');
+}
+
+function selectReviewRows(orders: ScopeQueryBuilder): ReviewQueryBuilder {
   return orders
     .innerJoin('users', 'users.id', 'orders.userId')
-    .innerJoin('preferences', 'preferences.userId', 'orders.userId')
     .select([
       'orders.id',
       'state',
@@ -69,8 +77,8 @@ function selectReviewRows(
 function selectScope(
   database: Database,
   { metroId, date, search, matchingDishIds }: ReviewScope,
-): ReviewQueryBuilder {
-  const query = selectReviewRows(
+): ScopeQueryBuilder {
+  const query = joinPreferences(
     selectMetroOrders(database, metroId, [date]),
   ).where(builder =>
     builder('state', 'not in', ['skipped', 'cancelled']).or(
@@ -81,25 +89,35 @@ function selectScope(
   );
   return search
     ? query.where(builder =>
-        builder('name', 'like', toContainsPattern(search)).or(
-          'dishId',
-          'in',
-          toIdList(matchingDishIds),
-        ),
+        builder(
+          sql<string>`(SELECT name FROM users WHERE users.id = orders.user_id)`,
+          'like',
+          toContainsPattern(search),
+        ).or('dishId', 'in', toIdList(matchingDishIds)),
       )
     : query;
 }
 
-export function readReviewPage(
+export async function readReviewPage(
   database: Database,
   scope: ReviewScope,
 ): Promise<Page<ReviewRow>> {
-  const query = selectScope(database, scope)
+  const query = selectReviewRows(selectScope(database, scope))
     .where(FILTER_CONDITIONS[scope.filter ?? 'all'])
     .orderBy(FILTER_CONDITIONS.no_meal, 'desc')
     .orderBy(FILTER_CONDITIONS.allergies, 'desc')
     .orderBy('name')
     .orderBy('orders.id');
+  if (!scope.search && (scope.filter ?? 'all') === 'all') {
+    // These rows sort first, so a page that ends before the last of them needs no other row's name.
+    const page = await readOffsetPage(
+      query.where(
+        sql<SqlBool>`(${FILTER_CONDITIONS.no_meal} OR ${FILTER_CONDITIONS.allergies})`,
+      ),
+      scope,
+    );
+    if (page.nextCursor !== null) return page;
+  }
   return readOffsetPage(query, scope);
 }
 
@@ -110,7 +128,6 @@ export function countReviewRows(
   const countWhere = (filter: ReviewFilter): RawBuilder<number> =>
     sql`COALESCE(SUM(${FILTER_CONDITIONS[filter]}), 0)`;
   return selectScope(database, scope)
-    .clearSelect()
     .select([
       countWhere('all').as('all'),
       countWhere('no_meal').as('noMeal'),
@@ -128,7 +145,7 @@ export function getReviewRow(
   database: Database,
   orderId: string,
 ): Promise<ReviewRow> {
-  return selectReviewRows(database.selectFrom('orders'))
+  return selectReviewRows(joinPreferences(database.selectFrom('orders')))
     .where('orders.id', '=', orderId)
     .executeTakeFirstOrThrow();
 }

@@ -4,7 +4,7 @@ import {
   LIMITS,
 } from '@noonplate/contracts';
 import { addSeconds } from 'date-fns';
-import { uniq } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { lockMetro } from '../metros/metroRepository';
@@ -42,7 +42,11 @@ export async function runKitchenEdit(
       const queuedUserIds = uniq(userIds);
       const firstUserIds = queuedUserIds.splice(
         0,
-        LIMITS.immediateRevalidationCount,
+        clamp(
+          editImpact.recalledOrderCount,
+          LIMITS.immediateRevalidationCount,
+          LIMITS.immediateRecallCount,
+        ),
       );
       await insertRevalidationRequests(
         transaction,

@@ -4,7 +4,7 @@ import {
   LIMITS,
   type SavedDish,
 } from '@noonplate/contracts';
-import { isEqual } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../errors';
@@ -17,6 +17,7 @@ import {
 import {
   type DishComposition,
   findDishConflicts,
+  type FoodRestrictions,
   isDishEligible,
 } from '../catalog/findDishConflicts';
 import { updateDishEntries } from '../catalog/menuRepository';
@@ -32,7 +33,11 @@ import {
   getChefDish,
   requireMetroDish,
 } from './chefDishes';
-import { type DishOrder, listDishDates, readEditScope } from './editRepository';
+import {
+  listDishDates,
+  listOrdersWithRestrictions,
+  listUserIdsWithoutMeal,
+} from './editRepository';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
 const COMPOSITION_FIELDS: (keyof DishComposition)[] = [
@@ -69,8 +74,11 @@ function applyPatch(
   return edited;
 }
 
-function hasAllergenConflict(dish: DishState, order: DishOrder): boolean {
-  return findDishConflicts(dish.content, order).some(
+function hasAllergenConflict(
+  dish: DishState,
+  restrictions: FoodRestrictions,
+): boolean {
+  return findDishConflicts(dish.content, restrictions).some(
     conflict => conflict.kind === 'allergen',
   );
 }
@@ -90,24 +98,27 @@ async function computeEffect(
     shiftDate(today, -1),
     shiftDate(today, LIMITS.menuHorizonDays),
   );
-  const { orders, userIdsWithoutMeal } = await readEditScope(
+  const orders = await listOrdersWithRestrictions(
     database,
     dish.metroId,
-    [dish.id],
+    dish.id,
     dates,
+  );
+  const isEligible = memoize((restrictions: FoodRestrictions) =>
+    isDishEligible(edited.content, restrictions),
   );
   const replacedOrders = orders.filter(
     order =>
       PLANNED_STATES.includes(order.state) &&
-      (!isDishEligible(edited.content, order) ||
+      (!isEligible(order.restrictions) ||
         (!edited.isActive && isOrderOpen(order, now))),
   );
   const recalledOrders = orders.filter(
     order =>
       (FULFILLMENT_STATES.includes(order.state) ||
         (order.state === 'delivered' && order.date === today)) &&
-      hasAllergenConflict(edited, order) &&
-      !hasAllergenConflict(dish, order),
+      hasAllergenConflict(edited, order.restrictions) &&
+      !hasAllergenConflict(dish, order.restrictions),
   );
   return {
     replacedOrderCount: replacedOrders.length,
@@ -117,7 +128,7 @@ async function computeEffect(
       ...[...recalledOrders, ...replacedOrders, ...orders].map(
         order => order.userId,
       ),
-      ...userIdsWithoutMeal,
+      ...(await listUserIdsWithoutMeal(database, dish.metroId, dates)),
     ],
   };
 }

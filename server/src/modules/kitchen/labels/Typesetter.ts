@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import { normalizeLine } from '../../../utils/text';
-import { type FontWeight, type LabelFonts, splitTextRuns } from './labelFonts';
+import { LRUCache } from 'lru-cache';
+import { type FontFace, splitTextRuns, type TextRun } from './labelFonts';
+import type { Recording, RecordingDocument } from './RecordingDocument';
 
-export interface TextStyle {
-  weight: FontWeight;
+export interface TextStyle extends FontFace {
   size: number;
 }
 
+const CACHE_OPTIONS = { max: 2000 };
 const EXTENDED_LATIN_PATTERN = /[\u0100-\u024f\u1e00-\u1eff]/;
 
 /**
@@ -17,36 +18,74 @@ function getShapingOptions(text: string): object {
   return EXTENDED_LATIN_PATTERN.test(text) ? { features: { ccmp: false } } : {};
 }
 
+function toCacheKey(
+  text: string,
+  { weight, isEmbedded }: FontFace,
+  ...lengths: number[]
+): string {
+  return [weight, isEmbedded, ...lengths, text].join(' ');
+}
+
+function getOrCompute<Value extends object | number>(
+  cache: LRUCache<string, Value>,
+  key: string,
+  computeValue: () => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) cache.set(key, (value = computeValue()));
+  return value;
+}
+
 /** Measures, wraps and draws text with font fallback, which PDFKit lacks. Lengths are in points. */
 export class Typesetter {
-  readonly #document: PDFKit.PDFDocument;
-  readonly #fonts: LabelFonts;
-  /** Widths at font size 1, by weight and text. */
-  readonly #unitWidths = new Map<string, number>();
+  readonly #document: RecordingDocument;
+  // Most of a label's text repeats on the next one.
+  readonly #wrappedLines = new LRUCache<string, string[]>(CACHE_OPTIONS);
+  readonly #recordings = new LRUCache<string, Recording>(CACHE_OPTIONS);
+  /** Widths at font size 1. */
+  readonly #unitWidths = new LRUCache<string, number>(CACHE_OPTIONS);
 
-  constructor(document: PDFKit.PDFDocument, fonts: LabelFonts) {
+  constructor(document: RecordingDocument) {
     this.#document = document;
-    this.#fonts = fonts;
-    for (const [name, { content }] of Object.entries(fonts))
-      document.registerFont(name, content);
   }
 
-  measureText(text: string, { weight, size }: TextStyle): number {
-    const key = `${weight} ${text}`;
-    const unitWidth =
-      this.#unitWidths.get(key) ??
-      sumBy(splitTextRuns(this.#fonts, text, weight), run =>
-        this.#document
-          .font(run.fontName, 1)
-          .widthOfString(run.text, getShapingOptions(run.text)),
-      );
-    this.#unitWidths.set(key, unitWidth);
-    return unitWidth * size;
+  #selectFont({ font }: TextRun, size: number): PDFKit.PDFDocument {
+    // PDFKit accepts a parsed fontkit font, which its type declarations omit.
+    return this.#document.font(font as string, size);
+  }
+
+  #measureRun(run: TextRun, size: number): number {
+    return this.#selectFont(run, size).widthOfString(
+      run.text,
+      getShapingOptions(run.text),
+    );
+  }
+
+  measureText(text: string, style: TextStyle): number {
+    const unitWidth = getOrCompute(
+      this.#unitWidths,
+      toCacheKey(text, style),
+      () => sumBy(splitTextRuns(text, style), run => this.#measureRun(run, 1)),
+    );
+    return unitWidth * style.size;
   }
 
   /** Breaks at spaces, and inside a word that is wider than `maxWidth`. */
-  wrapText(text: string, style: TextStyle, maxWidth: number): string[] {
-    const tokens = normalizeLine(text)
+  wrapText(
+    text: string,
+    style: TextStyle,
+    maxWidth: number,
+  ): readonly string[] {
+    return getOrCompute(
+      this.#wrappedLines,
+      toCacheKey(text, style, style.size, maxWidth),
+      () => this.#breakLines(text, style, maxWidth),
+    );
+  }
+
+  #breakLines(text: string, style: TextStyle, maxWidth: number): string[] {
+    if (this.measureText(text, style) <= maxWidth) return [text];
+    const tokens = text
       .split(/(?<= )/)
       .flatMap(word =>
         this.measureText(word, style) > maxWidth
@@ -69,25 +108,30 @@ export class Typesetter {
     return [...lines, line.trim()];
   }
 
-  drawText(
-    text: string,
-    { weight, size }: TextStyle,
-    left: number,
-    top: number,
-  ): void {
+  drawText(text: string, style: TextStyle, left: number, top: number): void {
+    this.#document.replayContent(
+      getOrCompute(
+        this.#recordings,
+        toCacheKey(text, style, style.size, left, top),
+        () =>
+          this.#document.recordContent(() => {
+            this.#drawRuns(text, style, left, top);
+          }),
+      ),
+    );
+  }
+
+  #drawRuns(text: string, style: TextStyle, left: number, top: number): void {
     let runLeft = left;
-    for (const run of splitTextRuns(this.#fonts, text, weight)) {
-      this.#document
-        .font(run.fontName, size)
-        .text(run.text, runLeft, top + size, {
-          ...getShapingOptions(run.text),
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
-      runLeft += this.#document.widthOfString(
-        run.text,
-        getShapingOptions(run.text),
-      );
+    const { size } = style;
+    const runs = splitTextRuns(text, style);
+    for (const run of runs) {
+      this.#selectFont(run, size).text(run.text, runLeft, top + size, {
+        ...getShapingOptions(run.text),
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
+      if (run !== runs.at(-1)) runLeft += this.#measureRun(run, size);
     }
   }
 }

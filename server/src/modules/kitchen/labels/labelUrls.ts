@@ -1,5 +1,9 @@
 import { Readable } from 'node:stream';
-import type { LabelUrl, SignatureQuery } from '@noonplate/contracts';
+import type {
+  LabelQuery,
+  LabelUrl,
+  LabelUrlRequest,
+} from '@noonplate/contracts';
 import type { AppContext } from '../../../context';
 import { ApiError } from '../../../errors';
 import { createSignedUrl, isSignatureValid } from '../../../utils/signedUrls';
@@ -17,28 +21,35 @@ export async function createLabelUrl(
   context: AppContext,
   chef: Actor,
   date: string,
-  dishId: string | undefined,
+  { dishId, partNumber }: LabelUrlRequest,
 ): Promise<LabelUrl> {
   if (dishId) await requireMetroDish(context.database, chef, dishId);
   const metroId = getStaffMetroId(chef);
-  return {
-    url: createSignedUrl(context, getLabelPath({ metroId, date, dishId })),
-  };
+  const url = createSignedUrl(context, getLabelPath({ metroId, date, dishId }));
+  // A part is a subset of what the signature authorizes.
+  return { url: partNumber ? `${url}&partNumber=${partNumber}` : url };
 }
 
 export async function openLabelPdf(
   context: AppContext,
   filter: LabelFilter,
-  query: SignatureQuery,
+  query: LabelQuery,
 ): Promise<Readable> {
   if (!isSignatureValid(context, getLabelPath(filter), query))
     throw new ApiError(
       'forbidden',
       'signature is invalid or expires is in the past',
     );
-  const orderIds = await listLabelOrderIds(context.database, filter);
+  const orderIds = await listLabelOrderIds(
+    context.database,
+    filter,
+    query.partNumber,
+  );
   if (orderIds.length === 0)
-    throw new ApiError('not_found', `date ${filter.date} has no paid order`);
+    throw new ApiError(
+      'not_found',
+      `no paid order on ${filter.date} matches dishId and partNumber`,
+    );
   return Readable.from(renderLabelPdf(readLabels(context.database, orderIds)), {
     objectMode: false,
   });

@@ -1,5 +1,6 @@
 import { chunk, clamp } from 'es-toolkit';
-import type { FontWeight } from './labelFonts';
+import { normalizeLine } from '../../../utils/text';
+import { type FontFace, type FontWeight, selectFontFace } from './labelFonts';
 import type { Label } from './readLabels';
 import type { TextStyle, Typesetter } from './Typesetter';
 
@@ -16,13 +17,15 @@ const CODE_WIDTH = 72;
 const ROUTE_WIDTH = 172;
 const INGREDIENT_SIZES = [8, 7.5, 7, 6.5];
 const MIN_SIZE = 6;
-const CODE_STYLE: TextStyle = { weight: 'bold', size: 16 };
-const ALLERGEN_STYLE: TextStyle = { weight: 'bold', size: 8 };
-const FOOTER_STYLE: TextStyle = { weight: 'bold', size: 8.5 };
-const CONTINUATION_STYLE: TextStyle = { weight: 'bold', size: MIN_SIZE };
+// These styles are for generated text, which the standard font covers.
+const STANDARD_BOLD: FontFace = { weight: 'bold', isEmbedded: false };
+const CODE_STYLE: TextStyle = { ...STANDARD_BOLD, size: 16 };
+const ALLERGEN_STYLE: TextStyle = { ...STANDARD_BOLD, size: 8 };
+const FOOTER_STYLE: TextStyle = { ...STANDARD_BOLD, size: 8.5 };
+const CONTINUATION_STYLE: TextStyle = { ...STANDARD_BOLD, size: MIN_SIZE };
 
 export interface TextBlock {
-  lines: string[];
+  lines: readonly string[];
   style: TextStyle;
   left: number;
   top: number;
@@ -80,12 +83,11 @@ function layOutField(
 ): TextBlock {
   const { weight, minSize, maxSize, width, maxLineCount } =
     FIELD_FORMATS[field];
-  const unitWidth = typesetter.measureText(`${label[field]} `, {
-    weight,
-    size: 1,
-  });
-  const style = { weight, size: clamp(width / unitWidth, minSize, maxSize) };
-  const allLines = typesetter.wrapText(label[field], style, width);
+  const text = normalizeLine(label[field]);
+  const face = selectFontFace(text, weight);
+  const unitWidth = typesetter.measureText(`${text} `, { ...face, size: 1 });
+  const style = { ...face, size: clamp(width / unitWidth, minSize, maxSize) };
+  const allLines = typesetter.wrapText(text, style, width);
   const lines = allLines.slice(0, maxLineCount);
   if (allLines.length > maxLineCount) lines.push(`${lines.pop() ?? ''}…`);
   return { lines, style, left: MARGIN, top };
@@ -107,8 +109,9 @@ function layOutIngredients(
   text: string,
   top: number,
 ): TextBlock[][] {
+  const face = selectFontFace(text, 'regular');
   function createBlock(size: number): TextBlock {
-    const style: TextStyle = { weight: 'regular', size };
+    const style: TextStyle = { ...face, size };
     return {
       lines: typesetter.wrapText(text, style, CONTENT_WIDTH),
       style,
@@ -178,7 +181,7 @@ export function* layOutLabel(
   const route = layOutField(typesetter, label, 'route', footerTextTop);
   const ingredientPages = layOutIngredients(
     typesetter,
-    label.ingredients,
+    normalizeLine(label.ingredients),
     getBottom(allergens) + BLOCK_GAP,
   );
   for (

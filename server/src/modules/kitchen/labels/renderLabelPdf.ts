@@ -1,6 +1,4 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import PDFDocument from 'pdfkit';
-import { loadLabelFonts } from './labelFonts';
 import {
   FOOTER_TOP,
   layOutLabel,
@@ -11,7 +9,10 @@ import {
   type TextBlock,
 } from './layOutLabel';
 import type { Label } from './readLabels';
+import { RecordingDocument } from './RecordingDocument';
 import { Typesetter } from './Typesetter';
+
+const CHUNK_BYTE_COUNT = 8192;
 
 function drawPage(
   document: PDFKit.PDFDocument,
@@ -34,18 +35,19 @@ function drawPage(
       );
 }
 
-/** Yields the PDF page by page, at the consumer's pace. Other requests run between pages. */
+/** Yields the PDF in chunks, at the consumer's pace. Other requests run between chunks. */
 export async function* renderLabelPdf(
   labels: AsyncIterable<Label>,
 ): AsyncGenerator<Buffer> {
-  const document = new PDFDocument({
+  const document = new RecordingDocument({
     autoFirstPage: false,
     info: { Title: 'Noonplate labels' },
   });
-  const typesetter = new Typesetter(document, await loadLabelFonts());
+  const typesetter = new Typesetter(document);
   for await (const label of labels) {
     for (const blocks of layOutLabel(typesetter, label)) {
       drawPage(document, typesetter, blocks);
+      if (document.readableLength < CHUNK_BYTE_COUNT) continue;
       while (document.readableLength > 0) yield document.read() as Buffer;
       await yieldToEventLoop();
     }

@@ -19,19 +19,38 @@ function sumPortions(totals: OrderTotals[]): number {
   return sumBy(totals, row => row.portionCount);
 }
 
-/** `requestedDate` defaults to the metro's current date. */
-export async function getKitchenDay(
-  { database, clock, settings }: AppContext,
+function isBeforeCutoff(
+  { clock }: AppContext,
   chef: Actor,
-  requestedDate?: string,
-): Promise<KitchenDay> {
+  date: string,
+): boolean {
+  return clock.now() < computeCutoffTime(date, chef.timezone);
+}
+
+export function getFirstWindowStart(
+  context: AppContext,
+  chef: Actor,
+  date: string,
+): Promise<KitchenDay['firstWindowStart']> {
+  return findFirstWindowStart(
+    context.database,
+    getStaffMetroId(chef),
+    date,
+    isBeforeCutoff(context, chef, date),
+  );
+}
+
+export async function getProductionTotals(
+  context: AppContext,
+  chef: Actor,
+  date: string,
+): Promise<Omit<KitchenDay, 'firstWindowStart'>> {
+  const { database, settings } = context;
   const metroId = getStaffMetroId(chef);
-  const date = requestedDate ?? toLocalDate(clock.now(), chef.timezone);
-  const isForecast = clock.now() < computeCutoffTime(date, chef.timezone);
-  const [allTotals, withdrawnOrders, firstWindowStart] = await Promise.all([
+  const isForecast = isBeforeCutoff(context, chef, date);
+  const [allTotals, withdrawnOrders] = await Promise.all([
     listOrderTotals(database, metroId, date),
     listWithdrawnOrders(database, metroId, date),
-    findFirstWindowStart(database, metroId, date, isForecast),
   ]);
   const [totals, pendingTotals] = partition(
     allTotals,
@@ -77,11 +96,23 @@ export async function getKitchenDay(
     portionCount: sumPortions(totals),
     orderCount: sumBy(totals, row => row.orderCount),
     pendingPortionCount: sumPortions(pendingTotals),
-    firstWindowStart,
     items: orderBy(
       dishes.map(toKitchenDish),
       ['portionCount', 'name'],
       ['desc', 'asc'],
     ),
   };
+}
+
+/** `date` defaults to the metro's current date. */
+export async function getKitchenDay(
+  context: AppContext,
+  chef: Actor,
+  date = toLocalDate(context.clock.now(), chef.timezone),
+): Promise<KitchenDay> {
+  const [totals, firstWindowStart] = await Promise.all([
+    getProductionTotals(context, chef, date),
+    getFirstWindowStart(context, chef, date),
+  ]);
+  return { ...totals, firstWindowStart };
 }

@@ -2,8 +2,10 @@ import type { FailReason, OrderState } from '@noonplate/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { DB } from '../../../database/tables';
+import { shiftDate } from '../../../utils/time';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import type { OrderRecord } from '../../orders/orderRepository';
+import { selectDishOrders } from '../dishOrderRepository';
 
 export interface DishDay {
   date: string;
@@ -36,18 +38,18 @@ const KITCHEN_FAIL_REASONS: FailReason[] = [
 
 const windowStart = sql<string>`CAST(JSON_UNQUOTE(JSON_EXTRACT(address_revisions.content, '$.windowStart')) AS CHAR(5))`;
 
-function selectOrdersWithAddress(
-  database: Database,
-  metroId: string,
-  date: string,
-): SelectQueryBuilder<DB, 'orders' | 'addresses' | 'addressRevisions', object> {
-  return selectMetroOrders(database, metroId, [date])
-    .innerJoin('addresses', 'addresses.id', 'orders.addressId')
-    .innerJoin('addressRevisions', join =>
-      join.on('addressRevisions.id', '=', builder =>
-        builder.fn.coalesce('orders.addressRevisionId', 'addresses.revisionId'),
-      ),
-    );
+function joinAddressRevisions(
+  orders: SelectQueryBuilder<DB, 'orders', object>,
+): SelectQueryBuilder<DB, 'orders' | 'addressRevisions', object> {
+  return orders.innerJoin('addressRevisions', join =>
+    // The subquery runs only for an order without a snapshot.
+    join.on(
+      'addressRevisions.id',
+      '=',
+      sql<string>`COALESCE(orders.address_revision_id,
+        (SELECT revision_id FROM addresses WHERE addresses.id = orders.address_id))`,
+    ),
+  );
 }
 
 /** Returns the earliest window start of the active orders, which must be paid unless `isForecast`. */
@@ -57,10 +59,8 @@ export async function findFirstWindowStart(
   date: string,
   isForecast: boolean,
 ): Promise<string | null> {
-  const { firstWindowStart } = await selectOrdersWithAddress(
-    database,
-    metroId,
-    date,
+  const { firstWindowStart } = await joinAddressRevisions(
+    selectMetroOrders(database, metroId, [date]),
   )
     .select(sql<string | null>`MIN(${windowStart})`.as('firstWindowStart'))
     .where('orders.state', 'not in', INACTIVE_STATES)
@@ -98,7 +98,17 @@ export function listWithdrawnOrders(
   metroId: string,
   date: string,
 ): Promise<{ id: string; dishId: string; failReason: FailReason | null }[]> {
-  return selectMetroOrders(database, metroId, [date])
+  // Failed orders are few, so this index range is much smaller than the metro's day.
+  const table = sql<DB['orders']>`orders`.as<'orders'>(
+    sql`orders FORCE INDEX (state_cutoff)`,
+  );
+  return database
+    .selectFrom(table)
+    .where('state', '=', 'failed')
+    .where('cutoffAt', '>=', new Date(shiftDate(date, -1)))
+    .where('cutoffAt', '<', new Date(shiftDate(date, 1)))
+    .where('metroId', '=', metroId)
+    .where('date', '=', date)
     .select(['id', 'dishId', 'failReason'])
     .where('paymentStatus', '=', 'paid')
     .where('failReason', 'in', KITCHEN_FAIL_REASONS)
@@ -112,14 +122,15 @@ export function listUnsentOrders(
   metroId: string,
   { date, dishId }: DishDay,
 ): Promise<UnsentOrder[]> {
-  return selectOrdersWithAddress(database, metroId, date)
+  return joinAddressRevisions(
+    selectDishOrders(database, metroId, [dishId], [date]),
+  )
     .select([
       'orders.id',
       'orders.state',
       'orders.quantity',
       'orders.unitPriceCents',
     ])
-    .where('orders.dishId', '=', dishId)
     .where('orders.paymentStatus', '=', 'paid')
     .where('orders.state', 'in', UNSENT_STATES)
     .orderBy(windowStart, 'desc')
