@@ -1,4 +1,4 @@
-import type { AdminOrderQuery, Page, PageQuery } from '@noonplate/contracts';
+import type { AdminOrderQuery, Page } from '@noonplate/contracts';
 import { sumBy } from 'es-toolkit';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';

@@ -33,19 +33,13 @@ function insertAtBestPosition(
 
   const rangeCount = neighbors ? neighbors.length : routes.length;
   for (let rangeIndex = 0; rangeIndex < rangeCount; rangeIndex++) {
-    let route: Route | undefined;
-    let startIndex = 0;
-    let endIndex: number;
-    if (neighbors) {
-      const neighbor = neighbors[rangeIndex] as number;
-      route = positions.routes[neighbor];
-      if (!route) continue;
-      endIndex = positions.indexes[neighbor] as number;
-      startIndex = endIndex - 1;
-    } else {
-      route = routes[rangeIndex] as Route;
-      endIndex = route.nodes.length - 1;
-    }
+    const neighbor = neighbors?.[rangeIndex];
+    const route = neighbor ? positions.routes[neighbor] : routes[rangeIndex];
+    if (!route) continue;
+    const endIndex = neighbor
+      ? (positions.indexes[neighbor] as number)
+      : route.nodes.length - 1;
+    const startIndex = neighbor ? endIndex - 1 : 0;
     const maxLoad = route.vehicle.capacity - demand;
     if (maxLoad < 0) continue;
     const {
