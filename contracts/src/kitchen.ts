@@ -1,12 +1,5 @@
 import Type, { type Static } from 'typebox';
-import {
-  Id,
-  LocalDate,
-  LocalTime,
-  Nullable,
-  Page,
-  SignatureQuery,
-} from './common';
+import { Id, LocalDate, LocalTime, Nullable } from './common';
 import { LIMITS } from './constants';
 
 export const KitchenQuery = Type.Object({ date: Type.Optional(LocalDate) });
@@ -59,35 +52,8 @@ export const ShortagePreview = Type.Object({
 });
 export type ShortagePreview = Static<typeof ShortagePreview>;
 
-const PartNumber = Type.Integer({ minimum: 1, maximum: LIMITS.portionCap.max });
-
-/** Without `dishId`, the parts of every dish. */
-export const LabelPartQuery = Type.Object({ dishId: Type.Optional(Id) });
-
-/** The labels of up to LIMITS.labelPartOrderCount orders of one dish. */
-const LabelPart = Type.Object({
-  dishId: Id,
-  dishName: Type.String(),
-  partNumber: PartNumber,
-  labelCount: Type.Integer(),
-});
-export type LabelPart = Static<typeof LabelPart>;
-
-export const LabelPartPage = Page(LabelPart);
-export type LabelPartPage = Static<typeof LabelPartPage>;
-
-/** Without `dishId`, the labels of every dish; without `partNumber`, those of every part. */
-export const LabelUrlRequest = Type.Object({
-  ...LabelPartQuery.properties,
-  partNumber: Type.Optional(PartNumber),
-});
-export type LabelUrlRequest = Static<typeof LabelUrlRequest>;
-
-export const LabelQuery = Type.Object({
-  ...SignatureQuery.properties,
-  partNumber: Type.Optional(PartNumber),
-});
-export type LabelQuery = Static<typeof LabelQuery>;
+/** Without `dishId`, the labels of every dish. */
+export const LabelUrlRequest = Type.Object({ dishId: Type.Optional(Id) });
 
 export const LabelUrl = Type.Object({ url: Type.String() });
 export type LabelUrl = Static<typeof LabelUrl>;

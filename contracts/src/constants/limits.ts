@@ -45,7 +45,6 @@ export const LIMITS = {
   portionCap: { max: 1_000_000 },
   immediateRevalidationCount: 25,
   immediateRecallCount: 200,
-  labelPartOrderCount: 100,
   searchLength: 80,
   pageSize: { default: 30, max: 100 },
   jsonBodyBytes: 64 * 1024,

@@ -1,9 +1,4 @@
-import type {
-  KitchenDay,
-  LabelPart,
-  LabelUrlRequest,
-  ShortagePreview,
-} from '@noonplate/contracts';
+import type { KitchenDay, ShortagePreview } from '@noonplate/contracts';
 import {
   useMutation,
   type UseMutationResult,
@@ -16,7 +11,6 @@ import { Linking } from 'react-native';
 import {
   createLabelUrl,
   getKitchenDay,
-  listLabelParts,
   previewShortage,
   reportShortage,
   startDish,
@@ -78,26 +72,14 @@ export function useReportShortage(
   });
 }
 
-export function useLabelParts(
-  date: string,
-  dishId: string | undefined,
-): UseQueryResult<LabelPart[]> {
-  return useQuery({
-    queryKey: [...KITCHEN_QUERY_KEY, 'labelParts', { date, dishId }],
-    queryFn: ({ signal }) => listLabelParts(date, dishId, signal),
-    staleTime: 0,
-    refetchInterval: KITCHEN_POLL_INTERVAL_MS,
-  });
-}
-
 /** Opens the PDF in the system's viewer, which prints it. */
 export function useOpenLabels(
   date: string,
-  request: LabelUrlRequest,
+  dishId: string | undefined,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      await Linking.openURL(await createLabelUrl(date, request));
+      await Linking.openURL(await createLabelUrl(date, dishId));
     },
     onError: error => showErrorToast(error),
   });

@@ -1,9 +1,6 @@
 import type {
   KitchenDay,
-  LabelPart,
-  LabelPartPage,
   LabelUrl,
-  LabelUrlRequest,
   ShortagePreview,
 } from '@noonplate/contracts';
 import { apiClient } from './apiClient';
@@ -52,24 +49,13 @@ export async function reportShortage(
   });
 }
 
-export async function listLabelParts(
-  date: string,
-  dishId: string | undefined,
-  signal: AbortSignal,
-): Promise<LabelPart[]> {
-  return (
-    await apiClient.get<LabelPartPage>(`/chef/kitchen/${date}/label-parts`, {
-      params: { dishId },
-      signal,
-    })
-  ).data.items;
-}
-
 export async function createLabelUrl(
   date: string,
-  request: LabelUrlRequest,
+  dishId: string | undefined,
 ): Promise<string> {
   return (
-    await apiClient.post<LabelUrl>(`/chef/kitchen/${date}/label-urls`, request)
+    await apiClient.post<LabelUrl>(`/chef/kitchen/${date}/label-urls`, {
+      dishId,
+    })
   ).data.url;
 }

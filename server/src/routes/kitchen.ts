@@ -5,13 +5,11 @@ import {
   KitchenDishParams,
   KitchenQuery,
   LabelParams,
-  LabelPartPage,
-  LabelPartQuery,
-  LabelQuery,
   LabelUrl,
   LabelUrlRequest,
   ShortagePreview,
   ShortageQuery,
+  SignatureQuery,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { CHEF, PUBLIC } from '../http/access';
@@ -20,7 +18,6 @@ import {
   createLabelUrl,
   openLabelPdf,
 } from '../modules/kitchen/labels/labelUrls';
-import { listLabelParts } from '../modules/kitchen/labels/listLabelParts';
 import { getKitchenDay } from '../modules/kitchen/production/getKitchenDay';
 import {
   previewShortage,
@@ -80,20 +77,6 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
       reportShortage(context, actor, params, body, headers['idempotency-key']),
   );
 
-  app.get(
-    '/chef/kitchen/:date/label-parts',
-    {
-      config,
-      schema: {
-        params: DateParams,
-        querystring: LabelPartQuery,
-        response: { 200: LabelPartPage },
-      },
-    },
-    ({ actor, params, query }) =>
-      listLabelParts(context, actor, params.date, query.dishId),
-  );
-
   app.post(
     '/chef/kitchen/:date/label-urls',
     {
@@ -105,7 +88,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
       },
     },
     ({ actor, params, body }) =>
-      createLabelUrl(context, actor, params.date, body),
+      createLabelUrl(context, actor, params.date, body.dishId),
   );
 
   // The signature authorizes this route, since a PDF viewer sends no bearer token.
@@ -113,7 +96,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
     '/labels/:metroId/:date/:dishId?',
     {
       config: { ...PUBLIC, responseMediaType: 'application/pdf' },
-      schema: { params: LabelParams, querystring: LabelQuery },
+      schema: { params: LabelParams, querystring: SignatureQuery },
     },
     async ({ params, query }, reply) => {
       const pdf = await openLabelPdf(context, params, query);

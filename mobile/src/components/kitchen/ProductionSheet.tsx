@@ -103,7 +103,6 @@ export function ProductionSheet({
               date={date}
               dishId={dishId}
               labelCount={portionCount}
-              orderCount={dish.orderCount}
             />
           )}
           {unsentPortionCount > 0 && (

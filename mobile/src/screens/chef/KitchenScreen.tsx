@@ -48,7 +48,6 @@ export function KitchenScreen({
           <PrintLabelsButton
             date={shownDay.date}
             labelCount={shownDay.portionCount}
-            orderCount={shownDay.orderCount}
           />
         )
       }

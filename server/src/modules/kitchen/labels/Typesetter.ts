@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { type FontFace, splitTextRuns, type TextRun } from './labelFonts';
-import type { Recording, RecordingDocument } from './RecordingDocument';
 
 export interface TextStyle extends FontFace {
   size: number;
@@ -38,14 +37,13 @@ function getOrCompute<Value extends object | number>(
 
 /** Measures, wraps and draws text with font fallback, which PDFKit lacks. Lengths are in points. */
 export class Typesetter {
-  readonly #document: RecordingDocument;
+  readonly #document: PDFKit.PDFDocument;
   // Most of a label's text repeats on the next one.
   readonly #wrappedLines = new LRUCache<string, string[]>(CACHE_OPTIONS);
-  readonly #recordings = new LRUCache<string, Recording>(CACHE_OPTIONS);
   /** Widths at font size 1. */
   readonly #unitWidths = new LRUCache<string, number>(CACHE_OPTIONS);
 
-  constructor(document: RecordingDocument) {
+  constructor(document: PDFKit.PDFDocument) {
     this.#document = document;
   }
 
@@ -109,19 +107,6 @@ export class Typesetter {
   }
 
   drawText(text: string, style: TextStyle, left: number, top: number): void {
-    this.#document.replayContent(
-      getOrCompute(
-        this.#recordings,
-        toCacheKey(text, style, style.size, left, top),
-        () =>
-          this.#document.recordContent(() => {
-            this.#drawRuns(text, style, left, top);
-          }),
-      ),
-    );
-  }
-
-  #drawRuns(text: string, style: TextStyle, left: number, top: number): void {
     let runLeft = left;
     const { size } = style;
     const runs = splitTextRuns(text, style);

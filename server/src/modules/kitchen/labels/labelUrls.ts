@@ -1,9 +1,5 @@
 import { Readable } from 'node:stream';
-import type {
-  LabelQuery,
-  LabelUrl,
-  LabelUrlRequest,
-} from '@noonplate/contracts';
+import type { LabelUrl, SignatureQuery } from '@noonplate/contracts';
 import type { AppContext } from '../../../context';
 import { ApiError } from '../../../errors';
 import { createSignedUrl, isSignatureValid } from '../../../utils/signedUrls';
@@ -21,35 +17,28 @@ export async function createLabelUrl(
   context: AppContext,
   chef: Actor,
   date: string,
-  { dishId, partNumber }: LabelUrlRequest,
+  dishId: string | undefined,
 ): Promise<LabelUrl> {
   if (dishId) await requireMetroDish(context.database, chef, dishId);
   const metroId = getStaffMetroId(chef);
-  const url = createSignedUrl(context, getLabelPath({ metroId, date, dishId }));
-  // A part is a subset of what the signature authorizes.
-  return { url: partNumber ? `${url}&partNumber=${partNumber}` : url };
+  return {
+    url: createSignedUrl(context, getLabelPath({ metroId, date, dishId })),
+  };
 }
 
 export async function openLabelPdf(
   context: AppContext,
   filter: LabelFilter,
-  query: LabelQuery,
+  query: SignatureQuery,
 ): Promise<Readable> {
   if (!isSignatureValid(context, getLabelPath(filter), query))
     throw new ApiError(
       'forbidden',
       'signature is invalid or expires is in the past',
     );
-  const orderIds = await listLabelOrderIds(
-    context.database,
-    filter,
-    query.partNumber,
-  );
+  const orderIds = await listLabelOrderIds(context.database, filter);
   if (orderIds.length === 0)
-    throw new ApiError(
-      'not_found',
-      `no paid order on ${filter.date} matches dishId and partNumber`,
-    );
+    throw new ApiError('not_found', `date ${filter.date} has no paid order`);
   return Readable.from(renderLabelPdf(readLabels(context.database, orderIds)), {
     objectMode: false,
   });

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import PDFDocument from 'pdfkit';
 import {
   FOOTER_TOP,
   layOutLabel,
@@ -9,7 +10,6 @@ import {
   type TextBlock,
 } from './layOutLabel';
 import type { Label } from './readLabels';
-import { RecordingDocument } from './RecordingDocument';
 import { Typesetter } from './Typesetter';
 
 const CHUNK_BYTE_COUNT = 8192;
@@ -39,7 +39,7 @@ function drawPage(
 export async function* renderLabelPdf(
   labels: AsyncIterable<Label>,
 ): AsyncGenerator<Buffer> {
-  const document = new RecordingDocument({
+  const document = new PDFDocument({
     autoFirstPage: false,
     info: { Title: 'Noonplate labels' },
   });
