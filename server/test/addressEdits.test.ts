@@ -142,23 +142,26 @@ test("another customer's address gives 404", async () => {
   await expectError(other.delete(path), 'not_found');
 });
 
-test('an edit that races the deactivation of its metro is refused', async () => {
-  const { metro } = await createTestKitchen(server);
-  const customer = await createTestCustomer(server);
-  const addressId = await addTestAddress(customer, { street: '5 Old St' });
+test.each(['post', 'put'] as const)(
+  'an address %s that races the deactivation of its metro is refused',
+  async method => {
+    const { metro } = await createTestKitchen(server);
+    const customer = await createTestCustomer(server);
+    const addressId = await addTestAddress(customer, { street: '5 Old St' });
 
-  const { response } = await runTransaction(
-    server.database,
-    async transaction => {
-      await updateMetro(transaction, metro.id, { isActive: false });
-      const pendingResponse = customer.put(
-        `/addresses/${addressId}`,
-        buildAddressRequest({ street: '9 New St' }),
-      );
-      await waitForBlockedRead(server, 'metros');
-      return { response: pendingResponse };
-    },
-  );
+    const { response } = await runTransaction(
+      server.database,
+      async transaction => {
+        await updateMetro(transaction, metro.id, { isActive: false });
+        const pendingResponse = customer[method](
+          method === 'put' ? `/addresses/${addressId}` : '/addresses',
+          buildAddressRequest({ street: '9 New St' }),
+        );
+        await waitForBlockedRead(server, 'metros');
+        return { response: pendingResponse };
+      },
+    );
 
-  expect((await response).body).toMatchObject({ code: 'zip_not_served' });
-});
+    expect((await response).body).toMatchObject({ code: 'zip_not_served' });
+  },
+);

@@ -21,13 +21,13 @@ import {
   listSchedules,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
+import { lockServiceArea } from '../customers/serviceAreaRepository';
 import { pinAddressRevision } from '../orders/orderRepository';
 import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
 import type { PlanChange } from '../planning/planNotifications';
 import { revalidateOrders, toPlanChanges } from '../planning/revalidateOrders';
 import { lockActiveUser, updateUser } from '../users/userRepository';
-import { lockServiceArea } from './serviceAreaRepository';
 
 type AddressEdit = (
   transaction: Transaction,

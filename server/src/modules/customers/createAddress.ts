@@ -9,14 +9,16 @@ import {
   listAddresses,
 } from './addressRepository';
 import { resolveAddress } from './resolveAddress';
+import { lockServiceArea } from './serviceAreaRepository';
 
-export async function createAddress(
+export function createAddress(
   database: Database,
   userId: string,
   request: AddressRequest,
 ): Promise<AddressRecord> {
-  const { metroId, content } = await resolveAddress(database, request);
   return runTransaction(database, async transaction => {
+    await lockServiceArea(transaction);
+    const { metroId, content } = await resolveAddress(transaction, request);
     await lockActiveUser(transaction, userId);
     const addressCount = (await listAddresses(transaction, [userId])).length;
     if (addressCount >= LIMITS.addressCount) {

@@ -5,7 +5,8 @@ import type { DB } from '../../database/tables';
 
 /**
  * Selects a metro's orders of `dishIds`, or for null those without a dish, on `dates`.
- * The index and the join order are fixed, as in `selectMetroOrders`.
+ * The index yields only ids, and the rows are read by primary key: MySQL 8.4 can omit a concurrently
+ * updated row that it reads through a secondary index, and a recall must reach every order.
  */
 export function selectDishOrders(
   database: Database,
@@ -13,20 +14,18 @@ export function selectDishOrders(
   dishIds: string[] | null,
   dates: string[],
 ): SelectQueryBuilder<DB, 'orders', object> {
-  const table = sql<DB['orders']>`orders`.as<'orders'>(
-    sql`orders FORCE INDEX (dish_date)`,
-  );
-  const query = database
-    .selectFrom(table)
-    .modifyFront(sql`STRAIGHT_JOIN`)
-    .where('orders.metroId', '=', metroId);
   if (dates.length === 0 || dishIds?.length === 0)
-    return query.where(sql.lit(false));
-  return query
-    .where('orders.date', 'in', dates)
-    .where(builder =>
-      dishIds
-        ? builder('orders.dishId', 'in', toIdList(dishIds))
-        : builder('orders.dishId', 'is', null),
-    );
+    return database.selectFrom('orders').where(sql.lit(false));
+  const dishCondition = dishIds ? sql`IN ${toIdList(dishIds)}` : sql`IS NULL`;
+  const orderIds = sql`
+    SELECT id FROM orders FORCE INDEX (dish_date)
+    WHERE dish_id ${dishCondition} AND metro_id = ${metroId} AND date IN (${dates})`;
+  return database
+    .selectFrom(
+      sql<DB['orders']>`(
+        SELECT orders.* FROM (${orderIds}) AS order_ids STRAIGHT_JOIN orders ON orders.id = order_ids.id)`.as(
+        'orders',
+      ),
+    )
+    .modifyFront(sql`STRAIGHT_JOIN`);
 }
