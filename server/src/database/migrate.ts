@@ -7,8 +7,8 @@ import { paymentsMigration } from './migrations/0003_payments';
 import { deliveriesMigration } from './migrations/0004_deliveries';
 import { notificationsMigration } from './migrations/0005_notifications';
 import { operationsMigration } from './migrations/0006_operations';
-import { dishOrdersMigration } from './migrations/0008_dish_orders';
-import { metroJobsMigration } from './migrations/0009_metro_jobs';
+import { dishOrdersMigration } from './migrations/0007_dish_orders';
+import { metroJobsMigration } from './migrations/0008_metro_jobs';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -17,8 +17,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004_deliveries': deliveriesMigration,
   '0005_notifications': notificationsMigration,
   '0006_operations': operationsMigration,
-  '0008_dish_orders': dishOrdersMigration,
-  '0009_metro_jobs': metroJobsMigration,
+  '0007_dish_orders': dishOrdersMigration,
+  '0008_metro_jobs': metroJobsMigration,
 };
 
 function createMigrator(database: Database): Migrator {
