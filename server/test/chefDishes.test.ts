@@ -193,6 +193,36 @@ test('after the cutoff, an added allergen recalls the order, and a snapshot gain
   });
 });
 
+test.each([
+  ['recalls', ['peanuts'], 'failed'],
+  ['extends the snapshots of', [], 'locked'],
+])(
+  'an added allergen %s more locked orders than the immediate limit before any job runs',
+  async (_, allergens, expectedState) => {
+    const { metro, dishes } = await createTestKitchen(server, {
+      dates: [TODAY],
+    });
+    const customers = await createTestCustomers(
+      server,
+      LIMITS.immediateRevalidationCount + 5,
+      { preferences: { allergens }, address: { street: '1 Main St' } },
+    );
+    await runJobsAt(server, '09:30');
+
+    await expectSuccess(
+      metro.chef.patch(`/chef/dishes/${dishes[0].id}`, {
+        allergens: ['peanuts'],
+      }),
+    );
+
+    for (const customer of customers)
+      expect(await getTodayOrder(customer)).toMatchObject({
+        state: expectedState,
+        dish: { allergens: ['peanuts'] },
+      });
+  },
+);
+
 test('deactivating a dish removes it from the menus, and the job revalidates the customers past the immediate limit', async () => {
   const { metro, dishes } = await createTestKitchen(server, { dates: [TODAY] });
   await createTestCustomers(server, LIMITS.immediateRevalidationCount + 5, {

@@ -15,13 +15,13 @@ import {
   markAddressDeleted,
   reviseAddress,
 } from '../customers/addressRepository';
+import { lockServiceArea } from '../customers/lockServiceArea';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { resolveAddress } from '../customers/resolveAddress';
 import {
   listSchedules,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
-import { lockServiceArea } from '../customers/serviceAreaRepository';
 import { pinAddressRevision } from '../orders/orderRepository';
 import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
@@ -65,11 +65,13 @@ async function editAddress(
   userId: string,
   addressId: string,
   edit: AddressEdit,
+  newZip?: string,
 ): Promise<SavedAddress> {
   const { address, changes } = await runTransaction(
     context.database,
     async transaction => {
-      await lockServiceArea(transaction);
+      if (newZip !== undefined)
+        await lockServiceArea(transaction, userId, newZip);
       await lockActiveUser(transaction, userId);
       await lockPreferences(transaction, [userId]);
       const addresses = await listAddresses(transaction, [userId]);
@@ -139,6 +141,7 @@ export function updateAddress(
         ? promoteToDefault(transaction, revised)
         : revised;
     },
+    request.zip,
   );
 }
 

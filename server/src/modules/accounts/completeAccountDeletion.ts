@@ -23,7 +23,7 @@ import { deleteWaitlistEntries } from '../waitlist/waitlistRepository';
 import { expireAllCoins } from '../wallet/coinExpiry';
 import {
   claimReadyDeletion,
-  hasPendingAttempt,
+  hasOutstandingWork,
   markDeletionCompleted,
 } from './deletionRepository';
 
@@ -63,7 +63,7 @@ export function completeAccountDeletion(context: AppContext): Promise<number> {
     if (userId === undefined) return 0;
     await lockUser(transaction, userId);
     await lockPreferences(transaction, [userId]);
-    if (await hasPendingAttempt(transaction, userId)) return 0;
+    if (await hasOutstandingWork(transaction, userId)) return 0;
     const now = context.clock.now();
     const unrefundedCents = await refundCashBalance(transaction, userId, now);
     await expireAllCoins(transaction, userId, now);

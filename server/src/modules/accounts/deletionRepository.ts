@@ -3,6 +3,8 @@ import type { Transaction } from '../../database/transaction';
 import { FULFILLMENT_STATES, PLANNED_STATES } from '../orders/orderStates';
 import type { NewCardRefund } from '../payments/refundRepository';
 
+const ACTIVE_STATES = [...PLANNED_STATES, ...FULFILLMENT_STATES];
+
 export async function insertDeletion(
   database: Database,
   userId: string,
@@ -26,7 +28,7 @@ export async function claimReadyDeletion(
               .selectFrom('orders')
               .select('id')
               .whereRef('orders.userId', '=', 'deletion.userId')
-              .where('state', 'in', [...PLANNED_STATES, ...FULFILLMENT_STATES]),
+              .where('state', 'in', ACTIVE_STATES),
           ),
           builder.exists(
             builder
@@ -54,10 +56,17 @@ export async function claimReadyDeletion(
 }
 
 /** A locking read, since MySQL 8.4 can omit a row from the subqueries of `claimReadyDeletion` (docs/audit.md). */
-export async function hasPendingAttempt(
+export async function hasOutstandingWork(
   transaction: Transaction,
   userId: string,
 ): Promise<boolean> {
+  const orders = await transaction
+    .selectFrom('orders')
+    .select('state')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute();
+  if (orders.some(order => ACTIVE_STATES.includes(order.state))) return true;
   const attempts = await transaction
     .selectFrom('paymentAttempts')
     .select('status')

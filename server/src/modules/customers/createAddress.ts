@@ -8,8 +8,8 @@ import {
   insertAddress,
   listAddresses,
 } from './addressRepository';
+import { lockServiceArea } from './lockServiceArea';
 import { resolveAddress } from './resolveAddress';
-import { lockServiceArea } from './serviceAreaRepository';
 
 export function createAddress(
   database: Database,
@@ -17,7 +17,7 @@ export function createAddress(
   request: AddressRequest,
 ): Promise<AddressRecord> {
   return runTransaction(database, async transaction => {
-    await lockServiceArea(transaction);
+    await lockServiceArea(transaction, userId, request.zip);
     const { metroId, content } = await resolveAddress(transaction, request);
     await lockActiveUser(transaction, userId);
     const addressCount = (await listAddresses(transaction, [userId])).length;

@@ -11,14 +11,6 @@ interface AffectedAddress {
   pauseReason: PauseReason | null;
 }
 
-/** Blocks changes of any metro's status and ZIP codes, which would miss or overwrite a concurrent address write. */
-export async function lockServiceArea(transaction: Transaction): Promise<void> {
-  // MariaDB has no FOR SHARE. Selecting only `id` could lock a secondary index instead of the rows.
-  await sql`SELECT is_active FROM metros LOCK IN SHARE MODE`.execute(
-    transaction,
-  );
-}
-
 export async function markMetroAddressesUnserved(
   transaction: Transaction,
   metroId: string,

@@ -14,7 +14,7 @@ const MIN_OVERDUE_HOURS = 18;
 const BATCH_SIZE = 500;
 
 /** Returns the earliest date whose orders are not overdue. */
-function getDeliveryDate(now: Date, timezone: string): string {
+function getFirstNonOverdueDate(now: Date, timezone: string): string {
   const nextDeadline = getNextOccurrence(now, OVERDUE_LOCAL_TIME, timezone);
   return shiftDate(toLocalDate(nextDeadline, timezone), -1);
 }
@@ -31,7 +31,7 @@ export async function failOverdueOrders({
     database,
     metros.map(({ id, timezone }) => ({
       metroId: id,
-      date: getDeliveryDate(now, timezone),
+      date: getFirstNonOverdueDate(now, timezone),
     })),
     subHours(now, MIN_OVERDUE_HOURS),
     BATCH_SIZE,

@@ -18,6 +18,8 @@ import { type Actor, getStaffMetroId } from '../users/types';
 export interface EditEffect extends EditImpact {
   /** The customers whose orders need revalidation, the most urgent first. */
   userIds: string[];
+  /** How many of the first `userIds` should not wait for the job. */
+  urgentUserCount?: number;
 }
 
 const BATCH_SIZE = 200;
@@ -38,12 +40,16 @@ export async function runKitchenEdit(
     async transaction => {
       await lockMetro(transaction, getStaffMetroId(chef));
       const now = clock.now();
-      const { userIds, ...editImpact } = await edit(transaction, now);
+      const {
+        userIds,
+        urgentUserCount = 0,
+        ...editImpact
+      } = await edit(transaction, now);
       const queuedUserIds = uniq(userIds);
       const firstUserIds = queuedUserIds.splice(
         0,
         clamp(
-          editImpact.recalledOrderCount,
+          urgentUserCount,
           LIMITS.immediateRevalidationCount,
           LIMITS.immediateRecallCount,
         ),

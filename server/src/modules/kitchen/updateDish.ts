@@ -4,7 +4,7 @@ import {
   LIMITS,
   type SavedDish,
 } from '@noonplate/contracts';
-import { isEqual, memoize } from 'es-toolkit';
+import { isEqual, memoize, union } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../errors';
@@ -120,12 +120,26 @@ async function computeEffect(
       hasAllergenConflict(edited, order.restrictions) &&
       !hasAllergenConflict(dish, order.restrictions),
   );
+  // The cutoff job may be locking these with the old revision.
+  const lockingOrders = replacedOrders.filter(
+    order => !isOrderOpen(order, now),
+  );
+  const conflictingOrders = [...recalledOrders, ...lockingOrders];
+  const closedOrders = orders.filter(
+    order => order.date === today && !isOrderOpen(order, now),
+  );
+  // Labels print the snapshots, so the response waits for all of them when one batch can hold them.
+  const urgentOrders =
+    closedOrders.length <= LIMITS.immediateRecallCount
+      ? union(conflictingOrders, closedOrders)
+      : conflictingOrders;
   return {
+    urgentUserCount: urgentOrders.length,
     replacedOrderCount: replacedOrders.length,
     recalledOrderCount: recalledOrders.length,
     // The other orders are revalidated too: their snapshots grow, and their customers may be editing preferences now.
     userIds: [
-      ...[...recalledOrders, ...replacedOrders, ...orders].map(
+      ...[...urgentOrders, ...replacedOrders, ...closedOrders, ...orders].map(
         order => order.userId,
       ),
       ...(await listUserIdsWithoutMeal(database, dish.metroId, dates)),

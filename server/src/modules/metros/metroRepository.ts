@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
+import { toIdList } from '../../database/idList';
 import type { Metros } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { requireFound } from '../../errors';
@@ -70,6 +71,17 @@ export async function lockMetro(
     .where('id', '=', metroId)
     .forUpdate()
     .execute();
+}
+
+/** Blocks `lockMetro`, but not other callers of this function. */
+export async function lockMetrosShared(
+  transaction: Transaction,
+  metroIds: string[],
+): Promise<void> {
+  // MariaDB has no FOR SHARE. Selecting only `id` could lock a secondary index instead of the rows.
+  await sql`SELECT is_active FROM metros WHERE id IN ${toIdList(metroIds)} LOCK IN SHARE MODE`.execute(
+    transaction,
+  );
 }
 
 export async function updateMetro(

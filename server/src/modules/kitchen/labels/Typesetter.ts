@@ -25,7 +25,7 @@ function toCacheKey(
   return [weight, isEmbedded, ...lengths, text].join(' ');
 }
 
-function getOrCompute<Value extends object | number>(
+function getCachedValue<Value extends object | number>(
   cache: LRUCache<string, Value>,
   key: string,
   computeValue: () => Value,
@@ -60,7 +60,7 @@ export class Typesetter {
   }
 
   measureText(text: string, style: TextStyle): number {
-    const unitWidth = getOrCompute(
+    const unitWidth = getCachedValue(
       this.#unitWidths,
       toCacheKey(text, style),
       () => sumBy(splitTextRuns(text, style), run => this.#measureRun(run, 1)),
@@ -74,7 +74,7 @@ export class Typesetter {
     style: TextStyle,
     maxWidth: number,
   ): readonly string[] {
-    return getOrCompute(
+    return getCachedValue(
       this.#wrappedLines,
       toCacheKey(text, style, style.size, maxWidth),
       () => this.#breakLines(text, style, maxWidth),
