@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { connectDatabase } from '@noonplate/server/database/connection';
-import { expect, openApp, refetchApp, test } from './support';
-import { expectProofPhoto, saveScreenshots } from './support/deliverySteps';
+import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { expectProofPhoto } from './support/deliverySteps';
 import { getButton } from './support/locators';
 
 /** Leaves one undeliverable mail, and no menu on March 9. */
@@ -52,18 +52,18 @@ test('the admin reads the overview and resolves its attention items', async ({
   await openApp(page, await accounts.signInAs('admin'));
   await page.getByRole('radio', { name: 'New York' }).click();
   await expect(page.getByText(/^\d+ locked$/)).toBeVisible();
-  await saveScreenshots(page, 'admin-overview');
+  await saveScreenshot(page, 'admin-overview');
 
   await getButton(page, 'Next day').click();
   await expect(page.getByText('Tue, Mar 2')).toBeVisible();
   await getButton(page, 'Previous day').click();
   await expect(page.getByText(/^[1-9]\d* orders · \$/)).toBeVisible();
   await page.getByText('average rating').last().scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'admin-chart');
+  await saveScreenshot(page, 'admin-chart');
 
   await getButton(page, /^1 unpaid refund/).click();
   await expect(page.getByText('$7.00 · Deleted customer')).toBeVisible();
-  await saveScreenshots(page, 'admin-refunds');
+  await saveScreenshot(page, 'admin-refunds');
   await getButton(page, 'Mark as paid').click();
   await getButton(page, "Yes, it's paid").click();
   await expect(page.getByText('No refunds to pay')).toBeVisible();
@@ -71,29 +71,29 @@ test('the admin reads the overview and resolves its attention items', async ({
 
   await getButton(page, /^1 unconfirmed payment/).click();
   await expect(page.getByText('$25.00 top-up · Casey Morgan')).toBeVisible();
-  await saveScreenshots(page, 'admin-unknown-payments');
+  await saveScreenshot(page, 'admin-unknown-payments');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^1 unsent message/).click();
   await expect(page.getByText('Email to robin@example.com')).toBeVisible();
-  await saveScreenshots(page, 'admin-messages');
+  await saveScreenshot(page, 'admin-messages');
   await getButton(page, 'Retry').click();
   await expect(page.getByText('No unsent messages')).toBeVisible();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^1 missing menu/).click();
   await expect(page.getByText('March 9')).toBeVisible();
-  await saveScreenshots(page, 'admin-missing-menus');
+  await saveScreenshot(page, 'admin-missing-menus');
   await getButton(page, 'Close').click();
 
   await getButton(page, /late orders/).click();
   await expect(getButton(page, /Locked.*Late/).first()).toBeVisible();
-  await saveScreenshots(page, 'admin-late-orders');
+  await saveScreenshot(page, 'admin-late-orders');
   await page.getByRole('tab', { name: 'Overview' }).click();
   await getButton(page, /late background jobs/).click();
   await expect(page.getByText('Lock orders')).toBeVisible();
   await expect(page.getByText('1 unpaid refund')).toHaveCount(0);
-  await saveScreenshots(page, 'admin-late-jobs');
+  await saveScreenshot(page, 'admin-late-jobs');
 });
 
 test('the admin finds an order, reassigns it, fails it and sees its later proof', async ({
@@ -110,20 +110,20 @@ test('the admin finds an order, reassigns it, fails it and sees its later proof'
   await page.getByRole('radio', { name: 'New York' }).click();
   await page.getByRole('tab', { name: 'Dispatch' }).click();
   await expect(getButton(page, 'View run').first()).toBeVisible();
-  await saveScreenshots(page, 'admin-dispatch');
+  await saveScreenshot(page, 'admin-dispatch');
   await getButton(page, 'View run').first().click();
   await expect(page.getByText(/^Trip 1/)).toBeVisible();
-  await saveScreenshots(page, 'admin-run');
+  await saveScreenshot(page, 'admin-run');
   await getButton(page, 'Back').click();
 
   const searchField = page.getByPlaceholder('Order code or customer');
   await searchField.fill(order.code.toLowerCase());
   await getButton(page, new RegExp(`^${order.code}.*Tue, Mar 2`)).click();
   await expect(getButton(page, 'Reassign')).toBeVisible();
-  await saveScreenshots(page, 'admin-order');
+  await saveScreenshot(page, 'admin-order');
   await getButton(page, 'Reassign').click();
   await page.getByRole('radio', { name: /left/ }).first().click();
-  await saveScreenshots(page, 'admin-reassign');
+  await saveScreenshot(page, 'admin-reassign');
   await getButton(page, 'Assign order').click();
   await expect(page.getByText(/^Assigned to/)).toBeVisible();
   const { courierId } = await customer.get(`/orders/${order.id}`);
@@ -150,7 +150,7 @@ test('the admin finds an order, reassigns it, fails it and sees its later proof'
   });
   await refetchApp(page);
   await expectProofPhoto(page);
-  await saveScreenshots(page, 'admin-order-failed');
+  await saveScreenshot(page, 'admin-order-failed');
 
   await getButton(page, 'Back').click();
   await searchField.clear();

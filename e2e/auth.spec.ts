@@ -137,7 +137,7 @@ test('phone sign-up and sign-in on a small phone', async ({ page, devApi }) => {
   await getField(page, 'Mobile number').fill('(212) 555-0142');
   const signUpCode = await requestCode(page, devApi);
   await getField(page, '6-digit code').fill(signUpCode);
-  await saveScreenshot(page, 'sign-up-phone-small');
+  await saveScreenshot(page, 'sign-up-phone');
   await goToStep(page, 1, 'Sign up');
 
   await openApp(page);
@@ -149,7 +149,7 @@ test('phone sign-up and sign-in on a small phone', async ({ page, devApi }) => {
   });
   await getButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText(/wrong or has expired/);
-  await saveScreenshot(page, 'sign-in-phone-small');
+  await saveScreenshot(page, 'sign-in-phone');
   await getField(page, '6-digit code').fill(await requestCode(page, devApi));
   await goToStep(page, 1, 'Sign in');
 });

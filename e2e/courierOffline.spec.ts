@@ -11,7 +11,6 @@ import {
   expectProofPhoto,
   openStop,
   openTracking,
-  saveScreenshots,
   startStop,
   takeProofPhoto,
 } from './support/deliverySteps';
@@ -84,7 +83,7 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await startStop(page);
   await page.clock.fastForward('05:00');
   await takeProofPhoto(page);
-  await saveScreenshots(page, 'stop-offline');
+  await saveScreenshot(page, 'stop-offline');
   await getButton(page, 'Mark delivered').click();
   const banner = page.getByText(
     'Offline. 1 delivery will be sent when you reconnect.',
@@ -96,7 +95,7 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await expect(banner).toBeVisible();
   await expect(stopCard).toContainText('Delivered 12:05 PM');
   await expect(stopCard).toContainText('Not sent yet');
-  await saveScreenshots(page, 'run-offline');
+  await saveScreenshot(page, 'run-offline');
   await stopCard.scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'run-not-sent');
   await openStop(page, courier, nextOrder);
@@ -180,7 +179,7 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
     .toBe('out_for_delivery');
   await page.reload();
   await expect(refusal).toContainText('recalled for an allergy');
-  await saveScreenshots(page, 'run-refused');
+  await saveScreenshot(page, 'run-refused');
   await refusal.getByRole('button', { name: 'Dismiss' }).click();
   await expect(refusal).toBeHidden();
 
@@ -192,7 +191,7 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
     page.getByRole('alert').filter({ hasText: `Do not deliver ${order.code}` }),
   ).toBeVisible();
   await expect(getButton(page, /^Start |Mark delivered/)).toBeHidden();
-  await saveScreenshots(page, 'stop-do-not-deliver');
+  await saveScreenshot(page, 'stop-do-not-deliver');
 });
 
 test('Sign out warns of unsent entries, which survive an expired session', async ({

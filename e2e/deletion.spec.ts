@@ -33,7 +33,7 @@ test('account deletion refunds the cash balance and clears the device', async ({
   await expect(
     page.getByText("That's not your current password."),
   ).toBeInViewport();
-  await saveScreenshot(page, 'deletion-wrong-password-small');
+  await saveScreenshot(page, 'deletion-wrong-password');
 
   await getField(page, 'Current password').fill(customer.password);
   await getButton(page, 'Delete my account').click();
@@ -41,13 +41,13 @@ test('account deletion refunds the cash balance and clears the device', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await customer.get('/me')).deletedAt).toBeNull();
   await getButton(page, 'Delete my account').click();
-  await saveScreenshot(page, 'deletion-confirm-small');
+  await saveScreenshot(page, 'deletion-confirm');
   await getButton(page, 'Delete for good').click();
 
   await expect(
     page.getByRole('heading', { name: 'Account deleted' }),
   ).toBeVisible();
-  await saveScreenshot(page, 'deletion-done-small');
+  await saveScreenshot(page, 'deletion-done');
   await getButton(page, 'Done').click();
   await expect(getField(page, 'ZIP code')).toBeVisible();
   const storageJson = await page.evaluate(() => JSON.stringify(sessionStorage));

@@ -13,7 +13,6 @@ import {
   expectProofPhoto,
   openStop,
   openTracking,
-  saveScreenshots,
   startStop,
   takeProofPhoto,
 } from './support/deliverySteps';
@@ -61,7 +60,7 @@ test('acceptance 9: Mark delivered needs a photo, which the customer then sees',
   await saveScreenshot(page, 'stop-ready');
   await startStop(page);
   await expect(getButton(page, 'Mark delivered')).toBeDisabled();
-  await saveScreenshots(page, 'stop-started');
+  await saveScreenshot(page, 'stop-started');
   await getButton(page, "I'm here").click();
   await expect(getButton(page, 'Arrived')).toBeDisabled();
   await expect
@@ -73,7 +72,7 @@ test('acceptance 9: Mark delivered needs a photo, which the customer then sees',
   await saveScreenshot(page, 'stop-photo');
   await getButton(page, 'Mark delivered').click();
   await expect(page.getByText(/^1 of \d+ delivered$/)).toBeVisible();
-  await saveScreenshots(page, 'run');
+  await saveScreenshot(page, 'run');
 
   await customerPage.bringToFront();
   await expectProofPhoto(customerPage);
@@ -307,7 +306,7 @@ test('going off duty asks first, keeps the started stop and returns the others',
   await getButton(page, 'Back').click();
   const dutySwitch = page.getByRole('switch');
   await dutySwitch.click();
-  await saveScreenshots(page, 'run-off-duty-confirmation');
+  await saveScreenshot(page, 'run-off-duty-confirmation');
   await getButton(page, 'Stay on duty').click();
   expect((await courier.get('/courier/run')).isOnDuty).toBe(true);
 

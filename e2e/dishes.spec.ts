@@ -1,5 +1,4 @@
-import { expect, openApp, test } from './support';
-import { saveScreenshots } from './support/deliverySteps';
+import { expect, openApp, saveScreenshot, test } from './support';
 import {
   addDishPhoto,
   fillDishFields,
@@ -17,11 +16,11 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
   const chef = await accounts.signInAs('chef');
   await openDishes(await openApp(page, chef));
   await expect(getButton(page, /Avocado garden bowl/)).toBeVisible();
-  await saveScreenshots(page, 'dishes');
+  await saveScreenshot(page, 'dishes');
   await getButton(page, 'New dish').click();
   await getButton(page, 'Save dish').click();
   await expect(page.getByText('Add at least one ingredient.')).toBeVisible();
-  await saveScreenshots(page, 'dish-form-errors');
+  await saveScreenshot(page, 'dish-form-errors');
 
   await addDishPhoto(page);
   await fillDishFields(page, {
@@ -44,14 +43,14 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
     'Sesame in tahini',
     'Declare',
   ).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'dish-form-findings');
+  await saveScreenshot(page, 'dish-form-findings');
 
   await getFindingButton(page, 'Sesame in tahini', 'Declare').click();
   await getFindingButton(page, 'Milk in butter', 'Dismiss').click();
   await getButton(page, 'Dismiss milk').click();
   await expect(page.getByText('Say how you know.')).toBeVisible();
   await getField(page, 'Reason').fill('Plant-based, per the label');
-  await saveScreenshots(page, 'dish-dismissal');
+  await saveScreenshot(page, 'dish-dismissal');
   await getButton(page, 'Dismiss milk').click();
   await getButton(page, 'Edit lime').click();
   await page.getByRole('dialog').getByRole('textbox').fill('lime juice');
@@ -64,11 +63,11 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
     "A gluten-free dish can't contain wheat.",
   );
   await expect(page.getByText(/The check can miss allergens/)).toBeVisible();
-  await saveScreenshots(page, 'dish-form-diets');
+  await saveScreenshot(page, 'dish-form-diets');
   await page.getByRole('checkbox', { name: 'Gluten-free' }).click();
   await saveDish(page);
   await expect(page.getByText('Milk dismissed for butter')).toBeVisible();
-  await saveScreenshots(page, 'dish-created');
+  await saveScreenshot(page, 'dish-created');
 
   const { items } = await chef.get('/chef/dishes');
   expect(items.find(dish => dish.name === 'Sautéed noodles')).toMatchObject({
@@ -123,14 +122,14 @@ test('an edit merges a concurrent change and requires confirmation of a recall',
   );
   await expect(getField(page, 'Calories')).toHaveValue('777');
   await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'dish-form-stale');
+  await saveScreenshot(page, 'dish-form-stale');
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save dish').click();
   await expect(page.getByRole('dialog')).toContainText(
     /\d+ orders? will be recalled/,
   );
-  await saveScreenshots(page, 'dish-impact');
+  await saveScreenshot(page, 'dish-impact');
   expect((await customer.get(`/orders/${order.id}`)).state).toBe('locked');
 
   await getButton(page, /^Save and recall/).click();
@@ -166,7 +165,7 @@ test('a dish detail shows its star distribution, tags and comments', async ({
       page.getByRole('progressbar', { name: `${index + 1} star` }),
     ).toHaveAttribute('aria-valuenow', String(count));
   }
-  await saveScreenshots(page, 'dish-detail');
+  await saveScreenshot(page, 'dish-detail');
   await expect(
     page.getByText(
       `Loved it · ${tagCounts.find(({ tag }) => tag === 'loved_it').count}`,
@@ -180,5 +179,5 @@ test('a dish detail shows its star distribution, tags and comments', async ({
     .first();
   await comment.scrollIntoViewIfNeeded();
   await expect(comment).toBeInViewport();
-  await saveScreenshots(page, 'dish-ratings');
+  await saveScreenshot(page, 'dish-ratings');
 });

@@ -9,7 +9,7 @@ import {
 import { startDevServer } from '../dev/server/startDevServer';
 import { expect, openApp, test as seededTest } from './support';
 import { createApiClient } from './support/apiClient';
-import { deliverOrder, saveScreenshots } from './support/deliverySteps';
+import { deliverOrder } from './support/deliverySteps';
 import {
   addDishPhoto,
   fillDishFields,
@@ -101,7 +101,7 @@ test('a business starts from an empty database, delivers its first meal and answ
       await expect(
         getButton(adminPage, /^Open your first metro/),
       ).toBeVisible();
-      await saveScreenshots(adminPage, 'manage-empty');
+      await saveScreenshot(adminPage, 'manage-empty');
       await createMetro(adminPage, 'New York', '10001');
       await getButton(adminPage, /^Staff/).click();
       const links = [

@@ -10,13 +10,6 @@ function openHistory(page: Page) {
   return page.getByRole('tab', { name: 'History' }).click();
 }
 
-async function saveScreenshotsByWidth(page: Page, name: string) {
-  for (const width of [320, 390]) {
-    await page.setViewportSize({ width, height: 844 });
-    await saveScreenshot(page, `${name}-${width}`);
-  }
-}
-
 test('an order detail shows its photo and payment, edits the rating and reorders the dish', async ({
   page,
   accounts,
@@ -56,20 +49,20 @@ test('an order detail shows its photo and payment, edits the rating and reorders
   await customer.post(`/orders/${days[0].order.id}/cancel`);
   await openHistory(await openApp(page, customer));
   await expect(getButton(page, /Canceled No charge/)).toBeVisible();
-  await saveScreenshotsByWidth(page, 'history');
+  await saveScreenshot(page, 'history');
 
   await getButton(page, /Mar 2 .*Delivered/).click();
   await expect(
     page.getByRole('list', { name: 'How you paid' }).getByRole('listitem'),
   ).toHaveText([/300 coins\$3\.00/, /Wallet\$5\.00/, /Card/]);
   await expectProofPhoto(page);
-  await saveScreenshotsByWidth(page, 'order-detail');
+  await saveScreenshot(page, 'order-detail');
 
   await getButton(page, /^Your rating/).click();
   await getButton(page, 'Edit rating').click();
   await expect(page.getByRole('textbox')).toHaveValue('More sauce.');
   await page.getByRole('radio', { name: '5 stars' }).click();
-  await saveScreenshotsByWidth(page, 'rating-edit');
+  await saveScreenshot(page, 'rating-edit');
   await getButton(page, 'Save changes').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /5 of 5 stars/)).toBeVisible();
@@ -80,7 +73,7 @@ test('an order detail shows its photo and payment, edits the rating and reorders
     .getByRole('button', { name: /Mar \d/ })
     .first();
   await expect(dateButton).toBeVisible();
-  await saveScreenshotsByWidth(page, 'reorder');
+  await saveScreenshot(page, 'reorder');
   const { orders } = await customer.get(
     `/dishes/${order.dishId}/reorder-options`,
   );
@@ -107,7 +100,7 @@ test('Undo restores a removed favorite', async ({ page, accounts }) => {
     name: `Favorite ${dish.name}`,
   });
   await expect(favoriteButton).toBeChecked();
-  await saveScreenshotsByWidth(page, 'favorites');
+  await saveScreenshot(page, 'favorites');
 
   await favoriteButton.click();
   await expect(page.getByText('No favorites yet')).toBeVisible();

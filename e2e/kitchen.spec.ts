@@ -1,5 +1,4 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
-import { saveScreenshots } from './support/deliverySteps';
 import { getButton } from './support/locators';
 
 test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortage and opens the labels', async ({
@@ -30,7 +29,7 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await dishRow.getByRole('button', { name: 'Start' }).click();
   await expect(dishRow.getByText('Cooking')).toBeVisible();
   expect((await customer.get('/today')).order.state).toBe('preparing');
-  await saveScreenshots(page, 'kitchen-final');
+  await saveScreenshot(page, 'kitchen-final');
 
   const { order: recalledOrder } = await allergicCustomer.get('/today');
   await allergicCustomer.put('/preferences', {
@@ -41,7 +40,7 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   const recallAlert = page.getByText(`Don't send order ${recalledOrder.code}`);
   await expect(recallAlert).toBeVisible();
   await recallAlert.scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'kitchen-recall');
+  await saveScreenshot(page, 'kitchen-recall');
 
   await dishRow.getByRole('button', { name: /^Labels and shortage/ }).click();
   await getButton(page, /Report a shortage/).click();
@@ -55,7 +54,7 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await expect(
     page.getByText(`refund $${(order.subtotalCents / 100).toFixed(2)}`),
   ).toBeVisible();
-  await saveScreenshots(page, 'kitchen-shortage-preview');
+  await saveScreenshot(page, 'kitchen-shortage-preview');
   await getButton(page, 'Refund 1 order').click();
   await expect(page.getByText(`any labels for ${order.code}`)).toBeVisible();
   expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);

@@ -1,6 +1,5 @@
-import { expect, openApp, refetchApp, test } from './support';
+import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
 import { createApiClient } from './support/apiClient';
-import { saveScreenshots } from './support/deliverySteps';
 import { getButton, getField } from './support/locators';
 import {
   createMetro,
@@ -24,10 +23,10 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
     'Manage',
   );
   await createMetro(page, 'Providence', '02903');
-  await saveScreenshots(page, 'manage');
+  await saveScreenshot(page, 'manage');
   await getButton(page, /^Waitlist/).click();
   await expect(page.getByText('Pawtucket, RI')).toBeVisible();
-  await saveScreenshots(page, 'waitlist-demand');
+  await saveScreenshot(page, 'waitlist-demand');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Providence/).click();
@@ -35,14 +34,14 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getField(page, 'ZIP codes').fill(
     '2,860\tPawtucket\t21503\n2910.0\tCranston\t42780\n10001\tNew York\t21102\n21x5\tProvidence\t900',
   );
-  await saveScreenshots(page, 'zips-paste');
+  await saveScreenshot(page, 'zips-paste');
   await getButton(page, 'Check the list').click();
   await expect(sheet).toContainText('Choose the columns');
-  await saveScreenshots(page, 'zips-columns');
+  await saveScreenshot(page, 'zips-columns');
   await sheet.getByRole('checkbox', { name: '2860' }).click();
   await expect(sheet).toContainText('10001 (New York)');
   await expect(sheet).toContainText('“21x5”');
-  await saveScreenshots(page, 'zips-preview');
+  await saveScreenshot(page, 'zips-preview');
   await getButton(page, 'Add 2 ZIP codes').click();
 
   await getButton(page, /^Remove ZIP codes/).click();
@@ -54,10 +53,10 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getButton(page, /^Until/).click();
   await sheet.getByLabel('Until').fill('15:00');
   await getButton(page, 'Confirm').click();
-  await saveScreenshots(page, 'metro-edit');
+  await saveScreenshot(page, 'metro-edit');
   await getButton(page, 'Save changes').click();
   await expect(getButton(page, /^Name and hours/)).toContainText('3:00 PM');
-  await saveScreenshots(page, 'metro');
+  await saveScreenshot(page, 'metro');
   expect(await anonymous.get('/zips/02860')).toMatchObject({
     deliveryHours: { end: '15:00' },
   });
@@ -78,7 +77,7 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getButton(page, /^Audit log/).click();
   await expect(page.getByText('Deactivated Providence')).toBeVisible();
   await expect(page.getByText('Added 2 ZIP codes to Providence')).toBeVisible();
-  await saveScreenshots(page, 'audit-log');
+  await saveScreenshot(page, 'audit-log');
 });
 
 test('an invited courier joins through the link, and is signed out when deactivated', async ({
@@ -93,14 +92,14 @@ test('an invited courier joins through the link, and is signed out when deactiva
   );
   await getButton(page, /^Staff/).click();
   const link = await inviteStaffMember(page, devApi, 'Abe Reyes', 'Courier');
-  await saveScreenshots(page, 'staff');
+  await saveScreenshot(page, 'staff');
   await getButton(page, /^Abe Reyes/).click();
   await getButton(page, /^Bag capacity/).click();
   await getField(page, 'Meals per trip').fill('24');
-  await saveScreenshots(page, 'staff-bag-capacity');
+  await saveScreenshot(page, 'staff-bag-capacity');
   await getButton(page, 'Save').click();
   await expect(page.getByText('24 meals per trip')).toBeVisible();
-  await saveScreenshots(page, 'staff-member');
+  await saveScreenshot(page, 'staff-member');
 
   const courierPage = await context.newPage();
   await courierPage.goto(`/#${link}`);
@@ -112,5 +111,5 @@ test('an invited courier joins through the link, and is signed out when deactiva
   await expect(getButton(page, /^Reactivate account/)).toBeVisible();
   await refetchApp(courierPage);
   await expect(getButton(courierPage, 'Accept an invitation')).toBeVisible();
-  await saveScreenshots(courierPage, 'sign-in-after-deactivation');
+  await saveScreenshot(courierPage, 'sign-in-after-deactivation');
 });

@@ -15,14 +15,6 @@ import { submitSignIn } from './support/onboardingSteps';
 const expectHeading = (page: Page, name: string) =>
   expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
-async function saveScreenshots(page: Page, name: string) {
-  const viewport = page.viewportSize();
-  await saveScreenshot(page, name);
-  await page.setViewportSize({ width: 320, height: 640 });
-  await saveScreenshot(page, `${name}-320`);
-  await page.setViewportSize(viewport);
-}
-
 test('a toast, a list row and a push at a cold start open the order', async ({
   page,
   accounts,
@@ -55,10 +47,10 @@ test('a toast, a list row and a push at a cold start open the order', async ({
   await clock.advanceTo('08:30', 1);
   await page.reload();
   await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
-  await saveScreenshots(page, 'notifications-bell');
+  await saveScreenshot(page, 'notifications-bell');
   await getButton(page, 'Notifications, 2 unread').click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
-  await saveScreenshots(page, 'notifications-list');
+  await saveScreenshot(page, 'notifications-list');
   await getButton(page, /^Tuesday's meal/).click();
   await expectHeading(page, `Order ${order.code}`);
   await getButton(page, 'Back').click();
@@ -105,7 +97,7 @@ test('with the permission denied, the bell and status update and the settings ex
   await expect
     .poll(() => customer.get('/notification-settings'))
     .toEqual({ reminders: false, orderUpdates: true, deliveryUpdates: true });
-  await saveScreenshots(page, 'notification-settings-denied');
+  await saveScreenshot(page, 'notification-settings-denied');
 
   const registration = page.waitForResponse('**/devices');
   await setDeviceSettings(page, { notifications: 'granted' });

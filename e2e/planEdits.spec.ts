@@ -81,7 +81,7 @@ test('a stale preferences form reloads with its edits, and removing an allergen 
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('changed on another device')).toBeVisible();
   await expect(sesameCheckbox).toBeChecked();
-  await saveScreenshot(page, 'preferences-stale-320');
+  await saveScreenshot(page, 'preferences-stale');
 
   await sesameCheckbox.click();
   await getButton(page, 'Remove').click();
@@ -104,7 +104,7 @@ test('open orders follow an address edit and move to the default on deletion', a
   await openAccountRow(page, customer, /^Addresses/);
   await getButton(page, /^Office/).click();
   await getField(page, 'Street address').fill('20 W 34th St');
-  await saveScreenshot(page, 'address-edit-320');
+  await saveScreenshot(page, 'address-edit');
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('dialog').getByText('20 W 34th St')).toHaveCount(
     8,
@@ -116,9 +116,9 @@ test('open orders follow an address edit and move to the default on deletion', a
   await getButton(page, 'Save address').click();
   await getButton(page, 'Make default').click();
   await expect(page.getByText('Default address changed')).toBeVisible();
-  await saveScreenshot(page, 'addresses-320');
+  await saveScreenshot(page, 'addresses');
   await getButton(page, 'Delete 20 W 34th St').click();
-  await saveScreenshot(page, 'address-delete-320');
+  await saveScreenshot(page, 'address-delete');
   await getButton(page, 'Delete address').click();
   await getButton(page, 'Done').click();
   expect((await customer.get('/today')).order.address.street).toBe(

@@ -1,10 +1,4 @@
-import {
-  expect,
-  openApp,
-  saveScreenshot,
-  setDeviceSettings,
-  test,
-} from './support';
+import { expect, openApp, setDeviceSettings, test } from './support';
 
 test.describe('at desktop width', () => {
   test.use({ viewport: { width: 1366, height: 900 } });
@@ -27,7 +21,6 @@ test.describe('at desktop width', () => {
       await frameAttached;
       await app.getByRole('tab', { name: 'Account' }).click();
       await expect(app.getByText(account.email)).toBeVisible();
-      await saveScreenshot(page, `preview-${role}`);
     }
   });
 

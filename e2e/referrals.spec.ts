@@ -134,5 +134,5 @@ test('Referrals shows why a self-referral and a deleted invitee earn no coins', 
   await selfReferralReason.scrollIntoViewIfNeeded();
   await expect(selfReferralReason).toBeInViewport();
   await expect(page.getByText('No coins', { exact: true })).toHaveCount(2);
-  await saveScreenshot(page, 'referrals-ended-small');
+  await saveScreenshot(page, 'referrals-ended');
 });

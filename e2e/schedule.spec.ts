@@ -103,7 +103,7 @@ test('a pause with selected dates skips only those, and Resume plans them again'
   await getButton(page, /^Choose dates/).click();
   await page.getByRole('checkbox', { name: 'Friday, March 5' }).click();
   await page.getByRole('checkbox', { name: 'Monday, March 8' }).click();
-  await saveScreenshot(page, 'pause-dates-320');
+  await saveScreenshot(page, 'pause-dates');
   await getButton(page, 'Pause these days').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /Paused/)).toContainText([
@@ -112,15 +112,15 @@ test('a pause with selected dates skips only those, and Resume plans them again'
     'Sun',
     'Mon',
   ]);
-  await saveScreenshot(page, 'week-paused-320');
+  await saveScreenshot(page, 'week-paused');
 
   await getButton(page, /^Fri 5/).click();
-  await saveScreenshot(page, 'day-paused-320');
+  await saveScreenshot(page, 'day-paused');
   await getButton(page, 'Resume').click();
   await expect(page.getByText('Meal added')).toHaveCount(4);
-  await saveScreenshot(page, 'resume-changes-320');
+  await saveScreenshot(page, 'resume-changes');
   await getButton(page, 'Done').click();
   await getButton(page, 'Increase meals').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'day-320');
+  await saveScreenshot(page, 'day');
   await expect(getButton(page, 'Review and confirm')).toBeVisible();
 });

@@ -98,7 +98,7 @@ test('a chef changes the name and opens About on a small phone', async ({
   ]) {
     await expect(getButton(page, name)).toBeVisible();
   }
-  await saveScreenshot(page, 'settings-about-small');
+  await saveScreenshot(page, 'settings-about');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Profile/).click();

@@ -1,9 +1,5 @@
-import { expect, openApp, test } from './support';
-import {
-  deliverOrder,
-  openTracking,
-  saveScreenshots,
-} from './support/deliverySteps';
+import { expect, openApp, saveScreenshot, test } from './support';
+import { deliverOrder, openTracking } from './support/deliverySteps';
 import { getButton, getField } from './support/locators';
 import {
   getMessage,
@@ -41,7 +37,7 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
   );
   await adminPage.getByRole('tab', { name: 'Support' }).click();
   await expect(getButton(adminPage, /Casey Morgan.*Waiting/)).toBeVisible();
-  await saveScreenshots(adminPage, 'support-inbox');
+  await saveScreenshot(adminPage, 'support-inbox');
   await openInboxThread(adminPage, 'Casey Morgan');
   await expect(adminPage.getByText('Allergies: Peanuts')).toBeVisible();
   await sendSupportMessage(adminPage, 'Sorry about that, Casey.');
@@ -51,18 +47,18 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
   await getField(adminPage, 'Amount').fill('500');
   await getButton(adminPage, 'Add to wallet').click();
   await expect(adminPage.getByText(/^Enter an amount/)).toBeVisible();
-  await saveScreenshots(adminPage, 'support-credit');
+  await saveScreenshot(adminPage, 'support-credit');
   await getField(adminPage, 'Amount').fill('$4.50');
   await getButton(adminPage, 'Add to wallet').click();
   await expect(getMessage(adminPage, 'We added $4.50')).toBeVisible();
-  await saveScreenshots(adminPage, 'support-admin-thread');
+  await saveScreenshot(adminPage, 'support-admin-thread');
   await getButton(adminPage, 'Close chat').click();
   await getButton(adminPage, 'Order and payments').click();
   await expect(adminPage.getByText('$4.50 of this order')).toBeVisible();
-  await saveScreenshots(adminPage, 'support-payments');
+  await saveScreenshot(adminPage, 'support-payments');
 
   await expect(getMessage(page, 'This conversation is closed')).toBeVisible();
-  await saveScreenshots(page, 'support-thread');
+  await saveScreenshot(page, 'support-thread');
   await page.reload();
   await page.getByRole('tab', { name: 'Wallet' }).click();
   await getButton(page, /Credit from Noonplate.*\+\$4\.50/).click();
@@ -80,7 +76,7 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   const { order } = await customer.get('/today');
   await openSupport(await openApp(page, customer));
   await expect(page.getByText('How can we help?')).toBeVisible();
-  await saveScreenshots(page, 'support-empty');
+  await saveScreenshot(page, 'support-empty');
   await getButton(page, 'New conversation').click();
   await page.getByRole('radio', { name: 'Allergic reaction' }).click();
   await expect(getButton(page, 'Call 911')).toBeVisible();
@@ -90,7 +86,7 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   await getField(page, 'Message').fill(
     'I got a rash on both arms after lunch. What was in the sauce?',
   );
-  await saveScreenshots(page, 'support-new');
+  await saveScreenshot(page, 'support-new');
 
   await page.route(
     '**/support/threads',
@@ -102,12 +98,12 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   );
   await getButton(page, 'Send').click();
   await expect(getMessage(page, /^Not sent/)).toBeVisible();
-  await saveScreenshots(page, 'support-unsent');
+  await saveScreenshot(page, 'support-unsent');
   await getButton(page, 'Back').click();
   await getButton(page, 'Open your unsent message').click();
   await getButton(page, 'Retry').click();
   await expect(getMessage(page, /call 911 now/)).toBeVisible();
-  await saveScreenshots(page, 'support-urgent');
+  await saveScreenshot(page, 'support-urgent');
   const { items } = await customer.get('/support/threads');
   expect(items).toMatchObject([{ isUrgent: true, orderId: order.id }]);
 
@@ -119,5 +115,5 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   await devApi.runJobs();
   await expect(page.getByText('Support replied')).toBeVisible();
   await expect(getButton(page, /New reply/)).toBeVisible();
-  await saveScreenshots(page, 'support-list');
+  await saveScreenshot(page, 'support-list');
 });

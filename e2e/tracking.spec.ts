@@ -21,13 +21,6 @@ import {
 } from './support/deliverySteps';
 import { getButton } from './support/locators';
 
-async function saveScreenshots(page: Page, name: string) {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await saveScreenshot(page, `${name}-narrow`);
-  await page.setViewportSize({ width: 390, height: 844 });
-  await saveScreenshot(page, name);
-}
-
 /** Returns the start of the displayed ETA range, in minutes after noon. */
 async function readEtaMinutes(page: Page) {
   const text = await page
@@ -96,7 +89,7 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
     'data-approximate',
     String(stopCount > 0),
   );
-  await saveScreenshots(page, 'tracking-started');
+  await saveScreenshot(page, 'tracking-started');
 
   for (const { id } of earlierOrders) {
     await courier.post(`/courier/orders/${id}/start`, {});
@@ -115,11 +108,11 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
   await advanceDrive(PING_INTERVAL_MS * 9);
   await expect.poll(() => readEtaMinutes(page)).toBeLessThan(initialEtaMinutes);
   await expect(liveBadge).toBeVisible();
-  await saveScreenshots(page, 'tracking-next');
+  await saveScreenshot(page, 'tracking-next');
 
   await setDeviceSettings(page, { isAirplaneMode: true });
   await expect(page.getByText('Location delayed')).toBeVisible();
-  await saveScreenshots(page, 'tracking-offline');
+  await saveScreenshot(page, 'tracking-offline');
   await setDeviceSettings(page, { isAirplaneMode: false });
   await expect(liveBadge).toBeVisible();
 
@@ -127,11 +120,11 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
   await expect(
     page.getByRole('heading', { name: 'Your courier is here' }),
   ).toBeVisible();
-  await saveScreenshots(page, 'tracking-arrived');
+  await saveScreenshot(page, 'tracking-arrived');
 
   await takeProofPhoto(courierPage);
   await getButton(courierPage, 'Mark delivered').click();
   await expect(getButton(page, 'Rate meal')).toBeVisible();
-  await saveScreenshots(page, 'tracking-photo');
+  await saveScreenshot(page, 'tracking-photo');
   await expectProofPhoto(page);
 });

@@ -37,14 +37,6 @@ async function submitCard(page: Page, number: string, expiry = '12/35') {
   await getButton(page, 'Save card').click();
 }
 
-async function saveScreenshots(page: Page, name: string) {
-  const viewport = page.viewportSize();
-  await saveScreenshot(page, name);
-  await page.setViewportSize({ ...viewport, width: 320 });
-  await saveScreenshot(page, `${name}-320`);
-  await page.setViewportSize(viewport);
-}
-
 test('acceptance 8: the expiry job lowers the coin balance and adds a coin_expire transaction', async ({
   page,
   accounts,
@@ -64,7 +56,7 @@ test('acceptance 8: the expiry job lowers the coin balance and adds a coin_expir
   await openWallet(page, customer);
   await expect(page.getByText('300 coins · worth $3.00')).toBeVisible();
   await expect(page.getByText('100 expire on March 2')).toBeVisible();
-  await saveScreenshots(page, 'wallet');
+  await saveScreenshot(page, 'wallet');
 
   await openTab(page, 'Account');
   await clock.advanceTo('17:00');
@@ -106,7 +98,7 @@ test('Retry after a lost top-up response charges once, also in a reopened sheet'
   await expect(page.getByRole('dialog')).toContainText('Visa ending 5556');
   await getButton(page, 'Pay $25.00').click();
   await expect(page.getByText("We didn't hear back")).toBeVisible();
-  await saveScreenshots(page, 'top-up-retry');
+  await saveScreenshot(page, 'top-up-retry');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Top up $25').click();
@@ -139,7 +131,7 @@ test('a declined top-up leads to another card, and a pending top-up is polled un
   await expect(
     page.getByText('Your card was declined. Try another card.'),
   ).toBeVisible();
-  await saveScreenshots(page, 'top-up-declined');
+  await saveScreenshot(page, 'top-up-declined');
   await getButton(page, 'Change').click();
   await getButton(page, 'Add card').click();
   await submitCard(page, CARD_NUMBER);
@@ -152,7 +144,7 @@ test('a declined top-up leads to another card, and a pending top-up is polled un
   await expect(page.getByText('Confirming your $50.00 top-up')).toBeVisible();
   await expect(page.getByLabel('Cash balance $0.00')).toBeVisible();
   await expect(getButton(page, 'Top up $25')).toBeDisabled();
-  await saveScreenshots(page, 'top-up-pending');
+  await saveScreenshot(page, 'top-up-pending');
 
   await devApi.updateGatewaySettings({ failureMode: 'none' });
   await clock.advanceTo('08:25');
@@ -169,14 +161,14 @@ test('cards are added, made default and removed, and Today warns until one is sa
   await openWallet(page, await accounts.createCustomer());
   await getButton(page, 'Add card').click();
   await page.getByRole('switch', { name: 'Make it my default' }).click();
-  await saveScreenshots(page, 'add-card');
+  await saveScreenshot(page, 'add-card');
   await submitCard(page, CARD_NUMBER, '03/27');
   await expect(getButton(page, /4242.*Default/)).toBeVisible();
   await getButton(page, /5556.*Expiring/).click();
   await saveScreenshot(page, 'card-sheet');
   await getButton(page, 'Make default').click();
   await expect(page.getByText('Your default card expires soon')).toBeVisible();
-  await saveScreenshots(page, 'wallet-expiring-card');
+  await saveScreenshot(page, 'wallet-expiring-card');
 
   await getButton(page, /5556.*Default/).click();
   await getButton(page, 'Remove card').click();
@@ -184,7 +176,7 @@ test('cards are added, made default and removed, and Today warns until one is sa
   await getButton(page, /4242.*Default/).click();
   await getButton(page, 'Remove card').click();
   await expect(page.getByText('This is your only card')).toBeVisible();
-  await saveScreenshots(page, 'remove-last-card');
+  await saveScreenshot(page, 'remove-last-card');
   await getButton(page, 'Remove').click();
   await expect(page.getByText('No card saved')).toBeVisible();
 
@@ -197,7 +189,7 @@ test('cards are added, made default and removed, and Today warns until one is sa
   await getButton(page, 'Back').click();
   await openTab(page, 'Today');
   await expect(warning).toBeVisible();
-  await saveScreenshots(page, 'today-payment-warning');
+  await saveScreenshot(page, 'today-payment-warning');
   await getButton(page, 'Add card').click();
   await submitCard(page, CARD_NUMBER);
   await expect(getButton(page, 'Review and confirm')).toBeVisible();
@@ -225,19 +217,19 @@ test('a failed payment and the pause after two declines lead to the cards', asyn
     /March 2−\$2\.00/,
     /Top-up/,
   ]);
-  await saveScreenshots(page, 'wallet-activity');
+  await saveScreenshot(page, 'wallet-activity');
   await getButton(page, 'Back').click();
 
   await openTab(page, 'Today');
   await expect(getButton(page, 'Resume')).toBeVisible();
-  await saveScreenshots(page, 'today-payment-failed');
+  await saveScreenshot(page, 'today-payment-failed');
   await getButton(page, 'See cards').click();
   await expect(getButton(page, /0002.*Default/)).toBeVisible();
   await saveScreenshot(page, 'cards');
   await getButton(page, 'Back').click();
 
   await openTab(page, 'Week');
-  await saveScreenshots(page, 'week-payment-pause');
+  await saveScreenshot(page, 'week-payment-pause');
   await getButton(page, /Check your cards/).click();
   await expect(page.getByRole('heading', { name: 'Your cards' })).toBeVisible();
 });
@@ -248,7 +240,7 @@ test('onboarding replaces the saved card', async ({ page, accounts }) => {
   await advanceToConsent(page);
   await goToStep(page, 5, 'Back');
   await getButton(page, 'Replace').click();
-  await saveScreenshots(page, 'onboarding-replace-card');
+  await saveScreenshot(page, 'onboarding-replace-card');
   await submitCard(page, CARD_NUMBER);
 
   await expectStep(page, 6);

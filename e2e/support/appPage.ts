@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Session } from '@noonplate/contracts';
 import type { DeviceSettings } from '../../dev/web/deviceSettings';
@@ -9,7 +8,6 @@ import {
 } from '../../dev/web/storageKeys';
 
 const BLANK_PAGE_PATH = '/blank';
-const MAX_CAPTURE_COUNT = 10;
 
 /**
  * Starts the app with empty storage, signed in when `session` is given. Storage is per tab, so a
@@ -66,27 +64,4 @@ export function refetchApp(page: Page) {
     type => window.dispatchEvent(new Event(type)),
     REFETCH_EVENT,
   );
-}
-
-/**
- * Writes `<name>.png` to SCREENSHOT_DIRECTORY, and does nothing when that variable is unset:
- * `SCREENSHOT_DIRECTORY=test-results/screens npm run test:browser -- preview`.
- */
-export async function saveScreenshot(page: Page, name: string) {
-  const directory = process.env.SCREENSHOT_DIRECTORY;
-  if (!directory) {
-    return;
-  }
-  // `Animated` runs in JavaScript, which Playwright cannot fast-forward: repeat until two captures match.
-  let previousImage: Buffer | undefined;
-  for (let attempt = 0; attempt < MAX_CAPTURE_COUNT; attempt++) {
-    const image = await page.screenshot({
-      path: path.join(directory, `${name}.png`),
-      animations: 'disabled',
-    });
-    if (previousImage?.equals(image)) {
-      return;
-    }
-    previousImage = image;
-  }
 }

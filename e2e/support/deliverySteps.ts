@@ -1,19 +1,8 @@
 import type { Order } from '@noonplate/contracts';
 import { expect, type Page } from '@playwright/test';
-import { saveScreenshot } from './appPage';
+import { saveScreenshot } from './screenshots';
 import { getButton } from './locators';
 import type { TestSession } from './testAccounts';
-
-/** Saves one screenshot at the current viewport size and one at the smallest supported size. */
-export async function saveScreenshots(page: Page, name: string) {
-  const viewportSize = page.viewportSize();
-  if (process.env.SCREENSHOT_DIRECTORY && viewportSize) {
-    await saveScreenshot(page, name);
-    await page.setViewportSize({ width: 320, height: 640 });
-    await saveScreenshot(page, `${name}-small`);
-    await page.setViewportSize(viewportSize);
-  }
-}
 
 /** Opens the stop of `order` from the run list. */
 export async function openStop(page: Page, courier: TestSession, order: Order) {

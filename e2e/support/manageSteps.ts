@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 import type { DevApi } from '../../dev/client/devApi';
-import { saveScreenshots } from './deliverySteps';
 import { getButton, getField } from './locators';
 import { fillFields } from './onboardingSteps';
 
@@ -22,10 +21,10 @@ export async function createMetro(
     "Kitchen's ZIP code": kitchenZip,
     'Delivery radius': '2',
   });
-  await saveScreenshots(page, 'metro-new');
+  await saveScreenshot(page, 'metro-new');
   await getButton(page, 'Check the area').click();
   await expect(page.getByRole('dialog')).toContainText(/\d+ ZIP codes around/);
-  await saveScreenshots(page, 'metro-new-confirmation');
+  await saveScreenshot(page, 'metro-new-confirmation');
   await getButton(page, 'Open metro').click();
   await expect(getButton(page, new RegExp(`^${name} \\d+ ZIP`))).toBeVisible();
 }
@@ -42,7 +41,7 @@ export async function inviteStaffMember(
   await fillFields(page, { Name: name, Email: email });
   await page.getByRole('radio', { name: role }).click();
   await page.getByRole('radio', { name: 'New York' }).click();
-  await saveScreenshots(page, 'staff-invite');
+  await saveScreenshot(page, 'staff-invite');
   await getButton(page, 'Send invitation').click();
   await expect(page.getByRole('button', { name })).toContainText('Invited');
   await devApi.runJobs();
@@ -54,7 +53,7 @@ export async function inviteStaffMember(
 /** Starts on the invitation form, with the code entered. Returns the session. */
 export async function submitInvitation(page: Page) {
   await getField(page, 'New password').fill(STAFF_PASSWORD);
-  await saveScreenshots(page, 'invitation');
+  await saveScreenshot(page, 'invitation');
   const response = page.waitForResponse('**/auth/invitation');
   await getButton(page, 'Join and sign in').click();
   await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();

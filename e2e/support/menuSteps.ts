@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { saveScreenshot } from './appPage';
+import { saveScreenshot } from './screenshots';
 import { getButton, getField } from './locators';
 
 export function getCapField(page: Page, dishName: string) {
