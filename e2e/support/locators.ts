@@ -8,3 +8,7 @@ export function getField(page: Page, name: string) {
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
