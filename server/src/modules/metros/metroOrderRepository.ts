@@ -1,5 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { forceIndex } from '../../database/forceIndex';
 import type { DB } from '../../database/tables';
 
 /**
@@ -11,11 +12,8 @@ export function selectMetroOrders(
   metroId: string,
   dates: string[],
 ): SelectQueryBuilder<DB, 'orders', object> {
-  const table = sql<DB['orders']>`orders`.as<'orders'>(
-    sql`orders FORCE INDEX (metro_date)`,
-  );
   return database
-    .selectFrom(table)
+    .selectFrom(forceIndex('orders', 'metro_date'))
     .modifyFront(sql`STRAIGHT_JOIN`)
     .where('orders.metroId', '=', metroId)
     .where('orders.date', 'in', dates);

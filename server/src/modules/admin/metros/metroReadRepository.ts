@@ -1,7 +1,7 @@
 import type { Metro, MetroDetail } from '@noonplate/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
-import type { DB } from '../../../database/tables';
+import { forceIndex } from '../../../database/forceIndex';
 
 export type AddressTotals = Pick<
   MetroDetail,
@@ -31,9 +31,7 @@ export function getAddressTotals(
   zips: string[] = [],
 ): Promise<AddressTotals> {
   // The optimizer prefers `metro_id`, which does not cover the query.
-  const table = sql<DB['addresses']>`addresses`.as<'addresses'>(
-    sql`addresses FORCE INDEX (metro_revision)`,
-  );
+  const table = forceIndex('addresses', 'metro_revision');
   return database
     .selectFrom(table)
     .modifyFront(sql`STRAIGHT_JOIN`)
