@@ -1,4 +1,4 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
