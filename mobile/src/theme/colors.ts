@@ -15,6 +15,8 @@ export const colors = {
   border: '#E5E5E5',
   controlBorder: '#949494',
   backdrop: 'rgba(0, 0, 0, 0.5)',
+  /** Darkens a pressed fill, which keeps the contrast of its white label. */
+  pressedOverlay: 'rgba(0, 0, 0, 0.2)',
 
   success: '#166534',
   successTint: '#DCFCE7',

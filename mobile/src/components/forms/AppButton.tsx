@@ -64,6 +64,7 @@ export function AppButton({
         ))
       }
       textColor={colors[labelColor]}
+      rippleColor={variant === 'filled' ? colors.pressedOverlay : undefined}
       maxFontSizeMultiplier={1.5}
       style={[
         styles.button,
