@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { runTransaction } from '../src/database/transaction';
 import { completeAccountDeletion } from '../src/modules/accounts/completeAccountDeletion';
 import { recordAdminAction } from '../src/modules/adminLog/adminLogRepository';
+import { enqueueMessages } from '../src/modules/notifications/enqueue';
 import { addCard } from '../src/modules/payments/addCard';
 import { listCardHistory } from '../src/modules/payments/cardRepository';
 import { updateUser } from '../src/modules/users/userRepository';
@@ -78,6 +79,56 @@ test("after a $50 top-up and a $12 meal, exactly $38 is refunded, although the r
   expect(await listCharges(server)).toMatchObject([
     { amountCents: 5000, refundedCents: 3800 },
   ]);
+});
+
+test('a customer who has not started onboarding is erased', async () => {
+  await createTestKitchen(server);
+  const customer = await signUpTestCustomer(server);
+
+  await deleteAccount(customer);
+  await runJobs(server);
+
+  expect(await listRemainders()).toEqual([{ unrefundedCents: 0 }]);
+  expect(await findTablesContaining(server, customer.email)).toEqual([]);
+});
+
+test("deletion does not wait for another user's locked outbox message", async () => {
+  await createTestKitchen(server);
+  const customer = await signUpTestCustomer(server);
+  const { id: userId } = await signUpTestCustomer(server);
+  await deleteAccount(customer);
+  await server.database
+    .updateTable('outboxMessages')
+    .set({ dueAt: null })
+    .execute();
+
+  const completedCount = await runTransaction(
+    server.database,
+    async transaction => {
+      await enqueueMessages(
+        transaction,
+        [
+          {
+            channel: 'mail',
+            userId,
+            kind: 'receipt',
+            title: 'Receipt',
+            text: '$12',
+          },
+        ],
+        server.clock.now(),
+      );
+      return completeAccountDeletion(server.context);
+    },
+  );
+
+  expect(completedCount).toBe(1);
+  expect(
+    await server.database
+      .selectFrom('outboxMessages')
+      .select('userId')
+      .execute(),
+  ).toEqual([{ userId }]);
 });
 
 test('deletion waits for a pending top-up that its non-locking read missed', async () => {

@@ -41,6 +41,9 @@ export async function claimReadyDeletion(
             builder
               .selectFrom('outboxMessages')
               .select('id')
+              // `user_id` has no index, so these conditions select a range of `channel_due`.
+              .where('channel', '=', 'mail')
+              .where('isBulk', '=', false)
               .whereRef('outboxMessages.userId', '=', 'deletion.userId')
               .where('kind', '=', 'account_deleted')
               .where('dueAt', 'is not', null),

@@ -1,4 +1,5 @@
 import type { Transaction } from '../../database/transaction';
+import { deleteOutboxMessages } from './outboxRepository';
 
 export async function eraseNotificationData(
   transaction: Transaction,
@@ -12,10 +13,16 @@ export async function eraseNotificationData(
     .deleteFrom('notificationMutes')
     .where('userId', '=', id)
     .execute();
-  await transaction
-    .deleteFrom('outboxMessages')
+  // These columns have no index, so a DELETE with this condition would wait for every locked row of the table.
+  const messages = await transaction
+    .selectFrom('outboxMessages')
+    .select('id')
     .where(builder =>
       builder('userId', '=', id).or('recipient', 'in', [email, phone ?? email]),
     )
     .execute();
+  await deleteOutboxMessages(
+    transaction,
+    messages.map(message => message.id),
+  );
 }
