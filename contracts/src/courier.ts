@@ -7,7 +7,7 @@ import {
   Longitude,
   Nullable,
 } from './common';
-import { COURIER_FAIL_REASONS } from './constants';
+import { COURIER_FAIL_REASONS, DELIVERY_PROBLEMS } from './constants';
 import { Order } from './orders';
 
 /** An order without the customer's payment split, pick reason and rating. */
@@ -72,6 +72,12 @@ export const FailDeliveryRequest = Type.Object({
   reason: Type.Enum(COURIER_FAIL_REASONS),
 });
 export type FailDeliveryRequest = Static<typeof FailDeliveryRequest>;
+
+export const ProblemReportRequest = Type.Object({
+  ...CourierActionRequest.properties,
+  problem: Type.Enum(DELIVERY_PROBLEMS),
+});
+export type ProblemReportRequest = Static<typeof ProblemReportRequest>;
 
 export const PingRequest = Type.Object({
   lat: Latitude,

@@ -7,6 +7,7 @@ import { listDispatchableDays } from '../src/modules/deliveries/dispatchableDays
 import { dispatchOrders } from '../src/modules/deliveries/dispatchOrders';
 import { lockOrders } from '../src/modules/orders/orderRepository';
 import { leaseOrderAttempts } from '../src/modules/payments/attemptRepository';
+import { updateUser } from '../src/modules/users/userRepository';
 import { toLocalTime } from '../src/utils/time';
 import {
   addMenuDish,
@@ -17,6 +18,7 @@ import {
   createTestMetro,
   createTestStaff,
   creditTestWallet,
+  expectError,
   expectSuccess,
   getTodayOrder,
   LOS_ANGELES,
@@ -142,6 +144,23 @@ test('stops that one courier cannot reach in time are shared with the on-duty co
   );
 });
 
+test('whole trips move to idle couriers and keep their planned times', async () => {
+  const { metro } = await createTestKitchen(server);
+  await createTestStaff(server, 'courier', metro);
+  await createTestStaff(server, 'courier', metro);
+  await createTestCustomers(server, 2);
+  await createTestCustomer(server, {
+    address: { windowStart: '18:00', windowEnd: '19:00' },
+  });
+  await runJobsAt(server, '09:30');
+  expect(await listPlannedVisits()).toEqual([
+    [1, 1, '12:00'],
+    [1, 2, '12:04'],
+    [1, 1, '18:00'],
+  ]);
+  expect(new Set(await listNotifiedCourierIds()).size).toBe(2);
+});
+
 test('a paid order stays unassigned until a courier is on duty', async () => {
   const metro = await createTestMetro(server);
   await addMenuDish(server, metro);
@@ -154,6 +173,31 @@ test('a paid order stays unassigned until a courier is on duty', async () => {
   const courier = await createTestStaff(server, 'courier', metro);
   await runJobs(server);
   expect(await listStops(courier)).toEqual([[1, customer.id]]);
+});
+
+test('an admin can put a courier on duty only after the courier has set a password', async () => {
+  const metro = await createTestMetro(server);
+  await addMenuDish(server, metro);
+  const customer = await createTestCustomer(server);
+  const admin = await createTestStaff(server, 'admin');
+  const { id } = await expectSuccess(
+    admin.post('/admin/staff', {
+      role: 'courier',
+      name: 'Sam Reyes',
+      email: 'sam@example.com',
+      metroId: metro.id,
+    }),
+  );
+  const startDuty = () =>
+    admin.put(`/admin/couriers/${id}/duty`, { isOnDuty: true });
+  await expectError(startDuty(), 'invitation_not_accepted');
+  await runJobsAt(server, '09:30');
+  expect(await listDeliveries()).toEqual([]);
+
+  await updateUser(server.database, id, { passwordHash: 'hash' });
+  await expectSuccess(startDuty());
+  await runJobs(server);
+  expect((await getTodayOrder(customer)).courierId).toBe(id);
 });
 
 test("a run omits the customer's payment split and rating", async () => {

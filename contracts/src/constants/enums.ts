@@ -69,6 +69,17 @@ export const COURIER_FAIL_REASONS = [
 ] as const;
 export type CourierFailReason = (typeof COURIER_FAIL_REASONS)[number];
 
+export const DELIVERY_PROBLEMS = [
+  'access_denied',
+  'customer_unavailable',
+  'address_not_found',
+  'meal_missing',
+  'damaged',
+  'running_late',
+  'cannot_continue',
+] as const;
+export type DeliveryProblem = (typeof DELIVERY_PROBLEMS)[number];
+
 export const PAYMENT_FAIL_REASONS = [
   'card_declined',
   'no_card',
@@ -140,6 +151,7 @@ export const NOTIFICATION_KINDS = [
   'run_updated',
   'support_reply',
   'support_urgent',
+  'delivery_problem',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -19,6 +19,8 @@ export const ERROR_STATUS_BY_CODE = {
   zip_not_served: 409,
   zip_taken: 409,
   last_admin: 409,
+  invitation_not_accepted: 409,
+  handover_required: 409,
   stale_version: 409,
   limit_reached: 409,
   onboarding_incomplete: 409,

@@ -29,7 +29,11 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   zip_not_served: "We don't deliver to that ZIP code yet.",
   zip_taken:
     'Another metro just took one of these ZIP codes. Check the list again.',
-  last_admin: "This is the only active admin, so they can't be deactivated.",
+  invitation_not_accepted:
+    'This courier needs to accept their invitation before going on duty.',
+  last_admin: 'This is the only active admin. Add another one first.',
+  handover_required:
+    'This courier is still carrying meals. Hand them over in Dispatch first.',
   account_deactivated:
     'This account has been deactivated. An admin can reactivate it.',
   stale_version:
@@ -49,7 +53,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   dish_inactive:
     'That dish is inactive. Make it active first, or pick another.',
   cap_below_taken:
-    'More portions are already taken than that cap allows. Raise the cap and try again.',
+    "Today's orders are final. If portions are missing, report a shortage under Kitchen.",
   shortage_changed:
     'These orders just changed. Check the new numbers and confirm again.',
   no_safe_meal:

@@ -9,6 +9,7 @@ import {
   NoContent,
   OptionalIdempotencyHeaders,
   PingRequest,
+  ProblemReportRequest,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { COURIER } from '../http/access';
@@ -17,13 +18,14 @@ import { readPhotoUpload } from '../http/uploads';
 import {
   announceArrival,
   completeDelivery,
-  type CourierAction,
   failDelivery,
+  reportProblem,
   saveProofPhoto,
   startDelivery,
 } from '../modules/deliveries/courierActions';
 import { getCourierRun } from '../modules/deliveries/courierRun';
 import { recordPing } from '../modules/deliveries/locationSharing';
+import type { CourierAction } from '../modules/deliveries/runCourierAction';
 import { changeOwnDuty } from '../modules/deliveries/setCourierDuty';
 import type { Actor } from '../modules/users/types';
 
@@ -96,6 +98,12 @@ export function registerCourierRoutes(app: App, context: AppContext): void {
     '/courier/orders/:id/fail',
     { config, schema: { ...schema, body: FailDeliveryRequest } },
     request => failDelivery(context, getAction(request), request.body),
+  );
+
+  app.post(
+    '/courier/orders/:id/report',
+    { config, schema: { ...schema, body: ProblemReportRequest } },
+    request => reportProblem(context, getAction(request), request.body),
   );
 
   app.post(

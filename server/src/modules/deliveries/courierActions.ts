@@ -4,79 +4,31 @@ import type {
   CourierOrder,
   DeliverRequest,
   FailDeliveryRequest,
+  ProblemReportRequest,
 } from '@noonplate/contracts';
-import { addMinutes, clamp } from 'date-fns';
 import type { AppContext } from '../../context';
-import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 import { failOrders } from '../billing/failOrders';
-import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
-import { enqueueNotifications } from '../notifications/enqueue';
-import { listOrderEvents, lockOrders } from '../orders/orderRepository';
-import { assertTransition } from '../orders/orderStates';
+import { assertTransition, FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
 import { removePhoto, storePhoto } from '../photos/photoFiles';
 import { findUserBy } from '../users/userRepository';
-import { getAssignedOrderView, getCourierOrder } from './courierRun';
+import { getAssignedOrderView } from './courierRun';
+import {
+  notifyCustomerOfArrival,
+  notifyOfFailedOrderHandover,
+  notifyOfProblem,
+} from './deliveryAlerts';
 import { updateDeliveries } from './deliveryRepository';
 import { markDelivered, markOutForDelivery } from './deliveryTransitions';
 import { learnDropOff } from './learnDropOff';
+import {
+  type CourierAction,
+  resolveCaptureTime,
+  runCourierAction,
+} from './runCourierAction';
 
-export interface CourierAction {
-  courierId: string;
-  orderId: string;
-  requestKey: string | undefined;
-}
-
-// A push that says the courier is at the door misleads when it is older than this.
-const ARRIVAL_NOTICE_MINUTES = 5;
-
-type Operation = (
-  transaction: Transaction,
-  order: OrderView,
-  now: Date,
-) => Promise<void>;
-
-/** Runs `operation` under the order's lock, if the order is assigned to this courier and the request is no repeat. */
-async function runCourierAction(
-  context: AppContext,
-  { courierId, orderId, requestKey }: CourierAction,
-  parameters: unknown[],
-  operation: Operation,
-): Promise<CourierOrder> {
-  await runTransaction(context.database, async transaction => {
-    await lockOrders(transaction, [orderId]);
-    const order = await getAssignedOrderView(transaction, courierId, orderId);
-    const now = context.clock.now();
-    if (
-      await claimIdempotencyKey(
-        transaction,
-        { userId: courierId, requestKey },
-        [orderId, ...parameters],
-        now,
-      )
-    )
-      await operation(transaction, order, now);
-  });
-  return getCourierOrder(context, courierId, orderId);
-}
-
-/** A queued action reports when it happened. That time lies between the order's previous event and now. */
-async function resolveCaptureTime(
-  transaction: Transaction,
-  order: OrderView,
-  at: string | undefined,
-  now: Date,
-): Promise<Date> {
-  if (at === undefined) return now;
-  const previousEvent = (await listOrderEvents(transaction, order.id)).at(-1);
-  return clamp(at, {
-    start: previousEvent?.occurredAt ?? order.cutoffAt,
-    end: now,
-  });
-}
-
-function createStateError(order: OrderView): ApiError {
+function createStateError(order: Pick<OrderView, 'state'>): ApiError {
   return new ApiError(
     'invalid_state',
     `state must be out_for_delivery, found ${order.state}`,
@@ -118,19 +70,33 @@ export function announceArrival(
       if (order.state !== 'out_for_delivery') throw createStateError(order);
       const arrivedAt = await resolveCaptureTime(transaction, order, at, now);
       await updateDeliveries(transaction, [[order.id, { hasArrived: true }]]);
-      await enqueueNotifications(
+      await notifyCustomerOfArrival(
         transaction,
-        [
-          {
-            userId: order.userId,
-            orderId: order.id,
-            kind: 'courier_arrived',
-            title: 'Your courier is here',
-            text: 'Your meal is at the door.',
-            expiresAt: addMinutes(arrivedAt, ARRIVAL_NOTICE_MINUTES),
-          },
-        ],
+        order,
+        { title: 'Your courier is here', text: 'Your meal is at the door.' },
         arrivedAt,
+      );
+    },
+  );
+}
+
+/** Leaves the order unchanged. A report about an order that has ended is discarded. */
+export function reportProblem(
+  context: AppContext,
+  action: CourierAction,
+  { at, problem }: ProblemReportRequest,
+): Promise<CourierOrder> {
+  return runCourierAction(
+    context,
+    action,
+    ['report', problem, at],
+    async (transaction, order, now) => {
+      if (!FULFILLMENT_STATES.includes(order.state)) return;
+      await notifyOfProblem(
+        transaction,
+        order,
+        problem,
+        await resolveCaptureTime(transaction, order, at, now),
       );
     },
   );
@@ -175,17 +141,20 @@ export async function saveProofPhoto(
   }
 }
 
-export function completeDelivery(
+/** Refuses a failed order, after it has committed an alert to the admins. */
+export async function completeDelivery(
   context: AppContext,
   action: CourierAction,
   { at, position }: DeliverRequest,
 ): Promise<CourierOrder> {
-  return runCourierAction(
+  const courierOrder = await runCourierAction(
     context,
     action,
     ['deliver', at],
     async (transaction, order, now) => {
       if (order.state === 'delivered') return;
+      if (order.state === 'failed')
+        return notifyOfFailedOrderHandover(transaction, order, now);
       assertTransition(order.state, 'delivered');
       if (order.proofPhotoKey === null)
         throw new ApiError(
@@ -201,6 +170,8 @@ export function completeDelivery(
       if (position) await learnDropOff(transaction, order, position);
     },
   );
+  if (courierOrder.state === 'failed') throw createStateError(courierOrder);
+  return courierOrder;
 }
 
 export function failDelivery(

@@ -15,6 +15,7 @@ import {
   groupIntoStops,
   type Stop,
 } from './dispatchStops';
+import { balanceTrips } from './routing/balanceTrips';
 import { computeIterationCount, planRoutes } from './routing/planRoutes';
 import type { PlannedRoute, RoutingProblem } from './routing/types';
 import { selectSector } from './selectSector';
@@ -147,10 +148,15 @@ export function* planDispatch({
     groupIntoStops(unassignedOrders, minCapacity),
   );
   const stops = [...newStops, ...runs.flatMap(run => run.openTrips.flat())];
-  const routes = yield* planRoutes(buildProblem(kitchen, runs, stops), {
+  const problem = buildProblem(kitchen, runs, stops);
+  const options = {
     seed: SEARCH_SEED,
     iterationCount: computeIterationCount(newStops.length, stops.length),
-  });
+  };
+  const vehicles = balanceTrips(problem, yield* planRoutes(problem, options));
+  yield;
+  // Every trip is fixed, so this call only computes the visit times.
+  const routes = yield* planRoutes({ ...problem, vehicles }, options);
   return runs
     .map((run, index) => toRunPlan(run, routes[index] as PlannedRoute, stops))
     .filter(plan =>

@@ -1,9 +1,11 @@
 import type { CourierRun } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
+import { ApiError } from '../../errors';
 import { toLocalDate } from '../../utils/time';
 import { lockOrders } from '../orders/orderRepository';
 import type { Actor } from '../users/types';
+import { getUser } from '../users/userRepository';
 import { updateCourier } from './courierRepository';
 import { getCourierRun } from './courierRun';
 import { deleteDeliveries, selectRunStops } from './deliveryRepository';
@@ -12,7 +14,7 @@ import { UNSTARTED_STATES } from './dispatchRepository';
 type Courier = Pick<Actor, 'id' | 'timezone'>;
 
 /** Going off duty returns the unstarted orders to dispatch. */
-export async function setCourierDuty(
+async function applyDuty(
   transaction: Transaction,
   courier: Courier,
   isOnDuty: boolean,
@@ -35,13 +37,28 @@ export async function setCourierDuty(
   );
 }
 
+/** For an admin's change. A courier who cannot sign in is never put on duty, since dispatch would assign them orders. */
+export async function setCourierDuty(
+  transaction: Transaction,
+  courier: Courier,
+  isOnDuty: boolean,
+  now: Date,
+): Promise<void> {
+  if (isOnDuty && !(await getUser(transaction, courier.id)).passwordHash)
+    throw new ApiError(
+      'invitation_not_accepted',
+      `courier ${courier.id} has not accepted the invitation`,
+    );
+  await applyDuty(transaction, courier, isOnDuty, now);
+}
+
 export async function changeOwnDuty(
   context: AppContext,
   courier: Courier,
   isOnDuty: boolean,
 ): Promise<CourierRun> {
   await runTransaction(context.database, transaction =>
-    setCourierDuty(transaction, courier, isOnDuty, context.clock.now()),
+    applyDuty(transaction, courier, isOnDuty, context.clock.now()),
   );
   return getCourierRun(context, courier);
 }

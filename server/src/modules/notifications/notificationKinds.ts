@@ -23,6 +23,7 @@ export const CATEGORY_BY_KIND: Record<
   coins_earned: 'orderUpdates',
   support_reply: 'unmutable',
   support_urgent: 'mandatory',
+  delivery_problem: 'unmutable',
   top_up_failed: 'mandatory',
   card_refunded: 'mandatory',
   schedule_paused: 'mandatory',
