@@ -1,12 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, openApp, saveScreenshot } from './support';
 import {
-  test as base,
-  expect,
-  openApp,
-  saveScreenshot,
-  setDeviceSettings,
-  type TestSession,
-} from './support';
+  disconnectNetwork,
+  recallOrder,
+  reconnectNetwork,
+  courierTest as test,
+} from './support/courierSteps';
 import {
   expectProofPhoto,
   openStop,
@@ -17,38 +15,7 @@ import {
 import { getButton } from './support/locators';
 import { submitSignIn } from './support/onboardingSteps';
 
-const API_URL_PATTERN = '**/api/**';
 const STREET = '77 W 29th St';
-
-const test = base.extend<{
-  /** The only courier on duty, who is therefore assigned every stop. */
-  courier: TestSession;
-}>({
-  courier: async ({ accounts, devApi }, use) => {
-    const courierCount = (await devApi.listAccounts()).filter(
-      ({ role, metro }) => role === 'courier' && metro === 'New York',
-    ).length;
-    for (let index = 1; index < courierCount; index++) {
-      const otherCourier = await accounts.signInAs('courier', index);
-      await otherCourier.put('/courier/duty', { isOnDuty: false });
-    }
-    await use(await accounts.signInAs('courier'));
-  },
-});
-
-async function disconnectNetwork(page: Page) {
-  // Cache writes are throttled.
-  await expect
-    .poll(() => page.evaluate(() => Object.values(sessionStorage).join()))
-    .toContain('["courierRun"]');
-  await page.route(API_URL_PATTERN, route => route.abort());
-  await setDeviceSettings(page, { isAirplaneMode: true });
-}
-
-async function reconnectNetwork(page: Page) {
-  await page.unroute(API_URL_PATTERN);
-  await setDeviceSettings(page, { isAirplaneMode: false });
-}
 
 test('a delivery made offline at 12:05 survives a restart and is recorded once, at 12:05', async ({
   page,
@@ -77,13 +44,11 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
     .getByText(/^Pick up \d+ meals? for trip 2/)
     .scrollIntoViewIfNeeded();
   await expect(page.getByText('Back to the kitchen').first()).toBeInViewport();
-  await saveScreenshot(page, 'run-trips');
 
   await openStop(page, courier, order);
   await startStop(page);
   await page.clock.fastForward('05:00');
   await takeProofPhoto(page);
-  await saveScreenshot(page, 'stop-offline');
   await getButton(page, 'Mark delivered').click();
   const banner = page.getByText(
     'Offline. 1 delivery will be sent when you reconnect.',
@@ -95,7 +60,6 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await expect(banner).toBeVisible();
   await expect(stopCard).toContainText('Delivered 12:05 PM');
   await expect(stopCard).toContainText('Not sent yet');
-  await saveScreenshot(page, 'run-offline');
   await stopCard.scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'run-not-sent');
   await openStop(page, courier, nextOrder);
@@ -152,14 +116,7 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
   await clock.advanceTo('12:00');
   const { order } = await customer.get('/today');
   await disconnectNetwork(await openApp(page, courier));
-  await customer.put('/preferences', {
-    diets: [],
-    allergens: [],
-    dislikes: [],
-    mealsPerDay: 1,
-    otherAllergies: [order.dish.ingredients[0]],
-    version: (await customer.get('/preferences')).version,
-  });
+  await recallOrder(customer, order);
   await clock.advanceTo('12:01');
 
   await openStop(page, courier, order);
@@ -191,7 +148,6 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
     page.getByRole('alert').filter({ hasText: `Do not deliver ${order.code}` }),
   ).toBeVisible();
   await expect(getButton(page, /^Start |Mark delivered/)).toBeHidden();
-  await saveScreenshot(page, 'stop-do-not-deliver');
 });
 
 test('Sign out warns of unsent entries, which survive an expired session', async ({

@@ -8,7 +8,6 @@ import {
   expect,
   openApp,
   refetchApp,
-  saveScreenshot,
   setDeviceSettings,
   test,
 } from './support';
@@ -89,7 +88,6 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
     'data-approximate',
     String(stopCount > 0),
   );
-  await saveScreenshot(page, 'tracking-started');
 
   for (const { id } of earlierOrders) {
     await courier.post(`/courier/orders/${id}/start`, {});
@@ -108,11 +106,9 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
   await advanceDrive(PING_INTERVAL_MS * 9);
   await expect.poll(() => readEtaMinutes(page)).toBeLessThan(initialEtaMinutes);
   await expect(liveBadge).toBeVisible();
-  await saveScreenshot(page, 'tracking-next');
 
   await setDeviceSettings(page, { isAirplaneMode: true });
   await expect(page.getByText('Location delayed')).toBeVisible();
-  await saveScreenshot(page, 'tracking-offline');
   await setDeviceSettings(page, { isAirplaneMode: false });
   await expect(liveBadge).toBeVisible();
 
@@ -120,11 +116,9 @@ test('the customer sees the marker move, the ETA shrink and the photo arrive', a
   await expect(
     page.getByRole('heading', { name: 'Your courier is here' }),
   ).toBeVisible();
-  await saveScreenshot(page, 'tracking-arrived');
 
   await takeProofPhoto(courierPage);
   await getButton(courierPage, 'Mark delivered').click();
   await expect(getButton(page, 'Rate meal')).toBeVisible();
-  await saveScreenshot(page, 'tracking-photo');
   await expectProofPhoto(page);
 });

@@ -1,6 +1,5 @@
 import type { Order } from '@noonplate/contracts';
 import { expect, type Page } from '@playwright/test';
-import { saveScreenshot } from './screenshots';
 import { getButton } from './locators';
 import type { TestSession } from './testAccounts';
 
@@ -16,13 +15,12 @@ export async function openStop(page: Page, courier: TestSession, order: Order) {
 
 export async function startStop(page: Page) {
   await getButton(page, /^Start /).click();
-  await expect(getButton(page, 'Mark delivered')).toBeVisible();
+  await expect(getButton(page, 'Take photo')).toBeVisible();
 }
 
 export async function takeProofPhoto(page: Page) {
-  await getButton(page, /^Take photo/).click();
+  await getButton(page, 'Take photo').click();
   await getButton(page, 'Capture photo').click();
-  await getButton(page, 'Use photo').click();
   await expect(getButton(page, 'Retake photo')).toBeVisible();
 }
 
@@ -34,8 +32,12 @@ export async function deliverOrder(
 ) {
   await openStop(page, courier, order);
   await startStop(page);
-  // Selects the order when its stop has several.
-  await page.getByText(order.code, { exact: true }).click();
+  // Only a stop with several open orders has checkboxes.
+  for (const checkbox of await page.getByRole('checkbox').all()) {
+    await checkbox.setChecked(
+      (await checkbox.innerText()).includes(order.code),
+    );
+  }
   await takeProofPhoto(page);
   const response = page.waitForResponse(`**/orders/${order.id}/deliver`);
   await getButton(page, 'Mark delivered').click();
@@ -58,6 +60,5 @@ export async function expectProofPhoto(page: Page) {
       image.evaluate((element: HTMLImageElement) => element.naturalWidth),
     )
     .toBeGreaterThan(0);
-  await saveScreenshot(page, 'proof-photo');
   await getButton(page, 'Close photo').click();
 }

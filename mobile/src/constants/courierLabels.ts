@@ -1,5 +1,6 @@
 import type {
   CourierFailReason,
+  DeliveryProblem,
   FailReason,
 } from '@noonplate/contracts/constants';
 
@@ -12,4 +13,14 @@ export const COURIER_FAIL_REASON_LABELS: Record<CourierFailReason, string> &
   damaged: 'Meal was damaged',
   other: 'Something else',
   kitchen_shortage: 'The kitchen ran out',
+};
+
+export const DELIVERY_PROBLEM_LABELS: Record<DeliveryProblem, string> = {
+  access_denied: "I can't get in",
+  customer_unavailable: "I can't reach the customer",
+  address_not_found: "I can't find the address",
+  meal_missing: 'The meal is missing',
+  damaged: 'The meal is damaged',
+  running_late: "I'm running late",
+  cannot_continue: "I can't finish my run",
 };

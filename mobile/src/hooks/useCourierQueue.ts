@@ -38,10 +38,21 @@ export function useOpenCourierQueue(): CourierQueue | null {
       userId,
       cacheStorage,
       photoStorage,
-      sendEntry: entry =>
-        sendQueueEntry(platform, entry)
-          .then(order => cacheRunOrder(queryClient, order))
-          .finally(() => invalidateRun(queryClient)),
+      sendEntry: async entry => {
+        try {
+          await cacheRunOrder(
+            queryClient,
+            await sendQueueEntry(platform, entry),
+          );
+        } catch (error) {
+          invalidateRun(queryClient);
+          throw error;
+        }
+        // A backlog, such as a trip's Starts, refetches the run only after its last entry.
+        if (appStore.get(pendingEntriesAtom).length === 1) {
+          invalidateRun(queryClient);
+        }
+      },
       onChange: entries => appStore.set(queueEntriesAtom, entries),
       onError: error => reportUnexpectedError(crashReporter, error),
       onWriteError: error => {

@@ -13,6 +13,7 @@ import { AccountScreen } from '@/screens/account/AccountScreen';
 import { DeliveryScreen } from '@/screens/courier/DeliveryScreen';
 import { ProofCameraScreen } from '@/screens/courier/ProofCameraScreen';
 import { RunScreen } from '@/screens/courier/RunScreen';
+import { TripScreen } from '@/screens/courier/TripScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import type { CourierStackParams, CourierTabParams } from './courierRoutes';
 import { STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './screenOptions';
@@ -42,6 +43,7 @@ function CourierStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={CourierTabs} />
+      <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="ProofCamera" component={ProofCameraScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { OrderReference } from '@/types/courierQueue';
 
 export type CourierTabParams = {
   Run: undefined;
@@ -15,8 +16,12 @@ export type CourierStackParams = {
   Settings: undefined;
   Notifications: undefined;
   /** `orderId` is any order of the stop: stop numbers change when orders are inserted. */
-  Delivery: { orderId: string };
-  ProofCamera: { orderId: string; orderCode: string };
+  Delivery: {
+    orderId: string;
+    previousStop?: { stopNumber: number; outcome: 'delivered' | 'failed' };
+  };
+  Trip: { tripNumber: number };
+  ProofCamera: { orders: OrderReference[] };
 };
 
 export type CourierScreenProps<Name extends keyof CourierStackParams> =

@@ -71,7 +71,7 @@ test('offline entries and their photo survive a restart, and replay in order wit
   recordServerTime(expectedAt);
   const offline = await openQueue({ isOnline: false });
   await offline.queue.enqueueAction([FIRST_ORDER], { type: 'start' });
-  await offline.queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
+  await offline.queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
   await offline.queue.enqueueAction([FIRST_ORDER], { type: 'deliver' });
   offline.queue.close();
   await advanceTime(900_000);
@@ -92,9 +92,20 @@ test('offline entries and their photo survive a restart, and replay in order wit
   expect([storedItems.size, storedPhotos.size]).toEqual([0, 0]);
 });
 
+test("a photo for two orders remains stored after the first order's upload", async () => {
+  const { queue, requests, listRequestPaths, resolveRequest } =
+    await openQueue();
+  await queue.enqueuePhoto([FIRST_ORDER, SECOND_ORDER], 'file:///cache/1.jpg');
+  await resolveRequest(0);
+  expect(listRequestPaths()).toEqual(['1/photo', '2/photo']);
+  expect([...storedPhotos]).toEqual([
+    [requests[1].entry.action.fileName, 'file:///cache/1.jpg'],
+  ]);
+});
+
 test("a slow upload delays its own order's deliver, but not another order's start", async () => {
   const { queue, listRequestPaths, resolveRequest } = await openQueue();
-  await queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
+  await queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
   await queue.enqueueAction([FIRST_ORDER], { type: 'deliver' });
   await queue.enqueueAction([SECOND_ORDER], { type: 'start' });
   await resolveRequest(1);
@@ -137,7 +148,7 @@ test('a backoff delays only its own order, and retryEntries ends it', async () =
 
 test('a refused entry blocks nothing, is not resent, and persists until it is dismissed', async () => {
   const initial = await openQueue();
-  await initial.queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
+  await initial.queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
   await initial.queue.enqueueAction([FIRST_ORDER], { type: 'arrive' });
   await initial.rejectRequest(0, 'invalid_image');
   await initial.resolveRequest(1);

@@ -1,8 +1,11 @@
-import type { CourierOrder } from '@noonplate/contracts';
 import type { CacheStorage, PhotoStorage } from '@/platform/types';
 import { getServerNowMs } from '@/store/serverClock';
 import { ApiError, type ApiErrorCode } from '@/types/ApiError';
-import type { CourierAction, QueueEntry } from '@/types/courierQueue';
+import type {
+  CourierAction,
+  OrderReference,
+  QueueEntry,
+} from '@/types/courierQueue';
 import { createIdempotencyKey } from '@/utils/idempotencyKey';
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
@@ -27,7 +30,6 @@ interface CourierQueueOptions {
   onError: (error: unknown) => void;
 }
 
-type OrderReference = Pick<CourierOrder, 'id' | 'code'>;
 type Channel = 'upload' | 'action';
 
 /**
@@ -79,10 +81,16 @@ export class CourierQueue {
     ]);
   }
 
-  async enqueuePhoto(order: OrderReference, photoUri: string): Promise<void> {
-    const fileName = `proof-${createIdempotencyKey()}.jpg`;
-    await this.options.photoStorage.savePhoto(fileName, photoUri);
-    await this.enqueueAction([order], { type: 'photo', fileName });
+  /** Stores one copy per order, since an entry's file is removed when the entry is sent. */
+  async enqueuePhoto(
+    orders: OrderReference[],
+    photoUri: string,
+  ): Promise<void> {
+    for (const order of orders) {
+      const fileName = `proof-${createIdempotencyKey()}.jpg`;
+      await this.options.photoStorage.savePhoto(fileName, photoUri);
+      await this.enqueueAction([order], { type: 'photo', fileName });
+    }
   }
 
   dismissRefusals(orderId: string): Promise<void> {

@@ -3,7 +3,10 @@ import type {
   CourierRun,
   DeliverRequest,
 } from '@noonplate/contracts';
-import type { CourierFailReason } from '@noonplate/contracts/constants';
+import type {
+  CourierFailReason,
+  DeliveryProblem,
+} from '@noonplate/contracts/constants';
 import type { ApiErrorCode } from './ApiError';
 
 /** `type` is the last segment of the action's route. */
@@ -12,7 +15,10 @@ export type CourierAction =
   | { type: 'arrive' }
   | { type: 'photo'; fileName: string }
   | { type: 'deliver'; position?: DeliverRequest['position'] }
-  | { type: 'fail'; reason: CourierFailReason };
+  | { type: 'fail'; reason: CourierFailReason }
+  | { type: 'report'; problem: DeliveryProblem };
+
+export type OrderReference = Pick<CourierOrder, 'id' | 'code'>;
 
 /** Outlives the session, so it holds no customer name, phone or address. */
 export interface QueueEntry {

@@ -30,6 +30,8 @@ function getOrderChanges(
     }
     case 'fail':
       return { state: 'failed', failReason: action.reason };
+    case 'report':
+      return {};
   }
 }
 
@@ -64,8 +66,7 @@ export function formatEntryCounts(entries: QueueEntry[]): string {
   const updateCount =
     new Set(entries.map(({ orderId }) => orderId)).size - deliveryCount;
   return [
-    deliveryCount > 0 &&
-      `${deliveryCount} ${deliveryCount === 1 ? 'delivery' : 'deliveries'}`,
+    deliveryCount > 0 && formatCount(deliveryCount, 'delivery', 'deliveries'),
     updateCount > 0 && formatCount(updateCount, 'update'),
   ]
     .filter(Boolean)

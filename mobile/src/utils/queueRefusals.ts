@@ -15,6 +15,7 @@ const OUTCOME_TEXTS: Record<CourierAction['type'], string> = {
   photo: "didn't get your photo",
   deliver: "wasn't marked delivered",
   fail: "wasn't marked as failed",
+  report: "wasn't reported to dispatch",
 };
 
 const PHOTO_ERROR_CODES: (ApiErrorCode | undefined)[] = [
@@ -25,13 +26,18 @@ const PHOTO_ERROR_CODES: (ApiErrorCode | undefined)[] = [
 
 function describeCause(entry: QueueEntry, order?: CourierOrder): string {
   if (!order || entry.refusalCode === 'not_found') {
-    return "It's no longer on your run. Tell dispatch where the meal is.";
+    return 'Dispatch took it off your run. Check your notifications for what to do with the meal.';
   }
+  // The server alerts the admins when it refuses the delivery of a failed order.
+  const advice =
+    entry.action.type === 'deliver'
+      ? "We've told dispatch that you handed it over."
+      : 'If you have it, take it back to the kitchen.';
   if (hasAllergenConflict(order)) {
-    return 'It was recalled for an allergy. If you handed it over, tell dispatch right away.';
+    return `It was recalled for an allergy, and must not be eaten. ${advice}`;
   }
   if (order.state === 'failed') {
-    return 'It had already been canceled and refunded. Tell dispatch where the meal is.';
+    return `It had already been canceled and refunded. ${advice}`;
   }
   if (order.state === 'delivered') {
     return "It's recorded as delivered, so there's nothing more to do.";

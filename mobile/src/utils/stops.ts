@@ -1,6 +1,15 @@
 import type { CourierOrder, DeliveryAddress } from '@noonplate/contracts';
+import type { FailReason } from '@noonplate/contracts/constants';
 import type { RunOrder } from '@/types/courierQueue';
 import { isAwaitingStart, isOutForDelivery } from './deliveryStates';
+import { formatCount } from './text';
+
+/** An order that failed for one of these reasons had left the kitchen. */
+const DESTINATION_FAIL_REASONS: (FailReason | null)[] = [
+  'customer_unavailable',
+  'address_not_found',
+  'access_denied',
+];
 
 export interface Stop {
   stopNumber: number;
@@ -33,16 +42,42 @@ export function groupStops(orders: RunOrder[]): Stop[] {
   return [...stops.values()].sort((a, b) => a.stopNumber - b.stopNumber);
 }
 
+function isStopStarted(stop: Stop): boolean {
+  return stop.orders.some(isOutForDelivery);
+}
+
+/** Returns the first started stop, or else the first unstarted one. */
+export function findNextStop(stops: Stop[]): Stop | undefined {
+  return (
+    stops.find(isStopStarted) ??
+    stops.find(stop => stop.orders.some(isAwaitingStart))
+  );
+}
+
+/** Returns the first started stop after `stop`, or else one before it that was skipped. */
+export function findFollowingStop(stop: Stop, stops: Stop[]): Stop | undefined {
+  const index = stops.indexOf(stop);
+  return [...stops.slice(index + 1), ...stops.slice(0, index)].find(
+    isStopStarted,
+  );
+}
+
+function hasLeftKitchen(order: CourierOrder): boolean {
+  return (
+    isOutForDelivery(order) ||
+    order.state === 'delivered' ||
+    DESTINATION_FAIL_REASONS.includes(order.failReason)
+  );
+}
+
 /** True for the first open stop of a trip whose meals are still at the kitchen. */
 export function requiresPickup(stop: Stop, stops: Stop[]): boolean {
   const tripStops = stops.filter(
     ({ tripNumber }) => tripNumber === stop.tripNumber,
   );
-  const tripOrders = tripStops.flatMap(({ orders }) => orders);
   return (
     stop === tripStops.find(({ orders }) => orders.some(isAwaitingStart)) &&
-    !tripOrders.some(isOutForDelivery) &&
-    countDelivered(tripOrders) === 0
+    !tripStops.some(({ orders }) => orders.some(hasLeftKitchen))
   );
 }
 
@@ -52,6 +87,24 @@ export function hasAllergenConflict({ failReason }: CourierOrder): boolean {
 
 export function countDelivered(orders: CourierOrder[]): number {
   return orders.filter(({ state }) => state === 'delivered').length;
+}
+
+export function countMeals(orders: CourierOrder[]): number {
+  return orders.reduce((sum, { quantity }) => sum + quantity, 0);
+}
+
+/** Joins the codes. For several orders, `customerName` is their count. */
+export function summarizeOrders(
+  orders: CourierOrder[],
+): Pick<CourierOrder, 'code' | 'customerName'> {
+  const [firstOrder] = orders;
+  return {
+    code: orders.map(({ code }) => code).join(', '),
+    customerName:
+      firstOrder && orders.length === 1
+        ? firstOrder.customerName
+        : formatCount(orders.length, 'customer'),
+  };
 }
 
 export function getStopStatus(orders: CourierOrder[]): StopStatus {

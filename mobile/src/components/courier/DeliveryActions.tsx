@@ -1,89 +1,89 @@
 import type { CourierOrder } from '@noonplate/contracts';
-import type { CourierFailReason } from '@noonplate/contracts/constants';
-import { type ReactElement, useState } from 'react';
-import { AppText } from '@/components/base/AppText';
+import type { ReactElement } from 'react';
 import { AppButton } from '@/components/forms/AppButton';
 import { useCourierQueue } from '@/hooks/useCourierQueue';
 import { usePermissionGuard } from '@/hooks/usePermission';
 import { isAwaitingStart } from '@/utils/deliveryStates';
 import { getFreshPosition } from '@/utils/freshPosition';
-import type { Stop } from '@/utils/stops';
-import { FailDeliverySheet } from './FailDeliverySheet';
+import { type Stop, summarizeOrders } from '@/utils/stops';
+import { FooterHint } from './FooterHint';
 import { PermissionSheet } from './PermissionSheet';
+import { StartButton } from './StartButton';
 
 interface DeliveryActionsProps {
   stop: Stop;
-  order: CourierOrder;
-  onFinished: (outcome: 'delivered' | 'failed') => void;
+  selectedOrders: CourierOrder[];
+  /** Called only when the camera permission is granted. */
+  onOpenCamera: () => void;
+  onDelivered: () => void;
 }
 
-/** Start applies to the whole stop; the other actions apply to `order`. */
+/** Start applies to the whole stop; the other actions apply to `selectedOrders`. */
 export function DeliveryActions({
   stop,
-  order,
-  onFinished,
+  selectedOrders,
+  onOpenCamera,
+  onDelivered,
 }: DeliveryActionsProps): ReactElement {
   const queue = useCourierQueue();
-  const [isFailSheetVisible, setIsFailSheetVisible] = useState(false);
+  const cameraGuard = usePermissionGuard('camera', onOpenCamera);
   const unstartedOrders = stop.orders.filter(isAwaitingStart);
-  const locationGuard = usePermissionGuard('location', () => {
-    void queue.enqueueAction(unstartedOrders, { type: 'start' });
-  });
+  const selectedCount = selectedOrders.length;
+  const hasPhotos =
+    selectedCount > 0 && selectedOrders.every(order => order.proofPhotoUrl);
+  const { code, customerName } = summarizeOrders(selectedOrders);
 
   async function markDelivered(): Promise<void> {
-    await queue.enqueueAction([order], {
+    await queue.enqueueAction(selectedOrders, {
       type: 'deliver',
       position: getFreshPosition(),
     });
-    onFinished('delivered');
+    onDelivered();
   }
 
-  async function markFailed(reason: CourierFailReason): Promise<void> {
-    await queue.enqueueAction([order], { type: 'fail', reason });
-    onFinished('failed');
-  }
-
-  return (
-    <>
-      {stop.orders.length > 1 && (
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          numberOfLines={1}>
-          Selected: {order.code} · {order.customerName}
-        </AppText>
-      )}
-      {isAwaitingStart(order) ? (
-        <AppButton
+  if (unstartedOrders.length > 0) {
+    return (
+      <>
+        <FooterHint text="Starting tells the customer and shares your location." />
+        <StartButton
           label={
             unstartedOrders.length > 1
               ? `Start ${unstartedOrders.length} deliveries`
               : 'Start delivery'
           }
-          onPress={locationGuard.runAction}
+          orders={unstartedOrders}
         />
-      ) : (
-        <AppButton
-          label="Mark delivered"
-          isDisabled={!order.proofPhotoUrl}
-          onPress={markDelivered}
+      </>
+    );
+  }
+  return (
+    <>
+      {stop.orders.length > 1 && (
+        <FooterHint
+          text={
+            selectedCount > 0
+              ? `Selected: ${code} · ${customerName}`
+              : 'Select the orders that you leave here.'
+          }
         />
       )}
       <AppButton
-        variant="outline"
-        label="Couldn't deliver"
-        onPress={() => setIsFailSheetVisible(true)}
+        variant={hasPhotos ? 'outline' : 'filled'}
+        icon="camera"
+        label={hasPhotos ? 'Retake photo' : 'Take photo'}
+        isDisabled={selectedCount === 0}
+        onPress={cameraGuard.runAction}
       />
-      <PermissionSheet guard={locationGuard} />
-      {isFailSheetVisible && (
-        <FailDeliverySheet
-          order={order}
-          onConfirm={markFailed}
-          onClose={() => setIsFailSheetVisible(false)}
-        />
-      )}
+      <AppButton
+        label={
+          selectedCount > 1
+            ? `Mark ${selectedCount} delivered`
+            : 'Mark delivered'
+        }
+        isDisabled={!hasPhotos}
+        onPress={markDelivered}
+      />
+      <PermissionSheet guard={cameraGuard} />
     </>
   );
 }

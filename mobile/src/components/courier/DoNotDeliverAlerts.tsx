@@ -25,7 +25,7 @@ export function DoNotDeliverAlerts({
         </AppText>
         <AppText color="white">
           {order.customerName} at {order.address.street} is allergic to this
-          meal. Take it back to the kitchen.
+          meal. If you have it, take it back to the kitchen.
         </AppText>
       </View>
     </View>

@@ -4,14 +4,12 @@ import {
   type CourierFailReason,
 } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
-import { ChoiceTile } from '@/components/forms/ChoiceTile';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
-import { sizes, spacing } from '@/theme';
+import { ReasonList } from './ReasonList';
 
 interface FailDeliverySheetProps {
   order: Pick<CourierOrder, 'code' | 'customerName'>;
@@ -71,23 +69,12 @@ export function FailDeliverySheet({
           onPress={() => setIsConfirming(true)}
         />
       }>
-      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
-        {COURIER_FAIL_REASONS.map(option => (
-          <ChoiceTile
-            key={option}
-            role="radio"
-            label={COURIER_FAIL_REASON_LABELS[option]}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-            style={styles.reason}
-          />
-        ))}
-      </View>
+      <ReasonList
+        reasons={COURIER_FAIL_REASONS}
+        labels={COURIER_FAIL_REASON_LABELS}
+        selectedReason={reason}
+        onSelect={setReason}
+      />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { gap: spacing.sm },
-  reason: { minHeight: sizes.control },
-});

@@ -3,23 +3,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '@/components/base/ActionTile';
 import { useCourierQueue } from '@/hooks/useCourierQueue';
-import { openExternalUrl } from '@/utils/externalUrls';
 import { spacing } from '@/theme';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { getDirectionsUrl } from '@/utils/directions';
+import { openExternalUrl } from '@/utils/externalUrls';
 import type { Stop } from '@/utils/stops';
 
 interface StopActionTilesProps {
   stop: Stop;
-  order: CourierOrder;
+  selectedOrders: CourierOrder[];
 }
 
-/** Call applies to `order`; the arrival applies to every started order of `stop`. */
+/** Call dials the first of `selectedOrders` with a phone; the arrival applies to every started order of `stop`. */
 export function StopActionTiles({
   stop,
-  order: { customerPhone },
+  selectedOrders,
 }: StopActionTilesProps): ReactElement {
   const queue = useCourierQueue();
+  const calledOrder = selectedOrders.find(order => order.customerPhone);
+  const customerPhone = calledOrder?.customerPhone;
+  const callLabel =
+    calledOrder && stop.orders.length > 1 ? `Call ${calledOrder.code}` : 'Call';
   const startedOrders = stop.orders.filter(isOutForDelivery);
   const unnotifiedOrders = startedOrders.filter(order => !order.hasArrived);
   const hasArrived = startedOrders.length > 0 && unnotifiedOrders.length === 0;
@@ -38,7 +42,7 @@ export function StopActionTiles({
       />
       <ActionTile
         icon={customerPhone ? 'phone' : 'phone-off'}
-        label={customerPhone ? 'Call' : 'No phone'}
+        label={customerPhone ? callLabel : 'No phone'}
         isDisabled={!customerPhone}
         onPress={() =>
           customerPhone &&

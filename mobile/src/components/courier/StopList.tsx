@@ -6,9 +6,14 @@ import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { spacing } from '@/theme';
 import type { RunOrder } from '@/types/courierQueue';
-import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
+import { isInProgress } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
-import { countDelivered, groupStops, requiresPickup } from '@/utils/stops';
+import {
+  countDelivered,
+  findNextStop,
+  groupStops,
+  requiresPickup,
+} from '@/utils/stops';
 import { StopCard } from './StopCard';
 import { TripDivider } from './TripDivider';
 
@@ -16,13 +21,17 @@ interface StopListProps {
   orders: RunOrder[];
   /** Receives the id of one of the stop's orders. */
   onOpenStop: (orderId: string) => void;
+  onOpenTrip: (tripNumber: number) => void;
 }
 
-export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
+export function StopList({
+  orders,
+  onOpenStop,
+  onOpenTrip,
+}: StopListProps): ReactElement {
   const stops = groupStops(orders);
   const openStops = stops.filter(stop => stop.orders.some(isInProgress));
-  const nextStop =
-    openStops.find(stop => stop.orders.some(isOutForDelivery)) ?? openStops[0];
+  const nextStop = findNextStop(stops);
   const finishTime = orders
     .filter(isInProgress)
     .map(order => order.plannedLocalTime)
@@ -68,7 +77,11 @@ export function StopList({ orders, onOpenStop }: StopListProps): ReactElement {
           {section.stops.map(stop => (
             <Fragment key={stop.orders[0].id}>
               {requiresPickup(stop, stops) && (
-                <TripDivider stop={stop} runOrders={orders} />
+                <TripDivider
+                  stop={stop}
+                  runOrders={orders}
+                  onOpenTrip={onOpenTrip}
+                />
               )}
               <StopCard
                 stop={stop}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { Icon } from '@/components/base/Icon';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { COURIER_FAIL_REASON_LABELS } from '@/constants/courierLabels';
 import { radii, spacing } from '@/theme';
@@ -14,22 +15,20 @@ interface StopOrderCardProps {
   order: RunOrder;
   /** False for a stop's only order, whose unit is in the heading. */
   isSharedStop: boolean;
-  isSelected: boolean;
-  onPress?: () => void;
+  /** Undefined for an order that is not selectable. */
+  isSelected?: boolean;
 }
 
 export function StopOrderCard({
   order,
   isSharedStop,
   isSelected,
-  onPress,
 }: StopOrderCardProps): ReactElement {
   const { address, dish, failReason, deliveredLocalTime } = order;
   return (
     <Card
-      variant={isSharedStop && isSelected ? 'highlighted' : 'outlined'}
+      variant={isSelected ? 'highlighted' : 'outlined'}
       padding="compact"
-      onPress={onPress}
       style={styles.card}>
       <View style={styles.row}>
         <DishPhoto url={dish?.thumbnailUrl ?? null} style={styles.thumbnail} />
@@ -44,7 +43,16 @@ export function StopOrderCard({
             <AppText variant="captionStrong">{address.unit}</AppText>
           )}
         </View>
-        <AppText variant="heading">{order.code}</AppText>
+        <View style={styles.trailing}>
+          <AppText variant="heading">{order.code}</AppText>
+          {isSelected !== undefined && (
+            <Icon
+              name={isSelected ? 'check-square' : 'square'}
+              size={24}
+              color={isSelected ? 'brandText' : 'controlBorder'}
+            />
+          )}
+        </View>
       </View>
       {isInProgress(order) ? (
         !!address.instructions && (
@@ -71,5 +79,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.gutter },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   thumbnail: { width: 56, height: 56, borderRadius: radii.tile },
+  trailing: { alignItems: 'flex-end', gap: spacing.xs },
   text: { flex: 1, gap: spacing.xxs },
 });

@@ -6,25 +6,34 @@ import type { IconName } from '@/components/base/Icon';
 import { IconCircle } from '@/components/base/IconCircle';
 import { usePlatform } from '@/platform/PlatformContext';
 import { colors, radii, spacing } from '@/theme';
-import {
-  isAwaitingStart,
-  isInProgress,
-  isOutForDelivery,
-} from '@/utils/deliveryStates';
+import { isInProgress } from '@/utils/deliveryStates';
 import { ProofPhoto } from './ProofPhoto';
 
 const WINDOW_HEIGHT_RATIO = 0.35;
 
-function getPlaceholder(tracking: Tracking): {
+function getPlaceholder({ state }: Tracking): {
   icon: IconName;
   message: string;
 } {
-  if (isOutForDelivery(tracking)) {
-    return { icon: 'truck', message: "Waiting for your courier's location." };
+  switch (state) {
+    case 'recommended':
+    case 'confirmed':
+    case 'locked':
+    case 'preparing':
+      return { icon: 'map', message: 'Tracking starts when we set off.' };
+    case 'out_for_delivery':
+      return { icon: 'truck', message: "Waiting for your courier's location." };
+    case 'delivered':
+      return { icon: 'check', message: 'Your meal was delivered.' };
+    case 'skipped':
+    case 'cancelled':
+      return { icon: 'calendar', message: "There's no delivery on this day." };
+    case 'failed':
+      return {
+        icon: 'package',
+        message: "We're sorry this meal didn't reach you.",
+      };
   }
-  return isAwaitingStart(tracking)
-    ? { icon: 'map', message: 'Tracking starts when we set off.' }
-    : { icon: 'package', message: "We're sorry this meal didn't reach you." };
 }
 
 /** The proof photo, the map, or a placeholder when there is neither. */

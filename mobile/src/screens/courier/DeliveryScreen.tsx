@@ -1,58 +1,58 @@
-import type { CourierOrder } from '@noonplate/contracts';
-import { Fragment, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/base/AppText';
-import { SettingsRow } from '@/components/base/SettingsRow';
+import type { ReactElement } from 'react';
 import { DeliveryActions } from '@/components/courier/DeliveryActions';
 import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
-import { ProofPhotoPanel } from '@/components/courier/ProofPhotoPanel';
 import { QueueNotices } from '@/components/courier/QueueNotices';
 import { StopActionTiles } from '@/components/courier/StopActionTiles';
 import { StopHeading } from '@/components/courier/StopHeading';
-import { StopOrderCard } from '@/components/courier/StopOrderCard';
+import { StopOrderList } from '@/components/courier/StopOrderList';
+import { StopProblems } from '@/components/courier/StopProblems';
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { ProofPhoto } from '@/components/tracking/ProofPhoto';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
+import { useOrderSelection } from '@/hooks/useOrderSelection';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
-import { showToast } from '@/store/toasts';
-import { radii } from '@/theme';
-import {
-  isAwaitingStart,
-  isInProgress,
-  isOutForDelivery,
-} from '@/utils/deliveryStates';
-import { groupStops } from '@/utils/stops';
+import { findFollowingStop, groupStops } from '@/utils/stops';
 
 export function DeliveryScreen({
   navigation,
-  route,
+  route: { params },
 }: CourierScreenProps<'Delivery'>): ReactElement {
   const runQuery = useCourierRun();
   const offlineMessage = useCourierOfflineMessage();
-  const [selectedId, setSelectedId] = useState(route.params.orderId);
   const stops = groupStops(runQuery.data?.items ?? []);
   const stop = stops.find(({ orders }) =>
-    orders.some(({ id }) => id === route.params.orderId),
+    orders.some(({ id }) => id === params.orderId),
   );
-  const openOrders = stop?.orders.filter(isInProgress) ?? [];
-  const selectedOrder =
-    openOrders.find(({ id }) => id === selectedId) ?? openOrders[0];
-  const hasSeveralOpenOrders = openOrders.length > 1;
+  const selection = useOrderSelection(stop?.orders ?? []);
+  const { openOrders, selectedOrders } = selection;
+  const isOpen = openOrders.length > 0;
 
-  function handleFinished(
-    order: CourierOrder,
-    outcome: 'delivered' | 'failed',
-  ): void {
-    if (!hasSeveralOpenOrders && navigation.isFocused()) {
-      showToast({
-        tone: outcome === 'delivered' ? 'success' : 'info',
-        message: `Order ${order.code} marked as ${outcome}.`,
+  function openRun(): void {
+    navigation.popTo('Tabs', { screen: 'Run' });
+  }
+
+  function handleFinished(outcome: 'delivered' | 'failed'): void {
+    selection.resetSelection();
+    if (
+      !stop ||
+      selectedOrders.length < openOrders.length ||
+      !navigation.isFocused()
+    ) {
+      return;
+    }
+    const followingStop = findFollowingStop(stop, stops);
+    if (followingStop) {
+      navigation.replace('Delivery', {
+        orderId: followingStop.orders[0].id,
+        previousStop: { stopNumber: stop.stopNumber, outcome },
       });
-      navigation.goBack();
+    } else {
+      openRun();
     }
   }
 
@@ -60,20 +60,29 @@ export function DeliveryScreen({
     <ScreenLayout
       header={
         <ScreenHeader
-          title={stop ? `Stop ${stop.stopNumber} of ${stops.length}` : 'Stop'}
+          title={
+            stop
+              ? `Stop ${stop.stopNumber} of ${stops.at(-1)?.stopNumber}`
+              : 'Stop'
+          }
           onBack={() => navigation.goBack()}
         />
       }
       offlineMessage={offlineMessage}
       footer={
-        stop &&
-        selectedOrder && (
+        stop && isOpen ? (
           <DeliveryActions
-            key={selectedOrder.id}
             stop={stop}
-            order={selectedOrder}
-            onFinished={outcome => handleFinished(selectedOrder, outcome)}
+            selectedOrders={selectedOrders}
+            onOpenCamera={() =>
+              navigation.navigate('ProofCamera', {
+                orders: selectedOrders.map(({ id, code }) => ({ id, code })),
+              })
+            }
+            onDelivered={() => handleFinished('delivered')}
           />
+        ) : (
+          runQuery.data && <AppButton label="Back to run" onPress={openRun} />
         )
       }>
       <QueryView query={runQuery}>
@@ -82,68 +91,39 @@ export function DeliveryScreen({
             <>
               <DoNotDeliverAlerts orders={stop.orders} />
               <QueueNotices runOrders={items} />
+              {params.previousStop && (
+                <Notice
+                  tone={
+                    params.previousStop.outcome === 'delivered'
+                      ? 'success'
+                      : 'info'
+                  }
+                  message={`Stop ${params.previousStop.stopNumber} marked as ${params.previousStop.outcome}.`}
+                />
+              )}
               <StopHeading stop={stop} />
-              {selectedOrder && (
-                <StopActionTiles stop={stop} order={selectedOrder} />
+              {isOpen && (
+                <StopActionTiles stop={stop} selectedOrders={selectedOrders} />
+              )}
+              <StopOrderList stop={stop} selection={selection} />
+              {isOpen && (
+                <StopProblems
+                  // An open sheet closes when its orders change, so that it never applies to others.
+                  key={selectedOrders.map(({ id }) => id).join()}
+                  selectedOrders={selectedOrders}
+                  onFailed={() => handleFinished('failed')}
+                />
               )}
             </>
           ) : (
             <EmptyView
               icon="map-pin"
               title="No longer on your run"
-              message="There's nothing left for you to do at this stop."
-              action={{
-                label: 'Back to run',
-                onPress: () => navigation.goBack(),
-              }}
+              message="Dispatch moved this order. Your run shows what's left."
             />
           )
         }
       </QueryView>
-      {hasSeveralOpenOrders && (
-        <AppText color="textSecondary">
-          {openOrders.length} orders to deliver. Tap one to select it.
-        </AppText>
-      )}
-      {stop?.orders.map(order => (
-        <Fragment key={order.id}>
-          <StopOrderCard
-            order={order}
-            isSharedStop={stop.orders.length > 1}
-            isSelected={order === selectedOrder}
-            onPress={
-              hasSeveralOpenOrders && isInProgress(order)
-                ? () => setSelectedId(order.id)
-                : undefined
-            }
-          />
-          {order === selectedOrder && isOutForDelivery(order) && (
-            <ProofPhotoPanel
-              photoUrl={order.proofPhotoUrl}
-              onOpenCamera={() =>
-                navigation.navigate('ProofCamera', {
-                  orderId: order.id,
-                  orderCode: order.code,
-                })
-              }
-            />
-          )}
-          {!selectedOrder && !!order.proofPhotoUrl && (
-            <ProofPhoto url={order.proofPhotoUrl} style={styles.photo} />
-          )}
-        </Fragment>
-      ))}
-      {selectedOrder && isAwaitingStart(selectedOrder) && (
-        <SettingsRow
-          icon="radio"
-          title="Start when you set off"
-          subtitle="We'll tell the customer and share your location until you're done."
-        />
-      )}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { aspectRatio: 1, borderRadius: radii.card },
-});

@@ -7,15 +7,16 @@ import { QueueNotices } from '@/components/courier/QueueNotices';
 import { StopList } from '@/components/courier/StopList';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
 import type { CourierTabScreenProps } from '@/navigation/courierRoutes';
-import { dismissToast } from '@/store/toasts';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
+import { findNextStop, groupStops, requiresPickup } from '@/utils/stops';
 
 const ON_DUTY_TEXTS = {
   title: 'No stops yet',
@@ -31,11 +32,15 @@ export function RunScreen({
 }: CourierTabScreenProps<'Run'>): ReactElement {
   const runQuery = useCourierRun();
   const offlineMessage = useCourierOfflineMessage();
+  const stops = groupStops(runQuery.data?.items ?? []);
+  const nextStop = findNextStop(stops);
 
   function openStop(orderId: string): void {
-    // The previous stop's toast would cover the Start button.
-    dismissToast();
     navigation.navigate('Delivery', { orderId });
+  }
+
+  function openTrip(tripNumber: number): void {
+    navigation.navigate('Trip', { tripNumber });
   }
 
   return (
@@ -51,7 +56,21 @@ export function RunScreen({
         />
       }
       offlineMessage={offlineMessage}
-      onRefresh={runQuery.refetch}>
+      onRefresh={runQuery.refetch}
+      footer={
+        nextStop &&
+        (requiresPickup(nextStop, stops) ? (
+          <AppButton
+            label={`Pack trip ${nextStop.tripNumber}`}
+            onPress={() => openTrip(nextStop.tripNumber)}
+          />
+        ) : (
+          <AppButton
+            label={`Open stop ${nextStop.stopNumber}`}
+            onPress={() => openStop(nextStop.orders[0].id)}
+          />
+        ))
+      }>
       <QueryView query={runQuery}>
         {run => (
           <>
@@ -60,7 +79,11 @@ export function RunScreen({
             {run.items.some(isOutForDelivery) && <LocationNotice />}
             <DutySwitch run={run} />
             {run.items.length > 0 ? (
-              <StopList orders={run.items} onOpenStop={openStop} />
+              <StopList
+                orders={run.items}
+                onOpenStop={openStop}
+                onOpenTrip={openTrip}
+              />
             ) : (
               <EmptyView
                 icon="map"

@@ -1,0 +1,116 @@
+import { LIMITS } from '@noonplate/contracts/constants';
+import { expect, openApp, refetchApp, saveScreenshot, test } from '../support';
+import {
+  expectProofPhoto,
+  openStop,
+  startStop,
+} from '../support/deliverySteps';
+import { getButton } from '../support/locators';
+import { captureQueryScreen, captureScreen } from './captureStates';
+
+const LONGEST_CUSTOMER = {
+  name: ''.padEnd(LIMITS.nameLength, 'Alexandria Montgomery-Okafor '),
+  address: {
+    street: '2130 '.padEnd(
+      LIMITS.streetLength,
+      'Adam Clayton Powell Boulevard ',
+    ),
+    unit: ''.padEnd(LIMITS.unitLength, 'Penthouse North Tower '),
+    instructions: ''.padEnd(
+      LIMITS.instructionsLength,
+      'Use the freight entrance and ask for the mail room. ',
+    ),
+  },
+};
+
+test('Run, Trip, Delivery, the camera and Tracking show every state with the longest text', async ({
+  page,
+  context,
+  accounts,
+  clock,
+}) => {
+  const customer = await accounts.createCustomer(LONGEST_CUSTOMER);
+  await openApp(page, await accounts.signInAs('courier'));
+  await expect(page.getByText('Orders close at 9:30 AM')).toBeVisible();
+  await saveScreenshot(page, 'run-empty');
+  await clock.advanceTo('09:30');
+  await refetchApp(page);
+
+  await getButton(page, 'Pack trip 1').click();
+  await expect(
+    page.getByRole('heading', { name: /^Pack \d+ meal/ }),
+  ).toBeVisible();
+  await captureScreen(page, 'trip');
+  await getButton(page, 'Start trip').click();
+  await expect(page.getByText('Leaving early?')).toBeVisible();
+  await saveScreenshot(page, 'trip-early');
+  await getButton(page, 'Not yet').click();
+  await expect(getButton(page, 'Start trip')).toBeVisible();
+
+  await clock.advanceTo('11:50');
+  const { order } = await customer.get('/today');
+  const courier = await accounts.signInAsCourier(order.courierId);
+  const customerPage = await openApp(await context.newPage(), customer);
+  const trackButton = getButton(customerPage, /^Track/);
+  await expect(trackButton).toBeVisible();
+  await captureQueryScreen(customerPage, 'tracking', () => trackButton.click());
+  await expect(customerPage.getByText('Order locked and paid')).toBeVisible();
+
+  async function captureTracking(name: string, expectedText: string | RegExp) {
+    // Chromium throttles a background tab to 1 frame per second.
+    await customerPage.bringToFront();
+    await refetchApp(customerPage);
+    await expect(customerPage.getByText(expectedText).last()).toBeVisible();
+    await saveScreenshot(customerPage, name);
+    await page.bringToFront();
+  }
+
+  await page.bringToFront();
+  await captureQueryScreen(page, 'run', () => openApp(page, courier));
+  await openStop(page, courier, order);
+  await saveScreenshot(page, 'delivery-unstarted');
+  const firstPing = page.waitForResponse('**/courier/pings');
+  await startStop(page);
+  await firstPing;
+  await captureScreen(page, 'delivery');
+  await expect(customerPage.getByLabel('Courier location')).toBeVisible();
+  await captureTracking('tracking-live', /^Live$/);
+  await getButton(page, "I'm here").click();
+  await captureTracking('tracking-arrived', 'Your courier is here');
+
+  await getButton(page, 'Take photo').click();
+  await expect(getButton(page, 'Capture photo')).toBeVisible();
+  await captureScreen(page, 'proof-camera');
+  await getButton(page, 'Capture photo').click();
+  await expect(getButton(page, 'Retake photo')).toBeVisible();
+  await getButton(page, 'Mark delivered').click();
+  await captureTracking('tracking-delivered', /^Arrived at /);
+  await openStop(page, courier, order);
+  await expect(getButton(page, 'Back to run')).toBeVisible();
+  await saveScreenshot(page, 'delivery-finished');
+  await expectProofPhoto(page);
+  await getButton(page, 'View delivery photo').click();
+  await expect(getButton(page, 'Close photo')).toBeVisible();
+  await saveScreenshot(page, 'proof-photo');
+});
+
+test('Trip and Delivery are empty after their orders return to dispatch', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  await clock.advanceTo('09:30');
+  const courier = await accounts.signInAs('courier');
+  const { items } = await courier.get('/courier/run');
+  await getButton(await openApp(page, courier), 'Pack trip 1').click();
+  await getButton(page, new RegExp(`^${items[0].code}`)).click();
+  await courier.put('/courier/duty', { isOnDuty: false });
+  await refetchApp(page);
+  await expect(page.getByText('No longer on your run')).toBeVisible();
+  await saveScreenshot(page, 'delivery-empty');
+  await getButton(page, 'Back').click();
+  await expect(
+    page.getByRole('heading', { name: 'Nothing to pack' }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'trip-empty');
+});

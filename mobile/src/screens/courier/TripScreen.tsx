@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
+import { FooterHint } from '@/components/courier/FooterHint';
+import { PackingList } from '@/components/courier/PackingList';
+import { StartButton } from '@/components/courier/StartButton';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
+import { useCourierRun } from '@/hooks/useCourierRun';
+import type { CourierScreenProps } from '@/navigation/courierRoutes';
+import { isAwaitingStart, isInProgress } from '@/utils/deliveryStates';
+import { formatLocalTime } from '@/utils/localTime';
+import { countMeals, groupStops } from '@/utils/stops';
+import { formatCount } from '@/utils/text';
+
+export function TripScreen({
+  navigation,
+  route: { params },
+}: CourierScreenProps<'Trip'>): ReactElement {
+  const runQuery = useCourierRun();
+  const offlineMessage = useCourierOfflineMessage();
+  const tripOrders = (runQuery.data?.items ?? []).filter(
+    ({ tripNumber }) => tripNumber === params.tripNumber,
+  );
+  const openOrders = tripOrders.filter(isInProgress);
+  const [firstOrder] = openOrders;
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={`Trip ${params.tripNumber}`}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      offlineMessage={offlineMessage}
+      onRefresh={runQuery.refetch}
+      footer={
+        firstOrder && (
+          <>
+            <FooterHint text="Starting tells the customers and shares your location." />
+            <StartButton
+              label="Start trip"
+              orders={openOrders.filter(isAwaitingStart)}
+              pickupOrder={firstOrder}
+              onStarted={() =>
+                navigation.replace('Delivery', { orderId: firstOrder.id })
+              }
+            />
+          </>
+        )
+      }>
+      <DoNotDeliverAlerts orders={tripOrders} />
+      <QueryView query={runQuery}>
+        {() =>
+          firstOrder ? (
+            <>
+              <View>
+                <AppText role="heading" variant="title">
+                  Pack {formatCount(countMeals(openOrders), 'meal')}
+                </AppText>
+                <AppText color="textSecondary">
+                  {formatCount(groupStops(openOrders).length, 'stop')} · Leave
+                  at {formatLocalTime(firstOrder.pickupLocalTime)}
+                </AppText>
+              </View>
+              <PackingList
+                orders={openOrders}
+                onOpenOrder={orderId =>
+                  navigation.navigate('Delivery', { orderId })
+                }
+              />
+            </>
+          ) : (
+            <EmptyView
+              icon="shopping-bag"
+              title="Nothing to pack"
+              message="This trip has no meals left to deliver."
+              action={{
+                label: 'Back to run',
+                onPress: () => navigation.goBack(),
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </ScreenLayout>
+  );
+}
