@@ -91,7 +91,7 @@ export const KitchenChanges = Type.Object({
   ...EditImpact.properties,
   /**
    * Those of the first LIMITS.immediateRevalidationCount customers, or of up to LIMITS.immediateRecallCount
-   * after the cutoff. A job changes the rest within seconds.
+   * after the cutoff, and all that exceeded a lowered cap. A job changes the rest within seconds.
    */
   changedOrders: Type.Array(
     Type.Object({

@@ -4,7 +4,10 @@ import { Id, LocalDate, Nullable } from './common';
 import { LIMITS } from './constants';
 import { Dish } from './dishes';
 
-/** Replaces the date's menu. A cap cannot be below the portions already taken. */
+/** Opaque. It changes with the menu's dishes and caps. */
+const MenuVersion = Type.String({ maxLength: 64 });
+
+/** Replaces the date's menu. A cap below the portions taken replaces the excess orders; after the cutoff it is refused. */
 export const MenuRequest = Type.Object({
   items: Type.Array(
     Type.Object({
@@ -13,11 +16,15 @@ export const MenuRequest = Type.Object({
     }),
     { maxItems: LIMITS.menuDishCount },
   ),
+  /** The version that `items` is based on. A preview ignores it. */
+  version: Type.Optional(MenuVersion),
 });
 export type MenuRequest = Static<typeof MenuRequest>;
 
 export const Menu = Type.Object({
   date: LocalDate,
+  version: MenuVersion,
+  isPastCutoff: Type.Boolean(),
   items: Type.Array(
     Type.Object({
       dishId: Id,

@@ -18,6 +18,7 @@ export const ReviewItem = Type.Object({
     'id',
     'state',
     'skipReason',
+    'hasAvailableDish',
     'quantity',
     'reason',
     'reasonTag',

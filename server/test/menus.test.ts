@@ -21,7 +21,7 @@ const buildMenu = (dishes, portionCap = 10) => ({
   items: dishes.map(dish => ({ dishId: dish.id, portionCap })),
 });
 
-test('publishing a menu plans its date, and a cap cannot drop below the portions taken', async () => {
+test('publishing a menu plans its date', async () => {
   const { metro, dishes } = await createTestKitchen(server, { dates: [] });
   const customer = await createTestCustomer(server, {
     preferences: { mealsPerDay: 3 },
@@ -34,10 +34,33 @@ test('publishing a menu plans its date, and a cap cannot drop below the portions
   expect((await expectSuccess(metro.chef.get(PATH))).items).toMatchObject([
     { portionCap: 10, portionsTaken: 3 },
   ]);
+});
+
+test('a publish with a stale version is refused, and a reservation does not change the version', async () => {
+  const { metro, dishes } = await createTestKitchen(server, {
+    dishes: [{}, {}],
+  });
+  const { version } = await expectSuccess(metro.chef.get(PATH));
+  await createTestCustomer(server);
+
+  const saved = await expectSuccess(
+    metro.chef.put(PATH, { ...buildMenu(dishes, 20), version }),
+  );
   await expectError(
-    metro.chef.put(PATH, buildMenu(dishes, 2)),
-    'cap_below_taken',
-    { 'items.0.portionCap': 'out_of_range' },
+    metro.chef.put(PATH, { ...buildMenu(dishes, 30), version }),
+    'stale_version',
+  );
+  expect(await expectSuccess(metro.chef.get(PATH))).toMatchObject({
+    version: saved.version,
+    items: [{ portionCap: 20 }, { portionCap: 20 }],
+  });
+
+  await expectSuccess(
+    metro.chef.patch(`/chef/dishes/${dishes[1].id}`, { active: false }),
+  );
+  await expectError(
+    metro.chef.put(PATH, { ...buildMenu([dishes[0]]), version: saved.version }),
+    'stale_version',
   );
 });
 
@@ -98,6 +121,11 @@ test('coverage counts the scheduled customers without a safe meal, and adding th
     skipReason: 'no_safe_meal',
     hasAvailableDish: true,
   });
+  expect(
+    await expectSuccess(
+      metro.chef.get(`/chef/review/${TOMORROW}?filter=no_meal`),
+    ),
+  ).toMatchObject({ items: [{ hasAvailableDish: true }] });
   expect(await listMessages(server, { kind: 'dish_available' })).toHaveLength(
     1,
   );

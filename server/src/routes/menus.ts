@@ -11,9 +11,10 @@ import {
 import type { AppContext } from '../context';
 import { CHEF } from '../http/access';
 import type { App } from '../http/types';
-import { copyMenus, publishMenu } from '../modules/kitchen/menuEdits';
-import { getMenu, getMenuCalendar } from '../modules/kitchen/menuReads';
-import { previewMenu } from '../modules/kitchen/previewMenu';
+import { copyMenus } from '../modules/kitchen/menus/copyMenus';
+import { getMenu, getMenuCalendar } from '../modules/kitchen/menus/menuReads';
+import { previewMenu } from '../modules/kitchen/menus/previewMenu';
+import { publishMenu } from '../modules/kitchen/menus/publishMenu';
 
 export function registerMenuRoutes(app: App, context: AppContext): void {
   const config = CHEF;

@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection';
 import { getWeekday } from '../../utils/time';
 import type { FoodRestrictions } from '../catalog/findDishConflicts';
 import type { OrderRecord } from '../orders/orderRepository';
+import { holdsPortions } from '../orders/orderStates';
 import { selectDishOrders } from './dishOrderRepository';
 
 const ORDER_COLUMNS = [
@@ -81,6 +82,30 @@ export async function listOrdersWithRestrictions(
     .select([...ORDER_COLUMNS, restrictionsJson])
     .execute();
   return parseRestrictions(rows);
+}
+
+export type Reservation = WithRestrictions<
+  DishOrder & Pick<OrderRecord, 'id' | 'dishId' | 'quantity'>
+>;
+
+/** Lists the orders that hold portions of the dish on `date`. */
+export async function listReservations(
+  database: Database,
+  metroId: string,
+  dishId: string,
+  date: string,
+): Promise<Reservation[]> {
+  const rows = await selectDishOrders(database, metroId, [dishId], [date])
+    .innerJoin('preferences', 'preferences.userId', 'orders.userId')
+    .select([
+      ...ORDER_COLUMNS,
+      'orders.id',
+      'dishId',
+      'quantity',
+      restrictionsJson,
+    ])
+    .execute();
+  return parseRestrictions(rows.filter(row => holdsPortions(row.state)));
 }
 
 /** Lists the customers for whom no dish was available on one of `dates`. */

@@ -58,6 +58,7 @@ function selectReviewRows(orders: ScopeQueryBuilder): ReviewQueryBuilder {
       'orders.id',
       'state',
       'skipReason',
+      'hasAvailableDish',
       'quantity',
       'reason',
       'reasonTag',

@@ -12,6 +12,7 @@ import {
   dequeueRevalidationRequests,
   insertRevalidationRequests,
 } from '../planning/planningQueueRepository';
+import type { PlanChange } from '../planning/planNotifications';
 import { revalidateOrders } from '../planning/revalidateOrders';
 import { type Actor, getStaffMetroId } from '../users/types';
 
@@ -20,6 +21,8 @@ export interface EditEffect extends EditImpact {
   userIds: string[];
   /** How many of the first `userIds` should not wait for the job. */
   urgentUserCount?: number;
+  /** The changes that the edit made in its own transaction. */
+  appliedChanges?: PlanChange[];
 }
 
 const BATCH_SIZE = 200;
@@ -35,21 +38,17 @@ export async function runKitchenEdit(
   chef: Actor,
   edit: (transaction: Transaction, now: Date) => Promise<EditEffect>,
 ): Promise<KitchenChanges> {
-  const { immediateUserIds, impact } = await runTransaction(
+  const { immediateUserIds, effect } = await runTransaction(
     database,
     async transaction => {
       await lockMetro(transaction, getStaffMetroId(chef));
       const now = clock.now();
-      const {
-        userIds,
-        urgentUserCount = 0,
-        ...editImpact
-      } = await edit(transaction, now);
-      const queuedUserIds = uniq(userIds);
+      const editEffect = await edit(transaction, now);
+      const queuedUserIds = uniq(editEffect.userIds);
       const firstUserIds = queuedUserIds.splice(
         0,
         clamp(
-          urgentUserCount,
+          editEffect.urgentUserCount ?? 0,
           LIMITS.immediateRevalidationCount,
           LIMITS.immediateRecallCount,
         ),
@@ -60,7 +59,7 @@ export async function runKitchenEdit(
         addSeconds(now, REQUEST_LEASE_SECONDS),
       );
       await insertRevalidationRequests(transaction, queuedUserIds, now);
-      return { immediateUserIds: firstUserIds, impact: editImpact };
+      return { immediateUserIds: firstUserIds, effect: editEffect };
     },
   );
   const changes = await runTransaction(database, transaction =>
@@ -72,14 +71,22 @@ export async function runKitchenEdit(
       clock.now(),
     ),
   );
+  const {
+    replacedOrderCount,
+    recalledOrderCount,
+    appliedChanges = [],
+  } = effect;
   return {
-    ...impact,
-    changedOrders: changes.map(({ order, kind, dishName }) => ({
-      id: order.id,
-      date: order.date,
-      change: kind,
-      dishName,
-    })),
+    replacedOrderCount,
+    recalledOrderCount,
+    changedOrders: [...appliedChanges, ...changes].map(
+      ({ order, kind, dishName }) => ({
+        id: order.id,
+        date: order.date,
+        change: kind,
+        dishName,
+      }),
+    ),
   };
 }
 

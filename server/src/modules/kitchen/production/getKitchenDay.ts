@@ -4,6 +4,7 @@ import type { AppContext } from '../../../context';
 import { toLocalDate } from '../../../utils/time';
 import { type DishRecord, listDishesBy } from '../../catalog/dishRepository';
 import { toDish } from '../../catalog/toDish';
+import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
 import { computeCutoffTime } from '../../orders/orderStates';
 import { getOrderCode } from '../../orders/toOrder';
 import { type Actor, getStaffMetroId } from '../../users/types';
@@ -12,14 +13,13 @@ import {
   listOrderTotals,
   listWithdrawnOrders,
   type OrderTotals,
-  UNSENT_STATES,
 } from './productionRepository';
 
 function sumPortions(totals: OrderTotals[]): number {
   return sumBy(totals, row => row.portionCount);
 }
 
-function isBeforeCutoff(
+export function isBeforeCutoff(
   { clock }: AppContext,
   chef: Actor,
   date: string,
@@ -83,7 +83,7 @@ export async function getProductionTotals(
         paidTotals.filter(row => row.state === 'locked'),
       ),
       unsentPortionCount: sumPortions(
-        paidTotals.filter(row => UNSENT_STATES.includes(row.state)),
+        paidTotals.filter(row => UNSTARTED_STATES.includes(row.state)),
       ),
       recalledOrderCodes: listOrderCodes(dish.id, 'allergen_conflict'),
       shortageOrderCodes: listOrderCodes(dish.id, 'kitchen_shortage'),

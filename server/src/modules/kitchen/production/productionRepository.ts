@@ -1,8 +1,10 @@
 import type { FailReason, OrderState } from '@noonplate/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import { forceIndex } from '../../../database/forceIndex';
 import type { DB } from '../../../database/tables';
 import { shiftDate } from '../../../utils/time';
+import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import type { OrderRecord } from '../../orders/orderRepository';
 import { selectDishOrders } from '../dishOrderRepository';
@@ -25,9 +27,6 @@ export type UnsentOrder = Pick<
   OrderRecord,
   'id' | 'state' | 'quantity' | 'unitPriceCents'
 >;
-
-/** States of an order whose meal is still in the kitchen. */
-export const UNSENT_STATES: readonly OrderState[] = ['locked', 'preparing'];
 
 const INACTIVE_STATES: OrderState[] = ['skipped', 'cancelled', 'failed'];
 
@@ -99,11 +98,8 @@ export function listWithdrawnOrders(
   date: string,
 ): Promise<{ id: string; dishId: string; failReason: FailReason | null }[]> {
   // Failed orders are few, so this index range is much smaller than the metro's day.
-  const table = sql<DB['orders']>`orders`.as<'orders'>(
-    sql`orders FORCE INDEX (state_cutoff)`,
-  );
   return database
-    .selectFrom(table)
+    .selectFrom(forceIndex('orders', 'state_cutoff'))
     .where('state', '=', 'failed')
     .where('cutoffAt', '>=', new Date(shiftDate(date, -1)))
     .where('cutoffAt', '<', new Date(shiftDate(date, 1)))
@@ -116,7 +112,7 @@ export function listWithdrawnOrders(
     .execute();
 }
 
-/** Returns a dish's paid orders in `UNSENT_STATES`, latest delivery window first. */
+/** Returns a dish's paid orders that no courier has started, latest delivery window first. */
 export function listUnsentOrders(
   database: Database,
   metroId: string,
@@ -132,7 +128,7 @@ export function listUnsentOrders(
       'orders.unitPriceCents',
     ])
     .where('orders.paymentStatus', '=', 'paid')
-    .where('orders.state', 'in', UNSENT_STATES)
+    .where('orders.state', 'in', UNSTARTED_STATES)
     .orderBy(windowStart, 'desc')
     .orderBy('orders.id', 'desc')
     .execute();

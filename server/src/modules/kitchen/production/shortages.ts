@@ -7,6 +7,7 @@ import {
 } from '../../../database/transaction';
 import { ApiError, createFieldError } from '../../../errors';
 import { failOrders } from '../../billing/failOrders';
+import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
 import { claimIdempotencyKey } from '../../idempotency/idempotencyRepository';
 import { getSubtotalCents, lockOrders } from '../../orders/orderRepository';
 import type { Actor } from '../../users/types';
@@ -15,7 +16,6 @@ import { getKitchenDay } from './getKitchenDay';
 import {
   type DishDay,
   listUnsentOrders,
-  UNSENT_STATES,
   type UnsentOrder,
 } from './productionRepository';
 import { selectShortageOrders } from './selectShortageOrders';
@@ -90,7 +90,7 @@ export async function reportShortage(
       transaction,
       selection.map(order => order.id),
     );
-    if (orders.some(order => !UNSENT_STATES.includes(order.state)))
+    if (orders.some(order => !UNSTARTED_STATES.includes(order.state)))
       throw new ConcurrentUpdateError('a selected order changed its state');
     await failOrders(
       transaction,

@@ -1,17 +1,26 @@
+import { hash } from 'node:crypto';
 import { LIMITS, type Menu, type MenuCalendar } from '@noonplate/contracts';
-import type { AppContext } from '../../context';
-import { getRequired, groupToMap, indexBy } from '../../utils/collections';
-import { listDates, shiftDate, toLocalDate } from '../../utils/time';
-import { listDishesBy } from '../catalog/dishRepository';
-import { listMenuEntries } from '../catalog/menuRepository';
-import { toDish } from '../catalog/toDish';
-import { type Actor, getStaffMetroId } from '../users/types';
+import type { AppContext } from '../../../context';
+import { getRequired, groupToMap, indexBy } from '../../../utils/collections';
+import { listDates, shiftDate, toLocalDate } from '../../../utils/time';
+import { listDishesBy } from '../../catalog/dishRepository';
+import { listMenuEntries, type MenuEntry } from '../../catalog/menuRepository';
+import { toDish } from '../../catalog/toDish';
+import { type Actor, getStaffMetroId } from '../../users/types';
+import { isBeforeCutoff } from '../production/getKitchenDay';
+
+/** A digest of the offered dishes and their caps, so a dish's deactivation changes it too. */
+export function computeMenuVersion(entries: MenuEntry[]): string {
+  const items = entries.map(entry => `${entry.dishId}:${entry.portionCap}`);
+  return hash('sha256', items.sort().join());
+}
 
 export async function getMenu(
-  { database, settings }: AppContext,
+  context: AppContext,
   chef: Actor,
   date: string,
 ): Promise<Menu> {
+  const { database, settings } = context;
   const entries = await listMenuEntries(
     database,
     [getStaffMetroId(chef)],
@@ -32,6 +41,8 @@ export async function getMenu(
   }));
   return {
     date,
+    version: computeMenuVersion(entries),
+    isPastCutoff: !isBeforeCutoff(context, chef, date),
     items: items.sort((first, second) =>
       first.dish.name.localeCompare(second.dish.name, 'en'),
     ),

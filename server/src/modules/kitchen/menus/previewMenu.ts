@@ -1,36 +1,37 @@
 import type { MenuPreview, MenuRequest } from '@noonplate/contracts';
 import { maxBy, memoize, sumBy } from 'es-toolkit';
-import type { AppContext } from '../../context';
-import { listDishesBy } from '../catalog/dishRepository';
+import type { AppContext } from '../../../context';
+import { listDishesBy } from '../../catalog/dishRepository';
 import {
   type FoodRestrictions,
   isDishEligible,
-} from '../catalog/findDishConflicts';
-import { listMenuEntries } from '../catalog/menuRepository';
-import { toDish } from '../catalog/toDish';
-import { type Actor, getStaffMetroId } from '../users/types';
-import { listScheduledCustomers } from './editRepository';
-import { computeMenuEffect, resolveDraft } from './menuEdits';
+} from '../../catalog/findDishConflicts';
+import { listMenuEntries } from '../../catalog/menuRepository';
+import { toDish } from '../../catalog/toDish';
+import { type Actor, getStaffMetroId } from '../../users/types';
+import { listScheduledCustomers } from '../editRepository';
+import { listExcessOrders } from './excessOrders';
+import { computeRemovalEffect, resolveDraftItems } from './menuDraft';
 
 export async function previewMenu(
   { database, clock, settings }: AppContext,
   chef: Actor,
   date: string,
-  request: MenuRequest,
+  { items }: MenuRequest,
 ): Promise<MenuPreview> {
   const metroId = getStaffMetroId(chef);
   const [dishes, entries] = await Promise.all([
     listDishesBy(database, 'metroId', [metroId]),
     listMenuEntries(database, [metroId], date, date),
   ]);
-  const draft = resolveDraft(dishes, request);
-  const [customers, { replacedOrderCount, recalledOrderCount }] =
-    await Promise.all([
-      listScheduledCustomers(database, metroId, date),
-      computeMenuEffect(database, metroId, date, entries, draft, clock.now()),
-    ]);
+  const draft = { metroId, date, items: resolveDraftItems(dishes, items) };
+  const [customers, removal, excessOrders] = await Promise.all([
+    listScheduledCustomers(database, metroId, date),
+    computeRemovalEffect(database, draft, entries, clock.now()),
+    listExcessOrders(database, draft, entries, clock.now()),
+  ]);
   const isCovered = memoize((restrictions: FoodRestrictions) =>
-    draft.some(({ dish }) => isDishEligible(dish.content, restrictions)),
+    draft.items.some(({ dish }) => isDishEligible(dish.content, restrictions)),
   );
   const uncoveredCustomers = customers.filter(
     customer => !isCovered(customer.restrictions),
@@ -47,8 +48,8 @@ export async function previewMenu(
     candidate => candidate.customerCount,
   );
   return {
-    replacedOrderCount,
-    recalledOrderCount,
+    replacedOrderCount: removal.orderCount + excessOrders.length,
+    recalledOrderCount: 0,
     customerCount: customers.length,
     portionCount: sumBy(customers, customer => customer.mealsPerDay),
     uncoveredCustomerCount: uncoveredCustomers.length,
