@@ -17,12 +17,18 @@ import {
   describeDietContradiction,
   dishSchema,
   type DishValues,
+  hasSameLabel,
   listUnresolvedFindings,
 } from '@/utils/dishForm';
 import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { mergeDishValues } from '@/utils/mergeDishValues';
 import { getChefDishQueryKey } from './useChefDishes';
 import { useFormSubmit } from './useFormSubmit';
+
+interface SaveResult {
+  dishId: string;
+  hasLabelChanged: boolean;
+}
 
 interface DishFormState {
   form: UseFormReturn<DishValues>;
@@ -31,7 +37,7 @@ interface DishFormState {
   pendingImpact: EditImpact | undefined;
   confirmImpact: () => void;
   cancelImpact: () => void;
-  savedDish: ChefDish | undefined;
+  saveResult: SaveResult | undefined;
 }
 
 /** Creates a dish when `initialDish` is undefined. */
@@ -40,7 +46,7 @@ export function useDishForm(initialDish?: ChefDish): DishFormState {
   // A background refetch must not advance the version that the edits are based on.
   const [baseDish, setBaseDish] = useState(initialDish);
   const [pendingImpact, setPendingImpact] = useState<EditImpact>();
-  const [savedDish, setSavedDish] = useState<ChefDish>();
+  const [saveResult, setSaveResult] = useState<SaveResult>();
   const form = useForm<DishValues>({
     resolver: yupResolver(dishSchema),
     defaultValues: createDishValues(baseDish),
@@ -65,7 +71,10 @@ export function useDishForm(initialDish?: ChefDish): DishFormState {
     // Menus, picks and kitchen counts all depend on dishes.
     void queryClient.invalidateQueries();
     setPendingImpact(undefined);
-    setSavedDish(dish);
+    setSaveResult({
+      dishId: dish.id,
+      hasLabelChanged: !!baseDish && !hasSameLabel(baseDish, dish),
+    });
   }
 
   async function mergeLatestDish(dishId: string): Promise<void> {
@@ -123,6 +132,6 @@ export function useDishForm(initialDish?: ChefDish): DishFormState {
     pendingImpact,
     confirmImpact: useFormSubmit(form, values => submitValues(values, true)),
     cancelImpact: () => setPendingImpact(undefined),
-    savedDish,
+    saveResult,
   };
 }

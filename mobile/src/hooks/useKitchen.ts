@@ -1,4 +1,5 @@
 import type { KitchenDay, ShortagePreview } from '@noonplate/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -21,15 +22,12 @@ import { createIdempotencyKey } from '@/utils/idempotencyKey';
 const KITCHEN_QUERY_KEY = ['kitchen'];
 const KITCHEN_POLL_INTERVAL_MS = 15_000;
 
-/** An undefined `date` is the metro's current date. Polls while `isEnabled` is true. */
-export function useKitchenDay(
-  date: string | undefined,
-  isEnabled: boolean,
-): UseQueryResult<KitchenDay> {
+/** `date` defaults to the metro's current date. Polls while the screen is focused. */
+export function useKitchenDay(date?: string): UseQueryResult<KitchenDay> {
   return useQuery({
     queryKey: [...KITCHEN_QUERY_KEY, { date }],
     queryFn: ({ signal }) => getKitchenDay(date, signal),
-    enabled: isEnabled,
+    subscribed: useIsFocused(),
     refetchInterval: KITCHEN_POLL_INTERVAL_MS,
   });
 }

@@ -1,6 +1,6 @@
 import type { Dish, Menu } from '@noonplate/contracts';
 import { LIMITS } from '@noonplate/contracts/constants';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { showToast } from '@/store/toasts';
 import {
   addDraftItems,
@@ -10,39 +10,50 @@ import {
   findItemError,
   isDraftChanged,
 } from '@/utils/menuDraft';
+import { applyMenuEdits, computeMenuEdits } from '@/utils/menuEdits';
 import { useChefDishes } from './useChefDishes';
+import { useStoredMenuEdits } from './useStoredMenuEdits';
 
 export interface MenuEditor {
   menu: Menu;
   /** The published menu's items until they are edited. */
   draft: DraftItem[];
   isChanged: boolean;
+  /** The published menu has changed since the first edit, and `draft` includes that change. */
+  isMerged: boolean;
   getItemError: (item: DraftItem) => string | undefined;
   addDish: (dish: Dish) => void;
   removeDish: (dish: Dish) => void;
   setCap: (dish: Dish, capText: string) => void;
   copyMenu: (sourceMenu: Menu) => void;
-  clearDraft: () => void;
   /** Clears the draft and offers Undo. */
   discardDraft: () => void;
 }
 
 /** Keeps one draft per date. `editor` edits that of `menu`, and is undefined while `menu` is. */
-export function useMenuEditor(menu: Menu | undefined): {
+export function useMenuEditor(
+  menu: Menu | undefined,
+  today: string,
+): {
   editor?: MenuEditor;
   hasDraft: (date: string) => boolean;
 } {
   const { data: catalog = [] } = useChefDishes();
-  const [drafts, setDrafts] = useState<Partial<Record<string, DraftItem[]>>>(
-    {},
-  );
-  const hasDraft = (date: string): boolean => drafts[date] !== undefined;
-  if (!menu) {
+  const [editsByDate, storeEdits] = useStoredMenuEdits(today);
+  const hasDraft = (date: string): boolean => editsByDate[date] !== undefined;
+  const edits = menu && editsByDate[menu.date];
+  const draft =
+    menu && (edits ? applyMenuEdits(menu, edits) : createDraft(menu));
+  const isChanged = !!menu && !!draft && isDraftChanged(menu, draft);
+  // Edits end when they are reverted or published.
+  useEffect(() => {
+    if (menu && edits && !isChanged) {
+      storeEdits(menu.date, undefined);
+    }
+  }, [menu, edits, isChanged, storeEdits]);
+  if (!menu || !draft) {
     return { hasDraft };
   }
-  const draft = drafts[menu.date] ?? createDraft(menu);
-  const storeDraft = (items: DraftItem[] | undefined): void =>
-    setDrafts(current => ({ ...current, [menu.date]: items }));
   const updateDraft = (items: DraftItem[]): void => {
     if (items.length > LIMITS.menuDishCount) {
       showToast({
@@ -50,7 +61,7 @@ export function useMenuEditor(menu: Menu | undefined): {
         message: `A menu holds at most ${LIMITS.menuDishCount} dishes.`,
       });
     } else {
-      storeDraft(isDraftChanged(menu, items) ? items : undefined);
+      storeEdits(menu.date, computeMenuEdits(menu, items, edits?.baseVersion));
     }
   };
 
@@ -59,7 +70,8 @@ export function useMenuEditor(menu: Menu | undefined): {
     editor: {
       menu,
       draft,
-      isChanged: hasDraft(menu.date),
+      isChanged,
+      isMerged: isChanged && edits?.baseVersion !== menu.version,
       getItemError: item => findItemError(item, menu, catalog),
       addDish: dish =>
         updateDraft(addDraftItems(draft, [createDraftItem(menu, dish)])),
@@ -73,12 +85,14 @@ export function useMenuEditor(menu: Menu | undefined): {
         ),
       copyMenu: sourceMenu =>
         updateDraft(addDraftItems(draft, createDraft(sourceMenu))),
-      clearDraft: () => storeDraft(undefined),
       discardDraft: () => {
-        storeDraft(undefined);
+        storeEdits(menu.date, undefined);
         showToast({
           message: 'Changes discarded.',
-          action: { label: 'Undo', onPress: () => storeDraft(draft) },
+          action: {
+            label: 'Undo',
+            onPress: () => storeEdits(menu.date, edits),
+          },
         });
       },
     },

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 import { shiftLocalDate } from '@/utils/localDate';
 
-/** Selects the day after `today` until another date is chosen, and again once that date has passed. */
+/** Returns `chosenDate`, or the day after `today` until one is chosen and once it has passed. */
 export function useSelectedDate(
   today: string,
-): [string, (date: string) => void] {
-  const [date, setDate] = useState(() => shiftLocalDate(today, 1));
-  return [date >= today ? date : shiftLocalDate(today, 1), setDate];
+  chosenDate: string | undefined,
+): string {
+  const tomorrow = shiftLocalDate(today, 1);
+  // Midnight must not move the selection to another date.
+  const [initialDate] = useState(tomorrow);
+  const date = chosenDate ?? initialDate;
+  return date >= today ? date : tomorrow;
 }

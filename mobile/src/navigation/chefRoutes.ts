@@ -7,7 +7,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type ChefTabParams = {
   Kitchen: undefined;
-  Menu: undefined;
+  Menu: { date: string } | undefined;
   Review: undefined;
   Dishes: undefined;
   Account: undefined;
@@ -17,7 +17,7 @@ export type ChefStackParams = {
   Tabs: NavigatorScreenParams<ChefTabParams> | undefined;
   Settings: undefined;
   Notifications: undefined;
-  DishDetail: { dishId: string };
+  DishDetail: { dishId: string; hasLabelChanged?: boolean };
   /** Creates a dish when the params are omitted. */
   DishForm: { dishId: string } | undefined;
 };

@@ -161,6 +161,13 @@ export function createDishRequest({
   };
 }
 
+/** Compares the fields that a portion's label prints. */
+export function hasSameLabel(first: ChefDish, second: ChefDish): boolean {
+  return (['name', 'allergens', 'ingredients'] as const).every(
+    field => String(first[field]) === String(second[field]),
+  );
+}
+
 export function findDismissal(
   dismissals: AllergenDismissal[],
   finding: AllergenFinding,

@@ -7,6 +7,7 @@ import type {
 } from '@noonplate/contracts';
 import { LIMITS } from '@noonplate/contracts/constants';
 import { daysInWeek } from 'date-fns/constants';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { shiftLocalDate } from './localDate';
 import { formatCount } from './text';
 
@@ -27,12 +28,20 @@ export function createDraft(menu: Menu): DraftItem[] {
   }));
 }
 
+export function findMenuItem(
+  menu: Menu,
+  dishId: string,
+): Menu['items'][number] | undefined {
+  return menu.items.find(item => item.dishId === dishId);
+}
+
 /** A dish that `menu` already lists keeps its published cap. */
 export function createDraftItem(menu: Menu, dish: Dish): DraftItem {
-  const publishedItem = menu.items.find(item => item.dishId === dish.id);
   return {
     dish,
-    capText: String(publishedItem?.portionCap ?? DEFAULT_PORTION_CAP),
+    capText: String(
+      findMenuItem(menu, dish.id)?.portionCap ?? DEFAULT_PORTION_CAP,
+    ),
   };
 }
 
@@ -64,14 +73,9 @@ export function isDraftChanged(menu: Menu, draft: DraftItem[]): boolean {
     draft.length !== menu.items.length ||
     draft.some(
       ({ dish, capText }) =>
-        menu.items.find(item => item.dishId === dish.id)?.portionCap !==
-        parseCap(capText),
+        findMenuItem(menu, dish.id)?.portionCap !== parseCap(capText),
     )
   );
-}
-
-export function getPortionsTaken(menu: Menu, dishId: string): number {
-  return menu.items.find(item => item.dishId === dishId)?.portionsTaken ?? 0;
 }
 
 /** `catalog` holds the current dishes: one can be deactivated after it enters a draft. */
@@ -81,7 +85,7 @@ export function findItemError(
   catalog: Dish[],
 ): string | undefined {
   const cap = parseCap(capText);
-  const portionsTaken = getPortionsTaken(menu, dish.id);
+  const portionsTaken = findMenuItem(menu, dish.id)?.portionsTaken ?? 0;
   if (catalog.some(({ id, active }) => id === dish.id && !active)) {
     return 'This dish is no longer active. Remove it to publish.';
   }
@@ -91,13 +95,17 @@ export function findItemError(
   if (cap > LIMITS.portionCap.max) {
     return `Allow at most ${formatCount(LIMITS.portionCap.max, 'portion')}.`;
   }
-  return cap < portionsTaken
-    ? `Allow at least the ${formatCount(portionsTaken, 'portion')} already taken.`
+  return menu.isPastCutoff && cap < portionsTaken
+    ? ERROR_MESSAGES.cap_below_taken
     : undefined;
 }
 
-export function createMenuRequest(draft: DraftItem[]): MenuRequest {
+export function createMenuRequest(
+  { version }: Menu,
+  draft: DraftItem[],
+): MenuRequest {
   return {
+    version,
     items: draft.map(({ dish, capText }) => ({
       dishId: dish.id,
       portionCap: parseCap(capText),

@@ -1,7 +1,7 @@
 import type { EditImpact } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
+import { EditImpactNotices } from '@/components/kitchen/EditImpactNotices';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { formatCount } from '@/utils/text';
 
@@ -13,13 +13,12 @@ interface DishImpactSheetProps {
 }
 
 export function DishImpactSheet({
-  impact: { replacedOrderCount, recalledOrderCount },
+  impact,
   isSaving,
   onConfirm,
   onClose,
 }: DishImpactSheetProps): ReactElement {
-  const recalledOrders = formatCount(recalledOrderCount, 'order');
-  const replacedOrders = formatCount(replacedOrderCount, 'order');
+  const { replacedOrderCount, recalledOrderCount } = impact;
   return (
     <ModalSheet
       isVisible
@@ -31,8 +30,8 @@ export function DishImpactSheet({
           <AppButton
             label={
               recalledOrderCount > 0
-                ? `Save and recall ${recalledOrders}`
-                : `Save and change ${replacedOrders}`
+                ? `Save and recall ${formatCount(recalledOrderCount, 'order')}`
+                : `Save and change ${formatCount(replacedOrderCount, 'order')}`
             }
             isLoading={isSaving}
             onPress={onConfirm}
@@ -45,21 +44,7 @@ export function DishImpactSheet({
           />
         </>
       }>
-      {recalledOrderCount > 0 && (
-        <Notice
-          tone="error"
-          icon="alert-octagon"
-          title={`${recalledOrders} will be recalled`}
-          message="We'll tell these customers not to eat the meal. Meals not yet delivered are stopped and refunded. This can't be undone."
-        />
-      )}
-      {replacedOrderCount > 0 && (
-        <Notice
-          icon="refresh-cw"
-          title={`${replacedOrders} will get another dish`}
-          message="We'll tell each customer. If nothing else on the menu fits them, their day is skipped."
-        />
-      )}
+      <EditImpactNotices impact={impact} />
     </ModalSheet>
   );
 }

@@ -4,13 +4,16 @@ import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { TextAction } from '@/components/base/TextAction';
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { Notice } from '@/components/feedback/Notice';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import type { MenuEditor } from '@/hooks/useMenuEditor';
 import { sizes, spacing } from '@/theme';
 import type { LabeledAction } from '@/types/actions';
 import { formatLocalDate } from '@/utils/localDate';
-import { formatDraftSize, getPortionsTaken } from '@/utils/menuDraft';
+import { findMenuItem, formatDraftSize } from '@/utils/menuDraft';
 import { CoverageNotices } from './CoverageNotices';
 import { MenuItemRow } from './MenuItemRow';
+import { MergeNotice } from './MergeNotice';
 
 interface DraftListProps {
   editor: MenuEditor;
@@ -25,7 +28,11 @@ export function DraftList({
   const isEmpty = draft.length === 0;
   return (
     <>
-      {!isEmpty && (
+      {editor.isMerged && <MergeNotice />}
+      {menu.isPastCutoff && (
+        <Notice icon="lock" message={ERROR_MESSAGES.cap_below_taken} />
+      )}
+      {!isEmpty && !menu.isPastCutoff && (
         <CoverageNotices
           date={menu.date}
           draft={draft}
@@ -56,7 +63,7 @@ export function DraftList({
         <MenuItemRow
           key={item.dish.id}
           item={item}
-          portionsTaken={getPortionsTaken(menu, item.dish.id)}
+          publishedItem={findMenuItem(menu, item.dish.id)}
           errorMessage={editor.getItemError(item)}
           onChangeCap={capText => editor.setCap(item.dish, capText)}
           onRemove={() => editor.removeDish(item.dish)}

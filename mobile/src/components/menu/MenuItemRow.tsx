@@ -1,3 +1,4 @@
+import type { Menu } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -8,10 +9,11 @@ import { FieldError } from '@/components/forms/FieldError';
 import { TextField } from '@/components/forms/TextField';
 import { colors, spacing } from '@/theme';
 import { type DraftItem, parseCap } from '@/utils/menuDraft';
+import { formatCount } from '@/utils/text';
 
 interface MenuItemRowProps {
   item: DraftItem;
-  portionsTaken: number;
+  publishedItem: Menu['items'][number] | undefined;
   errorMessage: string | undefined;
   onChangeCap: (capText: string) => void;
   onRemove: () => void;
@@ -19,12 +21,14 @@ interface MenuItemRowProps {
 
 export function MenuItemRow({
   item: { dish, capText },
-  portionsTaken,
+  publishedItem,
   errorMessage,
   onChangeCap,
   onRemove,
 }: MenuItemRowProps): ReactElement {
   const cap = parseCap(capText) || 0;
+  const { portionsTaken = 0, portionCap: publishedCap = cap } =
+    publishedItem ?? {};
   return (
     <View style={styles.stack}>
       <DishSummaryRow
@@ -41,6 +45,11 @@ export function MenuItemRow({
               {portionsTaken.toLocaleString('en-US')}
               {!errorMessage && ` of ${cap.toLocaleString('en-US')}`} taken
             </AppText>
+            {publishedCap !== cap && (
+              <AppText variant="captionStrong" color="warning">
+                Published cap: {publishedCap.toLocaleString('en-US')}
+              </AppText>
+            )}
           </View>
         }
         trailing={
@@ -70,6 +79,12 @@ export function MenuItemRow({
         }
       />
       <FieldError message={errorMessage} />
+      {!errorMessage && cap < portionsTaken && (
+        <AppText variant="caption" color="warning">
+          {formatCount(portionsTaken - cap, 'portion')} over this cap.
+          Publishing gives those orders another dish, unconfirmed ones first.
+        </AppText>
+      )}
     </View>
   );
 }

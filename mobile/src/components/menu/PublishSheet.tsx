@@ -1,71 +1,31 @@
-import type { MenuPreview } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
-import { AppText } from '@/components/base/AppText';
+import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
+import { EditImpactNotices } from '@/components/kitchen/EditImpactNotices';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import type { MenuEditor } from '@/hooks/useMenuEditor';
 import { useMenuPreview, usePublishMenu } from '@/hooks/useMenus';
 import { showToast } from '@/store/toasts';
-import { getErrorMessage } from '@/utils/errors';
+import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { formatLocalDate } from '@/utils/localDate';
-import {
-  createMenuRequest,
-  type DraftItem,
-  formatDraftSize,
-} from '@/utils/menuDraft';
+import { createMenuRequest, formatDraftSize } from '@/utils/menuDraft';
 import { formatCount } from '@/utils/text';
+import { MergeNotice } from './MergeNotice';
 
 interface PublishSheetProps {
-  date: string;
-  draft: DraftItem[];
-  onPublished: () => void;
+  editor: MenuEditor;
   onClose: () => void;
 }
 
-function PublishEffects({
-  replacedOrderCount,
-  recalledOrderCount,
-  uncoveredCustomerCount,
-}: MenuPreview): ReactElement {
-  return (
-    <>
-      {replacedOrderCount + recalledOrderCount === 0 && (
-        <AppText color="textSecondary">No existing order is affected.</AppText>
-      )}
-      {recalledOrderCount > 0 && (
-        <Notice
-          tone="error"
-          title={`${formatCount(recalledOrderCount, 'order')} will be recalled`}
-          message="Each customer is told not to eat the meal."
-        />
-      )}
-      {replacedOrderCount > 0 && (
-        <Notice
-          tone="warning"
-          icon="repeat"
-          title={`${formatCount(replacedOrderCount, 'order')} will change`}
-          message="Each gets another dish, or is skipped if none fits. We tell the customer."
-        />
-      )}
-      {uncoveredCustomerCount > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatCount(uncoveredCustomerCount, 'customer')} will have no safe meal`}
-          message="Nothing on this menu fits them."
-        />
-      )}
-    </>
-  );
-}
-
 export function PublishSheet({
-  date,
-  draft,
-  onPublished,
+  editor,
   onClose,
 }: PublishSheetProps): ReactElement {
-  const request = createMenuRequest(draft);
+  // A poll must not change the draft or its version behind the sheet.
+  const [{ menu, draft, isMerged }] = useState(editor);
+  const { date } = menu;
+  const request = createMenuRequest(menu, draft);
   const previewQuery = useMenuPreview(date, request);
   const { mutate, isPending, error } = usePublishMenu(date);
   const [verb, outcome] =
@@ -76,11 +36,20 @@ export function PublishSheet({
     mutate(request, {
       onSuccess: () => {
         onClose();
-        onPublished();
         showToast({
           tone: 'success',
           message: `The menu for ${dateLabel} is ${outcome}.`,
         });
+      },
+      onError: publishError => {
+        if (hasErrorCode(publishError, 'stale_version')) {
+          onClose();
+          showToast({
+            tone: 'error',
+            message:
+              'Not published, because the menu just changed. Check your draft and publish again.',
+          });
+        }
       },
     });
   }
@@ -108,8 +77,20 @@ export function PublishSheet({
           />
         </>
       }>
+      {isMerged && <MergeNotice />}
       <QueryView query={previewQuery}>
-        {preview => <PublishEffects {...preview} />}
+        {preview => (
+          <>
+            <EditImpactNotices impact={preview} />
+            {preview.uncoveredCustomerCount > 0 && (
+              <Notice
+                tone="warning"
+                title={`${formatCount(preview.uncoveredCustomerCount, 'customer')} will have no safe meal`}
+                message="Nothing on this menu fits them."
+              />
+            )}
+          </>
+        )}
       </QueryView>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
     </ModalSheet>

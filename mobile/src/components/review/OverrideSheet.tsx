@@ -7,17 +7,20 @@ import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOverrideOptions, useOverrideOrder } from '@/hooks/useReview';
 import { showToast } from '@/store/toasts';
+import type { LabeledAction } from '@/types/actions';
 import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { formatPickReason } from '@/utils/pickReason';
 import { RestrictionBadges } from './RestrictionBadges';
 
 interface OverrideSheetProps {
   item: ReviewItem;
+  emptyAction: LabeledAction;
   onClose: () => void;
 }
 
 export function OverrideSheet({
   item,
+  emptyAction,
   onClose,
 }: OverrideSheetProps): ReactElement {
   const isOnline = useIsOnline();
@@ -58,6 +61,7 @@ export function OverrideSheet({
               icon="search"
               title="No dish to choose"
               message="Add a dish that fits this customer to the menu, or raise the cap of one that sold out."
+              action={emptyAction}
             />
           ) : (
             options.map(option => (

@@ -14,14 +14,22 @@ function describePick({
   dishName,
   quantity,
   skipReason,
+  hasAvailableDish,
+  canOverride,
   reason,
   reasonTag,
 }: ReviewItem): { title: string; caption: string | null } {
+  if (hasAvailableDish && canOverride) {
+    return {
+      title: 'No meal yet',
+      caption: 'A dish that fits is now available',
+    };
+  }
   if (skipReason === 'sold_out') {
     return { title: 'Sold out', caption: 'Every dish that fits is taken' };
   }
   if (skipReason !== null || dishName === null) {
-    return { title: 'No safe meal', caption: 'Nothing on the menu fit' };
+    return { title: 'No safe meal', caption: 'Nothing on the menu fits' };
   }
   return {
     title: quantity > 1 ? `${quantity} × ${dishName}` : dishName,

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/base/IconButton';
 import { CommentCard } from '@/components/chefDish/CommentCard';
 import { DishOverview } from '@/components/chefDish/DishOverview';
 import { DishRatings } from '@/components/chefDish/DishRatings';
+import { ReprintNotice } from '@/components/chefDish/ReprintNotice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
@@ -22,7 +23,7 @@ export function DishDetailScreen({
   navigation,
   route,
 }: ChefScreenProps<'DishDetail'>): ReactElement {
-  const { dishId } = route.params;
+  const { dishId, hasLabelChanged } = route.params;
   const dishQuery = useChefDish(dishId);
   const summaryQuery = useDishRatingSummary(dishId);
   const commentsQuery = useDishComments(dishId);
@@ -58,6 +59,7 @@ export function DishDetailScreen({
             query={{ ...commentsQuery, refetch: refetchQueries }}
             header={
               <View style={styles.header}>
+                {hasLabelChanged && <ReprintNotice dishId={dishId} />}
                 <DishOverview dish={dish} />
                 <TitledSection title="Ratings">
                   <QueryView query={summaryQuery}>

@@ -29,7 +29,7 @@ function DishForm({
     pendingImpact,
     confirmImpact,
     cancelImpact,
-    savedDish,
+    saveResult,
   } = useDishForm(dish);
   const {
     field: { value: photo, onChange: setPhoto },
@@ -40,11 +40,11 @@ function DishForm({
 
   // Navigates after the render in which DiscardSheet stops blocking it.
   useEffect(() => {
-    if (savedDish) {
+    if (saveResult) {
       showToast({ tone: 'success', message: 'Dish saved.' });
-      navigation.popTo('DishDetail', { dishId: savedDish.id });
+      navigation.popTo('DishDetail', saveResult);
     }
-  }, [navigation, savedDish]);
+  }, [navigation, saveResult]);
 
   return (
     <ScreenLayout
@@ -60,7 +60,7 @@ function DishForm({
           <AppButton
             label="Save dish"
             isLoading={isSubmitting}
-            isDisabled={!isOnline || photoUpload.isPending || !!savedDish}
+            isDisabled={!isOnline || photoUpload.isPending || !!saveResult}
             onPress={submitForm}
           />
         </>
@@ -80,7 +80,7 @@ function DishForm({
         />
       )}
       <DiscardSheet
-        hasUnsavedInput={isDirty && !savedDish}
+        hasUnsavedInput={isDirty && !saveResult}
         title={dish ? 'Discard your changes?' : 'Discard this dish?'}
         message="What you entered hasn't been saved."
       />

@@ -3,20 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/base/IconButton';
 import { DishCard } from '@/components/dish/DishCard';
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { SearchField } from '@/components/forms/SearchField';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ChipRow } from '@/components/overview/ChipRow';
 import { useChefDishes } from '@/hooks/useChefDishes';
 import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
 import { spacing } from '@/theme';
 import { searchDishes } from '@/utils/dishSearch';
+import {
+  DISH_SORT_ORDERS,
+  type DishSortOrder,
+  sortDishes,
+} from '@/utils/dishSort';
+
+const SORT_LABELS: Record<DishSortOrder, string> = {
+  name: 'A to Z',
+  top_rated: 'Top rated',
+  lowest_rated: 'Lowest rated',
+};
 
 export function DishesScreen({
   navigation,
 }: ChefTabScreenProps<'Dishes'>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const dishesQuery = useChefDishes(dishes => searchDishes(dishes, searchText));
+  const [sortOrder, setSortOrder] = useState<DishSortOrder>('name');
+  const dishesQuery = useChefDishes(dishes =>
+    sortDishes(searchDishes(dishes, searchText), sortOrder),
+  );
 
   function openDishForm(): void {
     navigation.navigate('DishForm');
@@ -40,7 +56,22 @@ export function DishesScreen({
           onChangeText={setSearchText}
         />
       </View>
+      {!!dishesQuery.data?.length && (
+        <ChipRow label="Sort">
+          {DISH_SORT_ORDERS.map(order => (
+            <ChoiceChip
+              key={order}
+              role="radio"
+              label={SORT_LABELS[order]}
+              isSelected={order === sortOrder}
+              onPress={() => setSortOrder(order)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <PagedList
+        // Resets the scroll offset.
+        key={sortOrder}
         query={dishesQuery}
         getItemKey={dish => dish.id}
         renderItem={dish => (
@@ -75,5 +106,5 @@ export function DishesScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

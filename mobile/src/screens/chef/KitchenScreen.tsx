@@ -1,5 +1,4 @@
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts/constants';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
 import { DateTabs } from '@/components/forms/DateTabs';
@@ -16,13 +15,12 @@ import { formatLocalDate, shiftLocalDate } from '@/utils/localDate';
 export function KitchenScreen({
   navigation,
 }: ChefTabScreenProps<'Kitchen'>): ReactElement {
-  const isFocused = useIsFocused();
   const [selectedDate, setSelectedDate] = useState('');
   // Also polled during a forecast, so that a recall is never hidden.
-  const { data: currentDay } = useKitchenDay(undefined, isFocused);
+  const { data: currentDay } = useKitchenDay();
   const futureDate =
     currentDay && selectedDate > currentDay.date ? selectedDate : undefined;
-  const dayQuery = useKitchenDay(futureDate, isFocused);
+  const dayQuery = useKitchenDay(futureDate);
   const shownDay = dayQuery.data;
 
   return (
@@ -65,7 +63,13 @@ export function KitchenScreen({
         </>
       )}
       <QueryView query={dayQuery}>
-        {day => <ProductionList key={day.date} day={day} />}
+        {day => (
+          <ProductionList
+            key={day.date}
+            day={day}
+            onOpenMenu={() => navigation.navigate('Menu', { date: day.date })}
+          />
+        )}
       </QueryView>
     </ScreenLayout>
   );

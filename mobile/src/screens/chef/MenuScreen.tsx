@@ -17,25 +17,32 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type MenuEditor, useMenuEditor } from '@/hooks/useMenuEditor';
 import { useMenu, useRefreshMenus } from '@/hooks/useMenus';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
+import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
 import { showToast } from '@/store/toasts';
 import { spacing } from '@/theme';
 
 const TITLE = 'Daily menu';
 
-export function MenuScreen(): ReactElement {
+export function MenuScreen(props: ChefTabScreenProps<'Menu'>): ReactElement {
   return (
     <CalendarLoader title={TITLE}>
-      {calendar => <DailyMenu calendar={calendar} />}
+      {calendar => <DailyMenu {...props} calendar={calendar} />}
     </CalendarLoader>
   );
 }
 
-function DailyMenu({ calendar }: { calendar: MenuCalendar }): ReactElement {
+function DailyMenu({
+  navigation,
+  route,
+  calendar,
+}: ChefTabScreenProps<'Menu'> & { calendar: MenuCalendar }): ReactElement {
   const isOnline = useIsOnline();
-  const [date, setDate] = useSelectedDate(calendar.today);
+  const date = useSelectedDate(calendar.today, route.params?.date);
+  const setDate = (nextDate: string): void =>
+    navigation.setParams({ date: nextDate });
   const menuQuery = useMenu(date);
   const refreshMenus = useRefreshMenus();
-  const { editor, hasDraft } = useMenuEditor(menuQuery.data);
+  const { editor, hasDraft } = useMenuEditor(menuQuery.data, calendar.today);
   const [sheet, setSheet] = useState<'dishes' | 'copy' | 'publish'>();
   const closeSheet = (): void => setSheet(undefined);
   const copyAction = {
@@ -145,12 +152,7 @@ function DailyMenu({ calendar }: { calendar: MenuCalendar }): ReactElement {
         />
       )}
       {editor && sheet === 'publish' && (
-        <PublishSheet
-          date={date}
-          draft={editor.draft}
-          onPublished={editor.clearDraft}
-          onClose={closeSheet}
-        />
+        <PublishSheet editor={editor} onClose={closeSheet} />
       )}
     </ScreenLayout>
   );

@@ -4,7 +4,7 @@ import {
   type ReviewFilter,
 } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { IconButton } from '@/components/base/IconButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -14,11 +14,13 @@ import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { CalendarLoader } from '@/components/menu/CalendarLoader';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ChipRow } from '@/components/overview/ChipRow';
 import { OverrideSheet } from '@/components/review/OverrideSheet';
 import { ReviewDateSheet } from '@/components/review/ReviewDateSheet';
 import { ReviewColumnHeadings, ReviewRow } from '@/components/review/ReviewRow';
 import { useReview } from '@/hooks/useReview';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
+import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
 import { spacing } from '@/theme';
 import {
   formatLocalDate,
@@ -45,7 +47,7 @@ const EMPTY_STATES = {
     icon: 'check-circle',
     title: 'No one is left out',
     message:
-      'Customers appear here when nothing on the menu fits them or is left.',
+      'Customers appear here when no dish fits them, or all that fit are sold out.',
   },
   allergies: {
     icon: 'users',
@@ -59,17 +61,23 @@ const EMPTY_STATES = {
   },
 } as const;
 
-export function ReviewScreen(): ReactElement {
+export function ReviewScreen(
+  props: ChefTabScreenProps<'Review'>,
+): ReactElement {
   return (
     <CalendarLoader title="Picks for tomorrow">
-      {calendar => <PickReview calendar={calendar} />}
+      {calendar => <PickReview {...props} calendar={calendar} />}
     </CalendarLoader>
   );
 }
 
-function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
+function PickReview({
+  navigation,
+  calendar,
+}: ChefTabScreenProps<'Review'> & { calendar: MenuCalendar }): ReactElement {
   const { today } = calendar;
-  const [date, setDate] = useSelectedDate(today);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const date = useSelectedDate(today, chosenDate);
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
@@ -80,6 +88,13 @@ function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
     date > shiftLocalDate(today, 1)
       ? formatLocalDate(date, 'short')
       : formatRelativeDate(date, today).toLowerCase();
+  const menuAction = {
+    label: 'Open the menu',
+    onPress: () => {
+      setSelectedItem(undefined);
+      navigation.navigate('Menu', { date });
+    },
+  };
 
   return (
     <ScreenLayout
@@ -103,14 +118,7 @@ function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
           onChangeText={setSearchText}
         />
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Filter"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filterList}
-        contentContainerStyle={styles.filters}>
+      <ChipRow label="Filter">
         {REVIEW_FILTERS.map(option => (
           <ChoiceChip
             key={option}
@@ -123,7 +131,7 @@ function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
             onPress={() => setFilter(option)}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       <PagedList
         // Resets the scroll offset.
         key={[date, filter, search].join()}
@@ -134,19 +142,25 @@ function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
           <ReviewRow item={item} onOverride={() => setSelectedItem(item)} />
         )}
         header={itemsQuery.data?.length ? <ReviewColumnHeadings /> : undefined}
-        emptyView={<EmptyView {...EMPTY_STATES[search ? 'search' : filter]} />}
+        emptyView={
+          <EmptyView
+            {...EMPTY_STATES[search ? 'search' : filter]}
+            action={!search && filter === 'all' ? menuAction : undefined}
+          />
+        }
       />
       {isChoosingDate && (
         <ReviewDateSheet
           calendar={calendar}
           selectedDate={date}
-          onSelect={setDate}
+          onSelect={setChosenDate}
           onClose={() => setIsChoosingDate(false)}
         />
       )}
       {selectedItem && (
         <OverrideSheet
           item={selectedItem}
+          emptyAction={menuAction}
           onClose={() => setSelectedItem(undefined)}
         />
       )}
@@ -155,11 +169,5 @@ function PickReview({ calendar }: { calendar: MenuCalendar }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.gutter,
-  },
-  filterList: { flexGrow: 0, flexShrink: 0 },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });
