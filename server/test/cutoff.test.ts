@@ -1,3 +1,4 @@
+import { LIMITS } from '@noonplate/contracts';
 import { expect, test } from 'vitest';
 import {
   addMenuDish,
@@ -107,6 +108,41 @@ test.each([
     ).toMatchObject([{ kind }]);
   },
 );
+
+test('the job skips an order whose dish was removed while its revalidation was queued', async () => {
+  const { metro } = await createTestKitchen(server, { dates: [TODAY] });
+  const customers = await createTestCustomers(
+    server,
+    LIMITS.immediateRevalidationCount + 1,
+  );
+  const substitute = await addMenuDish(server, metro, {}, { dates: [TODAY] });
+  setLocalTime(server, '09:29:59');
+  await expectSuccess(
+    metro.chef.put(`/chef/menus/${TODAY}`, {
+      items: [{ dishId: substitute.id, portionCap: 1000 }],
+    }),
+  );
+
+  await runJobsAt(server, '09:30');
+  const orders = await Promise.all(customers.map(getTodayOrder));
+  const unreplacedOrders = orders.filter(
+    order => order.dishId !== substitute.id,
+  );
+  expect(unreplacedOrders).toMatchObject([
+    { state: 'skipped', skipReason: 'sold_out' },
+  ]);
+  expect(await listCharges(server)).toHaveLength(
+    LIMITS.immediateRevalidationCount,
+  );
+  expect(
+    await listMessages(server, { channel: 'push', kind: 'order_skipped' }),
+  ).toMatchObject([
+    {
+      userId: unreplacedOrders[0].userId,
+      text: expect.stringContaining('off the menu'),
+    },
+  ]);
+});
 
 test('the job skips an order whose dish conflicts with the stored preferences', async () => {
   await createTestKitchen(server, { dishes: [{ allergens: ['soy'] }] });

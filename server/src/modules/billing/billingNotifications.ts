@@ -7,6 +7,8 @@ export type CutoffSkipReason = keyof typeof CUTOFF_SKIP_SENTENCES;
 
 const CUTOFF_SKIP_SENTENCES = {
   no_safe_meal: 'The dish no longer fits your diet and allergies.',
+  sold_out:
+    "The kitchen took your dish off the menu too late for us to replace it. We're sorry.",
   metro_inactive: "We've stopped delivering to your area for now.",
   service_outage:
     "A problem on our side means we couldn't deliver it on time. We're sorry.",

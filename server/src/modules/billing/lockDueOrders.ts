@@ -30,6 +30,7 @@ import {
   buildCutoffSkipNotification,
   type CutoffSkipReason,
 } from './billingNotifications';
+import { listRemovedMenuEntries } from './cutoffRepository';
 import { enqueueReceipts } from './enqueueReceipts';
 import { failOrders, type OrderFailure } from './failOrders';
 
@@ -70,6 +71,8 @@ async function validateOrders(
     ),
     dish => dish.id,
   );
+  // The revalidation that a menu edit queues leaves an order unchanged once its cutoff has passed.
+  const removedEntries = await listRemovedMenuEntries(transaction, orders);
 
   const result: ValidatedOrders = { accepted: [], rejected: [] };
   for (const order of orders) {
@@ -95,6 +98,12 @@ async function validateOrders(
       )
     ) {
       result.rejected.push({ order, skipReason: 'no_safe_meal' });
+    } else if (
+      removedEntries.some(
+        ({ date, dishId }) => dishId === dish.id && date === order.date,
+      )
+    ) {
+      result.rejected.push({ order, skipReason: 'sold_out' });
     } else {
       result.accepted.push({
         order,
