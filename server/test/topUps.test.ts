@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { topUpWallet } from '../src/modules/payments/topUps';
 import {
   advanceClock,
   collectStatuses,
@@ -47,6 +48,19 @@ test('a top-up needs a key, a preset amount, and the same amount for a repeated 
   expect(
     (await expectSuccess(postTopUp(customer, 5000, 'key-2'))).cashCents,
   ).toBe(7500);
+});
+
+test('without a gateway, a repeated key still returns its result and a new key is refused', async () => {
+  const customer = await createCustomer();
+  await expectSuccess(postTopUp(customer, 2500, 'key-1'));
+  const context = { ...server.context, paymentGateway: null };
+  expect(await topUpWallet(context, customer.id, 2500, 'key-1')).toBe(
+    'succeeded',
+  );
+  await expect(
+    topUpWallet(context, customer.id, 2500, 'key-2'),
+  ).rejects.toMatchObject({ code: 'payments_unavailable' });
+  expect((await getWallet(customer)).cashCents).toBe(2500);
 });
 
 test.each([

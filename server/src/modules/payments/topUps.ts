@@ -151,11 +151,11 @@ async function chargeTopUps(
 }
 
 async function findOrCreateAttempt(
+  context: AppContext,
   transaction: Transaction,
   userId: string,
   amountCents: number,
   requestKey: string,
-  now: Date,
 ): Promise<AttemptRecord> {
   await lockActiveUser(transaction, userId);
   const earlierAttempt = await findAttempt(transaction, userId, { requestKey });
@@ -165,6 +165,8 @@ async function findOrCreateAttempt(
       'idempotency_conflict',
       `Idempotency-Key was used with amountCents ${earlierAttempt.amountCents}, received ${amountCents}`,
     );
+  // Every refusal follows the lookup, because the app takes it as proof that `requestKey` charged nothing.
+  requireGateway(context);
   if (
     await findAttempt(transaction, userId, {
       status: 'pending',
@@ -174,6 +176,7 @@ async function findOrCreateAttempt(
     throw new ApiError('top_up_pending', 'an earlier top-up is still pending');
   const [card] = await listDefaultCards(transaction, [userId]);
   if (!card) throw new ApiError('no_card', 'a top-up needs a saved card');
+  const now = context.clock.now();
   return insertTopUpAttempt(transaction, {
     userId,
     requestKey,
@@ -191,16 +194,9 @@ export async function topUpWallet(
   amountCents: number,
   requestKey: string,
 ): Promise<'succeeded' | 'pending'> {
-  const { database, clock } = context;
-  requireGateway(context);
+  const { database } = context;
   const attempt = await runTransaction(database, transaction =>
-    findOrCreateAttempt(
-      transaction,
-      userId,
-      amountCents,
-      requestKey,
-      clock.now(),
-    ),
+    findOrCreateAttempt(context, transaction, userId, amountCents, requestKey),
   );
   if (attempt.status === 'pending')
     await chargeTopUps(context, [attempt], { shouldNotify: false });

@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import { requireFound } from '../../errors';
 import { shiftDate, toLocalDate } from '../../utils/time';
 import { listDishesBy } from '../catalog/dishRepository';
-import { findDishConflicts } from '../catalog/findDishConflicts';
+import { isDishEligible } from '../catalog/findDishConflicts';
 import { listMenuEntries } from '../catalog/menuRepository';
 import { toDish } from '../catalog/toDish';
 import {
@@ -33,9 +33,10 @@ export async function getReorderOptions(
     `dish ${dishId}`,
   );
   const [preferences] = await listPreferences(database, [customer.id]);
-  const isEligible =
-    findDishConflicts(dish.content, requirePreferences(preferences)).length ===
-    0;
+  const isEligible = isDishEligible(
+    dish.content,
+    requirePreferences(preferences),
+  );
   const menuEntries = await listMenuEntries(
     database,
     [dish.metroId],
