@@ -45,5 +45,12 @@ export const Address = Type.Object({
   userId: Id,
   ...DeliveryAddress.properties,
   isDefault: Type.Boolean(),
+  /** False while the address's metro is inactive or does not serve its ZIP. */
+  isServed: Type.Boolean(),
 });
 export type Address = Static<typeof Address>;
+
+export const DeleteAddressQuery = Type.Object({
+  /** The address that takes over the weekdays and open orders. Omit it for the default address. */
+  replacementId: Type.Optional(Id),
+});

@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 import { Address } from './addresses';
-import { Nullable } from './common';
+import { LocalDate, Nullable } from './common';
 import { ORDER_CHANGE_KINDS } from './constants';
 import { Order } from './orders';
 import { Preferences } from './preferences';
@@ -18,6 +18,8 @@ export type ChangedOrder = Static<typeof ChangedOrder>;
 /** Part of the response of every edit that can change orders. In date order. */
 export const PlanChanges = Type.Object({
   changedOrders: Type.Array(ChangedOrder),
+  /** The dates that lost their meal because their new metro has no menu yet. */
+  unplannedDates: Type.Array(LocalDate),
 });
 export type PlanChanges = Static<typeof PlanChanges>;
 

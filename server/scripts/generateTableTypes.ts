@@ -35,6 +35,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'ratings.tags': 'RatingTagsColumn',
   'referrals.end_reason': 'ReferralEndReason | null',
   'referrals.state': 'ReferralState',
+  'schedules.date_overrides': 'DateOverridesColumn',
   'schedules.days': 'ScheduleDaysColumn',
   'schedules.pause_reason': 'PauseReason | null',
   'support_messages.from_role': 'SupportRole',

@@ -130,7 +130,51 @@ test('deleting the default address promotes another and moves the schedule, but 
   });
 });
 
-test("another customer's address gives 404", async () => {
+test('an edit without a difference lists no order', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const { changedOrders } = await expectSuccess(
+    customer.put(`/addresses/${customer.addressId}`, buildAddressRequest()),
+  );
+  expect(changedOrders).toEqual([]);
+});
+
+test('replacementId takes over the weekdays and custom addresses of a deleted address, and the default stays', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const defaultId = customer.addressId;
+  const addressId = await addTestAddress(customer, { street: '5 Old St' });
+  const replacementId = await addTestAddress(customer, { street: '9 New St' });
+  await expectSuccess(
+    customer.put('/schedule', {
+      days: [
+        { weekday: 2, addressId },
+        { weekday: 3, addressId: defaultId },
+      ],
+    }),
+  );
+  const [, wednesday] = await listWeekOrders(customer);
+  await expectSuccess(
+    customer.post(`/orders/${wednesday.id}/address`, { addressId }),
+  );
+  const deleteAddress = id =>
+    customer.delete(`/addresses/${addressId}?replacementId=${id}`);
+
+  await expectError(deleteAddress(addressId), 'not_found');
+  await expectError(
+    deleteAddress((await createTestCustomer(server)).addressId),
+    'not_found',
+  );
+  await expectSuccess(deleteAddress(replacementId));
+  const { days } = await expectSuccess(customer.post('/schedule/resume'));
+
+  expect(days.map(day => day.addressId)).toEqual([replacementId, defaultId]);
+  expect(
+    (await listWeekOrders(customer)).slice(0, 3).map(order => order.addressId),
+  ).toEqual([replacementId, replacementId, defaultId]);
+});
+
+test("another customer's address returns 404", async () => {
   await createTestKitchen(server);
   const [owner, other] = [
     await createTestCustomer(server),

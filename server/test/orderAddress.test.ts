@@ -9,6 +9,7 @@ import {
   getTodayOrder,
   listWeekOrders,
   LOS_ANGELES,
+  publishTestMenu,
   runJobsAt,
   setUpTestServer,
 } from './support';
@@ -103,5 +104,24 @@ test('a skipped order stays skipped across metros, and accepts only a dish of th
   );
   expect((await customer.post(`/orders/${order.id}/confirm`)).body.dishId).toBe(
     westDish.id,
+  );
+});
+
+test('a no_safe_meal order moves across metros only once a dish is available there, and stays skipped', async () => {
+  await createTestKitchen(server, { dishes: [{ allergens: ['fish'] }] });
+  const { dishes } = await createTestKitchen(server, {
+    location: LOS_ANGELES,
+    dates: [],
+  });
+  const customer = await createTestCustomer(server, {
+    preferences: { allergens: ['fish'] },
+  });
+  const addressId = await addTestAddress(customer, { zip: LOS_ANGELES.zip });
+  const path = `/orders/${(await getTodayOrder(customer)).id}/address`;
+
+  await expectError(customer.post(path, { addressId }), 'menu_not_published');
+  await publishTestMenu(server, dishes);
+  expect(await expectSuccess(customer.post(path, { addressId }))).toMatchObject(
+    { state: 'skipped', hasAvailableDish: true },
   );
 });

@@ -116,7 +116,7 @@ test('a day off without a menu becomes unplanned when it is switched on', async 
   expect((await listWeekOrders(customer))[0]).toBeNull();
 });
 
-test('a two-week pause skips confirmed orders too, charges nothing, and ends by itself', async () => {
+test('a two-week pause skips confirmed orders too, charges nothing, and ends after endDate', async () => {
   const endDate = shiftDate(TODAY, 13);
   await createTestKitchen(server, {
     dates: Array.from({ length: 22 }, (_, index) => shiftDate(TODAY, index)),
@@ -147,7 +147,7 @@ test('a two-week pause skips confirmed orders too, charges nothing, and ends by 
   expect((await expectSuccess(customer.get('/schedule'))).pause).toBeNull();
 });
 
-test('a pause leaves an order past its cutoff alone, a paused day can be ordered, and resuming plans the others', async () => {
+test('a pause does not change an order past its cutoff, a paused day can be ordered, and resuming plans the others', async () => {
   await createTestKitchen(server);
   const customer = await createTestCustomer(server);
   setLocalTime(server, '09:30');
@@ -165,6 +165,35 @@ test('a pause leaves an order past its cutoff alone, a paused day can be ordered
     Array(6).fill('planned'),
   );
   expect((await listWeekOrders(customer))[0].state).toBe('confirmed');
+});
+
+test('changing a pause keeps a meal ordered during it, and skips a confirmed meal that it newly covers', async () => {
+  await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const pauseUntil = dayOffset =>
+    expectSuccess(
+      customer.post('/schedule/pause', {
+        endDate: shiftDate(TODAY, dayOffset),
+      }),
+    );
+  const listStates = async () =>
+    (await listWeekOrders(customer))
+      .slice(0, 3)
+      .map(order => order.skipReason ?? order.state);
+  await pauseUntil(2);
+  const [tuesday, , thursday] = await listWeekOrders(customer);
+  for (const { id } of [tuesday, thursday])
+    await expectSuccess(customer.post(`/orders/${id}/confirm`));
+
+  await pauseUntil(3);
+  expect(await listStates()).toEqual(['confirmed', 'paused', 'paused']);
+
+  await pauseUntil(1);
+  expect(await listStates()).toEqual([
+    'confirmed',
+    'recommended',
+    'recommended',
+  ]);
 });
 
 test.each([

@@ -69,10 +69,22 @@ export interface LineItem {
   isTotal?: boolean;
 }
 
+/** An omitted value follows the schedule or the household size. */
+export interface DateOverride {
+  date: string;
+  addressId?: string;
+  quantity?: number;
+}
+
 export type AddressColumn = JSONColumnType<DeliveryAddress>;
 export type AllergensColumn = JSONColumnType<Allergen[]>;
 export type CoordinatesColumn = JSONColumnType<
   Coordinates | null,
+  string | null,
+  string | null
+>;
+export type DateOverridesColumn = JSONColumnType<
+  DateOverride[] | null,
   string | null,
   string | null
 >;

@@ -1,6 +1,7 @@
 import {
   Address,
   AddressRequest,
+  DeleteAddressQuery,
   IdParams,
   Page,
   PlanChanges,
@@ -62,8 +63,13 @@ export function registerAddressRoutes(app: App, context: AppContext): void {
     '/addresses/:id',
     {
       config: CUSTOMER,
-      schema: { params: IdParams, response: { 200: PlanChanges } },
+      schema: {
+        params: IdParams,
+        querystring: DeleteAddressQuery,
+        response: { 200: PlanChanges },
+      },
     },
-    ({ actor, params }) => deleteAddress(context, actor.id, params.id),
+    ({ actor, params, query }) =>
+      deleteAddress(context, actor.id, params.id, query.replacementId),
   );
 }

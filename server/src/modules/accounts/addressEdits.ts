@@ -3,7 +3,7 @@ import type {
   PlanChanges,
   SavedAddress,
 } from '@noonplate/contracts';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { isEqual, sortBy, uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
@@ -18,22 +18,21 @@ import {
 import { lockServiceArea } from '../customers/lockServiceArea';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { resolveAddress } from '../customers/resolveAddress';
-import {
-  listSchedules,
-  updateScheduleDays,
-} from '../customers/scheduleRepository';
+import { replaceScheduleAddress } from '../customers/schedules';
 import { pinAddressRevision } from '../orders/orderRepository';
 import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
 import type { PlanChange } from '../planning/planNotifications';
-import { revalidateOrders, toPlanChanges } from '../planning/revalidateOrders';
+import { replanWeek } from '../planning/replanWeek';
+import type { RevalidationOptions } from '../planning/revalidateOrder';
+import { toPlanChanges } from '../planning/revalidateOrders';
 import { lockActiveUser, updateUser } from '../users/userRepository';
 
 type AddressEdit = (
   transaction: Transaction,
   address: AddressRecord,
   otherAddresses: AddressRecord[],
-) => Promise<AddressRecord>;
+) => Promise<{ edited: AddressRecord; options?: RevalidationOptions }>;
 
 /** Lists the open orders that keep their address id, and so follow its new content. */
 async function listRedirectedOrders(
@@ -82,22 +81,16 @@ async function editAddress(
       // One instant divides the orders into those that keep the old address and those that follow the edit.
       const now = context.clock.now();
       await pinAddressRevision(transaction, current, now);
-      const edited = await edit(
+      const { edited, options = {} } = await edit(
         transaction,
         current,
         addresses.filter(other => other !== current),
-      );
-      const revalidated = await revalidateOrders(
-        transaction,
-        [userId],
-        {},
-        userId,
-        now,
       );
       const redirected =
         edited.revisionId === current.revisionId
           ? []
           : await listRedirectedOrders(transaction, edited, now);
+      const revalidated = await replanWeek(transaction, userId, options, now);
       return {
         address: edited,
         changes: sortBy(
@@ -131,15 +124,19 @@ export function updateAddress(
     addressId,
     async (transaction, address) => {
       const { metroId, content } = await resolveAddress(transaction, request);
+      if (isEqual(address, { ...address, ...content, metroId, isServed: true }))
+        return { edited: address };
       const revised = await reviseAddress(
         transaction,
         address,
         metroId,
         content,
       );
-      return revised.isDefault
-        ? promoteToDefault(transaction, revised)
-        : revised;
+      return {
+        edited: revised.isDefault
+          ? await promoteToDefault(transaction, revised)
+          : revised,
+      };
     },
     request.zip,
   );
@@ -150,41 +147,54 @@ export function setDefaultAddress(
   userId: string,
   addressId: string,
 ): Promise<SavedAddress> {
-  return editAddress(context, userId, addressId, promoteToDefault);
+  return editAddress(
+    context,
+    userId,
+    addressId,
+    async (transaction, address) => ({
+      edited: await promoteToDefault(transaction, address),
+    }),
+  );
 }
 
-/** The address's weekdays and open orders move to the default address. */
+/** The address's weekdays and open orders move to `replacementId`, or else to the default or the oldest address. */
 export function deleteAddress(
   context: AppContext,
   userId: string,
   addressId: string,
+  replacementId: string | undefined,
 ): Promise<PlanChanges> {
   return editAddress(
     context,
     userId,
     addressId,
     async (transaction, address, otherAddresses) => {
-      const replacement =
+      const fallback =
         otherAddresses.find(other => other.isDefault) ?? otherAddresses[0];
-      if (!replacement)
+      if (!fallback)
         throw new ApiError(
           'last_address',
           `address ${addressId} is the customer's only address`,
         );
+      const replacement =
+        replacementId === undefined
+          ? fallback
+          : requireFound(
+              otherAddresses.find(({ id }) => id === replacementId),
+              `replacement address ${replacementId}`,
+            );
       await markAddressDeleted(transaction, addressId, context.clock.now());
-      await promoteToDefault(transaction, replacement);
-      for (const { days } of await listSchedules(transaction, [userId])) {
-        await updateScheduleDays(
-          transaction,
-          userId,
-          days.map(day =>
-            day.addressId === addressId
-              ? { ...day, addressId: replacement.id }
-              : day,
-          ),
-        );
-      }
-      return address;
+      if (address.isDefault) await promoteToDefault(transaction, replacement);
+      await replaceScheduleAddress(
+        transaction,
+        userId,
+        addressId,
+        replacement.id,
+      );
+      return {
+        edited: address,
+        options: { replacementAddressId: replacement.id },
+      };
     },
   );
 }

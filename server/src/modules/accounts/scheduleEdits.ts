@@ -1,7 +1,6 @@
 import {
   LIMITS,
   type PauseRequest,
-  PLANNING_DAY_COUNT,
   type SavedSchedule,
   type ScheduleDay,
 } from '@noonplate/contracts';
@@ -11,16 +10,16 @@ import { assertDateInRange } from '../../errors';
 import { shiftDate, toLocalDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import {
+  listSchedules,
   updatePauses,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
 import { getSchedule, validateScheduleDays } from '../customers/schedules';
-import { planOrders } from '../planning/planOrders';
+import { replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
-import { revalidateOrders, toPlanChanges } from '../planning/revalidateOrders';
+import { toPlanChanges } from '../planning/revalidateOrders';
 import type { Actor } from '../users/types';
 
-/** Applies `edit`, revalidates the open orders, and plans the week's remaining dates. */
 async function editSchedule(
   context: AppContext,
   customer: Actor,
@@ -30,23 +29,14 @@ async function editSchedule(
   const { database, clock } = context;
   const changes = await runTransaction(database, async transaction => {
     await lockPreferences(transaction, [customer.id]);
+    const [previousSchedule] = await listSchedules(transaction, [customer.id]);
     await edit(transaction);
-    const planChanges = await revalidateOrders(
+    return replanWeek(
       transaction,
-      [customer.id],
-      options,
       customer.id,
+      { ...options, previousSchedule },
       clock.now(),
     );
-    const today = toLocalDate(clock.now(), customer.timezone);
-    await planOrders(
-      transaction,
-      [customer.id],
-      shiftDate(today, 1),
-      shiftDate(today, PLANNING_DAY_COUNT),
-      clock.now(),
-    );
-    return planChanges;
   });
   return {
     ...(await getSchedule(context, customer)),
@@ -68,7 +58,7 @@ export function changeScheduleDays(
   );
 }
 
-/** Replaces any earlier pause. */
+/** Replaces any earlier pause. A meal that was ordered during that pause stays. */
 export async function pauseSchedule(
   context: AppContext,
   customer: Actor,

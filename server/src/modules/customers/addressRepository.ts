@@ -9,8 +9,6 @@ import type { Coordinates } from '../../utils/geo';
 export interface AddressRecord extends Address {
   metroId: string;
   revisionId: string;
-  /** False while the address's metro is inactive or does not serve its ZIP. */
-  isServed: boolean;
 }
 
 /** Returns the users' current addresses, oldest first. */

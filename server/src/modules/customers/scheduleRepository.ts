@@ -1,6 +1,9 @@
 import type { Schedule, ScheduleDay } from '@noonplate/contracts';
 import type { Selectable } from 'kysely';
-import type { AutomaticPauseReason } from '../../database/columnTypes';
+import type {
+  AutomaticPauseReason,
+  DateOverride,
+} from '../../database/columnTypes';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { PauseRequests, Schedules } from '../../database/tables';
@@ -40,6 +43,21 @@ export async function updateScheduleDays(
   await database
     .updateTable('schedules')
     .set({ days: JSON.stringify(days) })
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export async function updateDateOverrides(
+  database: Database,
+  userId: string,
+  dateOverrides: DateOverride[],
+): Promise<void> {
+  await database
+    .updateTable('schedules')
+    .set({
+      dateOverrides:
+        dateOverrides.length > 0 ? JSON.stringify(dateOverrides) : null,
+    })
     .where('userId', '=', userId)
     .execute();
 }

@@ -6,7 +6,11 @@ import { createFieldError, requireFound } from '../../errors';
 import { toLocalDate } from '../../utils/time';
 import type { Actor } from '../users/types';
 import { listAddresses } from './addressRepository';
-import { listSchedules } from './scheduleRepository';
+import {
+  listSchedules,
+  updateDateOverrides,
+  updateScheduleDays,
+} from './scheduleRepository';
 
 export async function getSchedule(
   { database, clock }: AppContext,
@@ -37,6 +41,29 @@ export async function getSchedule(
           }
         : null,
   };
+}
+
+export async function replaceScheduleAddress(
+  database: Database,
+  userId: string,
+  addressId: string,
+  replacementId: string,
+): Promise<void> {
+  const [schedule] = await listSchedules(database, [userId]);
+  if (!schedule) return;
+  const replaceAddress = <Entry extends { addressId?: string }>(
+    entry: Entry,
+  ): Entry =>
+    entry.addressId === addressId
+      ? { ...entry, addressId: replacementId }
+      : entry;
+  await updateScheduleDays(database, userId, schedule.days.map(replaceAddress));
+  if (schedule.dateOverrides)
+    await updateDateOverrides(
+      database,
+      userId,
+      schedule.dateOverrides.map(replaceAddress),
+    );
 }
 
 /** Checks that each weekday appears once and has one of the customer's addresses. Returns the days in order. */

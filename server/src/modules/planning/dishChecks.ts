@@ -7,6 +7,7 @@ import type { OpenOrder } from './changeOpenOrder';
 import {
   type DishPick,
   hasPortions,
+  isMenuSkipReason,
   listEligibleOptions,
   pickDish,
 } from './pickDish';
@@ -73,7 +74,7 @@ export async function requireBestDish(
     order.quantity,
   );
   const { skipReason } = pick.patch;
-  if (skipReason === 'no_safe_meal' || skipReason === 'sold_out')
+  if (isMenuSkipReason(skipReason))
     throw new ApiError(
       skipReason,
       `no eligible dish is available for ${order.date}`,

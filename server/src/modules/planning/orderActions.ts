@@ -10,6 +10,7 @@ import {
 import { NO_DISH } from '../orders/orderWrites';
 import { changeOpenOrder } from './changeOpenOrder';
 import { requireBestDish, requireOrderableDish } from './dishChecks';
+import { isMenuSkipReason } from './pickDish';
 
 const CONFIRMATION = {
   state: 'confirmed',
@@ -107,6 +108,10 @@ export function changeOrderAddress(
     assertOrderOpen({ ...order, ...patch }, now);
 
     if (metroId === order.metroId) return { patch };
+    if (isMenuSkipReason(order.skipReason)) {
+      await requireBestDish(openOrder, metroId);
+      return { patch: { ...patch, hasAvailableDish: true } };
+    }
     if (!holdsPortions(order.state)) return { patch: { ...patch, ...NO_DISH } };
     const pick = await requireBestDish(openOrder, metroId);
     return { ...pick, patch: { ...patch, ...pick.patch } };

@@ -8,16 +8,20 @@ import {
 } from '../orders/orderWrites';
 import { type DishPick, pickDish } from './pickDish';
 import { loadPlanningData } from './planningData';
-import { listUnplannedDays } from './scheduledDays';
+import {
+  buildNewOrder,
+  listUnplannedDays,
+  resolveQuantity,
+} from './scheduledDays';
 
-/** Creates the missing orders of these customers from `firstDate` through `lastDate`. Existing orders are left alone. */
+/** Creates the missing orders of these customers from `firstDate` through `lastDate`. Existing orders are unchanged. */
 export async function planOrders(
   transaction: Transaction,
   userIds: string[],
   firstDate: string,
   lastDate: string,
   now: Date,
-): Promise<void> {
+): Promise<OrderCreation[]> {
   const data = await loadPlanningData(
     transaction,
     await lockPreferences(transaction, userIds),
@@ -29,28 +33,21 @@ export async function planOrders(
     firstDate,
     toDayNumber(lastDate) - toDayNumber(firstDate) + 1,
   )) {
-    for (const {
-      customer,
-      day: { address, cutoffAt, skipReason },
-      eligibleOptions,
-    } of listUnplannedDays(data, date, now)) {
-      const quantity = customer.preferences.mealsPerDay;
-      const { patch, checkedRevisionId }: DishPick = skipReason
-        ? { patch: buildSkipPatch(skipReason) }
+    for (const { customer, day, eligibleOptions } of listUnplannedDays(
+      data,
+      date,
+      now,
+    )) {
+      const quantity = resolveQuantity(day, customer.preferences);
+      const { patch, checkedRevisionId }: DishPick = day.skipReason
+        ? { patch: buildSkipPatch(day.skipReason) }
         : pickDish(eligibleOptions, customer, date, quantity);
       creations.push({
-        order: Object.assign(patch, {
-          userId: customer.userId,
-          date,
-          metroId: address.metroId,
-          addressId: address.id,
-          cutoffAt,
-          quantity,
-          createdAt: now,
-        }),
+        order: buildNewOrder(patch, day, quantity, now),
         checkedRevisionId,
       });
     }
   }
   await createOrders(transaction, creations);
+  return creations;
 }

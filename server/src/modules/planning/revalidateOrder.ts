@@ -1,24 +1,28 @@
-import type { OrderChangeKind } from '@noonplate/contracts';
-import { ApiError } from '../../errors';
 import { toDayNumber } from '../../utils/time';
 import {
   type FoodRestrictions,
   isDishEligible,
 } from '../catalog/findDishConflicts';
+import type { ScheduleRecord } from '../customers/scheduleRepository';
 import type { OrderPatch, OrderRecord } from '../orders/orderRepository';
-import { computeCutoffTime, holdsPortions } from '../orders/orderStates';
 import {
   buildSkipPatch,
   NO_DISH,
   type OrderDecision,
 } from '../orders/orderWrites';
-import { hasPortions, listEligibleOptions, pickDish } from './pickDish';
+import {
+  hasPortions,
+  isMenuSkipReason,
+  listEligibleOptions,
+  pickDish,
+} from './pickDish';
 import type {
   MenuOption,
   PlanningCustomer,
   PlanningData,
 } from './planningData';
-import { resolveScheduledDay, type ScheduledDay } from './scheduledDays';
+import { resolveDestination } from './resolveDestination';
+import { isPaused, resolveScheduledDay } from './scheduledDays';
 
 export interface RevalidationOptions {
   /** The kitchen caused the change, so a substitute costs at most the old price. */
@@ -27,6 +31,10 @@ export interface RevalidationOptions {
   previousRestrictions?: FoodRestrictions | undefined;
   /** A pause has just begun, which also skips the dates that the customer ordered. */
   isPauseStart?: boolean;
+  /** The schedule before the edit. `isPauseStart` does not apply to the dates that it already paused. */
+  previousSchedule?: ScheduleRecord | undefined;
+  /** Takes over the orders of the address that the edit has deleted. */
+  replacementAddressId?: string;
   /** Recommended orders from this date on get a new pick, except the chef's overrides. */
   replanFromDate?: string | undefined;
 }
@@ -34,6 +42,8 @@ export interface RevalidationOptions {
 export interface Revalidation extends OrderDecision {
   /** The order lost a dish that it can no longer have. */
   isDishRevoked?: boolean;
+  /** The order is deleted after `patch` has released its portions. */
+  isUnplanned?: boolean;
 }
 
 export function isDueForReplanning(
@@ -46,43 +56,6 @@ export function isDueForReplanning(
     order.state === 'recommended' &&
     order.reason !== 'chef_choice'
   );
-}
-
-/**
- * Follows the schedule unless the customer chose this day's address, the meal is ordered for a day off, or the
- * scheduled address's cutoff has passed.
- */
-function resolveDestination(
-  order: OrderRecord,
-  customer: PlanningCustomer,
-  day: ScheduledDay,
-  now: Date,
-): Pick<
-  OrderRecord,
-  'addressId' | 'metroId' | 'cutoffAt' | 'hasCustomAddress'
-> {
-  const currentAddress = customer.addresses.find(
-    address => address.id === order.addressId,
-  );
-  const isOrderedDayOff = order.isRequested && day.skipReason === 'day_off';
-  const address =
-    currentAddress &&
-    (order.hasCustomAddress || isOrderedDayOff || now >= day.cutoffAt)
-      ? currentAddress
-      : day.address;
-  const cutoffAt = computeCutoffTime(order.date, address.timezone);
-  if (now >= cutoffAt && holdsPortions(order.state)) {
-    throw new ApiError(
-      'destination_cutoff_passed',
-      `order ${order.id} cannot move to ${address.timezone}, where its cutoff has passed`,
-    );
-  }
-  return {
-    addressId: address.id,
-    metroId: address.metroId,
-    cutoffAt,
-    hasCustomAddress: order.hasCustomAddress && address === currentAddress,
-  };
 }
 
 function revalidatePlannedDish(
@@ -133,7 +106,7 @@ function revalidatePlannedDish(
 
 /**
  * Decides what an open order becomes under the current preferences, addresses, schedule and menu, and updates
- * the loaded portion counts. Returns `unplanned` for a delivery day that was skipped by the schedule and has no menu.
+ * the loaded portion counts.
  */
 export function revalidateOrder(
   order: OrderRecord,
@@ -141,15 +114,26 @@ export function revalidateOrder(
   data: PlanningData,
   options: RevalidationOptions,
   now: Date,
-): Revalidation | 'unplanned' {
+): Revalidation {
   const day = resolveScheduledDay(customer, order.date);
   if (!day) return { patch: {} };
-  const destination = resolveDestination(order, customer, day, now);
+  const destination = resolveDestination(
+    order,
+    customer,
+    day,
+    options.replacementAddressId,
+    now,
+  );
   const quantity = order.hasCustomQuantity
     ? order.quantity
     : customer.preferences.mealsPerDay;
-  const isRequested =
-    order.isRequested && !(options.isPauseStart && day.skipReason === 'paused');
+  const isNewlyPaused =
+    options.isPauseStart &&
+    day.skipReason === 'paused' &&
+    !(
+      options.previousSchedule && isPaused(options.previousSchedule, order.date)
+    );
+  const isRequested = order.isRequested && !isNewlyPaused;
   const patch: OrderPatch = {
     ...destination,
     quantity,
@@ -185,7 +169,25 @@ export function revalidateOrder(
     };
   }
 
-  if (order.skipReason === 'no_safe_meal' || order.skipReason === 'sold_out') {
+  const isSameMetro = destination.metroId === order.metroId;
+  const isSkippedByMenu = isMenuSkipReason(order.skipReason);
+  if (
+    menu.length === 0 &&
+    (!isSameMetro || (order.state === 'skipped' && !isSkippedByMenu))
+  ) {
+    customer.dishIdsByDay.delete(toDayNumber(order.date));
+    return {
+      patch: {
+        ...patch,
+        ...NO_DISH,
+        state: 'skipped',
+        skipReason: day.skipReason,
+        isRequested: false,
+      },
+      isUnplanned: day.skipReason === null,
+    };
+  }
+  if (isSkippedByMenu) {
     return {
       patch: {
         ...patch,
@@ -195,12 +197,11 @@ export function revalidateOrder(
       },
     };
   }
-  if (order.state === 'skipped' && menu.length === 0) return 'unplanned';
   // A skipped order can have moved to a zone whose cutoff has passed.
   if (now >= destination.cutoffAt) return { patch };
   // The customer's own request can run before the revalidation that a kitchen edit has queued.
   const isRevokedByKitchen =
-    destination.metroId === order.metroId &&
+    isSameMetro &&
     (!heldOption ||
       (!eligibleOptions.includes(heldOption) &&
         !isDishEligible(
@@ -221,21 +222,4 @@ export function revalidateOrder(
   if (!day.skipReason && decision.patch.state !== undefined)
     patch.isRequested = false;
   return { ...decision, patch: { ...patch, ...decision.patch } };
-}
-
-/** Returns null for a change that the customer need not see. */
-export function classifyChange(
-  before: OrderRecord,
-  after: OrderRecord,
-): OrderChangeKind | null {
-  if (!holdsPortions(after.state)) {
-    if (holdsPortions(before.state)) return 'skipped';
-    return after.hasAvailableDish && !before.hasAvailableDish
-      ? 'dish_available'
-      : null;
-  }
-  if (!holdsPortions(before.state)) return 'planned';
-  if (after.dishId !== before.dishId) return 'dish_replaced';
-  if (after.quantity !== before.quantity) return 'quantity_changed';
-  return after.addressId === before.addressId ? null : 'address_changed';
 }

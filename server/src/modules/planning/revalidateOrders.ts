@@ -4,11 +4,9 @@ import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { getRequired, indexBy } from '../../utils/collections';
 import { shiftDate, toDayNumber, toLocalDate } from '../../utils/time';
-import { listDishesBy } from '../catalog/dishRepository';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import {
-  deleteOrderRow,
   lockOrdersFromDate,
   type OrderPatch,
   type OrderRecord,
@@ -18,22 +16,18 @@ import { listOrderViews } from '../orders/orderViewRepository';
 import { applyOrderChanges, buildSkipPatch } from '../orders/orderWrites';
 import { toCustomerOrder } from '../orders/toOrder';
 import { listUsers } from '../users/userRepository';
+import { deleteOpenOrders, getEarliestLocalDate } from './deleteOpenOrders';
 import { findConflictingDueOrders } from './findConflictingDueOrders';
+import { listPlanChanges, type OrderRevalidation } from './listPlanChanges';
 import { listEligibleOptions } from './pickDish';
 import { loadPlanningData, type PlanningData } from './planningData';
 import { buildPlanNotifications, type PlanChange } from './planNotifications';
 import { recallConflictingOrders } from './recallConflictingOrders';
 import {
-  classifyChange,
   isDueForReplanning,
   revalidateOrder,
-  type Revalidation,
   type RevalidationOptions,
 } from './revalidateOrder';
-
-interface OrderRevalidation extends Revalidation {
-  order: OrderRecord;
-}
 
 /** Tomorrow's pick stays, since the customer may already have seen it. */
 const REPLAN_OFFSET_DAYS = 2;
@@ -43,7 +37,7 @@ function decideChanges(
   data: PlanningData,
   options: RevalidationOptions,
   now: Date,
-): { changes: OrderRevalidation[]; unplannedOrders: OrderRecord[] } {
+): OrderRevalidation[] {
   const entries = openOrders.map(order => {
     const customer = getRequired(data.customersById, order.userId);
     if (isDueForReplanning(order, options))
@@ -59,60 +53,20 @@ function decideChanges(
     };
   });
   const changes: OrderRevalidation[] = [];
-  const unplannedOrders: OrderRecord[] = [];
   for (const { order, customer } of sortBy(entries, ['date', 'optionCount'])) {
     const revalidation = revalidateOrder(order, customer, data, options, now);
-    if (revalidation === 'unplanned') {
-      unplannedOrders.push(order);
-      continue;
-    }
     const patch: OrderPatch = pickBy(
       revalidation.patch,
       (value, column) => !isEqual(value, order[column]),
     );
-    if (Object.keys(patch).length > 0)
+    if (revalidation.isUnplanned || Object.keys(patch).length > 0)
       changes.push({ ...revalidation, order, patch });
   }
-  return { changes, unplannedOrders };
-}
-
-async function describeChanges(
-  transaction: Transaction,
-  changes: OrderRevalidation[],
-): Promise<(PlanChange & { isNotified: boolean })[]> {
-  if (changes.length === 0) return [];
-  const dishIds = new Set(
-    changes.flatMap(({ order, patch }) =>
-      [order.dishId ?? [], patch.dishId ?? []].flat(),
-    ),
-  );
-  const dishesById = indexBy(
-    await listDishesBy(transaction, 'id', dishIds),
-    dish => dish.id,
-  );
-  const getDishName = ({ dishId }: OrderRecord): string | null =>
-    dishId && getRequired(dishesById, dishId).content.name;
-  return changes.flatMap(
-    ({ order: previousOrder, patch, isDishRevoked = false }) => {
-      const order = { ...previousOrder, ...patch };
-      const kind = classifyChange(previousOrder, order);
-      return kind
-        ? [
-            {
-              order,
-              kind,
-              dishName: getDishName(order),
-              previousDishName: getDishName(previousOrder),
-              isNotified: isDishRevoked || kind === 'dish_available',
-            },
-          ]
-        : [];
-    },
-  );
+  return changes;
 }
 
 /**
- * Brings these customers' orders in line with their current preferences, addresses and schedule and with the
+ * Checks the orders of `userIds` against the current preferences, addresses, schedules and
  * menus. Every edit of those calls it. `actorId` is null for a job.
  */
 export async function revalidateOrders(
@@ -123,11 +77,10 @@ export async function revalidateOrders(
   now: Date,
 ): Promise<PlanChange[]> {
   const preferencesList = await lockPreferences(transaction, userIds);
-  // Yesterday in UTC is never later than today in a US zone.
   const orders = await lockOrdersFromDate(
     transaction,
     preferencesList.map(preferences => preferences.userId),
-    shiftDate(toLocalDate(now, 'UTC'), -1),
+    getEarliestLocalDate(now),
   );
   const dates = orders.map(order => order.date).sort();
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
@@ -146,7 +99,7 @@ export async function revalidateOrders(
     actorId,
     now,
   );
-  const { changes, unplannedOrders } = decideChanges(
+  const changes = decideChanges(
     orders.filter(order => isOrderOpen(order, now)),
     data,
     options,
@@ -164,15 +117,20 @@ export async function revalidateOrders(
       isDishRevoked: true,
     });
   }
-  const planChanges = await describeChanges(transaction, changes);
+  const planChanges = await listPlanChanges(transaction, changes);
   await enqueueNotifications(
     transaction,
     buildPlanNotifications(planChanges.filter(change => change.isNotified)),
     now,
   );
-  for (const order of unplannedOrders)
-    await deleteOrderRow(transaction, order.id);
   await applyOrderChanges(transaction, changes, actorId, now);
+  await deleteOpenOrders(
+    transaction,
+    changes
+      .filter(change => change.isUnplanned)
+      .map(({ order, patch }) => ({ ...order, ...patch })),
+    now,
+  );
   return sortBy([...recalls, ...planChanges], [change => change.order.date]);
 }
 
@@ -214,8 +172,10 @@ export async function toPlanChanges(
     view => view.id,
   );
   return {
+    unplannedDates: changes
+      .filter(({ order }) => !viewsById.has(order.id))
+      .map(({ order }) => order.date),
     changedOrders: changes.flatMap(({ order, kind, previousDishName }) => {
-      // A concurrent edit can have deleted the order.
       const view = viewsById.get(order.id);
       return view
         ? [

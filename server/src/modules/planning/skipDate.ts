@@ -10,7 +10,7 @@ import {
 } from '../customers/preferenceRepository';
 import { listSchedules } from '../customers/scheduleRepository';
 import { getDay } from '../orders/orderReads';
-import { deleteOrderRow, lockCustomerOrderBy } from '../orders/orderRepository';
+import { lockCustomerOrderBy } from '../orders/orderRepository';
 import { assertOrderOpen } from '../orders/orderStates';
 import {
   applyOrderChanges,
@@ -18,8 +18,13 @@ import {
   createOrders,
 } from '../orders/orderWrites';
 import type { Actor } from '../users/types';
+import { deleteOpenOrders } from './deleteOpenOrders';
 import { planOrders } from './planOrders';
-import { resolveScheduledDay } from './scheduledDays';
+import {
+  buildNewOrder,
+  resolveQuantity,
+  resolveUnplannedDay,
+} from './scheduledDays';
 
 /** Skips a date whether or not it is planned yet. */
 export async function skipDate(
@@ -55,7 +60,7 @@ export async function skipDate(
       return;
     }
     const [schedule] = await listSchedules(transaction, [userId]);
-    const day = resolveScheduledDay(
+    const day = resolveUnplannedDay(
       { schedule, addresses: await listAddresses(transaction, [userId]) },
       date,
     );
@@ -65,20 +70,15 @@ export async function skipDate(
         'out_of_range',
         `must not precede the start of the schedule, received ${date}`,
       );
-    const { address, cutoffAt } = day;
-    assertOrderOpen({ cutoffAt, paymentStatus: null }, now);
+    assertOrderOpen({ cutoffAt: day.cutoffAt, paymentStatus: null }, now);
     await createOrders(transaction, [
       {
-        order: {
-          userId,
-          date,
-          metroId: address.metroId,
-          addressId: address.id,
-          cutoffAt,
-          quantity: preferences.mealsPerDay,
-          createdAt: now,
-          ...buildSkipPatch('customer'),
-        },
+        order: buildNewOrder(
+          buildSkipPatch('customer'),
+          day,
+          resolveQuantity(day, preferences),
+          now,
+        ),
       },
     ]);
   });
@@ -105,7 +105,7 @@ export async function unskipDate(
         `order ${order.id} is not a customer's skip without a dish; confirm it instead`,
       );
     }
-    await deleteOrderRow(transaction, order.id);
+    await deleteOpenOrders(transaction, [order], now);
     await planOrders(transaction, [userId], date, date, now);
   });
   return getDay(context, userId, date);
