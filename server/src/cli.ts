@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 import { INVITATION_VALIDITY_DAYS } from '@noonplate/contracts';
 import { attempt } from 'es-toolkit';
+import { IsDate } from 'typebox/format';
 import { loadDatabaseUrl } from './config';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -18,23 +19,34 @@ import {
 
 const [commandName = '', ...commandArguments] = process.argv.slice(2);
 
-function parseRequiredOptions<Name extends string>(
-  ...names: Name[]
-): Record<Name, string> {
+function parseOptions<
+  RequiredName extends string = never,
+  OptionalName extends string = never,
+>(
+  requiredNames: RequiredName[],
+  optionalNames: OptionalName[] = [],
+): Record<RequiredName, string> & Partial<Record<OptionalName, string>> {
   const [, values] = attempt(
     (): Record<string, unknown> =>
       parseArgs({
         args: commandArguments,
         options: Object.fromEntries(
-          names.map(name => [name, { type: 'string' } as const]),
+          [...requiredNames, ...optionalNames].map(name => [
+            name,
+            { type: 'string' } as const,
+          ]),
         ),
       }).values,
   );
-  if (!names.every(name => values?.[name]))
+  if (!values || !requiredNames.every(name => values[name]))
     throw new OperatorError(
-      `usage: ${commandName} ${names.map(name => `--${name} <${name}>`).join(' ')}`,
+      [
+        `usage: ${commandName}`,
+        ...requiredNames.map(name => `--${name} <${name}>`),
+        ...optionalNames.map(name => `[--${name} <${name}>]`),
+      ].join(' '),
     );
-  return values as Record<Name, string>;
+  return values as Record<RequiredName, string> & Record<OptionalName, string>;
 }
 
 async function runWithDatabase(
@@ -54,8 +66,13 @@ async function runMigrations(database: Database): Promise<void> {
 }
 
 async function runAudit(database: Database): Promise<void> {
+  const { from: firstDate } = parseOptions([], ['from']);
+  if (firstDate !== undefined && !IsDate(firstDate))
+    throw new OperatorError(
+      `--from must be a date in the form YYYY-MM-DD, received ${firstDate}`,
+    );
   await assertDatabaseMigrated(database);
-  const violations = auditData(database, systemClock.now());
+  const violations = auditData(database, systemClock.now(), { firstDate });
   let violationCount = 0;
   for await (const { check, entity, description } of violations) {
     process.stdout.write(`${check}: ${entity}: ${description}\n`);
@@ -66,7 +83,7 @@ async function runAudit(database: Database): Promise<void> {
 }
 
 async function runCreateAdmin(database: Database): Promise<void> {
-  const admin = parseRequiredOptions('email', 'name');
+  const admin = parseOptions(['email', 'name']);
   await assertDatabaseMigrated(database);
   const code = await createAdmin(database, admin, systemClock.now());
   process.stdout.write(
@@ -75,11 +92,11 @@ async function runCreateAdmin(database: Database): Promise<void> {
 }
 
 async function runGatewayCheck(): Promise<void> {
-  const options = parseRequiredOptions(
+  const options = parseOptions([
     'approved-token',
     'same-card-token',
     'declined-token',
-  );
+  ]);
   const { paymentGateway } = await loadOperatorProviders(
     process.env.PROVIDERS_MODULE,
   );

@@ -8,6 +8,7 @@ import {
   createTestCustomers,
   createTestKitchen,
   creditTestWallet,
+  getTodayOrder,
   runJobsAt,
   setGatewayFailureMode,
   setUpTestServer,
@@ -120,17 +121,33 @@ test('every page is checked once', async () => {
   await corruptRows('preferences', { allergens: '["peanuts"]' });
   await corruptRows('orders', { refundedCents: 1 });
 
-  const violations = await listViolations(
-    server.database,
-    server.clock.now(),
-    2,
-  );
+  const violations = await listViolations(server.database, server.clock.now(), {
+    pageSize: 2,
+  });
   expect(new Set(violations.map(({ entity }) => entity)).size).toBe(
     customers.length,
   );
   expect(violations).toEqual(
     await listViolations(server.database, server.clock.now()),
   );
+});
+
+test('firstDate excludes the orders and menus of earlier dates, but no balance', async () => {
+  await corruptRows('orders', { refundedCents: 1 }, { date: TODAY });
+  await corruptRows('menuDays', { portionsTaken: 2 });
+  await corruptRows('wallets', { cashCents: 501 });
+  const listFailedChecks = async (firstDate: string) =>
+    (
+      await listViolations(server.database, server.clock.now(), { firstDate })
+    ).map(({ check }) => check);
+
+  expect(await listFailedChecks(TODAY)).toEqual([
+    'cash_balance',
+    'order_ledger',
+    'order_refund',
+    'portion_count',
+  ]);
+  expect(await listFailedChecks(TOMORROW)).toEqual(['cash_balance']);
 });
 
 test('a running audit neither blocks nor sees later writes', async () => {
@@ -147,22 +164,29 @@ test('a running audit neither blocks nor sees later writes', async () => {
   expect(checks).toEqual(['coin_lot_balance']);
 });
 
-test('npm run audit:data exits with 0 on valid data, and with 1 after naming a violation', async () => {
+test('npm run audit:data exits with 1 after naming a violation, and with 0 when --from excludes it', async () => {
   const { rows } = await sql`SELECT DATABASE() AS name`.execute(
     server.database,
   );
   const databaseUrl = new URL(createTemporaryDatabaseUrl('test'));
   databaseUrl.pathname = rows[0].name;
-  const runCommand = () =>
-    spawnSync('npm', ['run', '--silent', 'audit:data'], {
+  const runCommand = (...options: string[]) =>
+    spawnSync('npm', ['run', '--silent', 'audit:data', '--', ...options], {
       encoding: 'utf8',
       env: { PATH: process.env.PATH, DATABASE_URL: databaseUrl.href },
     });
-  expect(runCommand()).toMatchObject({ status: 0, stdout: 'violations: 0\n' });
+  await corruptRows('menuDays', { portionsTaken: 2 });
 
-  await corruptRows('wallets', { cashCents: 501 });
   expect(runCommand()).toMatchObject({
     status: 1,
-    stdout: `cash_balance: user ${customer.id}: cashCents 501 differs from ledgerCents 500\nviolations: 1\n`,
+    stdout: `portion_count: dish ${(await getTodayOrder(customer)).dishId}: portionsTaken 2 differs from orderedPortions 1 on ${TODAY}\nviolations: 1\n`,
+  });
+  expect(runCommand('--from', TOMORROW)).toMatchObject({
+    status: 0,
+    stdout: 'violations: 0\n',
+  });
+  expect(runCommand('--from', '2027-02-30')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('YYYY-MM-DD, received 2027-02-30'),
   });
 });

@@ -28,6 +28,10 @@ interface Violation {
   description: string;
 }
 
+interface AuditOptions extends Pick<AuditScope, 'firstDate'> {
+  pageSize?: number;
+}
+
 const PAGE_SIZE = 2000;
 
 function* checkRows<Row extends { id: string }>(
@@ -103,7 +107,7 @@ export async function* auditSnapshot(
 export async function* auditData(
   database: Database,
   now: Date,
-  pageSize = PAGE_SIZE,
+  { firstDate, pageSize }: AuditOptions = {},
 ): AsyncGenerator<Violation> {
   const snapshot = await database
     .startTransaction()
@@ -111,7 +115,7 @@ export async function* auditData(
     .setAccessMode('read only')
     .execute();
   try {
-    yield* auditSnapshot(snapshot, { now }, pageSize);
+    yield* auditSnapshot(snapshot, { now, firstDate }, pageSize);
   } finally {
     await snapshot.rollback().execute();
   }
