@@ -74,15 +74,37 @@ test('after reactivation the schedule stays paused until the customer resumes', 
   expect((await getTodayOrder(customer)).state).toBe('recommended');
 });
 
-test('status changes that are queued together are applied in order', async () => {
+test('a deactivation that is applied after the reactivation pauses only the earlier customers', async () => {
   const { metro } = await createTestKitchen(server);
   const customer = await createTestCustomer(server);
   await changeMetro(metro, 'deactivate');
   await changeMetro(metro, 'reactivate');
+  const newCustomer = await createTestCustomer(server);
   await runJobs(server);
+  expect((await getTodayOrder(newCustomer)).state).toBe('recommended');
+  expect(
+    await listMessages(server, { channel: 'push', kind: 'schedule_paused' }),
+  ).toMatchObject([{ userId: customer.id }]);
   expect((await getTodayOrder(customer)).skipReason).toBe('paused');
   await expectSuccess(customer.post('/schedule/resume'));
   expect((await getTodayOrder(customer)).state).toBe('recommended');
+});
+
+test('a reactivation that is queued between two deactivations serves and announces nothing', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  await changeMetro(metro, 'deactivate');
+  await runJobs(server);
+  await changeMetro(metro, 'reactivate');
+  const newCustomer = await createTestCustomer(server);
+  await changeMetro(metro, 'deactivate');
+  await runJobs(server);
+  for (const user of [customer, newCustomer])
+    expect((await getTodayOrder(user)).skipReason).toBe('metro_inactive');
+  // One notice per deactivation and customer.
+  expect(await listMessages(server, { channel: 'push' })).toMatchObject(
+    Array(3).fill({ kind: 'schedule_paused' }),
+  );
 });
 
 test('a queued deactivation pauses the customers of a ZIP that is removed before the job runs', async () => {

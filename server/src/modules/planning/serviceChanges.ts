@@ -22,8 +22,20 @@ import {
   schedulePlanningRun,
 } from './planningQueueRepository';
 
-function listUserIds(addresses: { userId: string }[]): string[] {
+type AffectedAddresses = Awaited<ReturnType<typeof updateAddressService>>;
+
+function listUserIds(addresses: AffectedAddresses): string[] {
   return uniq(addresses.map(address => address.userId));
+}
+
+/** Queues a pause of each schedule that delivers to one of `addresses`. Returns the ids of those customers. */
+async function requestPauses(
+  transaction: Transaction,
+  addresses: AffectedAddresses,
+): Promise<string[]> {
+  const userIds = listUserIds(addresses.filter(address => address.isScheduled));
+  await insertPauseRequests(transaction, userIds, 'metro_inactive');
+  return userIds;
 }
 
 /** Stops deliveries to `zips`. Jobs then skip the open orders there, and pause the schedules that deliver there. */
@@ -39,10 +51,7 @@ export async function suspendService(
     zips,
     false,
   );
-  const pausedUserIds = listUserIds(
-    addresses.filter(address => address.isScheduled),
-  );
-  await insertPauseRequests(transaction, pausedUserIds, 'metro_inactive');
+  const pausedUserIds = await requestPauses(transaction, addresses);
   await insertRevalidationRequests(
     transaction,
     difference(listUserIds(addresses), pausedUserIds),
@@ -50,13 +59,13 @@ export async function suspendService(
   );
 }
 
-/** Serves `zips` again. A paused schedule stays paused until its customer resumes it. */
+/** Serves the unserved addresses in `zips`, and returns them. A paused schedule stays paused until its customer resumes it. */
 export async function resumeService(
   transaction: Transaction,
   metroId: string,
   zips: string[],
   now: Date,
-): Promise<void> {
+): Promise<AffectedAddresses> {
   const addresses = await updateAddressService(
     transaction,
     metroId,
@@ -78,6 +87,7 @@ export async function resumeService(
     })),
     now,
   );
+  return addresses;
 }
 
 /**
@@ -104,13 +114,15 @@ export async function applyStatusChanges(
   now: Date,
 ): Promise<number> {
   const changes = await dequeueStatusChanges(transaction, metroId);
-  for (const { isActive } of changes)
-    await (isActive ? resumeService : suspendService)(
-      transaction,
-      metroId,
-      await listServiceZips(transaction, metroId),
-      now,
-    );
+  const lastChange = changes.at(-1);
+  if (!lastChange) return 0;
+  const zips = await listServiceZips(transaction, metroId);
+  if (lastChange.isActive) {
+    const addresses = await resumeService(transaction, metroId, zips, now);
+    // An address that was saved after the reactivation was never unserved, so it is not in `addresses`.
+    if (changes.some(change => !change.isActive))
+      await requestPauses(transaction, addresses);
+  } else await suspendService(transaction, metroId, zips, now);
   return changes.length;
 }
 
