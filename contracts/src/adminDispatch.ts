@@ -1,6 +1,7 @@
 import Type, { type Static } from 'typebox';
 import { Id, LocalDate, LocalTime, Nullable, PageQuery } from './common';
 import { COURIER_FAIL_REASONS, LIMITS, ORDER_STATES } from './constants';
+import { CourierRun } from './courier';
 import { Order } from './orders';
 
 export const CourierProgress = Type.Object({
@@ -18,8 +19,17 @@ export const DispatchSummary = Type.Object({
   couriers: Type.Array(CourierProgress),
   unassignedCount: Type.Integer(),
   lateCount: Type.Integer(),
+  /** Today's orders that are locked, preparing or out for delivery, paid or not. */
+  undeliveredCount: Type.Integer(),
 });
 export type DispatchSummary = Static<typeof DispatchSummary>;
+
+export const AdminRun = Type.Object({
+  ...CourierRun.properties,
+  /** The orders that a handover moves: those of departed trips that are unfinished and have no proof photo. */
+  carriedOrderCount: Type.Integer(),
+});
+export type AdminRun = Static<typeof AdminRun>;
 
 export const AdminOrderQuery = Type.Object({
   ...PageQuery.properties,
@@ -42,6 +52,7 @@ export const AdminOrder = Type.Object({
   customerName: Type.String(),
   /** Null for a deleted account. */
   customerEmail: Nullable(Type.String()),
+  customerPhone: Nullable(Type.String()),
   courierName: Nullable(Type.String()),
   plannedLocalTime: Nullable(LocalTime),
   isLate: Type.Boolean(),

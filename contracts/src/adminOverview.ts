@@ -22,8 +22,11 @@ export const JobLag = Type.Object({
 });
 export type JobLag = Static<typeof JobLag>;
 
-/** Jobs, payments, messages and refunds cover all metros. */
+/** Threads, jobs, payments, messages and refunds cover all metros. */
 export const Attention = Type.Object({
+  /** Waiting support threads that are urgent, and those that are not. */
+  urgentThreadCount: Type.Integer(),
+  nonUrgentThreadCount: Type.Integer(),
   lateJobs: Type.Array(JobLag),
   unknownPaymentCount: Type.Integer(),
   unassignedCount: Type.Integer(),

@@ -92,9 +92,13 @@ export const SupportInbox = Type.Object({
 });
 export type SupportInbox = Static<typeof SupportInbox>;
 
+export const OrderCreditRequest = Type.Object({
+  amountCents: Type.Integer({ minimum: 1 }),
+});
+
 export const SupportCreditRequest = Type.Object({
   orderId: Id,
-  amountCents: Type.Integer({ minimum: 1 }),
+  ...OrderCreditRequest.properties,
 });
 export type SupportCreditRequest = Static<typeof SupportCreditRequest>;
 

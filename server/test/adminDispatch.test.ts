@@ -176,6 +176,20 @@ test('search matches a code, name or email in any case, and treats wildcards lit
   ]);
 });
 
+test("search finds today's skipped order in another metro, with either apostrophe", async () => {
+  const { metro } = await createTestKitchen(server, { location: LOS_ANGELES });
+  await createTestKitchen(server);
+  const admin = await createTestStaff(server, 'admin');
+  const customer = await createTestCustomer(server, {
+    signUp: { name: 'Niamh O’Brien' },
+  });
+  const { id } = await getTodayOrder(customer);
+  await expectSuccess(customer.post(`/orders/${id}/skip`));
+  expect(
+    await listItems(admin, `/admin/metros/${metro.id}/orders?search=o'brien`),
+  ).toMatchObject([{ id, state: 'skipped' }]);
+});
+
 test("search pages through a customer's meals, newest first", async () => {
   const { admin, customer, metro } = await createScenario();
   await runJobsAt(server, '09:30', TOMORROW);

@@ -46,6 +46,26 @@ test('active admins are notified each time an urgent thread starts waiting', asy
   expect(await listRecipientIds()).toEqual([admin.id, admin.id]);
 });
 
+test('the overview counts the waiting threads by urgency', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await insertTestUser(server, 'customer');
+  const admin = await createTestStaff(server, 'admin');
+  const threads = [];
+  for (const text of ['Hello', 'Where is it?', 'It was cold', 'I have hives'])
+    threads.push(
+      await expectSuccess(customer.post('/support/threads', { text })),
+    );
+  await expectSuccess(
+    admin.post(`/admin/support/threads/${threads[0].id}/messages`, {
+      text: 'Hello',
+    }),
+  );
+  expect(
+    (await expectSuccess(admin.get(`/admin/metros/${metro.id}/overview`)))
+      .attention,
+  ).toMatchObject({ urgentThreadCount: 1, nonUrgentThreadCount: 2 });
+});
+
 test('a reaction reported a week later in the same thread gets the emergency advice again', async () => {
   const customer = await insertTestUser(server, 'customer');
   const request = { text: 'I have hives' };

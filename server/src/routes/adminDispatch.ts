@@ -2,7 +2,7 @@ import {
   AdminOrder,
   AdminOrderQuery,
   AdminOrderSummary,
-  CourierRun,
+  AdminRun,
   DispatchSummary,
   DutyRequest,
   FailOrderRequest,
@@ -17,14 +17,18 @@ import type { App } from '../http/types';
 import {
   changeCourierDuty,
   failOrderAsAdmin,
+  stopDeliveries,
 } from '../modules/admin/dispatch/dispatchActions';
 import {
   getAdminOrder,
+  getAdminRun,
   getDispatchSummary,
-  getRunByCourierId,
   listAdminOrders,
 } from '../modules/admin/dispatch/dispatchReads';
-import { reassignOrder } from '../modules/admin/dispatch/reassignOrder';
+import {
+  handOverRun,
+  reassignOrder,
+} from '../modules/admin/dispatch/reassignOrders';
 
 export function registerAdminDispatchRoutes(
   app: App,
@@ -54,10 +58,19 @@ export function registerAdminDispatchRoutes(
     ({ params, query }) => listAdminOrders(context, params.id, query),
   );
 
+  app.post(
+    '/admin/metros/:id/stop-deliveries',
+    { config, schema: { params: IdParams, response: { 204: NoContent } } },
+    async ({ actor, params }, reply) => {
+      await stopDeliveries(context, actor.id, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
   app.get(
     '/admin/couriers/:id/run',
-    { config, schema: { params: IdParams, response: { 200: CourierRun } } },
-    ({ params }) => getRunByCourierId(context, params.id),
+    { config, schema: { params: IdParams, response: { 200: AdminRun } } },
+    ({ params }) => getAdminRun(context, params.id),
   );
 
   app.put(
@@ -72,6 +85,22 @@ export function registerAdminDispatchRoutes(
     },
     async ({ actor, params, body }, reply) => {
       await changeCourierDuty(context, actor.id, params.id, body.isOnDuty);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.post(
+    '/admin/couriers/:id/handover',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        body: ReassignRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params, body }, reply) => {
+      await handOverRun(context, actor.id, params.id, body.courierId);
       return reply.code(204).send(null);
     },
   );

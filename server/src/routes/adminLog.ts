@@ -17,6 +17,6 @@ export function registerAdminLogRoutes(
         response: { 200: Page(AdminLogEntry) },
       },
     },
-    ({ query }) => listLogEntries(database, query),
+    ({ actor, query }) => listLogEntries(database, actor.timezone, query),
   );
 }

@@ -4,6 +4,7 @@ import {
   InvitationRequest,
   Page,
   StaffMember,
+  StaffRoleRequest,
 } from '@noonplate/contracts';
 import type { AppContext } from '../context';
 import { toSinglePage } from '../database/pagination';
@@ -17,6 +18,7 @@ import {
   setBagCapacity,
 } from '../modules/admin/staff/staffEdits';
 import { listStaff } from '../modules/admin/staff/staffRepository';
+import { changeStaffRole } from '../modules/admin/staff/staffRoles';
 
 const memberSchema = { params: IdParams, response: { 200: StaffMember } };
 const EDITS_BY_ACTION = {
@@ -40,6 +42,13 @@ export function registerAdminStaffRoutes(app: App, context: AppContext): void {
       schema: { body: InvitationRequest, response: { 200: StaffMember } },
     },
     ({ actor, body }) => inviteStaffMember(context, actor, body),
+  );
+
+  app.put(
+    '/admin/staff/:id/role',
+    { config: ADMIN, schema: { ...memberSchema, body: StaffRoleRequest } },
+    ({ actor, params, body }) =>
+      changeStaffRole(context, { adminId: actor.id, userId: params.id }, body),
   );
 
   app.put(

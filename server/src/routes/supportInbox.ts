@@ -1,7 +1,9 @@
 import {
   IdempotencyHeaders,
   IdParams,
+  NoContent,
   OptionalIdempotencyHeaders,
+  OrderCreditRequest,
   SupportCreditRequest,
   SupportCustomer,
   SupportInbox,
@@ -14,12 +16,12 @@ import {
 import type { AppContext } from '../context';
 import { ADMIN } from '../http/access';
 import type { App } from '../http/types';
-import {
-  closeThread,
-  creditOrder,
-  replyToThread,
-} from '../modules/support/agentActions';
+import { closeThread, replyToThread } from '../modules/support/agentActions';
 import { getThreadCustomer } from '../modules/support/getThreadCustomer';
+import {
+  creditOrder,
+  creditOrderInThread,
+} from '../modules/support/orderCredits';
 import { getThread, listInboxThreads } from '../modules/support/threadReads';
 
 export function registerSupportInboxRoutes(
@@ -94,7 +96,7 @@ export function registerSupportInboxRoutes(
       },
     },
     ({ actor, params, body, headers }) =>
-      creditOrder(
+      creditOrderInThread(
         context,
         {
           admin: actor,
@@ -103,6 +105,27 @@ export function registerSupportInboxRoutes(
         },
         body,
       ),
+  );
+
+  app.post(
+    '/admin/orders/:id/credits',
+    {
+      config: ADMIN,
+      schema: {
+        params: IdParams,
+        headers: IdempotencyHeaders,
+        body: OrderCreditRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params, body, headers }, reply) => {
+      await creditOrder(
+        context,
+        { admin: actor, requestKey: headers['idempotency-key'] },
+        { orderId: params.id, amountCents: body.amountCents },
+      );
+      return reply.code(204).send(null);
+    },
   );
 
   app.post(

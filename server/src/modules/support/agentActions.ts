@@ -1,22 +1,14 @@
-import type { SupportCreditRequest, SupportThread } from '@noonplate/contracts';
+import type { SupportThread } from '@noonplate/contracts';
 import { truncate } from 'es-toolkit/compat';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { ApiError, requireFound } from '../../errors';
-import { formatMoney } from '../../utils/format';
+import { ApiError } from '../../errors';
 import { normalizeLine, normalizeOptionalText } from '../../utils/text';
 import { recordAdminAction } from '../adminLog/adminLogRepository';
 import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
-import {
-  getSubtotalCents,
-  lockCustomerOrderBy,
-  updateOrderRows,
-} from '../orders/orderRepository';
-import { getOrderCode } from '../orders/toOrder';
 import type { Actor } from '../users/types';
 import { lockActiveUser } from '../users/userRepository';
-import { creditCash } from '../wallet/credits';
 import {
   getThreadView,
   insertMessage,
@@ -25,7 +17,7 @@ import {
 } from './supportRepository';
 import { getThread } from './threadReads';
 
-interface AgentRequest {
+export interface AgentRequest {
   admin: Actor;
   threadId: string;
   requestKey?: string | undefined;
@@ -34,7 +26,7 @@ interface AgentRequest {
 const NOTIFICATION_TEXT_LENGTH = 160;
 
 /** Runs `action` under the customer's lock, once per `requestKey`. */
-async function runAgentAction(
+export async function runAgentAction(
   { database, clock }: AppContext,
   { admin, threadId, requestKey }: AgentRequest,
   parameters: unknown[],
@@ -64,9 +56,9 @@ async function runAgentAction(
   return getThread(database, admin, threadId);
 }
 
-async function appendAgentMessage(
+export async function appendAgentMessage(
   transaction: Transaction,
-  thread: ThreadView,
+  thread: Pick<ThreadView, 'id' | 'userId'>,
   message: { text: string; orderId: string | null },
   now: Date,
 ): Promise<void> {
@@ -159,62 +151,6 @@ export function closeThread(
           customerId: thread.userId,
           action: 'thread_closed',
           summary: 'Closed a support conversation',
-        },
-        now,
-      );
-    },
-  );
-}
-
-/** Leaves the thread's status unchanged: a credit does not answer the customer's question. */
-export function creditOrder(
-  context: AppContext,
-  request: AgentRequest,
-  { orderId, amountCents }: SupportCreditRequest,
-): Promise<SupportThread> {
-  return runAgentAction(
-    context,
-    request,
-    ['support_credit', orderId, amountCents],
-    async (transaction, thread, now) => {
-      const { userId } = thread;
-      const order = requireFound(
-        await lockCustomerOrderBy(transaction, userId, 'id', orderId),
-        `order ${orderId}`,
-      );
-      if (order.state !== 'delivered')
-        throw new ApiError(
-          'invalid_state',
-          `order state must be delivered, found ${order.state}`,
-        );
-      const remainingCents = getSubtotalCents(order) - order.refundedCents;
-      if (amountCents > remainingCents)
-        throw new ApiError(
-          'credit_exceeds_subtotal',
-          `amountCents must be at most ${remainingCents}, received ${amountCents}`,
-        );
-      await updateOrderRows(transaction, [
-        [orderId, { refundedCents: order.refundedCents + amountCents }],
-      ]);
-      await creditCash(
-        transaction,
-        [{ userId, type: 'refund', amountCents, orderId }],
-        now,
-      );
-      const amount = formatMoney(amountCents);
-      await appendAgentMessage(
-        transaction,
-        thread,
-        { text: `We added ${amount} to your wallet.`, orderId },
-        now,
-      );
-      await recordAdminAction(
-        transaction,
-        {
-          adminId: request.admin.id,
-          customerId: userId,
-          action: 'order_credited',
-          summary: `Credited ${amount} for order ${getOrderCode(orderId)}`,
         },
         now,
       );

@@ -11,6 +11,7 @@ import { ApiError } from '../../errors';
 import { normalizeOptionalText } from '../../utils/text';
 import { getTracking } from '../deliveries/getTracking';
 import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
+import { notifyAdmins } from '../notifications/notifyAdmins';
 import { getCustomerOrder, getToday } from '../orders/orderReads';
 import type { Actor } from '../users/types';
 import { lockActiveUser } from '../users/userRepository';
@@ -19,7 +20,6 @@ import {
   describeOrder,
   mentionsAllergicReaction,
 } from './automaticReply';
-import { notifyAdminsOfUrgentThread } from './notifyAdmins';
 import {
   clearUnreadReply,
   countWaitingThreads,
@@ -33,6 +33,14 @@ import {
   updateThread,
 } from './supportRepository';
 import { getThread } from './threadReads';
+
+/** Holds no personal data, because an admin's notifications outlast the customer's account. */
+const URGENT_NOTIFICATION = {
+  kind: 'support_urgent',
+  orderId: null,
+  title: 'Urgent: possible allergic reaction',
+  text: 'A customer is waiting for an answer. Their message is at the top of Support.',
+} as const;
 
 /** Describes today's order when `orderId` is null. */
 async function loadOrderDescription(
@@ -112,7 +120,7 @@ async function appendCustomerMessage(
       `a customer can have at most ${waitingThreadCount} waiting threads`,
     );
   if (isUrgent && (startsWaiting || !thread.isUrgent))
-    await notifyAdminsOfUrgentThread(transaction, now);
+    await notifyAdmins(transaction, URGENT_NOTIFICATION, now);
   const reply = composeAutomaticReply(
     orderDescription,
     reportsReaction,

@@ -28,6 +28,7 @@ export async function getActiveCourier(
         'bagCapacity',
       ])
       .where('id', '=', courierId)
+      .where('role', '=', 'courier')
       .where('users.deactivatedAt', 'is', null)
       .executeTakeFirst(),
     `courier ${courierId}`,
@@ -43,6 +44,7 @@ export function listMetroCouriers(
     .innerJoin('users', 'users.id', 'couriers.userId')
     .select(['id', 'name', 'isOnDuty'])
     .where('couriers.metroId', '=', metroId)
+    .where('role', '=', 'courier')
     .where('deactivatedAt', 'is', null)
     .orderBy('name')
     .orderBy('id')

@@ -7,6 +7,7 @@ import { readOffsetPage } from '../../../database/pagination';
 import type { DB } from '../../../database/tables';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
+import { FULFILLMENT_STATES } from '../../orders/orderStates';
 import {
   type OrderView,
   selectOrderViews,
@@ -47,13 +48,13 @@ export function countOrdersByCourier(
   today: MetroDate,
   now: Date,
 ): Promise<
-  (OrderCounts & { courierId: string | null; finishedCount: number })[]
+  (OrderCounts & { courierId: string | null; undeliveredCount: number })[]
 > {
   return selectOrderCounts(database, today, now)
     .select([
       sql<string | null>`deliveries.courier_id`.as('courierId'),
-      sql<number>`SUM(orders.state IN ('delivered', 'failed'))`.as(
-        'finishedCount',
+      sql<number>`SUM(orders.state IN (${FULFILLMENT_STATES}))`.as(
+        'undeliveredCount',
       ),
     ])
     .groupBy('courierId')
@@ -67,6 +68,17 @@ export function sumDelayedCounts(
     unassignedCount: sumBy(groups, group => group.unassignedCount),
     lateCount: sumBy(groups, group => group.lateCount),
   };
+}
+
+export function listUndeliveredOrders(
+  database: Database,
+  { metroId, date }: MetroDate,
+): Promise<{ id: string; courierId: string | null }[]> {
+  return selectMetroOrders(database, metroId, [date])
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select(['orders.id', 'deliveries.courierId'])
+    .where('orders.state', 'in', FULFILLMENT_STATES)
+    .execute();
 }
 
 function filterOrderIds(

@@ -2,11 +2,11 @@ import type {
   AdminOrder,
   AdminOrderQuery,
   AdminOrderSummary,
-  CourierRun,
+  AdminRun,
   DispatchSummary,
   Page,
 } from '@noonplate/contracts';
-import { compact, uniq } from 'es-toolkit';
+import { compact, sumBy, uniq } from 'es-toolkit';
 import type { AppContext } from '../../../context';
 import type { Database } from '../../../database/connection';
 import { mapPage } from '../../../database/pagination';
@@ -28,6 +28,7 @@ import {
   readOrderPage,
   sumDelayedCounts,
 } from './adminOrderRepository';
+import { canReassignOrder, listCarriedOrders } from './carriedOrders';
 import { getMetroToday } from './metroDayRepository';
 
 export async function getOrderView(
@@ -36,16 +37,6 @@ export async function getOrderView(
 ): Promise<OrderView> {
   const view = await findOrderView(database, orderId);
   return requireFound(view, `order ${orderId}`);
-}
-
-/** A run shows only today's orders, and an order with a proof photo is already at its door. */
-export function canReassignOrder(order: OrderView, now: Date): boolean {
-  return (
-    order.paymentStatus === 'paid' &&
-    FULFILLMENT_STATES.includes(order.state) &&
-    order.proofPhotoKey === null &&
-    order.date === toLocalDate(now, order.address.timezone)
-  );
 }
 
 function isPaidOrderLate(order: OrderView, now: Date): boolean {
@@ -69,23 +60,32 @@ export async function getDispatchSummary(
     couriers: couriers.map(courier => {
       const {
         orderCount = 0,
-        finishedCount = 0,
+        undeliveredCount = 0,
         lateCount = 0,
       } = groupsByCourierId.get(courier.id) ?? {};
-      return { ...courier, orderCount, finishedCount, lateCount };
+      return {
+        ...courier,
+        orderCount,
+        finishedCount: orderCount - undeliveredCount,
+        lateCount,
+      };
     }),
     ...sumDelayedCounts(groups),
+    undeliveredCount: sumBy(groups, group => group.undeliveredCount),
   };
 }
 
-export async function getRunByCourierId(
+export async function getAdminRun(
   context: AppContext,
   courierId: string,
-): Promise<CourierRun> {
-  return getCourierRun(
-    context,
-    await getActiveCourier(context.database, courierId),
-  );
+): Promise<AdminRun> {
+  const { database, clock } = context;
+  const courier = await getActiveCourier(database, courierId);
+  const [run, carriedOrders] = await Promise.all([
+    getCourierRun(context, courier),
+    listCarriedOrders(database, courier, clock.now()),
+  ]);
+  return { ...run, carriedOrderCount: carriedOrders.length };
 }
 
 export async function listAdminOrders(
@@ -132,6 +132,7 @@ export async function getAdminOrder(
     metroId: view.metroId,
     customerName: customer.name,
     customerEmail: customer.deletedAt ? null : customer.email,
+    customerPhone: customer.deletedAt ? null : customer.phone,
     courierName: view.courierId && getRequired(usersById, view.courierId).name,
     plannedLocalTime: view.plannedAt && toLocalTime(view.plannedAt, timezone),
     isLate: isPaidOrderLate(view, clock.now()),

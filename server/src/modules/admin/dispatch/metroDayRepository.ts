@@ -8,11 +8,11 @@ export async function getMetroToday(
   database: Database,
   metroId: string,
   now: Date,
-): Promise<MetroDate & { timezone: string; isActive: boolean }> {
+): Promise<MetroDate & { name: string; timezone: string; isActive: boolean }> {
   const metro = requireFound(
     await database
       .selectFrom('metros')
-      .select(['timezone', 'isActive'])
+      .select(['name', 'timezone', 'isActive'])
       .where('id', '=', metroId)
       .executeTakeFirst(),
     `metro ${metroId}`,

@@ -36,7 +36,8 @@ async function listCustomerMatches(
   search: string,
   limit: number,
 ): Promise<string[]> {
-  const pattern = toContainsPattern(search);
+  // Keyboards differ in the apostrophe that they type, so it matches any character.
+  const pattern = toContainsPattern(search).replace(/(?<=.)['’]/g, '_');
   const isMatch = sql<boolean>`(users.name LIKE ${pattern} OR users.email LIKE ${pattern.toLowerCase()})`;
   const users = await database
     .selectFrom('users')
@@ -55,14 +56,15 @@ async function listCustomerMatches(
             .modifyFront(sql`STRAIGHT_JOIN`)
             .innerJoin('orders', 'orders.userId', 'users.id')
             .where('users.id', 'in', toIdList(users.map(user => user.id)))
-            .where('orders.metroId', '=', today.metroId)
             .where('orders.date', '=', date)
         : selectMetroOrders(database, today.metroId, [date])
             .innerJoin('users', 'users.id', 'orders.userId')
             .where(isMatch);
     const orders = await query
       .select('orders.id')
-      .where('state', '!=', 'skipped')
+      .$if(date !== today.date, pastQuery =>
+        pastQuery.where('state', '!=', 'skipped'),
+      )
       .orderBy('orders.id')
       .limit(limit - orderIds.length)
       .execute();
@@ -72,7 +74,10 @@ async function listCustomerMatches(
   return orderIds;
 }
 
-/** A code matches in any metro and on any date. A customer matches with their recent meals in the metro. */
+/**
+ * A code matches on any date, and a customer with today's order and their recent meals. Both match in any
+ * metro, except that a text with BROAD_SEARCH_USER_COUNT matching users is limited to `today.metroId`.
+ */
 export async function searchOrderIds(
   database: Database,
   today: MetroDate,

@@ -38,6 +38,7 @@ import {
   suspendService,
 } from '../../planning/serviceChanges';
 import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
+import { updateAdminTimezones } from '../staff/adminTimezone';
 import {
   classifyZips,
   filterZips,
@@ -121,6 +122,7 @@ export function openMetro(
     if (!zips.includes(metro.kitchenZip))
       throw createFieldError('kitchenZip', 'taken', 'belongs to another metro');
     const now = clock.now();
+    await updateAdminTimezones(transaction);
     await openZips(transaction, metro.id, zips, now);
     await recordAdminAction(
       transaction,

@@ -1,4 +1,5 @@
 import type {
+  Attention,
   Overview,
   UndeliverableMessage,
   UnknownPayment,
@@ -20,6 +21,22 @@ export async function countRows(
     .select(sql<number>`COUNT(*)`.as('rowCount'))
     .executeTakeFirstOrThrow();
   return rowCount;
+}
+
+export function countThreadsByUrgency(
+  database: Database,
+): Promise<Pick<Attention, 'urgentThreadCount' | 'nonUrgentThreadCount'>> {
+  return database
+    .selectFrom('supportThreads')
+    .modifyFront(sql`STRAIGHT_JOIN`)
+    .innerJoin('users', 'users.id', 'supportThreads.userId')
+    .select([
+      sql<number>`COALESCE(SUM(is_urgent), 0)`.as('urgentThreadCount'),
+      sql<number>`COALESCE(SUM(NOT is_urgent), 0)`.as('nonUrgentThreadCount'),
+    ])
+    .where('supportThreads.status', '=', 'waiting')
+    .where('users.deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
 }
 
 export function selectUnknownPayments(

@@ -12,6 +12,7 @@ import { sumDelayedCounts } from '../dispatch/adminOrderRepository';
 import { getMetroToday } from '../dispatch/metroDayRepository';
 import {
   countRows,
+  countThreadsByUrgency,
   listChefContacts,
   listMissingMenuDates,
   selectUndeliverableMessages,
@@ -40,6 +41,7 @@ export async function getOverview(
     stateGroups,
     missingMenuDates,
     chefs,
+    threadCounts,
     unknownPaymentCount,
     undeliverableMessageCount,
     manualRefundCount,
@@ -48,6 +50,7 @@ export async function getOverview(
     countOrdersByState(database, today, now),
     today.isActive ? listMissingMenuDates(database, metroId, openDates) : [],
     listChefContacts(database, metroId),
+    countThreadsByUrgency(database),
     countRows(database, selectUnknownPayments(database, now)),
     countRows(database, selectUndeliverableMessages(database, now)),
     countRows(database, selectManualRefunds(database)),
@@ -62,6 +65,7 @@ export async function getOverview(
       ),
     })).filter(({ orderCount }) => orderCount > 0),
     attention: {
+      ...threadCounts,
       ...sumDelayedCounts(stateGroups),
       lateJobs: jobLags.filter(
         ({ lagSeconds }) =>

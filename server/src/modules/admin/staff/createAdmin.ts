@@ -8,9 +8,7 @@ import { sendInvitation } from '../../auth/invitations';
 import { parseEmail } from '../../users/contactDetails';
 import { createUser } from '../../users/createUser';
 import { findUserBy } from '../../users/userRepository';
-
-/** An admin belongs to no metro. */
-const ADMIN_TIMEZONE = 'America/New_York';
+import { getAdminTimezone } from './adminTimezone';
 
 /** Returns the invitation code. Repeating it before the invitation is accepted replaces the code. */
 export function createAdmin(
@@ -35,7 +33,7 @@ export function createAdmin(
             role: 'admin',
             name,
             email,
-            timezone: ADMIN_TIMEZONE,
+            timezone: await getAdminTimezone(transaction),
             createdAt: now,
           });
     await recordAdminAction(

@@ -1,71 +1,29 @@
-import type {
-  AdminAction,
-  InvitationRequest,
-  StaffMember,
-} from '@noonplate/contracts';
+import type { InvitationRequest, StaffMember } from '@noonplate/contracts';
 import type { AppContext } from '../../../context';
-import {
-  runTransaction,
-  type Transaction,
-} from '../../../database/transaction';
-import { ApiError, createFieldError } from '../../../errors';
+import { runTransaction } from '../../../database/transaction';
+import { ApiError } from '../../../errors';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { deleteInvitation } from '../../auth/invitationRepository';
 import { sendInvitation } from '../../auth/invitations';
-import { deleteUserTokens } from '../../auth/tokenRepository';
 import {
   insertCourier,
   updateCourier,
 } from '../../deliveries/courierRepository';
-import { setCourierDuty } from '../../deliveries/setCourierDuty';
-import { getMetro } from '../../metros/metroRepository';
 import { createUser } from '../../users/createUser';
 import type { Actor } from '../../users/types';
-import { getUser, lockUser, updateUser } from '../../users/userRepository';
-import { getStaffMember, lockAdmins } from './staffRepository';
-
-interface StaffTarget {
-  adminId: string;
-  userId: string;
-}
-
-/** `applyEdit` returns the log entry, or null when it changed nothing. */
-function runStaffEdit(
-  { database, clock }: AppContext,
-  { adminId, userId }: StaffTarget,
-  applyEdit: (
-    transaction: Transaction,
-    member: StaffMember,
-    now: Date,
-  ) => Promise<{ action: AdminAction; summary: string } | null>,
-): Promise<StaffMember> {
-  return runTransaction(database, async transaction => {
-    await lockUser(transaction, userId);
-    const now = clock.now();
-    const entry = await applyEdit(
-      transaction,
-      await getStaffMember(transaction, userId, now),
-      now,
-    );
-    if (entry) await recordAdminAction(transaction, { ...entry, adminId }, now);
-    return getStaffMember(transaction, userId, now);
-  });
-}
+import { updateUser } from '../../users/userRepository';
+import { runStaffEdit, type StaffTarget } from './runStaffEdit';
+import { getStaffMember } from './staffRepository';
+import { formatRole, getRoleMetro, revokeRole } from './staffRoles';
 
 export function inviteStaffMember(
   { database, clock }: AppContext,
   admin: Actor,
-  { role, name, email, metroId }: InvitationRequest,
+  request: InvitationRequest,
 ): Promise<StaffMember> {
+  const { role, name, email } = request;
   return runTransaction(database, async transaction => {
-    if (role !== 'admin' && !metroId)
-      throw createFieldError(
-        'metroId',
-        'required',
-        `is required for role ${role}`,
-      );
-    const metro =
-      role !== 'admin' && metroId ? await getMetro(transaction, metroId) : null;
+    const metro = await getRoleMetro(transaction, request);
     const now = clock.now();
     const userId = await createUser(transaction, {
       role,
@@ -88,7 +46,7 @@ export function inviteStaffMember(
       {
         adminId: admin.id,
         action: 'staff_invited',
-        summary: `Invited ${member.name} as ${role}${metro ? ` in ${metro.name}` : ''}`,
+        summary: `Invited ${member.name} as ${formatRole(role, metro?.name)}`,
       },
       now,
     );
@@ -131,38 +89,14 @@ export function setBagCapacity(
   });
 }
 
-async function assertAnotherAdminRemains(
-  transaction: Transaction,
-  { adminId, userId }: StaffTarget,
-): Promise<void> {
-  const admins = await lockAdmins(transaction);
-  // An admin who has not accepted the invitation does not count.
-  if (
-    !admins.some(
-      ({ id, deactivatedAt, passwordHash }) =>
-        id !== userId && !deactivatedAt && (id === adminId || passwordHash),
-    )
-  )
-    throw new ApiError('last_admin', `user ${userId} is the last active admin`);
-}
-
 export function deactivateStaffMember(
   context: AppContext,
   target: StaffTarget,
 ): Promise<StaffMember> {
   return runStaffEdit(context, target, async (transaction, member, now) => {
     if (member.status === 'deactivated') return null;
-    if (member.role === 'admin')
-      await assertAnotherAdminRemains(transaction, target);
-    if (member.role === 'courier')
-      await setCourierDuty(
-        transaction,
-        await getUser(transaction, member.id),
-        false,
-        now,
-      );
+    await revokeRole(transaction, target, now);
     await updateUser(transaction, member.id, { deactivatedAt: now });
-    await deleteUserTokens(transaction, member.id);
     await deleteInvitation(transaction, member.id);
     return {
       action: 'staff_deactivated',

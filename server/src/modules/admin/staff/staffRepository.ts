@@ -14,13 +14,16 @@ export function listStaff(
   const query = database
     .selectFrom('users')
     .leftJoin('metros', 'metros.id', 'users.metroId')
-    .leftJoin('couriers', 'couriers.userId', 'users.id')
+    .leftJoin('couriers', join =>
+      join.onRef('couriers.userId', '=', 'users.id').on('role', '=', 'courier'),
+    )
     .leftJoin('staffInvitations', 'staffInvitations.userId', 'users.id')
     .select([
       'users.id',
       'users.name',
       'role',
       'email',
+      'users.metroId',
       'metros.name as metroName',
       'bagCapacity',
       sql<StaffMember['status']>`CASE
@@ -30,6 +33,7 @@ export function listStaff(
         ELSE 'invitation_expired' END`.as('status'),
     ])
     .where('role', 'in', STAFF_ROLES)
+    .$narrowType<Pick<StaffMember, 'role'>>()
     .where('deletedAt', 'is', null)
     .orderBy(sql`deactivated_at IS NOT NULL`)
     .orderBy('users.name');
@@ -43,6 +47,19 @@ export async function getStaffMember(
 ): Promise<StaffMember> {
   const [member] = await listStaff(database, now, userId);
   return requireFound(member, `staff member ${userId}`);
+}
+
+/** A former courier keeps the row, off duty. */
+export async function hasCourierRow(
+  database: Database,
+  userId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('couriers')
+    .select('userId')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export function lockAdmins(transaction: Transaction): Promise<UserRecord[]> {

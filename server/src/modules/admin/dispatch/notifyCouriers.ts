@@ -1,23 +1,21 @@
 import type { Transaction } from '../../../database/transaction';
 import { enqueueNotifications } from '../../notifications/enqueue';
 
-export async function notifyCourier(
+export async function notifyCouriers(
   transaction: Transaction,
-  courierId: string,
+  courierIds: string[],
   text: string,
   now: Date,
 ): Promise<void> {
   await enqueueNotifications(
     transaction,
-    [
-      {
-        userId: courierId,
-        kind: 'run_updated',
-        orderId: null,
-        title: 'Dispatch changed your run',
-        text,
-      },
-    ],
+    courierIds.map(userId => ({
+      userId,
+      kind: 'run_updated',
+      orderId: null,
+      title: 'Dispatch changed your run',
+      text,
+    })),
     now,
   );
 }

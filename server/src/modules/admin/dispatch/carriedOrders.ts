@@ -1,0 +1,41 @@
+import type { Database } from '../../../database/connection';
+import { toLocalDate } from '../../../utils/time';
+import { listAssignedOrders } from '../../deliveries/dispatchRepository';
+import { FULFILLMENT_STATES } from '../../orders/orderStates';
+import {
+  listOrderViews,
+  type OrderView,
+} from '../../orders/orderViewRepository';
+
+/** A run shows only today's orders, and an order with a proof photo is already at its address. */
+export function canReassignOrder(order: OrderView, now: Date): boolean {
+  return (
+    order.paymentStatus === 'paid' &&
+    FULFILLMENT_STATES.includes(order.state) &&
+    order.proofPhotoKey === null &&
+    order.date === toLocalDate(now, order.address.timezone)
+  );
+}
+
+/** Lists the reassignable orders of the courier's departed trips. A trip departs when any of its orders starts. */
+export async function listCarriedOrders(
+  database: Database,
+  courier: { id: string; timezone: string },
+  now: Date,
+): Promise<OrderView[]> {
+  const runOrders = await listAssignedOrders(
+    database,
+    [courier.id],
+    toLocalDate(now, courier.timezone),
+  );
+  const departedTripNumbers = new Set(
+    runOrders.filter(order => order.departedAt).map(order => order.tripNumber),
+  );
+  const orders = await listOrderViews(
+    database,
+    runOrders
+      .filter(order => departedTripNumbers.has(order.tripNumber))
+      .map(order => order.id),
+  );
+  return orders.filter(order => canReassignOrder(order, now));
+}

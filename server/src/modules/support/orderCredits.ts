@@ -1,0 +1,119 @@
+import type { SupportCreditRequest, SupportThread } from '@noonplate/contracts';
+import type { AppContext } from '../../context';
+import { runTransaction, type Transaction } from '../../database/transaction';
+import { ApiError, requireFound } from '../../errors';
+import { formatMoney } from '../../utils/format';
+import { recordAdminAction } from '../adminLog/adminLogRepository';
+import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
+import {
+  getSubtotalCents,
+  lockCustomerOrderBy,
+  updateOrderRows,
+} from '../orders/orderRepository';
+import { findOrderView } from '../orders/orderViewRepository';
+import { getOrderCode } from '../orders/toOrder';
+import { lockActiveUser } from '../users/userRepository';
+import { creditCash } from '../wallet/credits';
+import {
+  type AgentRequest,
+  appendAgentMessage,
+  runAgentAction,
+} from './agentActions';
+import { insertThread, type ThreadView } from './supportRepository';
+
+async function applyCredit(
+  transaction: Transaction,
+  adminId: string,
+  thread: Pick<ThreadView, 'id' | 'userId'>,
+  { orderId, amountCents }: SupportCreditRequest,
+  now: Date,
+): Promise<void> {
+  const { userId } = thread;
+  const order = requireFound(
+    await lockCustomerOrderBy(transaction, userId, 'id', orderId),
+    `order ${orderId}`,
+  );
+  if (order.state !== 'delivered')
+    throw new ApiError(
+      'invalid_state',
+      `order state must be delivered, found ${order.state}`,
+    );
+  const remainingCents = getSubtotalCents(order) - order.refundedCents;
+  if (amountCents > remainingCents)
+    throw new ApiError(
+      'credit_exceeds_subtotal',
+      `amountCents must be at most ${remainingCents}, received ${amountCents}`,
+    );
+  await updateOrderRows(transaction, [
+    [orderId, { refundedCents: order.refundedCents + amountCents }],
+  ]);
+  await creditCash(
+    transaction,
+    [{ userId, type: 'refund', amountCents, orderId }],
+    now,
+  );
+  const amount = formatMoney(amountCents);
+  await appendAgentMessage(
+    transaction,
+    thread,
+    { text: `We added ${amount} to your wallet.`, orderId },
+    now,
+  );
+  await recordAdminAction(
+    transaction,
+    {
+      adminId,
+      customerId: userId,
+      action: 'order_credited',
+      summary: `Credited ${amount} for order ${getOrderCode(orderId)}`,
+    },
+    now,
+  );
+}
+
+/** Leaves the thread's status unchanged: a credit does not answer the customer's question. */
+export function creditOrderInThread(
+  context: AppContext,
+  request: AgentRequest,
+  credit: SupportCreditRequest,
+): Promise<SupportThread> {
+  return runAgentAction(
+    context,
+    request,
+    ['support_credit', credit.orderId, credit.amountCents],
+    (transaction, thread, now) =>
+      applyCredit(transaction, request.admin.id, thread, credit, now),
+  );
+}
+
+/** Announces the credit in a new, closed thread, which a customer message reopens. */
+export async function creditOrder(
+  { database, clock }: AppContext,
+  { admin, requestKey }: Omit<AgentRequest, 'threadId'>,
+  credit: SupportCreditRequest,
+): Promise<void> {
+  const { orderId, amountCents } = credit;
+  const { userId } = requireFound(
+    await findOrderView(database, orderId),
+    `order ${orderId}`,
+  );
+  await runTransaction(database, async transaction => {
+    await lockActiveUser(transaction, userId);
+    const now = clock.now();
+    const isFirstRequest = await claimIdempotencyKey(
+      transaction,
+      { userId: admin.id, requestKey },
+      ['order_credit', orderId, amountCents],
+      now,
+    );
+    if (!isFirstRequest) return;
+    const id = await insertThread(transaction, {
+      userId,
+      orderId,
+      topic: 'payment',
+      status: 'closed',
+      statusChangedAt: now,
+    });
+    await applyCredit(transaction, admin.id, { id, userId }, credit, now);
+  });
+}
