@@ -1,4 +1,4 @@
-import type { FailReason, OrderState } from '@noonplate/contracts';
+import type { FailReason, OrderState, SkipReason } from '@noonplate/contracts';
 import { COURIER_FAIL_REASON_LABELS } from './courierLabels';
 import { ORDER_STATE_LABELS } from './orderLabels';
 
@@ -18,4 +18,14 @@ export const ADMIN_FAIL_REASON_LABELS: Record<FailReason, string> = {
   payments_unavailable: 'No card processor was set up',
   allergen_conflict: 'Stopped for an allergen',
   not_delivered: 'Still undelivered the next morning',
+};
+
+export const ADMIN_SKIP_REASON_LABELS: Record<SkipReason, string> = {
+  customer: 'The customer skipped this day',
+  day_off: "Not one of the customer's delivery days",
+  paused: "The customer's deliveries are paused",
+  no_safe_meal: "No dish fit the customer's preferences",
+  sold_out: 'Every dish that fit was sold out',
+  metro_inactive: "We weren't delivering to this address",
+  service_outage: 'An outage delayed the cutoff too long',
 };

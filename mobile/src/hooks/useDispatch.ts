@@ -2,6 +2,7 @@ import type {
   AdminOrder,
   AdminOrderQuery,
   AdminOrderSummary,
+  AdminRun,
   CourierFailReason,
   CourierOrder,
   DispatchSummary,
@@ -14,21 +15,19 @@ import {
   getAdminOrderPage,
   getAdminRun,
   getDispatchSummary,
+  handOverRun,
   reassignOrder,
+  stopDeliveries,
   updateCourierDuty,
 } from '@/services/dispatchService';
-import {
-  OPERATIONS_QUERY_KEY,
-  type OperationsMutation,
-  useOperationsMutation,
-  useOperationsQuery,
-} from './useOperations';
+import { type AdminMutation, useAdminMutation } from './useAdminMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { usePolledAdminQuery } from './usePolledAdminQuery';
 
 export function useDispatchSummary(
   metroId: string,
 ): UseQueryResult<DispatchSummary> {
-  return useOperationsQuery(['dispatch', metroId], () =>
+  return usePolledAdminQuery(['dispatch', metroId], () =>
     getDispatchSummary(metroId),
   );
 }
@@ -38,38 +37,60 @@ export function useAdminOrders(
   query: AdminOrderQuery,
 ): PagedQuery<AdminOrderSummary> {
   return usePagedQuery({
-    queryKey: [...OPERATIONS_QUERY_KEY, 'orders', metroId, query],
+    queryKey: ['admin', 'orders', metroId, query],
     fetchPage: (cursor, signal) =>
       getAdminOrderPage(metroId, { ...query, cursor }, signal),
     subscribed: useIsFocused(),
   });
 }
 
-export function useAdminRun(courierId: string): UseQueryResult<CourierOrder[]> {
-  return useOperationsQuery(
+function useAdminRun<Data>(
+  courierId: string,
+  select: (run: AdminRun) => Data,
+): UseQueryResult<Data> {
+  return usePolledAdminQuery(
     ['run', courierId],
-    async () => (await getAdminRun(courierId)).items,
+    () => getAdminRun(courierId),
+    select,
   );
 }
 
+export function useRunOrders(
+  courierId: string,
+): UseQueryResult<CourierOrder[]> {
+  return useAdminRun(courierId, run => run.items);
+}
+
+export function useCarriedOrderCount(
+  courierId: string,
+): UseQueryResult<number> {
+  return useAdminRun(courierId, run => run.carriedOrderCount);
+}
+
 export function useAdminOrder(orderId: string): UseQueryResult<AdminOrder> {
-  return useOperationsQuery(['order', orderId], () => getAdminOrder(orderId));
+  return usePolledAdminQuery(['order', orderId], () => getAdminOrder(orderId));
 }
 
 export function useUpdateCourierDuty(
   courierId: string,
-): OperationsMutation<boolean> {
-  return useOperationsMutation(isOnDuty =>
-    updateCourierDuty(courierId, isOnDuty),
-  );
+): AdminMutation<boolean> {
+  return useAdminMutation(isOnDuty => updateCourierDuty(courierId, isOnDuty));
 }
 
-export function useReassignOrder(orderId: string): OperationsMutation<string> {
-  return useOperationsMutation(courierId => reassignOrder(orderId, courierId));
+export function useReassignOrder(orderId: string): AdminMutation<string> {
+  return useAdminMutation(courierId => reassignOrder(orderId, courierId));
 }
 
 export function useFailOrder(
   orderId: string,
-): OperationsMutation<CourierFailReason> {
-  return useOperationsMutation(reason => failOrder(orderId, reason));
+): AdminMutation<CourierFailReason> {
+  return useAdminMutation(reason => failOrder(orderId, reason));
+}
+
+export function useHandOverRun(sourceId: string): AdminMutation<string> {
+  return useAdminMutation(targetId => handOverRun(sourceId, targetId));
+}
+
+export function useStopDeliveries(metroId: string): AdminMutation<void> {
+  return useAdminMutation(() => stopDeliveries(metroId));
 }

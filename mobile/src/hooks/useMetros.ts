@@ -26,14 +26,8 @@ import {
   updateMetro,
   type ZipChange,
 } from '@/services/metroService';
-import { useManageMutation } from './useManageMutation';
+import { type AdminMutation, useAdminMutation } from './useAdminMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-
-type MetroMutation<Variables> = UseMutationResult<
-  MetroDetail,
-  Error,
-  Variables
->;
 
 export function useMetros(): UseQueryResult<Metro[]> {
   return useQuery({ queryKey: ['admin', 'metros'], queryFn: listMetros });
@@ -57,16 +51,20 @@ export function usePreviewServiceArea(): UseMutationResult<
   });
 }
 
-export function useCreateMetro(): MetroMutation<NewMetroRequest> {
-  return useManageMutation(createMetro);
+export function useCreateMetro(): AdminMutation<NewMetroRequest, MetroDetail> {
+  return useAdminMutation(createMetro);
 }
 
-export function useUpdateMetro(metroId: string): MetroMutation<MetroRequest> {
-  return useManageMutation(request => updateMetro(metroId, request));
+export function useUpdateMetro(
+  metroId: string,
+): AdminMutation<MetroRequest, MetroDetail> {
+  return useAdminMutation(request => updateMetro(metroId, request));
 }
 
-export function useSetMetroActive(metroId: string): MetroMutation<boolean> {
-  return useManageMutation(isActive => setMetroActive(metroId, isActive));
+export function useSetMetroActive(
+  metroId: string,
+): AdminMutation<boolean, MetroDetail> {
+  return useAdminMutation(isActive => setMetroActive(metroId, isActive));
 }
 
 export function usePreviewZipList(
@@ -80,8 +78,8 @@ export function usePreviewZipList(
 export function useChangeZips(
   metroId: string,
   change: ZipChange,
-): MetroMutation<string[]> {
-  return useManageMutation(zips => changeZips(metroId, change, zips));
+): AdminMutation<string[], MetroDetail> {
+  return useAdminMutation(zips => changeZips(metroId, change, zips));
 }
 
 export function useWaitlistDemand(): PagedQuery<WaitlistDemand> {

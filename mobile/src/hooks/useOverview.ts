@@ -12,32 +12,28 @@ import {
   markRefundPaid,
   resolveMessages,
 } from '@/services/overviewService';
-import {
-  OPERATIONS_QUERY_KEY,
-  type OperationsMutation,
-  useOperationsMutation,
-  useOperationsQuery,
-} from './useOperations';
+import { type AdminMutation, useAdminMutation } from './useAdminMutation';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { usePolledAdminQuery } from './usePolledAdminQuery';
 
 export function useOverview(metroId: string): UseQueryResult<Overview> {
-  return useOperationsQuery(['overview', metroId], () => getOverview(metroId));
+  return usePolledAdminQuery(['overview', metroId], () => getOverview(metroId));
 }
 
 export function useAttentionList<Name extends keyof AttentionLists>(
   name: Name,
 ): PagedQuery<AttentionLists[Name]> {
   return usePagedQuery({
-    queryKey: [...OPERATIONS_QUERY_KEY, name],
+    queryKey: ['admin', name],
     fetchPage: cursor => getAttentionPage(name, cursor),
     subscribed: useIsFocused(),
   });
 }
 
-export function useResolveMessages(): OperationsMutation<ResolveMessagesRequest> {
-  return useOperationsMutation(resolveMessages);
+export function useResolveMessages(): AdminMutation<ResolveMessagesRequest> {
+  return useAdminMutation(resolveMessages);
 }
 
-export function useMarkRefundPaid(): OperationsMutation<PayoutRequest> {
-  return useOperationsMutation(markRefundPaid);
+export function useMarkRefundPaid(): AdminMutation<PayoutRequest> {
+  return useAdminMutation(markRefundPaid);
 }

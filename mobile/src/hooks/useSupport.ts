@@ -56,16 +56,27 @@ export function cacheThread(
   void queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY });
 }
 
+/** Polls only after a first success, since each poll without data would replace the error view with a spinner. */
+function usePollingOptions(
+  queryKey: QueryKey,
+  intervalMs: number,
+): { queryKey: QueryKey; refetchInterval?: number; subscribed: boolean } {
+  const hasData = useQueryClient().getQueryData(queryKey) !== undefined;
+  return {
+    queryKey,
+    refetchInterval: hasData ? intervalMs : undefined,
+    subscribed: useIsFocused(),
+  };
+}
+
 export function useSupportThreads(
   role: SupportRole,
   status?: SupportStatus,
 ): PagedQuery<SupportThreadSummary> {
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, status],
+    ...usePollingOptions([...LIST_QUERY_KEY, status], LIST_POLL_INTERVAL_MS),
     fetchPage: (cursor, signal) =>
       listThreads(role, { cursor, status }, signal),
-    refetchInterval: LIST_POLL_INTERVAL_MS,
-    subscribed: useIsFocused(),
   });
 }
 
@@ -75,7 +86,7 @@ export function useSupportThread(
   threadId: string | undefined,
 ): UseQueryResult<SupportThread> {
   return useQuery({
-    queryKey: getThreadQueryKey(threadId),
+    ...usePollingOptions(getThreadQueryKey(threadId), THREAD_POLL_INTERVAL_MS),
     queryFn: threadId
       ? async ({ client, queryKey, signal }): Promise<SupportThread> => {
           const messages =
@@ -89,8 +100,6 @@ export function useSupportThread(
           return { ...thread, messages: [...messages, ...thread.messages] };
         }
       : skipToken,
-    refetchInterval: THREAD_POLL_INTERVAL_MS,
-    subscribed: useIsFocused(),
   });
 }
 
@@ -147,18 +156,18 @@ export function useCloseThread({
 
 /** Keeps its idempotency key until the server has confirmed using it, so a retry never credits twice. */
 export function useCreditOrder(
-  threadId: string,
-): UseMutationResult<SupportThread, Error, SupportCreditRequest> {
+  threadId: string | undefined,
+): UseMutationResult<void, Error, SupportCreditRequest> {
   const queryClient = useQueryClient();
-  const [key, setKey] = useState(createIdempotencyKey);
+  const [idempotencyKey, setIdempotencyKey] = useState(createIdempotencyKey);
   return useMutation({
-    mutationFn: request => creditOrder(threadId, request, key),
-    onSuccess: thread => cacheThread(queryClient, thread),
-    onSettled: (thread, error) => {
-      if (thread || hasErrorCode(error, 'idempotency_conflict')) {
-        setKey(createIdempotencyKey());
+    mutationFn: request => creditOrder(threadId, request, idempotencyKey),
+    onSettled: (_, error) => {
+      if (!error || hasErrorCode(error, 'idempotency_conflict')) {
+        setIdempotencyKey(createIdempotencyKey());
       }
-      void queryClient.invalidateQueries({ queryKey: CUSTOMER_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: ['support'] });
+      void queryClient.invalidateQueries({ queryKey: ['admin'] });
     },
   });
 }

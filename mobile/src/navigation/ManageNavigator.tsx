@@ -7,6 +7,7 @@ import { MetroScreen } from '@/screens/admin/manage/MetroScreen';
 import { NewMetroScreen } from '@/screens/admin/manage/NewMetroScreen';
 import { StaffScreen } from '@/screens/admin/manage/StaffScreen';
 import { StaffMemberScreen } from '@/screens/admin/manage/StaffMemberScreen';
+import { StaffRoleScreen } from '@/screens/admin/manage/StaffRoleScreen';
 import { WaitlistDemandScreen } from '@/screens/admin/manage/WaitlistDemandScreen';
 import { ZipListScreen } from '@/screens/admin/manage/ZipListScreen';
 import type { ManageStackParams } from './manageRoutes';
@@ -23,6 +24,7 @@ export function ManageNavigator(): ReactElement {
       <Stack.Screen name="ZipList" component={ZipListScreen} />
       <Stack.Screen name="Staff" component={StaffScreen} />
       <Stack.Screen name="StaffMember" component={StaffMemberScreen} />
+      <Stack.Screen name="StaffRole" component={StaffRoleScreen} />
       <Stack.Screen name="InviteStaff" component={InviteStaffScreen} />
       <Stack.Screen name="WaitlistDemand" component={WaitlistDemandScreen} />
       <Stack.Screen name="AdminLog" component={AdminLogScreen} />

@@ -1,3 +1,4 @@
+import type { SupportStatus } from '@noonplate/contracts/constants';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -8,7 +9,7 @@ import type { ManageStackParams } from './manageRoutes';
 
 export type AdminTabParams = {
   Overview: undefined;
-  Support: undefined;
+  Support: { status: SupportStatus } | undefined;
   Dispatch: { filter?: 'unassigned' | 'late' } | undefined;
   Manage: undefined;
   Account: undefined;
@@ -21,7 +22,7 @@ export type AdminStackParams = {
   Notifications: undefined;
   AdminThread: { threadId: string };
   AdminOrder: { orderId: string };
-  AdminRun: { courierId: string; courierName: string };
+  AdminRun: { metroId: string; courier: { id: string; name: string } };
   UnknownPayments: undefined;
   UndeliverableMessages: undefined;
   ManualRefunds: undefined;

@@ -1,4 +1,8 @@
-import type { MetroDetail } from '@noonplate/contracts';
+import type {
+  MetroDetail,
+  StaffMember,
+  StaffRoleRequest,
+} from '@noonplate/contracts';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ZipChange } from '@/services/metroService';
 
@@ -9,7 +13,8 @@ export type ManageStackParams = {
   ZipList: { metroId: string; change: ZipChange };
   Staff: undefined;
   StaffMember: { userId: string };
-  InviteStaff: undefined;
+  StaffRole: { member: StaffMember };
+  InviteStaff: Partial<StaffRoleRequest>;
   WaitlistDemand: undefined;
   AdminLog: undefined;
 };

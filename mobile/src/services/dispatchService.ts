@@ -2,8 +2,8 @@ import type {
   AdminOrder,
   AdminOrderQuery,
   AdminOrderSummary,
+  AdminRun,
   CourierFailReason,
-  CourierRun,
   DispatchSummary,
   Page,
 } from '@noonplate/contracts';
@@ -30,8 +30,8 @@ export async function getAdminOrderPage(
   ).data;
 }
 
-export async function getAdminRun(courierId: string): Promise<CourierRun> {
-  return (await apiClient.get<CourierRun>(`/admin/couriers/${courierId}/run`))
+export async function getAdminRun(courierId: string): Promise<AdminRun> {
+  return (await apiClient.get<AdminRun>(`/admin/couriers/${courierId}/run`))
     .data;
 }
 
@@ -58,4 +58,17 @@ export async function failOrder(
   reason: CourierFailReason,
 ): Promise<void> {
   await apiClient.post(`/admin/orders/${orderId}/fail`, { reason });
+}
+
+export async function handOverRun(
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  await apiClient.post(`/admin/couriers/${sourceId}/handover`, {
+    courierId: targetId,
+  });
+}
+
+export async function stopDeliveries(metroId: string): Promise<void> {
+  await apiClient.post(`/admin/metros/${metroId}/stop-deliveries`, {});
 }

@@ -2,6 +2,7 @@ import type {
   InvitationRequest,
   Page,
   StaffMember,
+  StaffRoleRequest,
 } from '@noonplate/contracts';
 import { apiClient } from './apiClient';
 
@@ -29,4 +30,11 @@ export async function setBagCapacity(
   bagCapacity: number,
 ): Promise<void> {
   await apiClient.put(`/admin/staff/${userId}/bag-capacity`, { bagCapacity });
+}
+
+export async function changeStaffRole(
+  userId: string,
+  request: StaffRoleRequest,
+): Promise<void> {
+  await apiClient.put(`/admin/staff/${userId}/role`, request);
 }

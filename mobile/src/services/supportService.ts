@@ -96,14 +96,15 @@ export function closeThread(
   return postThread(`${PATHS.agent}/${threadId}/close`, { lastMessageId });
 }
 
-export function creditOrder(
-  threadId: string,
+export async function creditOrder(
+  threadId: string | undefined,
   request: SupportCreditRequest,
   idempotencyKey: string,
-): Promise<SupportThread> {
-  return postThread(
-    `${PATHS.agent}/${threadId}/credits`,
-    request,
-    idempotencyKey,
-  );
+): Promise<void> {
+  const path = threadId
+    ? `${PATHS.agent}/${threadId}`
+    : `/admin/orders/${request.orderId}`;
+  await apiClient.post(`${path}/credits`, request, {
+    headers: { 'Idempotency-Key': idempotencyKey },
+  });
 }

@@ -48,17 +48,21 @@ export const zipListSchema = object({
     ),
 });
 
-export const invitationSchema = object({
-  name: nameSchema,
-  email: emailSchema,
+export const staffRoleSchema = object({
   role: string().oneOf(STAFF_ROLES).defined(),
   metroId: string()
+    .nullable()
     .defined()
     .when('role', {
       is: 'admin',
       otherwise: schema => schema.required('Choose a metro.'),
     }),
 });
+
+export const invitationSchema = object({
+  name: nameSchema,
+  email: emailSchema,
+}).concat(staffRoleSchema);
 
 export const bagCapacitySchema = object({
   bagCapacity: createRangeSchema(LIMITS.bagCapacity).matches(

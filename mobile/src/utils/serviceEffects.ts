@@ -9,5 +9,5 @@ export function describeOpening(waitingCount: number): string {
 export function describeSuspension(customerCount: number): string {
   return customerCount === 0
     ? 'No customer has an address there.'
-    : `This affects ${formatCount(customerCount, 'customer')}. We'll skip their upcoming meals there, pause their deliveries and tell them. Meals past the cutoff are still delivered.`;
+    : `This affects ${formatCount(customerCount, 'customer')}. We'll skip their upcoming meals there, pause their deliveries and tell them. Meals past the cutoff are still delivered, unless you stop them in Dispatch.`;
 }

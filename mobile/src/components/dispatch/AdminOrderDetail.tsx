@@ -13,12 +13,15 @@ import { PaymentSplit } from '@/components/order/PaymentSplit';
 import { ProofPhoto } from '@/components/tracking/ProofPhoto';
 import {
   ADMIN_FAIL_REASON_LABELS,
+  ADMIN_SKIP_REASON_LABELS,
   ADMIN_STATE_LABELS,
 } from '@/constants/dispatchLabels';
 import { radii, spacing } from '@/theme';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatLocalTime } from '@/utils/localTime';
 import { formatCents } from '@/utils/money';
+import { formatPhone } from '@/utils/phone';
+import { startPhoneCall } from '@/utils/phoneCalls';
 import { DispatchBadges } from './DispatchOrderCard';
 
 function OrderEvents({ order }: { order: AdminOrder }): ReactElement {
@@ -52,13 +55,23 @@ function OrderEvents({ order }: { order: AdminOrder }): ReactElement {
 
 export function AdminOrderDetail({
   order,
+  onOpenRun,
 }: {
   order: AdminOrder;
+  onOpenRun: (courier: { id: string; name: string }) => void;
 }): ReactElement {
-  const { dish, failReason, plannedLocalTime } = order;
+  const {
+    dish,
+    failReason,
+    skipReason,
+    customerPhone,
+    courierId,
+    courierName,
+    plannedLocalTime,
+  } = order;
   const refundText =
     order.refundedCents > 0
-      ? `${formatCents(order.refundedCents)} went back to the customer’s wallet.`
+      ? `${formatCents(order.refundedCents)} went back to the customer's wallet.`
       : undefined;
   return (
     <>
@@ -77,6 +90,12 @@ export function AdminOrderDetail({
       ) : (
         refundText && <Notice message={refundText} />
       )}
+      {skipReason && (
+        <Notice
+          title={ADMIN_SKIP_REASON_LABELS[skipReason]}
+          message="Nothing was charged."
+        />
+      )}
       {order.paymentStatus === 'pending' && (
         <Notice
           tone="warning"
@@ -89,11 +108,23 @@ export function AdminOrderDetail({
           title={order.customerName}
           subtitle={order.customerEmail ?? undefined}
         />
+        {customerPhone && (
+          <SettingsRow
+            icon="phone"
+            title={`Call ${formatPhone(customerPhone)}`}
+            onPress={() => startPhoneCall(customerPhone)}
+          />
+        )}
         <AddressRow address={order.address} />
         {order.paymentStatus === 'paid' && (
           <SettingsRow
             icon="truck"
-            title={order.courierName ?? 'No courier'}
+            title={courierName ?? 'No courier'}
+            onPress={
+              order.canReassign && courierId && courierName
+                ? () => onOpenRun({ id: courierId, name: courierName })
+                : undefined
+            }
             subtitle={
               plannedLocalTime
                 ? `Planned for ${formatLocalTime(plannedLocalTime)} ${order.timezoneLabel}`

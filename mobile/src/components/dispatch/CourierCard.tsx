@@ -7,18 +7,20 @@ import { Card } from '@/components/base/Card';
 import { TextAction } from '@/components/base/TextAction';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useUpdateCourierDuty } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast } from '@/store/toasts';
 import { spacing } from '@/theme';
+import { EndDutySheet } from './EndDutySheet';
 
 interface CourierCardProps {
+  metroId: string;
   courier: CourierProgress;
   onOpenRun: () => void;
 }
 
 export function CourierCard({
+  metroId,
   courier,
   onOpenRun,
 }: CourierCardProps): ReactElement {
@@ -29,7 +31,6 @@ export function CourierCard({
 
   function toggleDuty(): void {
     if (isOnDuty && finishedCount < orderCount) {
-      updateDuty.reset();
       setIsConfirming(true);
     } else {
       updateDuty.mutate(!isOnDuty, { onError: showErrorToast });
@@ -71,19 +72,13 @@ export function CourierCard({
           </>
         )}
       </View>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={`Take ${name} off duty?`}
-        message="Orders they haven't started go to the other couriers on duty. Orders on the way stay with them."
-        confirmLabel="Take off duty"
-        cancelLabel="Keep on duty"
-        isLoading={updateDuty.isPending}
-        error={updateDuty.error}
-        onConfirm={() =>
-          updateDuty.mutate(false, { onSuccess: () => setIsConfirming(false) })
-        }
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <EndDutySheet
+          metroId={metroId}
+          courier={courier}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Card>
   );
 }

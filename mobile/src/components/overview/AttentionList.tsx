@@ -11,18 +11,29 @@ import { formatCount } from '@/utils/text';
 import { LateJobsSheet, MissingMenusSheet } from './AttentionSheets';
 
 interface AttentionListProps {
+  metroId: string;
   overview: Overview;
   navigation: AdminTabScreenProps<'Overview'>['navigation'];
 }
 
 export function AttentionList({
+  metroId,
   overview,
   navigation,
 }: AttentionListProps): ReactElement {
   const { attention, chefs } = overview;
   const [sheetName, setSheetName] = useState<'jobs' | 'menus'>();
+  const openInbox = (): void =>
+    navigation.navigate('Support', { status: 'waiting' });
   const rows = (
     [
+      {
+        count: attention.urgentThreadCount,
+        noun: 'urgent conversation',
+        icon: 'alert-triangle',
+        subtitle: 'Possible allergic reaction',
+        onPress: openInbox,
+      },
       {
         count: attention.lateJobs.length,
         noun: 'late background job',
@@ -53,6 +64,13 @@ export function AttentionList({
         onPress: () => navigation.navigate('UnknownPayments'),
       },
       {
+        count: attention.nonUrgentThreadCount,
+        noun: 'waiting conversation',
+        icon: 'message-circle',
+        subtitle: 'Reply in Support',
+        onPress: openInbox,
+      },
+      {
         count: attention.missingMenuDates.length,
         noun: 'missing menu',
         icon: 'calendar',
@@ -61,7 +79,10 @@ export function AttentionList({
         onPress: () =>
           chefs.length > 0
             ? setSheetName('menus')
-            : navigation.navigate('Manage'),
+            : navigation.navigate('ManageStack', {
+                screen: 'InviteStaff',
+                params: { role: 'chef', metroId },
+              }),
       },
       {
         count: attention.undeliverableMessageCount,

@@ -1,3 +1,4 @@
+import type { Metro } from '@noonplate/contracts';
 import { useAtom } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -12,7 +13,7 @@ interface MetroLayoutProps {
   header: ReactNode;
   onCreateMetro: () => void;
   /** The content scrolls itself. */
-  children: (metroId: string) => ReactNode;
+  children: (metro: Metro) => ReactNode;
 }
 
 /** A screen about one metro, with the choice of metro above its content. */
@@ -47,7 +48,7 @@ export function MetroLayout({
                   ))}
                 </ChipRow>
               )}
-              {children(metro.id)}
+              {children(metro)}
             </>
           ) : (
             <EmptyView

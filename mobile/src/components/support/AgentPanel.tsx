@@ -6,11 +6,14 @@ import { Badge } from '@/components/base/Badge';
 import { TextAction } from '@/components/base/TextAction';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { OrderStateBadge } from '@/components/order/OrderStateBadge';
+import { ADMIN_STATE_LABELS } from '@/constants/dispatchLabels';
 import { ALLERGEN_LABELS } from '@/constants/labels';
 import { TOPIC_LABELS } from '@/constants/supportLabels';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCloseThread, useThreadCustomer } from '@/hooks/useSupport';
 import { showErrorToast } from '@/store/toasts';
 import { colors, spacing } from '@/theme';
+import { getCreditableCents } from '@/utils/credits';
 import { formatCents } from '@/utils/money';
 import { formatPhone } from '@/utils/phone';
 import { CreditSheet } from './CreditSheet';
@@ -19,6 +22,7 @@ import { CustomerDetails } from './CustomerDetails';
 interface AgentPanelProps {
   thread: SupportThread;
   onOpenOrder: (orderId: string) => void;
+  onThreadClosed: () => void;
 }
 
 function AllergyLine({
@@ -45,8 +49,10 @@ function AllergyLine({
 export function AgentPanel({
   thread,
   onOpenOrder,
+  onThreadClosed,
 }: AgentPanelProps): ReactElement {
   const { data: customer, isError } = useThreadCustomer(thread);
+  const isOnline = useIsOnline();
   const closeThread = useCloseThread(thread);
   const [sheet, setSheet] = useState<'details' | 'credit' | null>(null);
   const order = customer?.order;
@@ -56,7 +62,12 @@ export function AgentPanel({
       <View style={styles.badges}>
         {thread.isUrgent && <Badge tone="error" label="Urgent" />}
         <Badge tone="neutral" label={TOPIC_LABELS[thread.topic]} />
-        {order && <OrderStateBadge state={order.state} />}
+        {order && (
+          <OrderStateBadge
+            state={order.state}
+            label={ADMIN_STATE_LABELS[order.state]}
+          />
+        )}
       </View>
       {order?.dish && (
         <AppText variant="label" numberOfLines={2}>
@@ -78,16 +89,22 @@ export function AgentPanel({
           isDisabled={!customer}
           onPress={() => setSheet('details')}
         />
-        {order?.state === 'delivered' &&
-          order.refundedCents < order.subtotalCents && (
-            <TextAction label="Credit" onPress={() => setSheet('credit')} />
-          )}
+        {order && getCreditableCents(order) > 0 && (
+          <TextAction
+            label="Credit"
+            isDisabled={!isOnline}
+            onPress={() => setSheet('credit')}
+          />
+        )}
         {thread.status !== 'closed' && (
           <TextAction
             label="Close chat"
-            isDisabled={closeThread.isPending}
+            isDisabled={!isOnline || closeThread.isPending}
             onPress={() =>
-              closeThread.mutate(undefined, { onError: showErrorToast })
+              closeThread.mutate(undefined, {
+                onSuccess: onThreadClosed,
+                onError: showErrorToast,
+              })
             }
           />
         )}

@@ -3,16 +3,19 @@ import type { Order } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
+import { TextAction } from '@/components/base/TextAction';
 import { FormSubmit } from '@/components/forms/FormSubmit';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreditOrder } from '@/hooks/useSupport';
+import { getCreditableCents } from '@/utils/credits';
 import { parsePriceCents } from '@/utils/dishForm';
 import { formatCents } from '@/utils/money';
 
 interface CreditSheetProps {
-  threadId: string;
+  /** The thread that announces the credit. Defaults to a new one. */
+  threadId?: string;
   order: Order;
   isVisible: boolean;
   onClose: () => void;
@@ -25,7 +28,7 @@ export function CreditSheet({
   onClose,
 }: CreditSheetProps): ReactElement {
   const credit = useCreditOrder(threadId);
-  const remainingCents = order.subtotalCents - order.refundedCents;
+  const remainingCents = getCreditableCents(order);
   const form = useForm({
     defaultValues: { amount: '' },
     resolver: yupResolver(
@@ -71,9 +74,17 @@ export function CreditSheet({
         name="amount"
         label="Amount"
         icon="dollar-sign"
-        keyboardType="decimal-pad"
-        returnKeyType="done"
+        inputMode="decimal"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
+      />
+      <TextAction
+        label={`Use the full ${formatCents(remainingCents)}`}
+        onPress={() =>
+          form.setValue('amount', (remainingCents / 100).toFixed(2), {
+            shouldValidate: true,
+          })
+        }
       />
     </ModalSheet>
   );

@@ -5,6 +5,7 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { PaymentSplit } from '@/components/order/PaymentSplit';
+import { ALLERGEN_LABELS } from '@/constants/labels';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatCents } from '@/utils/money';
 import { OrderRow } from './OrderRow';
@@ -29,6 +30,11 @@ export function CustomerDetails({
     <>
       {order && (
         <OrderRow order={order} onPress={() => onOpenOrder(order.id)} />
+      )}
+      {order?.dish && (
+        <AppText selectable color="textSecondary">
+          {`Ingredients: ${order.dish.ingredients.join(', ')}.\nDeclared allergens: ${order.dish.allergens.map(allergen => ALLERGEN_LABELS[allergen]).join(', ') || 'none'}.`}
+        </AppText>
       )}
       {order?.paymentStatus === 'paid' && (
         <PaymentSplit title="Paid with" split={order} />

@@ -7,11 +7,13 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { CreditSheet } from '@/components/support/CreditSheet';
 import { useAdminOrder, useFailOrder } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { showErrorToast } from '@/store/toasts';
 import { spacing } from '@/theme';
+import { getCreditableCents } from '@/utils/credits';
 
 export function AdminOrderScreen({
   navigation,
@@ -21,7 +23,7 @@ export function AdminOrderScreen({
   const orderQuery = useAdminOrder(orderId);
   const failOrder = useFailOrder(orderId);
   const isOnline = useIsOnline();
-  const [sheetName, setSheetName] = useState<'reassign' | 'fail'>();
+  const [sheetName, setSheetName] = useState<'reassign' | 'fail' | 'credit'>();
   const order = orderQuery.data;
 
   function closeSheet(): void {
@@ -37,7 +39,7 @@ export function AdminOrderScreen({
         />
       }
       footer={
-        order?.canFail && (
+        order?.canFail ? (
           <View style={styles.actions}>
             <AppButton
               variant="outline"
@@ -55,11 +57,33 @@ export function AdminOrderScreen({
               />
             )}
           </View>
+        ) : (
+          order &&
+          getCreditableCents(order) > 0 &&
+          order.customerEmail !== null && (
+            <AppButton
+              variant="outline"
+              icon="dollar-sign"
+              label="Credit this order"
+              isDisabled={!isOnline}
+              onPress={() => setSheetName('credit')}
+            />
+          )
         )
       }
       onRefresh={orderQuery.refetch}>
       <QueryView query={orderQuery}>
-        {loadedOrder => <AdminOrderDetail order={loadedOrder} />}
+        {loadedOrder => (
+          <AdminOrderDetail
+            order={loadedOrder}
+            onOpenRun={courier =>
+              navigation.navigate('AdminRun', {
+                metroId: loadedOrder.metroId,
+                courier,
+              })
+            }
+          />
+        )}
       </QueryView>
       {order && sheetName === 'reassign' && (
         <ReassignSheet order={order} onClose={closeSheet} />
@@ -70,6 +94,13 @@ export function AdminOrderScreen({
           onConfirm={reason =>
             failOrder.mutateAsync(reason).then(closeSheet, showErrorToast)
           }
+          onClose={closeSheet}
+        />
+      )}
+      {order && (
+        <CreditSheet
+          order={order}
+          isVisible={sheetName === 'credit'}
           onClose={closeSheet}
         />
       )}

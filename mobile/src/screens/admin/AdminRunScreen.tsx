@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { DispatchOrderCard } from '@/components/dispatch/DispatchOrderCard';
+import { EndDutySheet } from '@/components/dispatch/EndDutySheet';
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { AppButton } from '@/components/forms/AppButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { useAdminRun } from '@/hooks/useDispatch';
+import { useCarriedOrderCount, useRunOrders } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { spacing } from '@/theme';
 import { formatLocalTime } from '@/utils/localTime';
@@ -15,13 +18,27 @@ export function AdminRunScreen({
   navigation,
   route,
 }: AdminScreenProps<'AdminRun'>): ReactElement {
-  const { courierId, courierName } = route.params;
-  const runQuery = useAdminRun(courierId);
+  const { metroId, courier } = route.params;
+  const runQuery = useRunOrders(courier.id);
+  const { data: carriedCount = 0 } = useCarriedOrderCount(courier.id);
+  const isOnline = useIsOnline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <ScreenLayout
       isScrollable={false}
       header={
-        <ScreenHeader title={courierName} onBack={() => navigation.goBack()} />
+        <ScreenHeader title={courier.name} onBack={() => navigation.goBack()} />
+      }
+      footer={
+        carriedCount > 0 && (
+          <AppButton
+            variant="outline"
+            icon="repeat"
+            label="Hand over this run"
+            isDisabled={!isOnline}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )
       }>
       <PagedList
         query={runQuery}
@@ -51,6 +68,13 @@ export function AdminRunScreen({
           />
         }
       />
+      {isSheetVisible && (
+        <EndDutySheet
+          metroId={metroId}
+          courier={courier}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

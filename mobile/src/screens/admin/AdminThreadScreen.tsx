@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import type { SupportThread } from '@noonplate/contracts';
+import type { ReactElement, ReactNode } from 'react';
+import { IconButton } from '@/components/base/IconButton';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
@@ -6,8 +8,23 @@ import { AgentPanel } from '@/components/support/AgentPanel';
 import { MessageComposer } from '@/components/support/MessageComposer';
 import { MessageList } from '@/components/support/MessageList';
 import { useMessageSender } from '@/hooks/useMessageSender';
-import { useSupportThread } from '@/hooks/useSupport';
+import { useSupportThread, useThreadCustomer } from '@/hooks/useSupport';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
+import { showToast } from '@/store/toasts';
+import { startPhoneCall } from '@/utils/phoneCalls';
+
+function CallButton({ thread }: { thread: SupportThread }): ReactNode {
+  const phone = useThreadCustomer(thread).data?.phone;
+  return (
+    !!phone && (
+      <IconButton
+        icon="phone"
+        label="Call the customer"
+        onPress={() => startPhoneCall(phone)}
+      />
+    )
+  );
+}
 
 export function AdminThreadScreen({
   navigation,
@@ -28,6 +45,7 @@ export function AdminThreadScreen({
         <ScreenHeader
           title={query.data?.customerName ?? 'Conversation'}
           onBack={() => navigation.goBack()}
+          trailing={query.data && <CallButton thread={query.data} />}
         />
       }
       footer={
@@ -41,7 +59,14 @@ export function AdminThreadScreen({
       <QueryView query={query}>
         {thread => (
           <>
-            <AgentPanel thread={thread} onOpenOrder={openOrder} />
+            <AgentPanel
+              thread={thread}
+              onOpenOrder={openOrder}
+              onThreadClosed={() => {
+                showToast({ tone: 'success', message: 'Conversation closed.' });
+                navigation.goBack();
+              }}
+            />
             <MessageList
               readerRole="agent"
               thread={thread}

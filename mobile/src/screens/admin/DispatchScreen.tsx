@@ -1,8 +1,10 @@
+import type { Metro } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { CourierCard } from '@/components/dispatch/CourierCard';
 import { DispatchOrderList } from '@/components/dispatch/DispatchOrderList';
+import { StopDeliveriesButton } from '@/components/dispatch/StopDeliveriesButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { SearchField } from '@/components/forms/SearchField';
@@ -19,10 +21,11 @@ type DispatchScreenProps = AdminTabScreenProps<'Dispatch'>;
 const SEARCH_DEBOUNCE_MS = 250;
 
 function MetroDispatch({
-  metroId,
+  metro,
   navigation,
   route,
-}: DispatchScreenProps & { metroId: string }): ReactElement {
+}: DispatchScreenProps & { metro: Metro }): ReactElement {
+  const metroId = metro.id;
   const filter = route.params?.filter;
   const summaryQuery = useDispatchSummary(metroId);
   const [searchText, setSearchText] = useState('');
@@ -71,32 +74,43 @@ function MetroDispatch({
         />
       ) : (
         <QueryScrollView query={summaryQuery}>
-          {({ couriers }) =>
-            couriers.length === 0 ? (
-              <EmptyView
-                icon="truck"
-                title="No couriers yet"
-                message="Invite a courier to deliver this metro's orders."
-                action={{
-                  label: 'Go to Manage',
-                  onPress: () => navigation.navigate('Manage'),
-                }}
-              />
-            ) : (
-              couriers.map(courier => (
-                <CourierCard
-                  key={courier.id}
-                  courier={courier}
-                  onOpenRun={() =>
-                    navigation.navigate('AdminRun', {
-                      courierId: courier.id,
-                      courierName: courier.name,
-                    })
-                  }
+          {({ couriers, undeliveredCount }) => (
+            <>
+              {couriers.length === 0 ? (
+                <EmptyView
+                  icon="truck"
+                  title="No couriers yet"
+                  message="This metro's orders need someone to deliver them."
+                  action={{
+                    label: 'Invite a courier',
+                    onPress: () =>
+                      navigation.navigate('ManageStack', {
+                        screen: 'InviteStaff',
+                        params: { role: 'courier', metroId },
+                      }),
+                  }}
                 />
-              ))
-            )
-          }
+              ) : (
+                couriers.map(courier => (
+                  <CourierCard
+                    key={courier.id}
+                    metroId={metroId}
+                    courier={courier}
+                    onOpenRun={() =>
+                      navigation.navigate('AdminRun', {
+                        metroId,
+                        courier: { id: courier.id, name: courier.name },
+                      })
+                    }
+                  />
+                ))
+              )}
+              <StopDeliveriesButton
+                metro={metro}
+                undeliveredCount={undeliveredCount}
+              />
+            </>
+          )}
         </QueryScrollView>
       )}
     </>
@@ -113,11 +127,11 @@ export function DispatchScreen({
       onCreateMetro={() =>
         navigation.navigate('ManageStack', { screen: 'NewMetro' })
       }>
-      {metroId => (
+      {metro => (
         <MetroDispatch
           // Clears the search when another screen selects a filter.
           key={route.params?.filter}
-          metroId={metroId}
+          metro={metro}
           navigation={navigation}
           route={route}
         />

@@ -7,6 +7,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AttentionCard } from '@/components/overview/AttentionCard';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useMarkRefundPaid } from '@/hooks/useOverview';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { formatCents } from '@/utils/money';
@@ -22,6 +23,7 @@ export function ManualRefundsScreen({
   navigation,
 }: AdminScreenProps<'ManualRefunds'>): ReactElement {
   const refundsQuery = useAttentionList('manual-refunds');
+  const isOnline = useIsOnline();
   const markPaid = useMarkRefundPaid();
   const [selectedRefund, setSelectedRefund] = useState<ManualRefund>();
 
@@ -53,6 +55,7 @@ export function ManualRefundsScreen({
             }>
             <TextAction
               label="Mark as paid"
+              isDisabled={!isOnline}
               onPress={() => setSelectedRefund(refund)}
             />
           </AttentionCard>

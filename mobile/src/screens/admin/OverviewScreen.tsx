@@ -28,7 +28,11 @@ function MetroOverview({
     <QueryScrollView query={overviewQuery}>
       {overview => (
         <>
-          <AttentionList overview={overview} navigation={navigation} />
+          <AttentionList
+            metroId={metroId}
+            overview={overview}
+            navigation={navigation}
+          />
           <TitledSection title="Today" gap={spacing.gutter}>
             <TotalTiles days={overview.days.slice(-1)} />
             <View style={styles.states}>
@@ -71,7 +75,7 @@ export function OverviewScreen({
       onCreateMetro={() =>
         navigation.navigate('ManageStack', { screen: 'NewMetro' })
       }>
-      {metroId => <MetroOverview metroId={metroId} navigation={navigation} />}
+      {metro => <MetroOverview metroId={metro.id} navigation={navigation} />}
     </MetroLayout>
   );
 }

@@ -4,20 +4,19 @@ import {
   type SupportStatus,
 } from '@noonplate/contracts/constants';
 import { formatDistance } from 'date-fns/formatDistance';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ChipRow } from '@/components/overview/ChipRow';
 import { ThreadRow } from '@/components/support/ThreadRow';
 import { TOPIC_LABELS } from '@/constants/supportLabels';
 import { useServerTimeSelector } from '@/hooks/useServerNow';
 import { useSupportThreads } from '@/hooks/useSupport';
 import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
-import { spacing } from '@/theme';
 
 const STATUS_LABELS: Record<SupportStatus, string> = {
   waiting: 'Waiting',
@@ -64,24 +63,25 @@ function InboxBadges({
 
 export function SupportInboxScreen({
   navigation,
+  route,
 }: AdminTabScreenProps<'Support'>): ReactElement {
-  const [status, setStatus] = useState<SupportStatus>('waiting');
+  const status = route.params?.status ?? 'waiting';
   const query = useSupportThreads('agent', status);
   return (
     <ScreenLayout
       isScrollable={false}
       header={<ScreenHeader title="Support" />}>
-      <View role="radiogroup" aria-label="Status" style={styles.filters}>
+      <ChipRow label="Status">
         {SUPPORT_STATUSES.map(option => (
           <ChoiceChip
             key={option}
             role="radio"
             label={STATUS_LABELS[option]}
             isSelected={option === status}
-            onPress={() => setStatus(option)}
+            onPress={() => navigation.setParams({ status: option })}
           />
         ))}
-      </View>
+      </ChipRow>
       <PagedList
         key={status}
         query={query}
@@ -102,13 +102,3 @@ export function SupportInboxScreen({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-});

@@ -8,6 +8,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AttentionCard } from '@/components/overview/AttentionCard';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useResolveMessages } from '@/hooks/useOverview';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { showErrorToast, showToast } from '@/store/toasts';
@@ -21,6 +22,7 @@ export function UndeliverableMessagesScreen({
   navigation,
 }: AdminScreenProps<'UndeliverableMessages'>): ReactElement {
   const messagesQuery = useAttentionList('undeliverable-messages');
+  const isOnline = useIsOnline();
   const retry = useResolveMessages();
   const discard = useResolveMessages();
   const [discardRange, setDiscardRange] = useState<IdRange>();
@@ -58,12 +60,14 @@ export function UndeliverableMessagesScreen({
           <>
             <AppButton
               label="Retry all"
+              isDisabled={!isOnline}
               isLoading={retry.isPending}
               onPress={() => retryMessages({ maxId: newestId })}
             />
             <AppButton
               variant="outline"
               label="Discard all"
+              isDisabled={!isOnline}
               onPress={() => setDiscardRange({ maxId: newestId })}
             />
           </>
@@ -81,11 +85,12 @@ export function UndeliverableMessagesScreen({
             caption={`First tried ${formatCount(ageDays, 'day')} ago`}>
             <TextAction
               label="Discard"
+              isDisabled={!isOnline}
               onPress={() => setDiscardRange({ minId: id, maxId: id })}
             />
             <TextAction
               label="Retry"
-              isDisabled={retry.isPending}
+              isDisabled={!isOnline || retry.isPending}
               onPress={() => retryMessages({ minId: id, maxId: id })}
             />
           </AttentionCard>

@@ -1,6 +1,5 @@
 import type { AdminLogEntry } from '@noonplate/contracts';
 import type { AdminAction } from '@noonplate/contracts/constants';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
 import { SettingsRow } from '@/components/base/SettingsRow';
@@ -10,6 +9,8 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useAdminLog } from '@/hooks/useAdminLog';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatLocalTime } from '@/utils/localTime';
 
 const ACTION_ICONS: Record<AdminAction, IconName> = {
   metro_created: 'map',
@@ -33,9 +34,15 @@ const ACTION_ICONS: Record<AdminAction, IconName> = {
   messages_discarded: 'trash-2',
 };
 
-function formatDetails({ adminName, createdAt, note }: AdminLogEntry): string {
-  const author = `${adminName ?? 'Server command'} · ${format(createdAt, 'MMM d, yyyy, h:mm a')}`;
-  return note ? `${note}\n${author}` : author;
+function formatDetails(entry: AdminLogEntry): string {
+  return [
+    entry.customerName && `Customer: ${entry.customerName}`,
+    entry.note,
+    `By ${entry.adminName ?? 'a server command'}`,
+    `${formatLocalDate(entry.date, 'shortWithYear')} · ${formatLocalTime(entry.localTime)}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function AdminLogScreen({

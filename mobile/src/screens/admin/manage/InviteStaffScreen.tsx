@@ -1,28 +1,31 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import {
-  INVITATION_VALIDITY_DAYS,
-  STAFF_ROLES,
-} from '@noonplate/contracts/constants';
+import { INVITATION_VALIDITY_DAYS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 import {
   EMAIL_FIELD_PROPS,
   NAME_FIELD_PROPS,
 } from '@/components/auth/fieldProps';
 import { AppText } from '@/components/base/AppText';
-import { Notice } from '@/components/feedback/Notice';
-import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { ChipGroup } from '@/components/manage/ChipGroup';
-import { ROLE_LABELS } from '@/constants/labels';
+import { StaffRoleFields } from '@/components/manage/StaffRoleFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMetros } from '@/hooks/useMetros';
 import { useInviteStaffMember } from '@/hooks/useStaff';
+import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { invitationSchema } from '@/utils/manageForms';
 
-export function InviteStaffScreen(): ReactElement {
+const FIELD_MESSAGES = {
+  email: {
+    taken: 'This email already has an account. Use a different address.',
+  },
+};
+
+export function InviteStaffScreen({
+  route: { params },
+}: ManageScreenProps<'InviteStaff'>): ReactElement {
   const { data: metros = [] } = useMetros();
   const invite = useInviteStaffMember();
   const onlyMetro = metros.length === 1 ? metros[0] : undefined;
@@ -31,15 +34,11 @@ export function InviteStaffScreen(): ReactElement {
     defaultValues: {
       name: '',
       email: '',
-      role: 'chef',
-      metroId: onlyMetro?.id ?? '',
+      role: params.role ?? 'chef',
+      metroId: params.metroId ?? onlyMetro?.id ?? null,
     },
   });
-  const submitForm = useFormSubmit(form, values =>
-    invite.mutateAsync({ ...values, metroId: values.metroId || null }),
-  );
-  const role = useController({ control: form.control, name: 'role' }).field;
-  const metroId = useController({ control: form.control, name: 'metroId' });
+  const submitForm = useFormSubmit(form, invite.mutateAsync, FIELD_MESSAGES);
 
   return (
     <SettingsForm
@@ -66,39 +65,7 @@ export function InviteStaffScreen(): ReactElement {
         autoComplete="off"
         enterKeyHint="done"
       />
-      <ChipGroup label="Role">
-        {STAFF_ROLES.map(option => (
-          <ChoiceChip
-            key={option}
-            role="radio"
-            label={ROLE_LABELS[option]}
-            isSelected={option === role.value}
-            onPress={() => role.onChange(option)}
-          />
-        ))}
-      </ChipGroup>
-      {role.value === 'admin' ? (
-        <Notice message="Admins see every metro and customer, give credits, and manage staff." />
-      ) : (
-        <ChipGroup
-          label="Metro"
-          errorMessage={metroId.fieldState.error?.message}>
-          {metros.length === 0 && (
-            <AppText color="textSecondary">
-              Open a metro under Manage first.
-            </AppText>
-          )}
-          {metros.map(({ id, name }) => (
-            <ChoiceChip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={id === metroId.field.value}
-              onPress={() => metroId.field.onChange(id)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <StaffRoleFields />
     </SettingsForm>
   );
 }

@@ -26,11 +26,17 @@ function describeDeactivation({ status, role }: StaffMember): string {
   const message =
     "They're signed out everywhere and can't sign in until you reactivate them.";
   return role === 'courier'
-    ? `${message} Stops they haven't started go to other couriers. Reassign any started ones in Dispatch.`
+    ? `${message} Their orders at the kitchen go to other couriers. If they're carrying meals, hand those over in Dispatch first.`
     : message;
 }
 
-function MemberActions({ member }: { member: StaffMember }): ReactElement {
+function MemberActions({
+  member,
+  onEditRole,
+}: {
+  member: StaffMember;
+  onEditRole: () => void;
+}): ReactElement {
   const isCurrentUser = useCurrentUser().data.id === member.id;
   const { mutate, isPending } = useStaffAction(member.id);
   const [openSheet, setOpenSheet] = useState<
@@ -49,11 +55,17 @@ function MemberActions({ member }: { member: StaffMember }): ReactElement {
 
   if (isCurrentUser) {
     return (
-      <Notice message="This is you. Another admin can deactivate your account." />
+      <Notice message="This is you. Another admin can change your role or deactivate your account." />
     );
   }
   return (
     <View>
+      <SettingsRow
+        icon="briefcase"
+        title="Role and metro"
+        subtitle="Change their job, or transfer them"
+        onPress={onEditRole}
+      />
       {member.bagCapacity !== null && (
         <SettingsRow
           icon="shopping-bag"
@@ -127,7 +139,10 @@ export function StaffMemberScreen({
                 {member.email}
               </AppText>
             </ProfileHeader>
-            <MemberActions member={member} />
+            <MemberActions
+              member={member}
+              onEditRole={() => navigation.navigate('StaffRole', { member })}
+            />
           </>
         )}
       </QueryView>

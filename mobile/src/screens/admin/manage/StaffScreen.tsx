@@ -1,18 +1,20 @@
 import type { StaffMember } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
+import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StaffBadge } from '@/components/manage/StaffBadge';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ChipRow } from '@/components/overview/ChipRow';
+import { useMetros } from '@/hooks/useMetros';
 import { useStaff } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatStaffRole } from '@/utils/staffRole';
 
 const ROLE_ICONS = {
-  customer: 'user',
   chef: 'coffee',
   courier: 'truck',
   admin: 'shield',
@@ -21,7 +23,14 @@ const ROLE_ICONS = {
 export function StaffScreen({
   navigation,
 }: ManageScreenProps<'Staff'>): ReactElement {
-  const query = useStaff();
+  const [metroId, setMetroId] = useState<string | null>();
+  const query = useStaff(metroId);
+  const { data: metros = [] } = useMetros();
+  const filters = [
+    { id: undefined, name: 'Everyone' },
+    { id: null, name: 'Admins' },
+    ...metros,
+  ];
   return (
     <ScreenLayout
       isScrollable={false}
@@ -30,10 +39,27 @@ export function StaffScreen({
         <AppButton
           icon="user-plus"
           label="Invite someone"
-          onPress={() => navigation.navigate('InviteStaff')}
+          onPress={() =>
+            navigation.navigate(
+              'InviteStaff',
+              metroId === null ? { role: 'admin' } : { metroId },
+            )
+          }
         />
       }>
+      <ChipRow label="Show">
+        {filters.map(({ id, name }) => (
+          <ChoiceChip
+            key={String(id)}
+            role="radio"
+            label={name}
+            isSelected={id === metroId}
+            onPress={() => setMetroId(id)}
+          />
+        ))}
+      </ChipRow>
       <PagedList<StaffMember>
+        key={String(metroId)}
         query={query}
         gap={0}
         getItemKey={member => member.id}

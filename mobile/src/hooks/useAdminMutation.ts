@@ -4,10 +4,16 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+export type AdminMutation<Variables, Result = void> = UseMutationResult<
+  Result,
+  Error,
+  Variables
+>;
+
 /** Stays pending until the mounted admin queries show the result. */
-export function useManageMutation<Result, Variables>(
+export function useAdminMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
-): UseMutationResult<Result, Error, Variables> {
+): AdminMutation<Variables, Result> {
   const queryClient = useQueryClient();
   const invalidateQueries = (): Promise<void> =>
     queryClient.invalidateQueries({ queryKey: ['admin'] });
