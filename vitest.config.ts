@@ -3,10 +3,11 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{contracts,server,dev}/**/*.test.ts'],
+    globalSetup: ['server/test/support/workerDatabases.ts'],
     setupFiles: ['server/test/support/configureFastCheck.ts'],
     testTimeout: 180_000,
     hookTimeout: 120_000,
-    // Each test file has its own database and no module holds state, so files can share loaded modules.
+    // The files of one worker share the loaded modules, the server and its database.
     isolate: false,
   },
 });

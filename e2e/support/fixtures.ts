@@ -7,7 +7,7 @@ import { createTestAccounts, type TestAccounts } from './testAccounts';
 import { createTestClock, START_TIME, type TestClock } from './testClock';
 
 interface TestFixtures {
-  /** The dev API, started for this test on the seeded data. */
+  /** The dev API, with its data restored to the seed. */
   apiUrl: string;
   devApi: DevApi;
   accounts: TestAccounts;
@@ -16,6 +16,7 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   database: { url: string; restore: () => Promise<void> };
+  serverUrl: string;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -29,13 +30,22 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  // A new server per test, so that no in-memory cache outlives the data.
-  apiUrl: async ({ database }, use) => {
+  serverUrl: [
+    async ({ database }, use) => {
+      await database.restore();
+      const server = await startTestServer(database.url);
+      await use(server.url);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  apiUrl: async ({ database, serverUrl }, use) => {
+    const devApi = createDevApi(serverUrl);
     await database.restore();
-    const server = await startTestServer(database.url);
-    await createDevApi(server.url).setTime(START_TIME);
-    await use(server.url);
-    await server.close();
+    // The clock refuses an earlier time until it has polled the restored offset.
+    await expect(() => devApi.setTime(START_TIME)).toPass({ intervals: [20] });
+    await use(serverUrl);
   },
 
   baseURL: async ({ apiUrl }, use) => {

@@ -11,12 +11,13 @@ import { startDevServer } from '../../dev/server/startDevServer';
 import { getConnectionOptions } from '../../server/src/database/connection';
 import { START_TIME } from './testClock';
 
+const SEED_TIME = subHours(START_TIME, 1);
+
 export function startTestServer(databaseUrl: string) {
   return startDevServer({
     databaseUrl,
     port: 0,
-    // The dev clock runs on between tests and only moves forward, so the seed precedes START_TIME.
-    startTime: subHours(START_TIME, 1),
+    startTime: SEED_TIME,
     isSchedulerEnabled: false,
     seed: 'full',
   });
@@ -35,7 +36,7 @@ export default async function seedDatabase() {
   return () => dropDevDatabase(url);
 }
 
-/** Creates a worker's database. `restore` resets its rows and photos to the seed. */
+/** Creates a worker's database. `restore` resets its rows, clock and photos to the seed. */
 export async function createWorkerDatabase() {
   const seedUrl = String(process.env.E2E_SEED_DATABASE_URL);
   const seedName = escapeId(new URL(seedUrl).pathname.slice(1));
@@ -61,7 +62,14 @@ export async function createWorkerDatabase() {
     url,
     restore: async () => {
       await Promise.all([
-        connection.query(['BEGIN', ...statements, 'COMMIT'].join(';')),
+        connection.query(
+          [
+            'BEGIN',
+            ...statements,
+            `UPDATE dev_settings SET clock_offset_ms = ${SEED_TIME.getTime() - Date.now()}`,
+            'COMMIT',
+          ].join(';'),
+        ),
         cp(getPhotoDirectory(seedUrl), getPhotoDirectory(url), {
           recursive: true,
           force: false,

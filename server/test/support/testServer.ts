@@ -1,11 +1,14 @@
-import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { once } from 'es-toolkit';
+import { afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { updateDevSettings } from '../../../dev/fakes/devTables';
 import { FakeClock } from '../../../dev/fakes/fakeClock';
 import { createDevContext } from '../../../dev/server/createDevContext';
 import {
   clearDevDatabase,
   createTemporaryDatabaseUrl,
-  dropDevDatabase,
   openDevDatabase,
 } from '../../../dev/server/devDatabase';
 import { createApp } from '../../src/app';
@@ -22,37 +25,50 @@ export interface TestServer {
   app: App;
   context: AppContext;
   database: Database;
+  databaseUrl: string;
   clock: FakeClock;
   /** A client without a token. */
   anonymous: ApiClient;
 }
 
+const START_TIME = toInstant(TODAY, '08:00', NEW_YORK.timezone);
+
+/** The server runs until its worker process exits. */
+const startWorkerServer = once(async (): Promise<TestServer> => {
+  const databaseUrl = createTemporaryDatabaseUrl('test');
+  await writeFile(
+    join(inject('databaseUrlDirectory'), randomUUID()),
+    databaseUrl,
+  );
+  const database = await openDevDatabase(databaseUrl);
+  const clock = new FakeClock(START_TIME);
+  const devContext = await createDevContext(database, databaseUrl, clock);
+  const context = { ...devContext.context, logger: createLogger('error') };
+  const app = await createApp(context);
+  return {
+    app,
+    context,
+    database,
+    databaseUrl,
+    clock,
+    anonymous: createApiClient(app),
+  };
+});
+
 /**
- * Call once at the top of a test file. The file gets its own database. Each test starts with empty
- * tables at 08:00 on `TODAY` in New York, and ends with the data audit.
+ * Call once at the top of a test file. Each test starts with empty tables at 08:00 on `TODAY`
+ * in New York, and ends with the data audit.
  */
 export function setUpTestServer(): TestServer {
-  const databaseUrl = createTemporaryDatabaseUrl('test');
-  const startTime = toInstant(TODAY, '08:00', NEW_YORK.timezone);
-  const server = { clock: new FakeClock(startTime) } as TestServer;
-  let closeContext: (() => Promise<void>) | undefined;
+  const server = {} as TestServer;
 
   beforeAll(async () => {
-    server.database = await openDevDatabase(databaseUrl);
-    const { context, close } = await createDevContext(
-      server.database,
-      databaseUrl,
-      server.clock,
-    );
-    closeContext = close;
-    server.context = { ...context, logger: createLogger('error') };
-    server.app = await createApp(server.context);
-    server.anonymous = createApiClient(server.app);
+    Object.assign(server, await startWorkerServer());
   });
 
   beforeEach(async () => {
-    server.clock.setTime(startTime);
-    await clearDevDatabase(server.database, databaseUrl);
+    server.clock.setTime(START_TIME);
+    await clearDevDatabase(server.database, server.databaseUrl);
     await updateDevSettings(server.database, {
       latencyMs: 0,
       failureMode: 'none',
@@ -60,13 +76,6 @@ export function setUpTestServer(): TestServer {
   });
 
   afterEach(() => assertInvariants(server.database, server.clock.now()));
-
-  afterAll(async () => {
-    await server.app?.close();
-    await closeContext?.();
-    await server.database?.destroy();
-    await dropDevDatabase(databaseUrl);
-  });
 
   return server;
 }
