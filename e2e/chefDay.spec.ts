@@ -7,6 +7,7 @@ import {
   openDishes,
   saveDish,
 } from './support/dishSteps';
+import { printLabels } from './support/kitchenSteps';
 import { getButton } from './support/locators';
 import {
   addMenuDish,
@@ -72,11 +73,7 @@ test('one chef day runs from a new dish to its rating', async ({
       dish: { name: DISH_NAME, allergens: ['sesame'] },
     });
 
-    const response = context.waitForEvent('response', candidate =>
-      candidate.url().includes('/labels/'),
-    );
-    await getButton(page, /Print \d+ labels/).click();
-    expect((await response).headers()['content-type']).toBe('application/pdf');
+    await printLabels(page);
   });
 
   await test.step('the chef reads the rating of the delivered meal', async () => {

@@ -16,11 +16,10 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
   const chef = await accounts.signInAs('chef');
   await openDishes(await openApp(page, chef));
   await expect(getButton(page, /Avocado garden bowl/)).toBeVisible();
-  await saveScreenshot(page, 'dishes');
   await getButton(page, 'New dish').click();
   await getButton(page, 'Save dish').click();
   await expect(page.getByText('Add at least one ingredient.')).toBeVisible();
-  await saveScreenshot(page, 'dish-form-errors');
+  await saveScreenshot(page, 'dish-form-error');
 
   await addDishPhoto(page);
   await fillDishFields(page, {
@@ -63,7 +62,6 @@ test('a chef adds a dish with a photo and pasted ingredients, and resolves each 
     "A gluten-free dish can't contain wheat.",
   );
   await expect(page.getByText(/The check can miss allergens/)).toBeVisible();
-  await saveScreenshot(page, 'dish-form-diets');
   await page.getByRole('checkbox', { name: 'Gluten-free' }).click();
   await saveDish(page);
   await expect(page.getByText('Milk dismissed for butter')).toBeVisible();
@@ -129,7 +127,6 @@ test('an edit merges a concurrent change and requires confirmation of a recall',
   await expect(page.getByRole('dialog')).toContainText(
     /\d+ orders? will be recalled/,
   );
-  await saveScreenshot(page, 'dish-impact');
   expect((await customer.get(`/orders/${order.id}`)).state).toBe('locked');
 
   await getButton(page, /^Save and recall/).click();
@@ -142,7 +139,7 @@ test('an edit merges a concurrent change and requires confirmation of a recall',
   });
 });
 
-test('a dish detail shows its star distribution, tags and comments', async ({
+test('dishes sort by rating, and a dish detail shows its star distribution, tags and comments', async ({
   page,
   accounts,
 }) => {
@@ -159,13 +156,20 @@ test('a dish detail shows its star distribution, tags and comments', async ({
     `/chef/dishes/${dish.id}/rating-summary`,
   );
 
-  await openDish(await openApp(page, chef), dish.name);
+  await openDishes(await openApp(page, chef));
+  await page.getByRole('radio', { name: 'Lowest rated' }).click();
+  const lowestStars = Math.min(
+    ...dishes.flatMap(item => item.averageStars ?? []),
+  );
+  await expect(getButton(page, /\d cal/).first()).toContainText(
+    `${lowestStars.toFixed(1)} · `,
+  );
+  await openDish(page, dish.name);
   for (const [index, count] of starCounts.entries()) {
     await expect(
       page.getByRole('progressbar', { name: `${index + 1} star` }),
     ).toHaveAttribute('aria-valuenow', String(count));
   }
-  await saveScreenshot(page, 'dish-detail');
   await expect(
     page.getByText(
       `Loved it · ${tagCounts.find(({ tag }) => tag === 'loved_it').count}`,
@@ -179,5 +183,4 @@ test('a dish detail shows its star distribution, tags and comments', async ({
     .first();
   await comment.scrollIntoViewIfNeeded();
   await expect(comment).toBeInViewport();
-  await saveScreenshot(page, 'dish-ratings');
 });

@@ -1,9 +1,9 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { printLabels } from './support/kitchenSteps';
 import { getButton } from './support/locators';
 
 test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortage and opens the labels', async ({
   page,
-  context,
   accounts,
   clock,
 }) => {
@@ -21,7 +21,6 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await dateTabs.nth(1).click();
   await expect(page.getByText('Kitchen on Wed, Mar 3')).toBeVisible();
   await expect(page.getByText(/^Forecast until/)).toBeVisible();
-  await saveScreenshot(page, 'kitchen-forecast');
 
   await clock.advanceTo('09:30');
   await dateTabs.first().click();
@@ -29,7 +28,6 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await dishRow.getByRole('button', { name: 'Start' }).click();
   await expect(dishRow.getByText('Cooking')).toBeVisible();
   expect((await customer.get('/today')).order.state).toBe('preparing');
-  await saveScreenshot(page, 'kitchen-final');
 
   const { order: recalledOrder } = await allergicCustomer.get('/today');
   await allergicCustomer.put('/preferences', {
@@ -39,8 +37,6 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await refetchApp(page);
   const recallAlert = page.getByText(`Don't send order ${recalledOrder.code}`);
   await expect(recallAlert).toBeVisible();
-  await recallAlert.scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'kitchen-recall');
 
   await dishRow.getByRole('button', { name: /^Labels and shortage/ }).click();
   await getButton(page, /Report a shortage/).click();
@@ -54,17 +50,11 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await expect(
     page.getByText(`refund $${(order.subtotalCents / 100).toFixed(2)}`),
   ).toBeVisible();
-  await saveScreenshot(page, 'kitchen-shortage-preview');
   await getButton(page, 'Refund 1 order').click();
   await expect(page.getByText(`any labels for ${order.code}`)).toBeVisible();
   expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);
-  await saveScreenshot(page, 'kitchen-shortage-refunded');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  const response = context.waitForEvent('response', candidate =>
-    candidate.url().includes('/labels/'),
-  );
-  await getButton(page, /Print \d+ labels/).click();
-  expect((await response).headers()['content-type']).toBe('application/pdf');
+  await printLabels(page);
 });

@@ -24,15 +24,7 @@ function getStatusBadge(day: KitchenDay): { label: string; tone: Tone } {
     : { label: `Final since ${CUTOFF_TEXT}`, tone: 'success' };
 }
 
-interface ProductionListProps {
-  day: KitchenDay;
-  onOpenMenu: () => void;
-}
-
-export function ProductionList({
-  day,
-  onOpenMenu,
-}: ProductionListProps): ReactElement {
+export function ProductionList({ day }: { day: KitchenDay }): ReactElement {
   const [openDishId, setOpenDishId] = useState<string | null>(null);
   const openDish = day.items.find(dish => dish.dishId === openDishId);
 
@@ -46,11 +38,6 @@ export function ProductionList({
             ? "Portions appear here once this day's menu is published and meals are picked."
             : 'There are no paid orders. Pick a later day to see its forecast.'
         }
-        action={
-          day.isForecast
-            ? { label: 'Open the menu', onPress: onOpenMenu }
-            : undefined
-        }
       />
     );
   }
@@ -63,13 +50,6 @@ export function ProductionList({
         </AppText>
         <Badge {...getStatusBadge(day)} />
       </View>
-      {day.isForecast && (
-        <Notice
-          title="Short of a dish?"
-          message="Lower its cap, and the extra orders get another one."
-          action={{ label: 'Edit caps', onPress: onOpenMenu }}
-        />
-      )}
       {day.pendingPortionCount > 0 && (
         <Notice
           tone="warning"

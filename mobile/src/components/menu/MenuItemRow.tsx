@@ -43,11 +43,14 @@ export function MenuItemRow({
             />
             <AppText variant="caption" color="textSecondary">
               {portionsTaken.toLocaleString('en-US')}
-              {!errorMessage && ` of ${cap.toLocaleString('en-US')}`} taken
+              {!errorMessage &&
+                cap >= portionsTaken &&
+                ` of ${cap.toLocaleString('en-US')}`}{' '}
+              taken
             </AppText>
             {publishedCap !== cap && (
               <AppText variant="captionStrong" color="warning">
-                Published cap: {publishedCap.toLocaleString('en-US')}
+                Cap was {publishedCap.toLocaleString('en-US')}
               </AppText>
             )}
           </View>

@@ -1,6 +1,8 @@
+import type { KitchenDay } from '@noonplate/contracts';
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts/constants';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
+import { AppButton } from '@/components/forms/AppButton';
 import { DateTabs } from '@/components/forms/DateTabs';
 import { PrintLabelsButton } from '@/components/kitchen/PrintLabelsButton';
 import { ProductionList } from '@/components/kitchen/ProductionList';
@@ -21,7 +23,25 @@ export function KitchenScreen({
   const futureDate =
     currentDay && selectedDate > currentDay.date ? selectedDate : undefined;
   const dayQuery = useKitchenDay(futureDate);
-  const shownDay = dayQuery.data;
+
+  function renderFooter({
+    date,
+    isForecast,
+    portionCount,
+  }: KitchenDay): ReactNode {
+    return isForecast ? (
+      <AppButton
+        variant="outline"
+        icon="edit-2"
+        label="Edit dishes and caps"
+        onPress={() => navigation.navigate('Menu', { date })}
+      />
+    ) : (
+      portionCount > 0 && (
+        <PrintLabelsButton date={date} labelCount={portionCount} />
+      )
+    );
+  }
 
   return (
     <ScreenLayout
@@ -39,16 +59,7 @@ export function KitchenScreen({
           }
         />
       }
-      footer={
-        shownDay &&
-        !shownDay.isForecast &&
-        shownDay.portionCount > 0 && (
-          <PrintLabelsButton
-            date={shownDay.date}
-            labelCount={shownDay.portionCount}
-          />
-        )
-      }
+      footer={dayQuery.data && renderFooter(dayQuery.data)}
       onRefresh={dayQuery.refetch}>
       {currentDay && (
         <>
@@ -63,13 +74,7 @@ export function KitchenScreen({
         </>
       )}
       <QueryView query={dayQuery}>
-        {day => (
-          <ProductionList
-            key={day.date}
-            day={day}
-            onOpenMenu={() => navigation.navigate('Menu', { date: day.date })}
-          />
-        )}
+        {day => <ProductionList key={day.date} day={day} />}
       </QueryView>
     </ScreenLayout>
   );

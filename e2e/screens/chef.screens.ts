@@ -1,0 +1,107 @@
+import { LIMITS } from '@noonplate/contracts/constants';
+import { maxBy } from 'es-toolkit';
+import { expect, openApp, saveScreenshot, test } from '../support';
+import { createApiClient } from '../support/apiClient';
+import { openDishes } from '../support/dishSteps';
+import { getButton, getField, openTab } from '../support/locators';
+import { captureQueryScreen, captureScreen } from './captureStates';
+
+const LONG_CUSTOMER_NAME = 'Maximiliana Featherstonehaugh-'
+  .repeat(3)
+  .slice(0, LIMITS.nameLength);
+
+test('chef screens', async ({ page, accounts }) => {
+  await accounts.createCustomer({
+    name: LONG_CUSTOMER_NAME,
+    preferences: {
+      allergens: ['shellfish', 'tree_nuts', 'sesame'],
+      otherAllergies: ['sulfites in dried apricots and red wines'],
+      diets: ['pescatarian'],
+      dislikes: [
+        'olives',
+        'cilantro',
+        'blue cheese',
+        'raw onions',
+        'anchovies',
+        'beets',
+      ],
+      mealsPerDay: 6,
+    },
+  });
+  const chef = await accounts.signInAs('chef');
+  const sheet = page.getByRole('dialog');
+  await captureQueryScreen(page, 'kitchen', () => openApp(page, chef));
+  await expect(page.getByText(/^Forecast until/)).toBeVisible();
+
+  await captureQueryScreen(page, 'menu', () => openTab(page, 'Menu'));
+  await getButton(page, 'Add a dish').click();
+  await expect(sheet.getByRole('img', { name: 'Not added' })).toHaveCount(20);
+  await saveScreenshot(page, 'menu-dish-picker');
+  await getButton(page, 'Done').click();
+
+  await captureQueryScreen(page, 'review', async () => {
+    await openTab(page, 'Review');
+    await page.getByRole('radio', { name: 'Allergies' }).click();
+  });
+  await getField(page, 'Customer or dish').fill('Featherstone');
+  await expect(
+    page.getByRole('radio', { name: 'All 1', exact: true }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'review-search');
+  await page.getByRole('button', { name: LONG_CUSTOMER_NAME }).click();
+  await expect(sheet).toContainText(/\d+\sleft/);
+  await saveScreenshot(page, 'review-override');
+  await getButton(page, 'Close').click();
+
+  await openApp(page, chef);
+  await expect(page.getByText(/^Forecast until/)).toBeVisible();
+  await captureQueryScreen(page, 'dishes', () => openDishes(page));
+  const { name } = maxBy(
+    (await chef.get('/chef/dishes')).items,
+    dish => dish.ratingCount,
+  );
+  await getField(page, 'Dish, ingredient or tag').fill(name);
+  await captureQueryScreen(page, 'dish-detail', () =>
+    page.getByRole('button', { name }).click(),
+  );
+  await expect(
+    page.getByRole('progressbar', { name: '5 stars' }),
+  ).toBeVisible();
+  await getButton(page, 'Edit dish').click();
+  await expect(getField(page, 'Name')).toHaveValue(name);
+  await captureScreen(page, 'dish-form');
+});
+
+test('chef screens without content', async ({
+  page,
+  apiUrl,
+  devApi,
+  clock,
+}) => {
+  const { email, password } = (await devApi.listAccounts()).find(
+    ({ role, metro }) => role === 'chef' && metro === 'Boston',
+  );
+  const session = await createApiClient(apiUrl).post('/auth/signin', {
+    email,
+    password,
+  });
+  const chef = createApiClient(apiUrl, session.token);
+  for (const dayOffset of [0, 1, 2])
+    await chef.put(`/chef/menus/${await clock.getDate(dayOffset)}`, {
+      items: [],
+    });
+
+  await openApp(page, session);
+  await expect(page.getByText('No orders yet')).toBeVisible();
+  await saveScreenshot(page, 'kitchen-empty');
+  await getButton(page, 'Edit dishes and caps').click();
+  await expect(page.getByText('No dishes for Tue, Mar 2')).toBeVisible();
+  await saveScreenshot(page, 'menu-empty');
+  await openTab(page, 'Review');
+  await expect(page.getByText('No picks for this day')).toBeVisible();
+  await saveScreenshot(page, 'review-empty');
+  await openDishes(page);
+  await getField(page, 'Dish, ingredient or tag').fill('durian');
+  await expect(page.getByText('No matching dishes')).toBeVisible();
+  await saveScreenshot(page, 'dishes-empty');
+});
