@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -12,11 +12,14 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { PlatformContext } from '@/platform/PlatformContext';
 import type { AppPlatform } from '@/platform/types';
 import { SessionQueryProvider } from '@/SessionQueryProvider';
+import { dismissToast } from '@/store/toasts';
 import { colors, paperTheme } from '@/theme';
 
 export function App({ platform }: { platform: AppPlatform }): ReactElement {
   const isReady = useAppStartup(platform);
   const session = useSession();
+  // A toast can hold the previous user's data.
+  useEffect(() => dismissToast, [session?.user.id]);
   return (
     <PlatformContext value={platform}>
       <GestureHandlerRootView style={styles.root}>

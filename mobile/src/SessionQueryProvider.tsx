@@ -1,9 +1,8 @@
 import type { Session } from '@noonplate/contracts';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { usePlatform } from '@/platform/PlatformContext';
 import { createPersistOptions, createQueryClient } from '@/services/queryCache';
-import { dismissToast } from '@/store/toasts';
 
 interface SessionQueryProviderProps {
   session: Session | null;
@@ -20,8 +19,6 @@ export function SessionQueryProvider({
   const [persistOptions] = useState(() =>
     createPersistOptions(cacheStorage, session),
   );
-
-  useEffect(() => dismissToast, []);
 
   return (
     <PersistQueryClientProvider

@@ -6,6 +6,7 @@ import { configureApiClient } from '@/services/apiClient';
 import { getUserByToken } from '@/services/authService';
 import { monitorConnectivity } from '@/services/connectivityMonitor';
 import { appStore } from '@/store/appStore';
+import { inviteAtom, restoreInvite, saveInvite } from '@/store/invite';
 import { openUrl } from '@/store/links';
 import {
   clockOffsetMsAtom,
@@ -26,6 +27,10 @@ export function useAppStartup(platform: AppPlatform): boolean {
     const subscriptions = [
       configureApiClient(platform),
       monitorConnectivity(connectivity),
+      // Precedes `subscribeToLinks`, which can deliver the launch URL synchronously.
+      appStore.sub(inviteAtom, () => {
+        saveInvite(cacheStorage).catch(handleError);
+      }),
       platform.subscribeToLinks(openUrl),
       appStore.sub(clockOffsetMsAtom, () => {
         saveClockOffset(cacheStorage).catch(handleError);
@@ -40,6 +45,7 @@ export function useAppStartup(platform: AppPlatform): boolean {
     void Promise.all([
       restoreSession(platform, getUserByToken).catch(handleError),
       restoreClockOffset(cacheStorage).catch(handleError),
+      restoreInvite(cacheStorage).catch(handleError),
     ]).then(() => setIsReady(true));
 
     return () => subscriptions.forEach(unsubscribe => unsubscribe());

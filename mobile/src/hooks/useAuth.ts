@@ -18,24 +18,40 @@ import {
   signUp,
 } from '@/services/authService';
 import { sendReauthenticationCode } from '@/services/profileService';
-import { endSession } from '@/store/session';
-import { useStartSession } from './useSession';
+import { endSession, startSession } from '@/store/session';
 
 const CODE_SENDERS = { phone: sendPhoneCode, email: sendPasswordResetCode };
 export type CodeRecipientField = keyof typeof CODE_SENDERS;
 
-export function useSignUp(): UseMutationResult<
-  Session,
-  Error,
-  SignUpRequest | PhoneSignUpRequest
-> {
-  const startSession = useStartSession();
-  return useMutation({ mutationFn: signUp, onSuccess: startSession });
+type SessionMutation<Request> = UseMutationResult<Session, Error, Request>;
+
+/** Stores the returned session, which opens the navigator of its user. */
+function useSessionMutation<Request>(
+  mutationFn: (request: Request) => Promise<Session>,
+): SessionMutation<Request> {
+  const platform = usePlatform();
+  return useMutation({
+    mutationFn,
+    onSuccess: session => startSession(platform, session),
+  });
 }
 
-export function useSignIn(): UseMutationResult<Session, Error, SignInRequest> {
-  const startSession = useStartSession();
-  return useMutation({ mutationFn: signIn, onSuccess: startSession });
+export function useSignUp(): SessionMutation<
+  SignUpRequest | PhoneSignUpRequest
+> {
+  return useSessionMutation(signUp);
+}
+
+export function useSignIn(): SessionMutation<SignInRequest> {
+  return useSessionMutation(signIn);
+}
+
+export function useResetPassword(): SessionMutation<PasswordResetRequest> {
+  return useSessionMutation(resetPassword);
+}
+
+export function useAcceptInvitation(): SessionMutation<InvitationAcceptance> {
+  return useSessionMutation(acceptInvitation);
 }
 
 /** Removes the token and cached data from the device even when the server is unreachable. */
@@ -47,15 +63,6 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useResetPassword(): UseMutationResult<
-  Session,
-  Error,
-  PasswordResetRequest
-> {
-  const startSession = useStartSession();
-  return useMutation({ mutationFn: resetPassword, onSuccess: startSession });
-}
-
 /** Without `recipientField`, the code goes to the signed-in user's phone. */
 export function useSendCode(
   recipientField?: CodeRecipientField,
@@ -65,13 +72,4 @@ export function useSendCode(
       ? CODE_SENDERS[recipientField]
       : sendReauthenticationCode,
   });
-}
-
-export function useAcceptInvitation(): UseMutationResult<
-  Session,
-  Error,
-  InvitationAcceptance
-> {
-  const startSession = useStartSession();
-  return useMutation({ mutationFn: acceptInvitation, onSuccess: startSession });
 }

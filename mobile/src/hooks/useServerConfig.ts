@@ -12,6 +12,15 @@ export function useServerConfig(): UseQueryResult<ServerConfig> {
   });
 }
 
+/** The operator's terms and privacy policy, where configured. */
+export function useLegalLinks(): { title: string; url: string }[] {
+  const { termsUrl, privacyUrl } = useServerConfig().data ?? {};
+  return [
+    ...(termsUrl ? [{ title: 'Terms of service', url: termsUrl }] : []),
+    ...(privacyUrl ? [{ title: 'Privacy policy', url: privacyUrl }] : []),
+  ];
+}
+
 /** False until the configuration has loaded. */
 export function useIsSmsAvailable(): boolean {
   return useServerConfig().data?.isSmsAvailable ?? false;

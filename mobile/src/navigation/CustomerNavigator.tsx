@@ -11,6 +11,7 @@ import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { OrderDetailScreen } from '@/screens/history/OrderDetailScreen';
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { SupportReplyScreen } from '@/screens/notifications/SupportReplyScreen';
 import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
 import { DayScreen } from '@/screens/orders/DayScreen';
 import { OrderDayScreen } from '@/screens/orders/OrderDayScreen';
@@ -83,6 +84,11 @@ export function CustomerNavigator(): ReactElement {
         <Stack.Screen
           name="OrderDay"
           component={OrderDayScreen}
+          options={{ animation: 'none' }}
+        />
+        <Stack.Screen
+          name="SupportReply"
+          component={SupportReplyScreen}
           options={{ animation: 'none' }}
         />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -36,11 +36,9 @@ function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const role = name === 'auth' || name === 'onboarding' ? null : name;
   usePendingLink(navigationRef, isReady ? role : null);
-  useInviteLink(navigationRef, isReady && name === 'auth');
-  useStaffInvitationLink(navigationRef, {
-    isReady,
-    isSignedIn: name !== 'auth',
-  });
+  const linkState = { isReady, isSignedIn: name !== 'auth' };
+  useInviteLink(navigationRef, linkState);
+  useStaffInvitationLink(navigationRef, linkState);
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -3,7 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 export type AuthStackParams = {
   Welcome: undefined;
   SignUp: { zip: string };
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   PhoneSignIn: undefined;
   ResetPassword: { email: string };
   AcceptInvitation: { invitationCode: string } | undefined;

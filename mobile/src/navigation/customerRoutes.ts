@@ -34,6 +34,7 @@ export type CustomerStackParams = {
   AddCard: undefined;
   Referrals: undefined;
   Support: undefined;
+  SupportReply: undefined;
   SupportThread: { threadId?: string; orderId?: string; topic?: SupportTopic };
   DeliveryDays: undefined;
   Preferences: undefined;

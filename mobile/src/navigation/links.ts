@@ -41,6 +41,7 @@ const PATH_RESOLVERS: Record<Role, PathResolver> = {
       OrderDay: `${ORDER_PATH}/day`,
       Tracking: `${ORDER_PATH}/tracking`,
       Support: 'support',
+      SupportReply: 'support/reply',
       Referrals: 'referrals',
       Notifications: 'notifications',
       NotificationSettings: 'notifications/settings',

@@ -11,7 +11,10 @@ export const ONBOARDING_ROUTE_NAMES = [
 ] as const;
 export type OnboardingRouteName = (typeof ONBOARDING_ROUTE_NAMES)[number];
 
-export type OnboardingStackParams = Record<OnboardingRouteName, undefined>;
+export type OnboardingStackParams = Record<
+  OnboardingRouteName | 'Settings',
+  undefined
+>;
 
 export type OnboardingScreenProps<Name extends OnboardingRouteName> =
   StackScreenProps<OnboardingStackParams, Name>;

@@ -2,25 +2,31 @@ import type {
   NavigationContainerRef,
   ParamListBase,
 } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
+import { useAtom } from 'jotai';
 import { useEffect } from 'react';
-import { inviteAtom } from '@/store/links';
+import { inviteAtom } from '@/store/invite';
+import { showToast } from '@/store/toasts';
 
 /** Opens the ZIP check for an invite link. An open sign-up form stays, with its input. */
 export function useInviteLink(
   navigation: Pick<NavigationContainerRef<ParamListBase>, 'resetRoot'> & {
     getCurrentRoute: () => { name: string } | undefined;
   },
-  isEnabled: boolean,
+  { isReady, isSignedIn }: { isReady: boolean; isSignedIn: boolean },
 ): void {
-  const invite = useAtomValue(inviteAtom);
+  const [invite, setInvite] = useAtom(inviteAtom);
   useEffect(() => {
-    if (!isEnabled || !invite) {
+    if (!isReady || !invite) {
       return;
     }
     const routeName = navigation.getCurrentRoute()?.name;
-    if (routeName !== 'Welcome' && routeName !== 'SignUp') {
+    if (isSignedIn) {
+      setInvite(null);
+      showToast({
+        message: 'Invite links are for new accounts, and you already have one.',
+      });
+    } else if (routeName !== 'Welcome' && routeName !== 'SignUp') {
       navigation.resetRoot({ routes: [{ name: 'Welcome' }] });
     }
-  }, [navigation, isEnabled, invite]);
+  }, [navigation, isReady, isSignedIn, invite, setInvite]);
 }

@@ -2,7 +2,7 @@ import type { Session, User } from '@noonplate/contracts';
 import { atom } from 'jotai';
 import type { AppPlatform } from '@/platform/types';
 import { appStore } from './appStore';
-import { inviteAtom } from './links';
+import { inviteAtom } from './invite';
 
 const USER_STORAGE_KEY = 'session-user';
 
@@ -18,8 +18,16 @@ export function getQueryCacheKey(userId: string): string {
   return `query-cache:${userId}`;
 }
 
+export function getOnboardingDraftKey(userId: string): string {
+  return `onboarding-draft:${userId}`;
+}
+
 export function isCurrentToken(token: string): boolean {
   return appStore.get(sessionAtom)?.token === token;
+}
+
+function saveUser(storage: SessionStorage, user: User): Promise<void> {
+  return storage.cacheStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
 }
 
 /** Calls `fetchUser` only when a token is stored without its user. */
@@ -43,10 +51,8 @@ export async function startSession(
   session: Session,
 ): Promise<void> {
   await storage.tokenStorage.writeToken(session.token);
-  await storage.cacheStorage.setItem(
-    USER_STORAGE_KEY,
-    JSON.stringify(session.user),
-  );
+  await saveUser(storage, session.user);
+  appStore.set(inviteAtom, null);
   appStore.set(sessionAtom, session);
 }
 
@@ -57,10 +63,7 @@ export async function updateSessionUser(
 ): Promise<void> {
   if (isCurrentToken(session.token)) {
     appStore.set(sessionAtom, session);
-    await storage.cacheStorage.setItem(
-      USER_STORAGE_KEY,
-      JSON.stringify(session.user),
-    );
+    await saveUser(storage, session.user);
   }
 }
 
@@ -73,11 +76,11 @@ export async function endSession(
     return;
   }
   appStore.set(sessionEndReasonAtom, reason);
-  appStore.set(inviteAtom, null);
   appStore.set(sessionAtom, null);
   await Promise.all([
     storage.tokenStorage.removeToken(),
     storage.cacheStorage.removeItem(USER_STORAGE_KEY),
     storage.cacheStorage.removeItem(getQueryCacheKey(session.user.id)),
+    storage.cacheStorage.removeItem(getOnboardingDraftKey(session.user.id)),
   ]);
 }

@@ -4,6 +4,7 @@ import {
 } from '@noonplate/contracts/constants';
 import { object, string } from 'yup';
 import { createTextSchema, emailSchema } from './fieldSchemas';
+import { findReferralCode } from './inviteLink';
 
 const { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH } =
   LIMITS.passwordLength;
@@ -39,11 +40,19 @@ export const reauthenticationSchema = object({
 });
 export const REAUTHENTICATION_DEFAULTS = { password: '', code: '' };
 
+export const passwordResetSchema = object({
+  email: emailSchema,
+  code: codeSchema,
+  newPassword: newPasswordSchema,
+});
+
 export const signUpSchema = object({
   name: nameSchema,
   email: emailSchema,
   password: newPasswordSchema.optional(),
   phone: phoneSchema.optional(),
   code: codeSchema.optional(),
-  referralCode: createTextSchema(LIMITS.referralCodeLength),
+  referralCode: createTextSchema(LIMITS.referralCodeLength).transform(
+    (text: string) => findReferralCode(text) ?? text,
+  ),
 });

@@ -6,3 +6,7 @@ export function openExternalUrl(url: string, errorMessage: string): void {
     showToast({ tone: 'error', message: errorMessage }),
   );
 }
+
+export function openWebPage(url: string): void {
+  openExternalUrl(url, "We couldn't open your browser.");
+}

@@ -1,11 +1,14 @@
 import type { Reauthentication } from '@noonplate/contracts';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
 import { TextAction } from '@/components/base/TextAction';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsSmsAvailable } from '@/hooks/useServerConfig';
+import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
 import { spacing } from '@/theme';
 import { formatPhone } from '@/utils/phone';
 import { CodeField } from './CodeField';
@@ -20,6 +23,8 @@ export function ReauthenticationFields({
 }: {
   onSubmitEditing: () => void;
 }): ReactElement {
+  const navigation =
+    useNavigation<SettingsScreenProps<'Password'>['navigation']>();
   const { control } = useFormContext<Reauthentication>();
   const { phone, hasPassword } = useCurrentUser().data;
   const isSmsAvailable = useIsSmsAvailable();
@@ -43,16 +48,26 @@ export function ReauthenticationFields({
           onSubmitEditing={onSubmitEditing}
         />
       )}
-      {hasPassword && !!phone && isSmsAvailable && (
-        <TextAction
-          label={
-            isCodeSelected
-              ? 'Use my password instead'
-              : 'Use a text code instead'
-          }
-          onPress={() => setIsCodeSelected(!isCodeSelected)}
-        />
-      )}
+      <View>
+        {hasPassword && !!phone && isSmsAvailable && (
+          <TextAction
+            label={
+              isCodeSelected
+                ? 'Use my password instead'
+                : 'Use a text code instead'
+            }
+            onPress={() => setIsCodeSelected(!isCodeSelected)}
+          />
+        )}
+        {!(hasPassword && isCodeSelected) && (
+          <TextAction
+            label={
+              hasPassword ? 'Forgot your password?' : 'Set a password by email'
+            }
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
+        )}
+      </View>
     </TitledSection>
   );
 }

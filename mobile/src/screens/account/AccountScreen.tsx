@@ -29,16 +29,15 @@ export function AccountScreen(): ReactElement {
   const signOut = useSignOut();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   const isStaff = user.role !== 'customer';
-  const hasSchedule = !isStaff && user.onboardingStep === null;
   const pendingSummary = usePendingSummary();
 
   function getSignOutMessage(): string {
     if (pendingSummary) {
       return `You have ${pendingSummary} not sent yet. If you sign out now, customers and dispatch won't know until you sign in again on this phone.`;
     }
-    return hasSchedule
-      ? "Signing out doesn't stop your meals. Planned days are still charged and delivered."
-      : "You'll need to sign in again to use Noonplate on this phone.";
+    return isStaff
+      ? "You'll need to sign in again to use Noonplate on this phone."
+      : "Signing out doesn't stop your meals. Planned days are still charged and delivered.";
   }
 
   return (

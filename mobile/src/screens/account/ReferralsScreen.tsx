@@ -12,13 +12,9 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useReferrals } from '@/hooks/useReferrals';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { usePlatform } from '@/platform/PlatformContext';
-import { buildInviteUrl } from '@/store/links';
 import { showErrorToast } from '@/store/toasts';
 import { spacing } from '@/theme';
-
-function buildInviteText(referralCode: string): string {
-  return `Try Noonplate: one fresh meal a day, picked for you by a chef. Sign up with my code ${referralCode}, or open this link once you have the app: ${buildInviteUrl(referralCode)}`;
-}
+import { buildInviteText } from '@/utils/inviteLink';
 
 export function ReferralsScreen({
   navigation,

@@ -10,7 +10,7 @@ export function AccountDeletedScreen(): ReactElement {
   return (
     <AuthLayout title="Account deleted">
       <AppText color="textSecondary" align="center">
-        Thanks for eating with us. We refund any cash balance to your card and
+        Thanks for trying Noonplate. We refund any cash balance to your card and
         erase your data as soon as no meal or payment is under way.
       </AppText>
       <AppButton label="Done" onPress={() => setSessionEndReason(null)} />

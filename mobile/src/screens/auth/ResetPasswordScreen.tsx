@@ -1,12 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { object } from 'yup';
-import { CodeField } from '@/components/auth/CodeField';
-import {
-  EMAIL_FIELD_PROPS,
-  NEW_PASSWORD_FIELD_PROPS,
-} from '@/components/auth/fieldProps';
+import { useForm } from 'react-hook-form';
+import { EMAIL_FIELD_PROPS } from '@/components/auth/fieldProps';
+import { PasswordResetFields } from '@/components/auth/PasswordResetFields';
 import { AppText } from '@/components/base/AppText';
 import { FormSubmit } from '@/components/forms/FormSubmit';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -14,14 +10,7 @@ import { AuthLayout } from '@/components/layout/AuthLayout';
 import { useResetPassword } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
-import { codeSchema, newPasswordSchema } from '@/utils/accountSchemas';
-import { emailSchema } from '@/utils/fieldSchemas';
-
-const passwordResetSchema = object({
-  email: emailSchema,
-  code: codeSchema,
-  newPassword: newPasswordSchema,
-});
+import { passwordResetSchema } from '@/utils/accountSchemas';
 
 export function ResetPasswordScreen({
   navigation,
@@ -39,25 +28,12 @@ export function ResetPasswordScreen({
       <AppText color="textSecondary" align="center">
         If this email has an account, we'll send it a code.
       </AppText>
-      <FormProvider {...form}>
-        <FormTextField
-          {...EMAIL_FIELD_PROPS}
-          control={form.control}
-          name="email"
-        />
-        <CodeField
-          recipientField="email"
-          sendLabel="Email me a code"
-          onSubmitEditing={() => form.setFocus('newPassword')}
-        />
-      </FormProvider>
       <FormTextField
-        {...NEW_PASSWORD_FIELD_PROPS}
+        {...EMAIL_FIELD_PROPS}
         control={form.control}
-        name="newPassword"
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        name="email"
       />
+      <PasswordResetFields form={form} onSubmit={submitForm} />
       <FormSubmit
         control={form.control}
         label="Save and sign in"

@@ -8,7 +8,7 @@ import {
 } from '@/components/auth/fieldProps';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
-import { FormError } from '@/components/forms/FormError';
+import { FormSubmit } from '@/components/forms/FormSubmit';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
@@ -25,16 +25,17 @@ const signInSchema = object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen({
   navigation,
+  route,
 }: AuthScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn();
   const isSmsAvailable = useIsSmsAvailable();
   const isSessionExpired = useSessionEndReason() === 'expired';
   const form = useForm({
     resolver: yupResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
   });
   const submitForm = useFormSubmit(form, signIn.mutateAsync);
-  const { isSubmitted, isSubmitting } = form.formState;
+  const { isSubmitted } = form.formState;
 
   return (
     <AuthLayout
@@ -66,12 +67,7 @@ export function SignInScreen({
           })
         }
       />
-      <FormError control={form.control} />
-      <AppButton
-        label="Sign in"
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
+      <FormSubmit control={form.control} label="Sign in" onPress={submitForm} />
       {isSmsAvailable && (
         <AppButton
           variant="outline"

@@ -17,9 +17,10 @@ import { useSignUp } from '@/hooks/useAuth';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsSmsAvailable } from '@/hooks/useServerConfig';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
-import { inviteAtom } from '@/store/links';
+import { inviteAtom } from '@/store/invite';
 import { signUpSchema } from '@/utils/accountSchemas';
 import { AuthLink } from './AuthLink';
+import { LegalLinks } from './LegalLinks';
 
 export function SignUpScreen({
   navigation,
@@ -129,8 +130,11 @@ export function SignUpScreen({
       <AuthLink
         prompt="Already with us?"
         label="Sign in"
-        onPress={() => navigation.navigate('SignIn')}
+        onPress={() =>
+          navigation.navigate('SignIn', { email: form.getValues('email') })
+        }
       />
+      <LegalLinks />
     </AuthLayout>
   );
 }

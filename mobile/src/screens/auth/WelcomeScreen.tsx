@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { useZipAvailability } from '@/hooks/useZipAvailability';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
-import { inviteAtom } from '@/store/links';
+import { inviteAtom } from '@/store/invite';
 import { getErrorMessage } from '@/utils/errors';
 import { zipSchema } from '@/utils/fieldSchemas';
 import { formatZipLocation } from '@/utils/zip';

@@ -33,8 +33,9 @@ const CATEGORY_LABELS: Record<
   },
   orderUpdates: {
     icon: 'shopping-bag',
-    title: 'Order updates',
-    subtitle: 'When a meal is locked in, replaced or skipped',
+    title: 'Orders and wallet',
+    subtitle:
+      'When a meal is paid, cooking, replaced or skipped, or you get coins or top up',
   },
   deliveryUpdates: {
     icon: 'truck',
@@ -121,9 +122,10 @@ export function NotificationSettingsScreen({
               />
               <SettingsRow
                 icon="credit-card"
-                title="Failed payments"
-                subtitle="Also sent by email"
+                title="Payment and plan problems"
+                subtitle="Failed payments, card refunds and a paused plan. Also sent by email"
               />
+              <SettingsRow icon="message-circle" title="Support replies" />
             </TitledSection>
           </>
         )}

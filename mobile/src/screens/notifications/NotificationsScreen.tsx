@@ -1,4 +1,5 @@
 import type { Notification } from '@noonplate/contracts';
+import type { Role } from '@noonplate/contracts/constants';
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,14 @@ import { openPath } from '@/store/links';
 import { showErrorToast } from '@/store/toasts';
 import { sizes, spacing } from '@/theme';
 import { getNotificationPath } from '@/utils/notificationKinds';
+
+const EMPTY_MESSAGES: Record<Role, string> = {
+  customer:
+    'Your morning reminder and every order and delivery update will show up here.',
+  courier: 'Changes to your run and allergy alerts will show up here.',
+  chef: 'Allergy alerts for your kitchen will show up here.',
+  admin: 'Urgent support messages and allergy alerts will show up here.',
+};
 
 /** `maxId` is the newest listed notification, so that a later one stays unread. */
 function UnreadSummary({ maxId }: { maxId: string }): ReactElement {
@@ -46,7 +55,7 @@ function UnreadSummary({ maxId }: { maxId: string }): ReactElement {
 export function NotificationsScreen(): ReactElement {
   const navigation =
     useNavigation<NavigationProp<{ NotificationSettings: undefined }>>();
-  const isCustomer = useCurrentUser().data.role === 'customer';
+  const { role } = useCurrentUser().data;
   const query = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
   const newestNotification = query.data?.[0];
@@ -66,7 +75,7 @@ export function NotificationsScreen(): ReactElement {
           title="Notifications"
           onBack={() => navigation.goBack()}
           trailing={
-            isCustomer && (
+            role === 'customer' && (
               <IconButton
                 icon="settings"
                 label="Notification settings"
@@ -92,11 +101,7 @@ export function NotificationsScreen(): ReactElement {
           <EmptyView
             icon="bell"
             title="No notifications yet"
-            message={
-              isCustomer
-                ? 'Your morning reminder and every order and delivery update will show up here.'
-                : 'Changes to your run and allergy alerts will show up here.'
-            }
+            message={EMPTY_MESSAGES[role]}
           />
         }
       />

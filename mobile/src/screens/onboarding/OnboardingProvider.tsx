@@ -7,6 +7,11 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import {
+  type OnboardingDraft,
+  useOnboardingDraft,
+  useSaveOnboardingDraft,
+} from '@/hooks/useOnboardingDraft';
 import { usePreferences } from '@/hooks/usePreferences';
 import {
   addressSchema,
@@ -19,18 +24,20 @@ import {
   createPreferenceValues,
 } from '@/utils/preferenceForm';
 import { scheduleSchema, WORKWEEK_DAYS } from '@/utils/schedule';
+import { AccountMenu } from './AccountMenu';
 import { OnboardingContext } from './OnboardingContext';
-import { SignOutButton } from './SignOutButton';
 
 interface FormsProviderProps {
   savedPreferences: Preferences | null;
   initialAddress: Address | undefined;
+  draft: OnboardingDraft;
   children: ReactNode;
 }
 
 function FormsProvider({
   savedPreferences,
   initialAddress,
+  draft,
   children,
 }: FormsProviderProps): ReactElement {
   const { data: user } = useCurrentUser();
@@ -39,15 +46,19 @@ function FormsProvider({
     resolver: yupResolver(preferenceSchema),
     mode: 'onTouched',
     // A newer stored version replaces the form's values, so an old form cannot remove an allergen.
-    values: createPreferenceValues(savedPreferences),
+    values: {
+      ...createPreferenceValues(savedPreferences),
+      ...(!savedPreferences && draft.preferences),
+    },
     resetOptions: { keepErrors: true },
   });
   const addressForm = useForm({
     resolver: yupResolver(addressSchema),
     defaultValues: initialAddress
       ? convertToAddressValues(initialAddress)
-      : createAddressValues(user.zip),
+      : { ...createAddressValues(user.zip), ...draft.address },
   });
+  useSaveOnboardingDraft(preferenceForm, addressForm);
   const cardForm = useForm({
     resolver: yupResolver(cardSchema),
     defaultValues: EMPTY_CARD_VALUES,
@@ -74,7 +85,7 @@ function FormsProvider({
   );
 }
 
-/** Loads the saved answers, and holds every step's form so that its values outlive its screen. */
+/** Loads the saved answers and the draft, and holds every step's form so that its values outlive its screen. */
 export function OnboardingProvider({
   children,
 }: {
@@ -82,10 +93,15 @@ export function OnboardingProvider({
 }): ReactElement {
   const preferencesQuery = usePreferences();
   const addressesQuery = useAddresses();
+  const draftQuery = useOnboardingDraft();
 
-  if (preferencesQuery.data === undefined || !addressesQuery.data) {
+  if (
+    preferencesQuery.data === undefined ||
+    !addressesQuery.data ||
+    draftQuery.isPending
+  ) {
     return (
-      <ScreenLayout header={<ScreenHeader trailing={<SignOutButton />} />}>
+      <ScreenLayout header={<ScreenHeader trailing={<AccountMenu />} />}>
         <QueryView<unknown>
           query={addressesQuery.data ? preferencesQuery : addressesQuery}>
           {() => null}
@@ -96,7 +112,8 @@ export function OnboardingProvider({
   return (
     <FormsProvider
       savedPreferences={preferencesQuery.data}
-      initialAddress={addressesQuery.data.at(-1)}>
+      initialAddress={addressesQuery.data.at(-1)}
+      draft={draftQuery.data ?? {}}>
       {children}
     </FormsProvider>
   );

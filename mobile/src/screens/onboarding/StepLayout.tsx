@@ -11,7 +11,7 @@ import {
   type OnboardingScreenProps,
 } from '@/navigation/onboardingRoutes';
 import { spacing } from '@/theme';
-import { SignOutButton } from './SignOutButton';
+import { AccountMenu } from './AccountMenu';
 
 const STEP_COUNT = ONBOARDING_ROUTE_NAMES.length;
 
@@ -44,7 +44,11 @@ export function StepLayout({
             onBack={
               previousRouteName && (() => navigation.popTo(previousRouteName))
             }
-            trailing={<SignOutButton />}
+            trailing={
+              <AccountMenu
+                onOpenSettings={() => navigation.navigate('Settings')}
+              />
+            }
           />
           <View style={styles.progress}>
             <ProgressBar

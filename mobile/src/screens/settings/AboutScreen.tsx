@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Logo } from '@/components/base/Logo';
@@ -7,10 +7,10 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { useServerConfig } from '@/hooks/useServerConfig';
+import { useLegalLinks, useServerConfig } from '@/hooks/useServerConfig';
 import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
-import { showToast } from '@/store/toasts';
 import { spacing } from '@/theme';
+import { openWebPage } from '@/utils/externalUrls';
 import { version } from '../../../package.json';
 
 interface LinkRowProps {
@@ -54,16 +54,11 @@ const CREDITS: LinkRowProps[] = [
 ];
 
 function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
-  function openLink(): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'error', message: "We couldn't open your browser." }),
-    );
-  }
   return (
     <SettingsRow
       {...rowProps}
       trailing={<Icon name="external-link" color="textSecondary" />}
-      onPress={openLink}
+      onPress={() => openWebPage(url)}
     />
   );
 }
@@ -71,8 +66,8 @@ function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
 export function AboutScreen({
   navigation,
 }: SettingsScreenProps<'About'>): ReactElement {
-  const { data: config, refetch } = useServerConfig();
-  const { termsUrl, privacyUrl } = config ?? {};
+  const { refetch } = useServerConfig();
+  const legalLinks = useLegalLinks();
 
   return (
     <ScreenLayout
@@ -82,14 +77,11 @@ export function AboutScreen({
         <Logo size="large" />
         <AppText color="textSecondary">Version {version}</AppText>
       </View>
-      {!!(termsUrl ?? privacyUrl) && (
+      {legalLinks.length > 0 && (
         <TitledSection title="Legal">
-          {!!termsUrl && (
-            <LinkRow icon="file-text" title="Terms of service" url={termsUrl} />
-          )}
-          {!!privacyUrl && (
-            <LinkRow icon="shield" title="Privacy policy" url={privacyUrl} />
-          )}
+          {legalLinks.map(link => (
+            <LinkRow key={link.title} icon="file-text" {...link} />
+          ))}
         </TitledSection>
       )}
       <TitledSection title="Credits">

@@ -13,6 +13,7 @@ export function SettingsScreen({
 }: SettingsScreenProps<'SettingsMenu'>): ReactElement {
   const { data: user, refetch } = useCurrentUser();
   const isSmsAvailable = useIsSmsAvailable();
+  const isCustomer = user.role === 'customer';
 
   return (
     <ScreenLayout
@@ -44,15 +45,29 @@ export function SettingsScreen({
           />
         )}
       </TitledSection>
-      <TitledSection title="App">
-        {user.role === 'customer' && (
+      {isCustomer && user.onboardingStep === null && (
+        <TitledSection title="Your meals">
           <SettingsRow
             icon="bell"
             title="Notifications"
             subtitle="Choose what we tell you about"
             onPress={() => navigation.navigate('NotificationSettings')}
           />
-        )}
+          <SettingsRow
+            icon="shield"
+            title="Diet and allergies"
+            subtitle="What we pick for you"
+            onPress={() => navigation.navigate('Preferences')}
+          />
+          <SettingsRow
+            icon="map-pin"
+            title="Addresses"
+            subtitle="Where and when we deliver"
+            onPress={() => navigation.navigate('Addresses')}
+          />
+        </TitledSection>
+      )}
+      <TitledSection title="App">
         <SettingsRow
           icon="info"
           title="About"
@@ -60,12 +75,12 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('About')}
         />
       </TitledSection>
-      {user.role === 'customer' && (
+      {isCustomer && (
         <TitledSection title="Your data">
           <SettingsRow
             icon="trash-2"
             title="Delete account"
-            subtitle="Stop your meals and remove your data"
+            subtitle="Close your account and remove your data"
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </TitledSection>
