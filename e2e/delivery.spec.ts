@@ -270,7 +270,7 @@ test('Start trip starts every order of the trip, and one photo delivers the orde
   const { tripNumber } = items.find(({ id }) => id === order.id);
   await clock.setTime('12:30');
   await openApp(page, courier);
-  await getButton(page, 'List')
+  await getButton(page, 'See list')
     .nth(tripNumber - 1)
     .click();
   await expect(getButton(page, new RegExp(`^${order.code}`))).toBeVisible();

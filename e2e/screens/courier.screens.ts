@@ -72,7 +72,11 @@ test('Run, Trip, Delivery, the camera and Tracking show every state with the lon
   const firstPing = page.waitForResponse('**/courier/pings');
   await startStop(page);
   await firstPing;
-  await captureScreen(page, 'delivery');
+  await captureQueryScreen(page, 'delivery', async () => {
+    await openApp(page, courier);
+    await page.goto(`/#noonplate://orders/${order.id}`);
+    await expect(getButton(page, 'Back')).toBeVisible();
+  });
   await expect(customerPage.getByLabel('Courier location')).toBeVisible();
   await captureTracking('tracking-live', /^Live$/);
   await getButton(page, "I'm here").click();

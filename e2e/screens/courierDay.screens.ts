@@ -85,6 +85,7 @@ async function failAtLockedGate(page: Page) {
   await page.getByRole('radio', { name: "I can't get in" }).click();
   await saveScreenshot(page, 'delivery-report');
   await getButton(page, 'Send').click();
+  await expect(page.getByText("You reported: I can't get in")).toBeVisible();
   await getButton(page, "Couldn't deliver").click();
   await page.getByRole('radio', { name: 'into the building' }).click();
   await saveScreenshot(page, 'delivery-fail-reason');

@@ -1,9 +1,5 @@
 import type { Order, Tracking } from '@noonplate/contracts';
-import {
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getTracking } from '@/services/trackingService';
 import { isInProgress } from '@/utils/deliveryStates';
@@ -12,8 +8,10 @@ import { invalidateOrders, ORDERS_QUERY_KEY, useOrder } from './useOrders';
 const TRACKING_POLL_INTERVAL_MS = 5_000;
 
 interface TrackedOrder {
-  orderQuery: UseQueryResult<Order>;
-  trackingQuery: UseQueryResult<Tracking>;
+  data: { order: Order; tracking: Tracking } | undefined;
+  error: Error | null;
+  hasPollFailed: boolean;
+  refetch: () => Promise<unknown>;
 }
 
 /** Polls the tracking while the order is in progress, and reloads the order when their states differ. */
@@ -29,13 +27,20 @@ export function useTrackedOrder(orderId: string): TrackedOrder {
     gcTime: 0,
   });
 
-  const orderState = orderQuery.data?.state;
-  const trackingState = trackingQuery.data?.state;
+  const order = orderQuery.data;
+  const tracking = trackingQuery.data;
+  const orderState = order?.state;
+  const trackingState = tracking?.state;
   useEffect(() => {
     if (orderState && trackingState && orderState !== trackingState) {
       void invalidateOrders(queryClient);
     }
   }, [orderState, trackingState, queryClient]);
 
-  return { orderQuery, trackingQuery };
+  return {
+    data: order && tracking && { order, tracking },
+    error: orderQuery.error ?? trackingQuery.error,
+    hasPollFailed: trackingQuery.isError,
+    refetch: () => Promise.all([orderQuery.refetch(), trackingQuery.refetch()]),
+  };
 }

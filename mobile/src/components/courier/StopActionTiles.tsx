@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { getDirectionsUrl } from '@/utils/directions';
 import { openExternalUrl } from '@/utils/externalUrls';
+import { startPhoneCall } from '@/utils/phoneCalls';
 import type { Stop } from '@/utils/stops';
 
 interface StopActionTilesProps {
@@ -44,13 +45,7 @@ export function StopActionTiles({
         icon={customerPhone ? 'phone' : 'phone-off'}
         label={customerPhone ? callLabel : 'No phone'}
         isDisabled={!customerPhone}
-        onPress={() =>
-          customerPhone &&
-          openExternalUrl(
-            `tel:${customerPhone}`,
-            "We couldn't start a call on this phone.",
-          )
-        }
+        onPress={() => customerPhone && startPhoneCall(customerPhone)}
       />
       <ActionTile
         icon={hasArrived ? 'check' : 'bell'}

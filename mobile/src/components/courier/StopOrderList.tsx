@@ -69,5 +69,5 @@ export function StopOrderList({
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.card },
+  photo: { aspectRatio: 1, borderRadius: radii.card },
 });

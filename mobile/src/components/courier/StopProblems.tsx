@@ -1,12 +1,19 @@
 import type { CourierOrder } from '@noonplate/contracts';
-import type { CourierFailReason } from '@noonplate/contracts/constants';
+import type {
+  CourierFailReason,
+  DeliveryProblem,
+} from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { TitledSection } from '@/components/layout/TitledSection';
+import { DELIVERY_PROBLEM_LABELS } from '@/constants/courierLabels';
 import { useCourierQueue } from '@/hooks/useCourierQueue';
 import { summarizeOrders } from '@/utils/stops';
 import { FailDeliverySheet } from './FailDeliverySheet';
 import { ReportProblemSheet } from './ReportProblemSheet';
+
+/** These concern the whole run, so they are reported for one order only. */
+const RUN_PROBLEMS: DeliveryProblem[] = ['running_late', 'cannot_continue'];
 
 interface StopProblemsProps {
   selectedOrders: CourierOrder[];
@@ -19,10 +26,22 @@ export function StopProblems({
 }: StopProblemsProps): ReactElement {
   const queue = useCourierQueue();
   const [openSheet, setOpenSheet] = useState<'report' | 'fail'>();
+  const [reportedProblem, setReportedProblem] = useState<DeliveryProblem>();
   const hasSelection = selectedOrders.length > 0;
 
   function closeSheet(): void {
     setOpenSheet(undefined);
+  }
+
+  async function reportProblem(problem: DeliveryProblem): Promise<void> {
+    await queue.enqueueAction(
+      RUN_PROBLEMS.includes(problem)
+        ? selectedOrders.slice(0, 1)
+        : selectedOrders,
+      { type: 'report', problem },
+    );
+    setReportedProblem(problem);
+    closeSheet();
   }
 
   async function markFailed(reason: CourierFailReason): Promise<void> {
@@ -35,6 +54,10 @@ export function StopProblems({
       <SettingsRow
         icon="message-circle"
         title="Tell dispatch"
+        subtitle={
+          reportedProblem &&
+          `You reported: ${DELIVERY_PROBLEM_LABELS[reportedProblem]}`
+        }
         isDisabled={!hasSelection}
         onPress={() => setOpenSheet('report')}
       />
@@ -45,7 +68,7 @@ export function StopProblems({
         onPress={() => setOpenSheet('fail')}
       />
       {openSheet === 'report' && (
-        <ReportProblemSheet orders={selectedOrders} onClose={closeSheet} />
+        <ReportProblemSheet onConfirm={reportProblem} onClose={closeSheet} />
       )}
       {openSheet === 'fail' && (
         <FailDeliverySheet

@@ -28,7 +28,7 @@ export function TripDivider({
       icon="shopping-bag"
       title={tripNumber === 1 ? 'Start at the kitchen' : 'Back to the kitchen'}
       message={`Pick up ${formatCount(mealCount, 'meal')} for trip ${tripNumber} at ${formatLocalTime(orders[0].pickupLocalTime)}.`}
-      action={{ label: 'List', onPress: () => onOpenTrip(tripNumber) }}
+      action={{ label: 'See list', onPress: () => onOpenTrip(tripNumber) }}
     />
   );
 }

@@ -48,6 +48,7 @@ export function ProofPhoto({ url, style }: ProofPhotoProps): ReactElement {
         </View>
       </AppPressable>
       <Modal
+        aria-label="Delivery photo"
         visible={isExpanded}
         animationType="fade"
         statusBarTranslucent

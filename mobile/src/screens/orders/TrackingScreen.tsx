@@ -20,8 +20,8 @@ export function TrackingScreen({
   route,
 }: CustomerScreenProps<'Tracking'>): ReactElement {
   const { orderId } = route.params;
-  const { orderQuery, trackingQuery } = useTrackedOrder(orderId);
-  const isRated = Boolean(orderQuery.data?.rating);
+  const query = useTrackedOrder(orderId);
+  const isRated = Boolean(query.data?.order.rating);
 
   return (
     <ScreenLayout
@@ -44,7 +44,7 @@ export function TrackingScreen({
         />
       }
       footer={
-        orderQuery.data?.state === 'delivered' && (
+        query.data?.order.state === 'delivered' && (
           <AppButton
             variant={isRated ? 'outline' : 'filled'}
             label={isRated ? 'See your rating' : 'Rate meal'}
@@ -52,35 +52,36 @@ export function TrackingScreen({
           />
         )
       }
-      onRefresh={() =>
-        Promise.all([orderQuery.refetch(), trackingQuery.refetch()])
-      }
+      onRefresh={query.refetch}
       offlineMessage="You're offline. Tracking resumes when you reconnect."
       contentStyle={styles.content}>
-      <QueryView query={orderQuery}>
-        {order => (
-          <QueryView query={trackingQuery}>
-            {tracking => (
-              <View>
-                <TrackingHero tracking={tracking} />
-                <View style={styles.details}>
-                  <DeliveryStatus
-                    order={order}
-                    tracking={tracking}
-                    hasRefetchFailed={trackingQuery.isError}
-                  />
-                  <DeliveryTimeline order={order} tracking={tracking} />
-                  {order.dish && (
-                    <DishSummaryRow
-                      thumbnailUrl={order.dish.thumbnailUrl}
-                      title={order.dish.name}
-                      subtitle={`Order ${order.code} · ${formatCount(order.quantity, 'meal')} · ${ADDRESS_LABEL_NAMES[order.address.label]}`}
-                    />
-                  )}
-                </View>
-              </View>
-            )}
-          </QueryView>
+      <QueryView query={query}>
+        {({ order, tracking }) => (
+          <View>
+            <TrackingHero tracking={tracking} />
+            <View style={styles.details}>
+              <DeliveryStatus
+                order={order}
+                tracking={tracking}
+                hasRefetchFailed={query.hasPollFailed}
+              />
+              <DeliveryTimeline order={order} tracking={tracking} />
+              {order.dish && (
+                <DishSummaryRow
+                  thumbnailUrl={order.dish.thumbnailUrl}
+                  title={order.dish.name}
+                  subtitle={`Order ${order.code} · ${formatCount(order.quantity, 'meal')} · ${ADDRESS_LABEL_NAMES[order.address.label]}`}
+                  onPress={() =>
+                    navigation.navigate(
+                      'OrderDetail',
+                      { orderId },
+                      { pop: true },
+                    )
+                  }
+                />
+              )}
+            </View>
+          </View>
         )}
       </QueryView>
     </ScreenLayout>
