@@ -14,13 +14,32 @@ const DESTINATION_FAIL_REASONS: (FailReason | null)[] = [
 export interface Stop {
   stopNumber: number;
   tripNumber: number;
-  /** The first order's address. Unit and instructions differ between the orders. */
+  /** The first order's address, with the window that suits every order. Unit and instructions differ between them. */
   address: Omit<DeliveryAddress, 'unit' | 'instructions'>;
   orders: [RunOrder, ...RunOrder[]];
 }
 
 export type StopStatus =
   'ready' | 'started' | 'delivered' | 'partial' | 'failed';
+
+/** Narrows the window of `address` to its overlap with `window`, or to the earlier one if they are disjoint. */
+function narrowWindow(
+  address: Stop['address'],
+  window: Pick<DeliveryAddress, 'windowStart' | 'windowEnd'>,
+): Stop['address'] {
+  const [{ windowStart, windowEnd }, { windowStart: otherStart }] =
+    address.windowEnd <= window.windowEnd
+      ? [address, window]
+      : [window, address];
+  return {
+    ...address,
+    windowEnd,
+    windowStart:
+      otherStart > windowStart && otherStart < windowEnd
+        ? otherStart
+        : windowStart,
+  };
+}
 
 /** Returns the stops in route order. */
 export function groupStops(orders: RunOrder[]): Stop[] {
@@ -30,6 +49,7 @@ export function groupStops(orders: RunOrder[]): Stop[] {
     const stop = stops.get(stopNumber);
     if (stop) {
       stop.orders.push(order);
+      stop.address = narrowWindow(stop.address, address);
     } else {
       stops.set(stopNumber, {
         stopNumber,

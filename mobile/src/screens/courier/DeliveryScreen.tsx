@@ -91,7 +91,7 @@ export function DeliveryScreen({
             <>
               <DoNotDeliverAlerts orders={stop.orders} />
               <QueueNotices runOrders={items} />
-              {params.previousStop && (
+              {isOpen && params.previousStop && (
                 <Notice
                   tone={
                     params.previousStop.outcome === 'delivered'
