@@ -34,8 +34,8 @@ function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** Bounds the stored size of a paged list, and the requests that refresh it after a cold start. */
-function truncateToFirstPage(data: unknown): unknown {
+/** Bounds the stored size of a paged list, and the requests that refresh it. */
+export function truncateToFirstPage(data: unknown): unknown {
   return isPagedData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;

@@ -1,5 +1,5 @@
 import type { Order } from '@noonplate/contracts';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { IconButton } from '@/components/base/IconButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
@@ -16,13 +16,14 @@ export function HistoryScreen({
 }: CustomerTabScreenProps<'History'>): ReactElement {
   const historyQuery = useOrderHistory();
   const { refetch } = historyQuery;
-  // The tab stays mounted while today's order advances.
+  const [tabPressCount, setTabPressCount] = useState(0);
+  // The tab stays mounted while today's order advances. The refetch drops the later pages, so the list restarts at the top.
   useEffect(
     () =>
-      navigation.addListener(
-        'tabPress',
-        () => void refetch({ cancelRefetch: false }),
-      ),
+      navigation.addListener('tabPress', () => {
+        setTabPressCount(count => count + 1);
+        void refetch({ cancelRefetch: false });
+      }),
     [navigation, refetch],
   );
 
@@ -59,6 +60,7 @@ export function HistoryScreen({
         />
       }>
       <PagedList
+        key={tabPressCount}
         query={historyQuery}
         getItemKey={order => order.id}
         renderItem={renderOrder}
