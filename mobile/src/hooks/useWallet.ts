@@ -7,20 +7,25 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { usePlatform } from '@/platform/PlatformContext';
 import {
-  createTopUp,
-  getWallet,
-  listWalletTransactions,
-} from '@/services/walletService';
-import { hasErrorCode } from '@/utils/errors';
-import { createIdempotencyKey } from '@/utils/idempotencyKey';
+  readUnconfirmedTopUp,
+  sendTopUp,
+  type UnconfirmedTopUp,
+} from '@/services/topUpRequests';
+import { getWallet, listWalletTransactions } from '@/services/walletService';
 import { invalidateOrders } from './useOrders';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useSession } from './useSession';
 
 const WALLET_QUERY_KEY = ['wallet'] as const;
 const TRANSACTIONS_QUERY_KEY = ['walletTransactions'] as const;
+const UNCONFIRMED_TOP_UP_QUERY_KEY = ['unconfirmedTopUp'] as const;
 const TOP_UP_POLL_INTERVAL_MS = 3_000;
+
+function useUserId(): string {
+  return useSession()?.user.id ?? '';
+}
 
 /** The transactions and the checkout quotes depend on the balance. */
 function invalidateDependentQueries(queryClient: QueryClient): void {
@@ -57,52 +62,30 @@ export function useWalletTransactions(): PagedQuery<WalletTransaction> {
   });
 }
 
-export interface TopUp {
-  /** The mutation's variable is `amountCents`. */
-  mutation: UseMutationResult<Wallet, Error, number>;
-  /** True when the last request for `amountCents` may have charged the card. */
-  isResultUnknown: (amountCents: number) => boolean;
+/** `data` is null when the server has reported the result of every top-up sent from this device. */
+export function useUnconfirmedTopUp(): UseQueryResult<UnconfirmedTopUp | null> {
+  const { cacheStorage } = usePlatform();
+  const userId = useUserId();
+  return useQuery({
+    queryKey: UNCONFIRMED_TOP_UP_QUERY_KEY,
+    queryFn: () => readUnconfirmedTopUp(cacheStorage, userId),
+    networkMode: 'always',
+  });
 }
 
-/** Reuses an amount's idempotency key until the server reports that top-up's result. */
-export function useTopUp(): TopUp {
+/** The mutation's variable is `amountCents`. */
+export function useTopUp(): UseMutationResult<Wallet, Error, number> {
+  const { cacheStorage } = usePlatform();
+  const userId = useUserId();
   const queryClient = useQueryClient();
-  const [retryKeys, setRetryKeys] = useState<Partial<Record<number, string>>>(
-    {},
-  );
-
-  function setRetryKey(amountCents: number, key: string | undefined): void {
-    setRetryKeys(keys => ({ ...keys, [amountCents]: key }));
-  }
-
-  const mutation = useMutation({
-    mutationFn: async (amountCents: number) => {
-      const key = retryKeys[amountCents] ?? createIdempotencyKey();
-      try {
-        return await createTopUp(amountCents, key);
-      } catch (error) {
-        const isRejected = hasErrorCode(
-          error,
-          'card_declined',
-          'no_card',
-          'top_up_pending',
-          'top_up_failed',
-          'idempotency_conflict',
-          'payments_unavailable',
-        );
-        setRetryKey(amountCents, isRejected ? undefined : key);
-        throw error;
-      }
+  return useMutation({
+    mutationFn: amountCents => sendTopUp(cacheStorage, userId, amountCents),
+    onSuccess: wallet => queryClient.setQueryData(WALLET_QUERY_KEY, wallet),
+    onSettled: () => {
+      invalidateWallet(queryClient);
+      return queryClient.invalidateQueries({
+        queryKey: UNCONFIRMED_TOP_UP_QUERY_KEY,
+      });
     },
-    onSuccess: (wallet, amountCents) => {
-      setRetryKey(amountCents, undefined);
-      queryClient.setQueryData(WALLET_QUERY_KEY, wallet);
-    },
-    onSettled: () => invalidateWallet(queryClient),
   });
-
-  return {
-    mutation,
-    isResultUnknown: amountCents => retryKeys[amountCents] !== undefined,
-  };
 }

@@ -1,19 +1,18 @@
 import type { Order } from '@noonplate/contracts';
-import type { PaymentWarning } from '@noonplate/contracts/constants';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
+import { PaymentsUnavailableNotice } from '@/components/payment/PaymentsUnavailableNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCheckoutQuote } from '@/hooks/useOrders';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { formatCutoffTime } from '@/utils/cutoff';
 import { formatCents } from '@/utils/money';
 
-const WARNING_TITLES: Record<PaymentWarning, string> = {
+const WARNING_TITLES = {
   no_card: 'This meal needs a card',
   card_expired: 'Your card is out of date',
   card_declined: 'Your card was declined last time',
-  payments_unavailable: "We can't take cards right now",
 };
 
 /** Renders nothing unless the payment of the open `order` is likely to fail. */
@@ -25,12 +24,9 @@ export function PaymentWarningNotice({ order }: { order: Order }): ReactNode {
   if (!quote?.paymentWarning) {
     return null;
   }
-  const title = WARNING_TITLES[quote.paymentWarning];
   if (quote.paymentWarning === 'payments_unavailable') {
     return (
-      <Notice
-        tone="warning"
-        title={title}
+      <PaymentsUnavailableNotice
         message={`Your wallet is ${formatCents(quote.cardCents)} short. Unless card payments are back by ${formatCutoffTime(order)}, this meal won't be sent.`}
       />
     );
@@ -38,7 +34,7 @@ export function PaymentWarningNotice({ order }: { order: Order }): ReactNode {
   return (
     <Notice
       tone="warning"
-      title={title}
+      title={WARNING_TITLES[quote.paymentWarning]}
       message={`If we can't charge ${formatCents(quote.cardCents)} at ${formatCutoffTime(order)}, this meal won't be sent.`}
       action={{
         label: quote.card ? 'Fix card' : 'Add card',

@@ -1,10 +1,9 @@
 import type { Wallet } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { PaymentsUnavailableNotice } from '@/components/payment/PaymentsUnavailableNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsCardPaymentAvailable } from '@/hooks/usePaymentMethods';
-import { useTopUp } from '@/hooks/useWallet';
 import { dismissToast } from '@/store/toasts';
 import { formatCents } from '@/utils/money';
 import { CashCard } from './CashCard';
@@ -17,8 +16,6 @@ export function CashSection({
 }): ReactElement {
   const isOnline = useIsOnline();
   const isCardPaymentAvailable = useIsCardPaymentAvailable();
-  // Outside the sheet, so that closing it keeps the idempotency keys.
-  const topUp = useTopUp();
   const [selectedCents, setSelectedCents] = useState<number | null>(null);
 
   return (
@@ -30,7 +27,6 @@ export function CashSection({
         }
         onTopUp={amountCents => {
           dismissToast();
-          topUp.mutation.reset();
           setSelectedCents(amountCents);
         }}
       />
@@ -41,13 +37,11 @@ export function CashSection({
           message="We'll add it as soon as your bank answers. There's no need to try again."
         />
       )}
-      {!isCardPaymentAvailable && (
-        <Notice message={ERROR_MESSAGES.payments_unavailable} />
-      )}
+      {!isCardPaymentAvailable && <PaymentsUnavailableNotice />}
       {selectedCents !== null && (
         <TopUpSheet
           amountCents={selectedCents}
-          topUp={topUp}
+          cashCents={cashCents}
           onClose={() => setSelectedCents(null)}
         />
       )}

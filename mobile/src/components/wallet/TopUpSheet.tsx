@@ -8,28 +8,37 @@ import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { PaymentMethodCard } from '@/components/payment/PaymentMethodCard';
 import { usePaymentMethods } from '@/hooks/usePaymentMethods';
-import type { TopUp } from '@/hooks/useWallet';
+import { useTopUp, useUnconfirmedTopUp } from '@/hooks/useWallet';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { showToast } from '@/store/toasts';
-import { getErrorMessage } from '@/utils/errors';
+import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { formatCents } from '@/utils/money';
 
 interface TopUpSheetProps {
   amountCents: number;
-  topUp: TopUp;
+  /** The current balance. */
+  cashCents: number;
   onClose: () => void;
+}
+
+function getTopUpErrorMessage(error: Error): string {
+  return hasErrorCode(error, 'idempotency_conflict')
+    ? "Your earlier top-up did reach us, so we didn't charge this one. Check your balance before you add more."
+    : getErrorMessage(error);
 }
 
 export function TopUpSheet({
   amountCents,
-  topUp: { mutation, isResultUnknown },
+  cashCents,
   onClose,
 }: TopUpSheetProps): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
   const cardsQuery = usePaymentMethods();
   const card = cardsQuery.data?.find(({ isDefault }) => isDefault);
   const amount = formatCents(amountCents);
-  const isRetry = isResultUnknown(amountCents);
+  const topUp = useTopUp();
+  const { data: unconfirmedTopUp } = useUnconfirmedTopUp();
+  const isRetry = unconfirmedTopUp?.amountCents === amountCents;
   const canSubmit =
     isRetry || (card !== undefined && card.expiryStatus !== 'expired');
 
@@ -39,15 +48,18 @@ export function TopUpSheet({
   }
 
   async function submitTopUp(): Promise<void> {
-    // A rejection is rendered from `mutation.error`.
-    const wallet = await mutation.mutateAsync(amountCents).catch(() => null);
+    // A rejection is rendered from `topUp.error`.
+    const wallet = await topUp.mutateAsync(amountCents).catch(() => null);
     if (wallet) {
       onClose();
     }
     if (wallet?.pendingTopUpCents === null) {
       showToast({
         tone: 'success',
-        message: `Your ${amount} top-up is in your wallet.`,
+        message:
+          isRetry && wallet.cashCents === cashCents
+            ? `Your earlier ${amount} top-up went through, so we didn't charge you again.`
+            : `Your ${amount} top-up is in your wallet.`,
       });
     }
   }
@@ -57,13 +69,13 @@ export function TopUpSheet({
       isVisible
       title={`Add ${amount} to your wallet`}
       onClose={onClose}
-      isDismissible={!mutation.isPending}
+      isDismissible={!topUp.isPending}
       footer={
         cardsQuery.data &&
         (canSubmit ? (
           <AppButton
             label={isRetry ? 'Retry' : `Pay ${amount}`}
-            isLoading={mutation.isPending}
+            isLoading={topUp.isPending}
             onPress={submitTopUp}
           />
         ) : (
@@ -86,22 +98,22 @@ export function TopUpSheet({
             !isRetry && (
               <TextAction
                 label="Change"
-                isDisabled={mutation.isPending}
+                isDisabled={topUp.isPending}
                 onPress={() => openScreen('Cards')}
               />
             )
           }
         />
       )}
-      {isRetry ? (
+      {unconfirmedTopUp ? (
         <Notice
           tone="warning"
-          title="We didn't hear back about this top-up"
-          message="It may have gone through. Retry to find out; you won't be charged twice."
+          title={`We didn't hear back about your ${formatCents(unconfirmedTopUp.amountCents)} top-up`}
+          message="It may have gone through. If it did, we won't charge you again now."
         />
       ) : (
-        mutation.error && (
-          <Notice tone="error" message={getErrorMessage(mutation.error)} />
+        topUp.error && (
+          <Notice tone="error" message={getTopUpErrorMessage(topUp.error)} />
         )
       )}
     </ModalSheet>

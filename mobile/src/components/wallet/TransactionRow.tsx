@@ -15,15 +15,18 @@ import {
 /** Opens the transaction's order, when it has one. */
 export function TransactionRow({
   transaction,
+  role,
 }: {
   transaction: WalletTransaction;
+  /** Only inside an element with the role `list`. */
+  role?: 'listitem';
 }): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
   const { icon, title, detail } = getTransactionLabel(transaction);
   const { orderId } = transaction;
   const date = formatLocalDate(transaction.date, 'monthDay');
   return (
-    <View role="listitem" accessible={orderId === null}>
+    <View role={role} accessible={orderId === null}>
       <SettingsRow
         icon={icon}
         title={title}

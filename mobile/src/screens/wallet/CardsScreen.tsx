@@ -5,14 +5,19 @@ import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { CardList } from '@/components/payment/CardList';
+import { PaymentsUnavailableNotice } from '@/components/payment/PaymentsUnavailableNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { usePaymentMethods } from '@/hooks/usePaymentMethods';
+import {
+  useIsCardPaymentAvailable,
+  usePaymentMethods,
+} from '@/hooks/usePaymentMethods';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 
 export function CardsScreen({
   navigation,
 }: CustomerScreenProps<'Cards'>): ReactElement {
   const isOnline = useIsOnline();
+  const isCardPaymentAvailable = useIsCardPaymentAvailable();
   const cardsQuery = usePaymentMethods();
   return (
     <ScreenLayout
@@ -23,13 +28,14 @@ export function CardsScreen({
       footer={
         <AppButton
           label="Add card"
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || !isCardPaymentAvailable}
           onPress={() => navigation.navigate('AddCard')}
         />
       }>
       <AppText color="textSecondary">
         Each meal uses your coins and wallet first, then your default card.
       </AppText>
+      {!isCardPaymentAvailable && <PaymentsUnavailableNotice />}
       <QueryView query={cardsQuery}>
         {cards => <CardList cards={cards} />}
       </QueryView>

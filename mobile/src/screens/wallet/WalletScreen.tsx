@@ -50,7 +50,7 @@ export function WalletScreen({
       header={<ScreenHeader title="Wallet" />}
       onRefresh={refetchQueries}>
       <StaleDataNotice query={walletQuery} />
-      <QueryView query={walletQuery}>
+      <QueryView query={{ ...walletQuery, refetch: refetchQueries }}>
         {wallet => (
           <>
             <PauseNotice reason="payment_failed" />
@@ -92,6 +92,7 @@ export function WalletScreen({
                           .map(transaction => (
                             <TransactionRow
                               key={transaction.id}
+                              role="listitem"
                               transaction={transaction}
                             />
                           ))}
