@@ -11,6 +11,7 @@ import {
   listFavorites,
   removeFavorite,
 } from '@/services/favoriteService';
+import { showErrorToast } from '@/store/toasts';
 import { WEEK_QUERY_KEY } from './useOrders';
 
 const FAVORITES_QUERY_KEY = ['favorites'] as const;
@@ -31,13 +32,6 @@ export function useFavorites(): UseQueryResult<Favorite[]> {
   });
 }
 
-/** False until the favorites have loaded. */
-export function useIsFavorite(dishId: string): boolean {
-  return (
-    useFavorites().data?.some(favorite => favorite.dishId === dishId) ?? false
-  );
-}
-
 export function useSetFavorite(): UseMutationResult<
   void,
   Error,
@@ -53,4 +47,29 @@ export function useSetFavorite(): UseMutationResult<
       return queryClient.invalidateQueries({ queryKey: FAVORITES_QUERY_KEY });
     },
   });
+}
+
+/**
+ * `isFavorite` is false until the favorites have loaded, and shows a pending change at once.
+ * `onRemoved` runs even when the removal unmounts the caller.
+ */
+export function useFavoriteToggle(
+  dishId: string,
+  onRemoved?: () => void,
+): { isFavorite: boolean; toggleFavorite: () => void } {
+  const { data: favorites = [] } = useFavorites();
+  const setFavorite = useSetFavorite();
+  const isFavorite = setFavorite.isPending
+    ? setFavorite.variables.isFavorite
+    : favorites.some(favorite => favorite.dishId === dishId);
+
+  function toggleFavorite(): void {
+    if (!setFavorite.isPending) {
+      setFavorite
+        .mutateAsync({ dishId, isFavorite: !isFavorite })
+        .then(isFavorite ? onRemoved : undefined, showErrorToast);
+    }
+  }
+
+  return { isFavorite, toggleFavorite };
 }

@@ -45,8 +45,8 @@ export function useReorderDish(
   dishId: string,
   onSuccess: (day: Day) => void,
 ): UseMutationResult<Day, Error, string> {
-  return useDayMutation<Day, string>(async orderId => {
-    const order = await changeOrder(orderId, { type: 'swap', dishId });
-    return { date: order.date, order };
-  }, onSuccess);
+  return useDayMutation(
+    (orderId: string) => changeOrder(orderId, { type: 'swap', dishId }),
+    onSuccess,
+  );
 }

@@ -111,10 +111,7 @@ export function useChangeOrder(
   onSuccess?: (order: Order) => void,
 ): UseMutationResult<Day, Error, OrderAction> {
   return useDayMutation(
-    async (action: OrderAction) => {
-      const order = await changeOrder(orderId, action);
-      return { date: order.date, order };
-    },
+    (action: OrderAction) => changeOrder(orderId, action),
     ({ order }) => onSuccess?.(order),
   );
 }

@@ -1,6 +1,7 @@
 import type {
   Alternative,
   CheckoutQuote,
+  Day,
   Order,
   Page,
 } from '@noonplate/contracts';
@@ -37,6 +38,10 @@ export async function getCheckoutQuote(
 export async function changeOrder(
   orderId: string,
   { type, ...body }: OrderAction,
-): Promise<Order> {
-  return (await apiClient.post<Order>(`/orders/${orderId}/${type}`, body)).data;
+): Promise<Day & { order: Order }> {
+  const { data: order } = await apiClient.post<Order>(
+    `/orders/${orderId}/${type}`,
+    body,
+  );
+  return { date: order.date, order };
 }

@@ -7,3 +7,8 @@ const usdFormat = new Intl.NumberFormat('en-US', {
 export function formatCents(amountCents: number): string {
   return usdFormat.format(amountCents / 100);
 }
+
+/** "$12.50", or "4 × $12.50" when `quantity` exceeds 1. */
+export function formatUnitPrice(priceCents: number, quantity: number): string {
+  return `${quantity > 1 ? `${quantity} × ` : ''}${formatCents(priceCents)}`;
+}

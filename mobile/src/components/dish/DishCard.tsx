@@ -5,12 +5,15 @@ import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { StarIcon } from '@/components/base/StarIcon';
 import { spacing } from '@/theme';
-import { formatCents } from '@/utils/money';
+import { formatUnitPrice } from '@/utils/money';
 import { DishBadges } from './DishBadges';
 import { DishPhoto } from './DishPhoto';
 
+export const DISH_PHOTO_WIDTH = '37%';
+
 interface DishCardProps {
   dish: Dish;
+  quantity?: number;
   caption?: string;
   averageStars?: number | null;
   /** Drawn over the photo, as a sibling of the card so that buttons do not nest. */
@@ -21,6 +24,7 @@ interface DishCardProps {
 
 export function DishCard({
   dish,
+  quantity = 1,
   caption,
   averageStars = null,
   favoriteButton,
@@ -49,7 +53,7 @@ export function DishCard({
               {dish.calories} cal
             </AppText>
             <AppText variant="bodyStrong">
-              {formatCents(dish.priceCents)}
+              {formatUnitPrice(dish.priceCents, quantity)}
             </AppText>
           </View>
         </View>
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   metrics: { flexGrow: 1 },
-  photo: { width: '37%' },
+  photo: { width: DISH_PHOTO_WIDTH },
   favorite: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 });

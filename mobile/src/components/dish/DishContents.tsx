@@ -3,16 +3,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { DishBadges } from './DishBadges';
+import { IngredientList } from './IngredientList';
 
 export function DishContents({ dish }: { dish: Dish }): ReactElement {
   return (
     <>
       <TitledSection title="Ingredients">
-        <AppText>
-          {dish.ingredients
-            .join(', ')
-            .replace(/^./, initial => initial.toUpperCase())}
-        </AppText>
+        <IngredientList ingredients={dish.ingredients} />
       </TitledSection>
       <TitledSection title="Allergens">
         {dish.allergens.length > 0 ? (

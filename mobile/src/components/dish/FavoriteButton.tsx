@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppPressable } from '@/components/base/AppPressable';
-import { useIsFavorite, useSetFavorite } from '@/hooks/useFavorites';
+import { useFavoriteToggle } from '@/hooks/useFavorites';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { showErrorToast } from '@/store/toasts';
 import { colors, radii } from '@/theme';
 
 export function FavoriteButton({
@@ -17,19 +16,7 @@ export function FavoriteButton({
   onRemoved?: () => void;
 }): ReactElement {
   const isOnline = useIsOnline();
-  const isStoredFavorite = useIsFavorite(dish.id);
-  const setFavorite = useSetFavorite();
-  const isFavorite = setFavorite.isPending
-    ? setFavorite.variables.isFavorite
-    : isStoredFavorite;
-
-  function toggleFavorite(): void {
-    if (!setFavorite.isPending) {
-      setFavorite
-        .mutateAsync({ dishId: dish.id, isFavorite: !isFavorite })
-        .then(isFavorite ? onRemoved : undefined, showErrorToast);
-    }
-  }
+  const { isFavorite, toggleFavorite } = useFavoriteToggle(dish.id, onRemoved);
 
   return (
     <AppPressable

@@ -40,13 +40,17 @@ export function HistoryRow({ order, onPress }: HistoryRowProps): ReactElement {
         </View>
         <View style={styles.summary}>
           <OrderStateBadge state={order.state} />
-          {order.rating && (
+          {order.state === 'delivered' && (
             <View
               role="img"
-              aria-label={formatCount(order.rating.stars, 'star')}
+              aria-label={
+                order.rating
+                  ? formatCount(order.rating.stars, 'star')
+                  : 'Not rated'
+              }
               style={styles.rating}>
-              <StarIcon size={13} />
-              <AppText variant="caption">{order.rating.stars}</AppText>
+              <StarIcon size={13} isFilled={order.rating !== null} />
+              <AppText variant="caption">{order.rating?.stars}</AppText>
             </View>
           )}
           <AppText variant="bodyStrong" style={styles.charge}>

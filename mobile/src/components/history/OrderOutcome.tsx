@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
+import { getNoMealMessage } from '@/components/order/noMealLabels';
 import { OrderStatus } from '@/components/order/OrderStatus';
+import { DeliveredRecallNotice } from '@/components/order/RecallNotice';
 import { RatingRow } from '@/components/rating/RatingRow';
 import { ProofPhoto } from '@/components/tracking/ProofPhoto';
-import { SKIP_REASON_MESSAGES } from '@/constants/orderLabels';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { spacing } from '@/theme';
@@ -29,12 +30,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactElement {
     : undefined;
 
   if (isSkippedOrCancelled(order)) {
-    const reason = order.skipReason
-      ? SKIP_REASON_MESSAGES[order.skipReason]
-      : 'You canceled this meal.';
-    return (
-      <Notice message={`${reason} There's no charge.`} action={changeAction} />
-    );
+    return <Notice message={getNoMealMessage(order)} action={changeAction} />;
   }
   if (isOpen) {
     return (
@@ -49,6 +45,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactElement {
   }
   return (
     <>
+      <DeliveredRecallNotice orderId={order.id} />
       <Card padding="none">
         {!!order.proofPhotoUrl && (
           <ProofPhoto url={order.proofPhotoUrl} style={styles.photo} />

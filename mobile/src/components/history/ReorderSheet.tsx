@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
-import { DishCard } from '@/components/dish/DishCard';
+import { ExpandableDishCard } from '@/components/dish/ExpandableDishCard';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { TitledSection } from '@/components/layout/TitledSection';
@@ -113,7 +113,7 @@ export function ReorderSheet({
       <QueryView query={optionsQuery}>
         {options => (
           <>
-            <DishCard dish={options.dish} />
+            <ExpandableDishCard dish={options.dish} />
             <ReorderDates options={options} onClose={onClose} />
           </>
         )}

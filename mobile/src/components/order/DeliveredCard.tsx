@@ -7,6 +7,7 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { RatingRow } from '@/components/rating/RatingRow';
+import { useAllergenAlert } from '@/hooks/useAllergenAlert';
 import { radii, spacing } from '@/theme';
 import { formatDeliveredTitle } from '@/utils/deliveredTitle';
 
@@ -21,6 +22,7 @@ export function DeliveredCard({
   onOpenTracking,
   onRate,
 }: DeliveredCardProps): ReactElement {
+  const isRecalled = useAllergenAlert(order.id) !== undefined;
   return (
     <Card padding="compact" style={styles.card}>
       <AppPressable onPress={onOpenTracking} style={styles.delivery}>
@@ -37,7 +39,11 @@ export function DeliveredCard({
         </View>
         <Icon name="chevron-right" color="textSecondary" />
       </AppPressable>
-      <RatingRow rating={order.rating} onPress={onRate} />
+      <RatingRow
+        buttonVariant={isRecalled ? 'outline' : 'filled'}
+        rating={order.rating}
+        onPress={onRate}
+      />
     </Card>
   );
 }

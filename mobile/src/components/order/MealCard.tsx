@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
-import { Icon } from '@/components/base/Icon';
 import { DishBadges } from '@/components/dish/DishBadges';
 import { DishDetailsSheet } from '@/components/dish/DishDetailsSheet';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { FavoriteButton } from '@/components/dish/FavoriteButton';
+import { IngredientsLabel } from '@/components/dish/IngredientsLabel';
 import { NutritionRings } from '@/components/dish/NutritionRings';
 import { colors, radii, spacing } from '@/theme';
-import { formatCents } from '@/utils/money';
+import { formatUnitPrice } from '@/utils/money';
 import { formatPickReason } from '@/utils/pickReason';
 import { OrderStateBadge } from './OrderStateBadge';
 
@@ -30,8 +30,7 @@ export function MealCard({ order, dish }: MealCardProps): ReactElement {
         onPress={() => setIsDetailsVisible(true)}>
         <DishPhoto url={dish.photoUrl} style={styles.photo}>
           <View style={styles.detailsLabel}>
-            <Icon name="info" size={14} />
-            <AppText variant="captionStrong">Ingredients</AppText>
+            <IngredientsLabel icon="info" />
           </View>
         </DishPhoto>
       </AppPressable>
@@ -47,8 +46,7 @@ export function MealCard({ order, dish }: MealCardProps): ReactElement {
             {dish.name}
           </AppText>
           <AppText variant="subheading">
-            {order.quantity > 1 && `${order.quantity} × `}
-            {formatCents(order.unitPriceCents)}
+            {formatUnitPrice(order.unitPriceCents, order.quantity)}
           </AppText>
         </View>
         <DishBadges dish={dish} maxDietCount={2} />
@@ -90,18 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.badge + 1,
   },
   favorite: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  detailsLabel: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.background,
-  },
+  detailsLabel: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   body: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -9,13 +9,12 @@ import { formatTimeWindow } from '@/utils/localTime';
 import { formatCents } from '@/utils/money';
 import { isPaymentFailure } from '@/utils/paymentFailure';
 import { DeliveredCard } from './DeliveredCard';
+import { DeliveredRecallNotice, RecallNotice } from './RecallNotice';
 
-function formatFailureMessage({ failReason, refundedCents }: Order): string {
-  const refundMessage =
-    refundedCents > 0
-      ? `We put ${formatCents(refundedCents)} back in your wallet.`
-      : "You weren't charged, and you keep your coins and wallet cash.";
-  return `${FAIL_REASON_MESSAGES[failReason ?? 'not_delivered']} ${refundMessage}`;
+function formatRefundMessage({ refundedCents }: Order): string {
+  return refundedCents > 0
+    ? `We put ${formatCents(refundedCents)} back in your wallet.`
+    : "You weren't charged, and you keep your coins and wallet cash.";
 }
 
 /** The progress of an order after its cutoff, with its next action. */
@@ -26,6 +25,14 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const isPaid = order.paymentStatus === 'paid';
   const arrivalMessage = `Delivery window: ${formatTimeWindow(order.address.windowStart, order.address.windowEnd)}`;
 
+  if (order.failReason === 'allergen_conflict') {
+    return (
+      <RecallNotice
+        orderId={order.id}
+        message={`It contains something you're allergic to, so we stopped the order. ${formatRefundMessage(order)}`}
+      />
+    );
+  }
   if (order.state === 'failed') {
     const cardAction =
       isPaymentFailure(order.failReason) &&
@@ -36,7 +43,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
       <Notice
         tone="error"
         title={isPaid ? "This meal didn't reach you" : 'No meal is coming'}
-        message={formatFailureMessage(order)}
+        message={`${FAIL_REASON_MESSAGES[order.failReason ?? 'not_delivered']} ${formatRefundMessage(order)}`}
         action={
           isPaid ? { label: 'Details', onPress: openTracking } : cardAction
         }
@@ -45,11 +52,14 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   }
   if (order.state === 'delivered') {
     return (
-      <DeliveredCard
-        order={order}
-        onOpenTracking={openTracking}
-        onRate={() => navigation.navigate('RateMeal', { orderId: order.id })}
-      />
+      <>
+        <DeliveredRecallNotice orderId={order.id} />
+        <DeliveredCard
+          order={order}
+          onOpenTracking={openTracking}
+          onRate={() => navigation.navigate('RateMeal', { orderId: order.id })}
+        />
+      </>
     );
   }
   if (order.state === 'out_for_delivery') {

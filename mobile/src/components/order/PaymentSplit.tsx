@@ -1,4 +1,5 @@
 import type { CheckoutQuote, Order } from '@noonplate/contracts';
+import type { PaymentWarning } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -14,6 +15,24 @@ interface PaymentSplitProps {
   title: string;
   /** A quote also names the balances and the card. */
   split: CheckoutQuote | Order;
+}
+
+const WARNING_SUBTITLES: Record<PaymentWarning, string> = {
+  no_card: 'None saved',
+  card_expired: 'Out of date',
+  card_declined: 'Declined last time',
+  payments_unavailable: "Can't be charged right now",
+};
+
+function getCardSubtitle({
+  paymentWarning,
+  cardCents,
+  subtotalCents,
+}: CheckoutQuote): string {
+  if (paymentWarning) {
+    return WARNING_SUBTITLES[paymentWarning];
+  }
+  return cardCents < subtotalCents ? 'Covers the rest' : 'Covers the total';
 }
 
 /** Lists the sources that pay a part of the subtotal. */
@@ -40,11 +59,7 @@ export function PaymentSplit({
     {
       icon: 'credit-card',
       title: quote?.card ? formatCardName(quote.card) : 'Card',
-      subtitle:
-        quote &&
-        (split.cardCents < split.subtotalCents
-          ? 'Covers the rest'
-          : 'Covers the total'),
+      subtitle: quote && getCardSubtitle(quote),
       amountCents: split.cardCents,
     },
   ] as const;

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
+import { Icon } from '@/components/base/Icon';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { AppButton } from '@/components/forms/AppButton';
 import { PauseNotice } from '@/components/schedule/PauseNotice';
@@ -56,6 +57,10 @@ export function PlannedDay({
           title={dish.name}
           subtitle={`Order ${order.code}`}
           badge={<OrderStateBadge state={order.state} />}
+          trailing={<Icon name="chevron-right" color="textSecondary" />}
+          onPress={() =>
+            navigation.navigate('OrderDetail', { orderId: order.id })
+          }
         />
         <PauseNotice reason="payment_failed" />
         <NextMeal />
@@ -87,12 +92,12 @@ export function PlannedDay({
       {(isOpen || isInProgress(order)) && (
         <>
           <OrderActionTiles order={order} dayName={dayName} isOpen={isOpen} />
-          {isOpen && <QuantityRow order={order} />}
           <AppText variant="caption" color="textSecondary" align="center">
             {isOpen
               ? `We charge ${formatCents(order.subtotalCents)} ${chargeTime} unless you skip or cancel.`
               : `Changes closed at ${cutoffTime}.`}
           </AppText>
+          {isOpen && <QuantityRow order={order} subtitle="This day only" />}
         </>
       )}
       {order.paymentStatus === 'paid' && (

@@ -24,6 +24,14 @@ export function PriceBreakdown({ order }: { order: Order }): ReactElement {
           <AppText variant="bodyStrong">Total</AppText>
           <AppText variant="bodyStrong">{subtotal}</AppText>
         </View>
+        {order.refundedCents > 0 && (
+          <View accessible style={styles.row}>
+            <AppText color="success">Returned to your wallet</AppText>
+            <AppText color="success">
+              −{formatCents(order.refundedCents)}
+            </AppText>
+          </View>
+        )}
       </Card>
     </TitledSection>
   );

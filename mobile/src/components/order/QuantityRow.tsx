@@ -5,26 +5,49 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { Stepper } from '@/components/forms/Stepper';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useChangeOrder } from '@/hooks/useOrders';
-import { formatCents } from '@/utils/money';
+import { showToast } from '@/store/toasts';
+import { hasErrorCode } from '@/utils/errors';
 import { formatCount } from '@/utils/text';
 
-export function QuantityRow({ order }: { order: Order }): ReactElement {
+export function QuantityRow({
+  order,
+  subtitle,
+}: {
+  order: Order;
+  subtitle: string;
+}): ReactElement {
   const isOnline = useIsOnline();
   const changeOrder = useChangeOrder(order.id);
+
+  function changeQuantity(quantity: number): void {
+    changeOrder.mutate(
+      { type: 'quantity', quantity },
+      {
+        onError: error => {
+          // Replaces the general toast, which asks for another dish.
+          if (hasErrorCode(error, 'sold_out')) {
+            showToast({
+              tone: 'error',
+              message: `There's no more of this dish. You keep your ${formatCount(order.quantity, 'meal')}.`,
+            });
+          }
+        },
+      },
+    );
+  }
+
   return (
     <SettingsRow
       icon="users"
       title={formatCount(order.quantity, 'meal')}
-      subtitle={`${formatCents(order.unitPriceCents)} each`}
+      subtitle={subtitle}
       trailing={
         <Stepper
           label="meals"
           value={order.quantity}
           {...LIMITS.quantity}
           isDisabled={!isOnline || changeOrder.isPending}
-          onChange={quantity =>
-            changeOrder.mutate({ type: 'quantity', quantity })
-          }
+          onChange={changeQuantity}
         />
       }
     />

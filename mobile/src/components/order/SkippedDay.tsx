@@ -1,24 +1,25 @@
 import type { Order } from '@noonplate/contracts';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
 import { PauseNotice } from '@/components/schedule/PauseNotice';
-import { SKIP_REASON_MESSAGES } from '@/constants/orderLabels';
 import { useSetDateSkipped } from '@/hooks/useDays';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import { useChangeOrder } from '@/hooks/useOrders';
+import { usePreferences } from '@/hooks/usePreferences';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { dismissToast } from '@/store/toasts';
 import { formatCutoffTime } from '@/utils/cutoff';
 import { formatCents } from '@/utils/money';
 import { formatCount } from '@/utils/text';
-import { getNoMealLabel } from './noMealLabels';
+import { getNoMealLabel, getNoMealMessage } from './noMealLabels';
 import { NextMeal } from './NextMeal';
+import { QuantityRow } from './QuantityRow';
 import { SwapSheet } from './SwapSheet';
 
 interface SkippedDayProps {
@@ -26,16 +27,40 @@ interface SkippedDayProps {
   dayName: string;
 }
 
-function ReorderActions({ order, dayName }: SkippedDayProps): ReactNode {
+function ReorderActions({ order, dayName }: SkippedDayProps): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const changeOrder = useChangeOrder(order.id, dismissToast);
   const setDateSkipped = useSetDateSkipped(order.date, dismissToast);
   const isOnline = useIsOnline();
+  const { data: preferences } = usePreferences();
   const { dish, skipReason } = order;
+  const swapSheet = isSheetVisible && (
+    <SwapSheet
+      order={order}
+      dayName={dayName}
+      onClose={() => setIsSheetVisible(false)}
+    />
+  );
 
   if (skipReason === 'sold_out' && !order.hasAvailableDish) {
-    return null;
+    // `sold_out` means that no dish has `quantity` portions left, so a smaller quantity may fit.
+    const isHousehold =
+      Math.max(order.quantity, preferences?.mealsPerDay ?? 1) > 1;
+    return (
+      <>
+        {isHousehold && (
+          <QuantityRow order={order} subtitle="Fewer may still be available" />
+        )}
+        <AppButton
+          variant="outline"
+          label="See what's left"
+          isDisabled={!isOnline}
+          onPress={() => setIsSheetVisible(true)}
+        />
+        {swapSheet}
+      </>
+    );
   }
   if (skipReason === 'no_safe_meal' && !order.hasAvailableDish) {
     return (
@@ -79,13 +104,7 @@ function ReorderActions({ order, dayName }: SkippedDayProps): ReactNode {
         isDisabled={!isOnline}
         onPress={() => setIsSheetVisible(true)}
       />
-      {isSheetVisible && (
-        <SwapSheet
-          order={order}
-          dayName={dayName}
-          onClose={() => setIsSheetVisible(false)}
-        />
-      )}
+      {swapSheet}
     </>
   );
 }
@@ -93,20 +112,13 @@ function ReorderActions({ order, dayName }: SkippedDayProps): ReactNode {
 /** A skipped or cancelled order. */
 export function SkippedDay({ order, dayName }: SkippedDayProps): ReactElement {
   const isOpen = useIsOrderOpen(order);
-  const reason = order.skipReason
-    ? SKIP_REASON_MESSAGES[order.skipReason]
-    : 'You canceled this order.';
 
   return (
     <>
       <Card padding="none">
         <EmptyView
           {...getNoMealLabel(order)}
-          message={
-            order.hasAvailableDish
-              ? "The menu now has a dish that suits you. There's no charge unless you add it."
-              : `${reason} There's no charge.`
-          }
+          message={getNoMealMessage(order)}
         />
       </Card>
       {order.skipReason === 'paused' && <PauseNotice />}

@@ -1,6 +1,6 @@
 import type { Order, Preferences } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { DishCard } from '@/components/dish/DishCard';
+import { ExpandableDishCard } from '@/components/dish/ExpandableDishCard';
 import { FavoriteButton } from '@/components/dish/FavoriteButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -74,13 +74,18 @@ export function SwapSheet({
             <EmptyView
               icon="search"
               title="Nothing to choose from"
-              message="No other dish that fits your diet and allergies is available for this day. Check back later."
+              message={
+                order.quantity > 1
+                  ? `No other dish that fits your diet and allergies has ${order.quantity} portions left. Try fewer meals, or check back later.`
+                  : 'No other dish that fits your diet and allergies is available for this day. Check back later.'
+              }
             />
           ) : (
             alternatives.map(({ dish, reason, reasonTag, averageStars }) => (
-              <DishCard
+              <ExpandableDishCard
                 key={dish.id}
                 dish={dish}
+                quantity={order.quantity}
                 caption={formatPickReason(reason, reasonTag)}
                 averageStars={averageStars}
                 favoriteButton={<FavoriteButton dish={dish} />}

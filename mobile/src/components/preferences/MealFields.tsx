@@ -39,12 +39,6 @@ export function MealFields({
           )}
         />
       </Card>
-      <FoodTermsField
-        control={control}
-        name="dislikes"
-        label="Ingredients you dislike"
-        suggestions={SUGGESTED_DISLIKES}
-      />
       <FormTextField
         control={control}
         name="calorieTarget"
@@ -53,6 +47,12 @@ export function MealFields({
         placeholder={`${LIMITS.calorieTarget.min} to ${LIMITS.calorieTarget.max}`}
         inputMode="numeric"
         enterKeyHint="done"
+      />
+      <FoodTermsField
+        control={control}
+        name="dislikes"
+        label="Ingredients you dislike"
+        suggestions={SUGGESTED_DISLIKES}
       />
     </>
   );

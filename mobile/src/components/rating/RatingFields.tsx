@@ -8,6 +8,7 @@ import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { RATING_TAG_LABELS } from '@/constants/ratingLabels';
 import { spacing } from '@/theme';
+import { toggleItem } from '@/utils/toggleItem';
 import type { RatingValues } from './ratingSchema';
 import { StarRating } from './StarRating';
 
@@ -39,23 +40,14 @@ export function RatingFields({
         <FieldError message={fieldState.error?.message} />
       </View>
       <View style={styles.tags}>
-        {RATING_TAGS.map(tag => {
-          const isSelected = tags.value.includes(tag);
-          return (
-            <ChoiceChip
-              key={tag}
-              label={RATING_TAG_LABELS[tag]}
-              isSelected={isSelected}
-              onPress={() =>
-                tags.onChange(
-                  isSelected
-                    ? tags.value.filter(selectedTag => selectedTag !== tag)
-                    : [...tags.value, tag],
-                )
-              }
-            />
-          );
-        })}
+        {RATING_TAGS.map(tag => (
+          <ChoiceChip
+            key={tag}
+            label={RATING_TAG_LABELS[tag]}
+            isSelected={tags.value.includes(tag)}
+            onPress={() => tags.onChange(toggleItem(tags.value, tag))}
+          />
+        ))}
       </View>
       <FormTextField
         control={control}

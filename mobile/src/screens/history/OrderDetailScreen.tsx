@@ -102,7 +102,12 @@ export function OrderDetailScreen({
           }
         />
       }
-      footer={order?.dish && <ReorderButton dishId={order.dish.id} />}
+      footer={
+        order?.dish &&
+        order.failReason !== 'allergen_conflict' && (
+          <ReorderButton dishId={order.dish.id} />
+        )
+      }
       onRefresh={refetch}>
       <QueryView query={{ data: order, error, refetch }}>
         {loadedOrder => <OrderDetail order={loadedOrder} />}

@@ -25,14 +25,25 @@ import { formatCutoffTime } from '@/utils/cutoff';
 import { formatLocalDate, formatRelativeDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 
-function QuotedPayment({ order }: { order: Order }): ReactElement {
+function QuotedPayment({
+  order,
+  isToday,
+}: {
+  order: Order;
+  isToday: boolean;
+}): ReactElement {
   const quoteQuery = useCheckoutQuote(order);
   return (
     <QueryView query={quoteQuery}>
       {quote => (
         <>
           <PaymentSplit title="How you'll pay" split={quote} />
-          <PaymentWarningNotice order={order} />
+          {!isToday && quote.cardCents < quote.subtotalCents && (
+            <AppText variant="caption" color="textSecondary">
+              Earlier meals use your coins and wallet first, so your card may
+              pay more of this one.
+            </AppText>
+          )}
         </>
       )}
     </QueryView>
@@ -55,6 +66,7 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
   // `isSuccess` keeps the title and button unchanged during the closing transition.
   const canConfirm =
     (isOpen && order.state !== 'confirmed') || changeOrder.isSuccess;
+  const isToday = order.date === today?.date;
   const dateLabel = today
     ? formatRelativeDate(order.date, today.date)
     : formatLocalDate(order.date);
@@ -73,9 +85,7 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
           {isOpen ? (
             <AppText variant="caption" color="textSecondary" align="center">
               Nothing is charged until {formatCutoffTime(order)}
-              {order.date !== today?.date &&
-                ` on ${formatLocalDate(order.date, 'monthDay')}`}
-              .
+              {!isToday && ` on ${formatLocalDate(order.date, 'monthDay')}`}.
             </AppText>
           ) : (
             <Notice icon="lock" message={ERROR_MESSAGES.cutoff_passed} />
@@ -94,6 +104,7 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
           )}
         </>
       }>
+      {isOpen && <PaymentWarningNotice order={order} />}
       {order.dish && (
         <DishSummaryRow
           thumbnailUrl={order.dish.thumbnailUrl}
@@ -103,11 +114,12 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
       )}
       <AddressRow
         address={order.address}
-        isDisabled={!isOnline}
-        onPress={isOpen ? () => setIsAddressSheetVisible(true) : undefined}
+        onPress={
+          isOpen && isOnline ? () => setIsAddressSheetVisible(true) : undefined
+        }
       />
       <PriceBreakdown order={order} />
-      {isOpen && <QuotedPayment order={order} />}
+      {isOpen && <QuotedPayment order={order} isToday={isToday} />}
       {isOpen && isAddressSheetVisible && (
         <AddressSheet
           order={order}

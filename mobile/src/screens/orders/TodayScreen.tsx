@@ -1,4 +1,5 @@
 import type { Today } from '@noonplate/contracts';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
 import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
@@ -7,6 +8,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { DayView } from '@/components/order/DayView';
 import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { TODAY_QUERY_KEY } from '@/hooks/useOrders';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
 import { computeTimeOfDayMs } from '@/utils/cutoff';
@@ -28,6 +30,7 @@ function TodayContent({ today }: { today: Today }): ReactElement {
 export function TodayScreen({
   navigation,
 }: CustomerTabScreenProps<'Today'>): ReactElement {
+  const queryClient = useQueryClient();
   const todayQuery = useCurrentDay();
   return (
     <ScreenLayout
@@ -40,7 +43,9 @@ export function TodayScreen({
           }
         />
       }
-      onRefresh={todayQuery.refetch}>
+      onRefresh={() =>
+        queryClient.invalidateQueries({ queryKey: TODAY_QUERY_KEY })
+      }>
       <StaleDataNotice query={todayQuery} />
       <QueryView query={todayQuery}>
         {today => <TodayContent today={today} />}
