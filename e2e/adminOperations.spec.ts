@@ -1,30 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import { connectDatabase } from '@noonplate/server/database/connection';
+import { openAsBlob } from 'node:fs';
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import {
+  createAttentionRows,
+  createUnconfirmedTopUp,
+} from './support/adminSteps';
 import { expectProofPhoto } from './support/deliverySteps';
-import { getButton } from './support/locators';
-
-/** Leaves one undeliverable mail, and no menu on March 9. */
-async function createAttentionRows(databaseUrl: string) {
-  const database = connectDatabase(databaseUrl, 1);
-  await database
-    .insertInto('outboxMessages')
-    .values({
-      channel: 'mail',
-      kind: 'waitlist_confirmation',
-      recipient: 'robin@example.com',
-      title: "You're on the waitlist",
-      text: '',
-      createdAt: new Date('2027-02-26'),
-    })
-    .execute();
-  await database
-    .updateTable('menuDays')
-    .set({ isOffered: false })
-    .where('date', '=', '2027-03-09')
-    .execute();
-  await database.destroy();
-}
+import { getButton, openTab } from './support/locators';
 
 test('the admin reads the overview and resolves its attention items', async ({
   page,
@@ -32,38 +13,25 @@ test('the admin reads the overview and resolves its attention items', async ({
   clock,
   devApi,
   database,
-  apiUrl,
 }) => {
   const customer = await accounts.signUp();
   await devApi.creditWallet({ userId: customer.user.id, cashCents: 700 });
   await customer.delete('/me', { password: customer.password });
   await clock.advanceTo('09:30');
-  const cardholder = await accounts.createCustomer();
-  await devApi.updateGatewaySettings({ failureMode: 'timeout_before_charge' });
-  await page.request.post(`${apiUrl}/wallet/topup`, {
-    headers: {
-      authorization: `Bearer ${cardholder.token}`,
-      'idempotency-key': 'top-up-1',
-    },
-    data: { amountCents: 2500 },
-  });
+  await createUnconfirmedTopUp(devApi, await accounts.createCustomer());
   await clock.setTime('13:30');
   await createAttentionRows(database.url);
   await openApp(page, await accounts.signInAs('admin'));
   await page.getByRole('radio', { name: 'New York' }).click();
   await expect(page.getByText(/^\d+ locked$/)).toBeVisible();
-  await saveScreenshot(page, 'admin-overview');
 
   await getButton(page, 'Next day').click();
   await expect(page.getByText('Tue, Mar 2')).toBeVisible();
   await getButton(page, 'Previous day').click();
   await expect(page.getByText(/^[1-9]\d* orders · \$/)).toBeVisible();
-  await page.getByText('average rating').last().scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'admin-chart');
 
   await getButton(page, /^1 unpaid refund/).click();
   await expect(page.getByText('$7.00 · Deleted customer')).toBeVisible();
-  await saveScreenshot(page, 'admin-refunds');
   await getButton(page, 'Mark as paid').click();
   await getButton(page, "Yes, it's paid").click();
   await expect(page.getByText('No refunds to pay')).toBeVisible();
@@ -71,12 +39,10 @@ test('the admin reads the overview and resolves its attention items', async ({
 
   await getButton(page, /^1 unconfirmed payment/).click();
   await expect(page.getByText('$25.00 top-up · Casey Morgan')).toBeVisible();
-  await saveScreenshot(page, 'admin-unknown-payments');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^1 unsent message/).click();
   await expect(page.getByText('Email to robin@example.com')).toBeVisible();
-  await saveScreenshot(page, 'admin-messages');
   await getButton(page, 'Retry').click();
   await expect(page.getByText('No unsent messages')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -89,7 +55,7 @@ test('the admin reads the overview and resolves its attention items', async ({
   await getButton(page, /late orders/).click();
   await expect(getButton(page, /Locked.*Late/).first()).toBeVisible();
   await saveScreenshot(page, 'admin-late-orders');
-  await page.getByRole('tab', { name: 'Overview' }).click();
+  await openTab(page, 'Overview');
   await getButton(page, /late background jobs/).click();
   await expect(page.getByText('Lock orders')).toBeVisible();
   await expect(page.getByText('1 unpaid refund')).toHaveCount(0);
@@ -100,27 +66,22 @@ test('the admin finds an order, reassigns it, fails it and sees its later proof'
   page,
   accounts,
   clock,
-  apiUrl,
-  request,
 }) => {
   const customer = await accounts.createCustomer();
   await clock.advanceTo('09:30');
   const { order } = await customer.get('/today');
   await openApp(page, await accounts.signInAs('admin'));
   await page.getByRole('radio', { name: 'New York' }).click();
-  await page.getByRole('tab', { name: 'Dispatch' }).click();
+  await openTab(page, 'Dispatch');
   await expect(getButton(page, 'View run').first()).toBeVisible();
-  await saveScreenshot(page, 'admin-dispatch');
   await getButton(page, 'View run').first().click();
   await expect(page.getByText(/^Trip 1/)).toBeVisible();
-  await saveScreenshot(page, 'admin-run');
   await getButton(page, 'Back').click();
 
   const searchField = page.getByPlaceholder('Order code or customer');
   await searchField.fill(order.code.toLowerCase());
   await getButton(page, new RegExp(`^${order.code}.*Tue, Mar 2`)).click();
   await expect(getButton(page, 'Reassign')).toBeVisible();
-  await saveScreenshot(page, 'admin-order');
   await getButton(page, 'Reassign').click();
   await page.getByRole('radio', { name: /left/ }).first().click();
   await saveScreenshot(page, 'admin-reassign');
@@ -137,17 +98,9 @@ test('the admin finds an order, reassigns it, fails it and sees its later proof'
   expect((await customer.get('/wallet')).cashCents).toBe(order.subtotalCents);
 
   const courier = await accounts.signInAsCourier(courierId);
-  await request.post(`${apiUrl}/courier/orders/${order.id}/photo`, {
-    failOnStatusCode: true,
-    headers: { authorization: `Bearer ${courier.token}` },
-    multipart: {
-      photo: {
-        name: 'proof.jpg',
-        mimeType: 'image/jpeg',
-        buffer: await readFile('dev/seed/pictures/proof-photo.jpg'),
-      },
-    },
-  });
+  const photoForm = new FormData();
+  photoForm.set('photo', await openAsBlob('dev/seed/pictures/proof-photo.jpg'));
+  await courier.post(`/courier/orders/${order.id}/photo`, photoForm);
   await refetchApp(page);
   await expectProofPhoto(page);
   await saveScreenshot(page, 'admin-order-failed');

@@ -7,7 +7,7 @@ import {
   dropDevDatabase,
 } from '../dev/server/devDatabase';
 import { startDevServer } from '../dev/server/startDevServer';
-import { expect, openApp, test as seededTest } from './support';
+import { expect, openApp, saveScreenshot, test as seededTest } from './support';
 import { createApiClient } from './support/apiClient';
 import { deliverOrder } from './support/deliverySteps';
 import {
@@ -16,11 +16,10 @@ import {
   openDishes,
   saveDish,
 } from './support/dishSteps';
-import { getButton, getField } from './support/locators';
+import { getButton, getField, openTab } from './support/locators';
 import {
   createMetro,
   inviteStaffMember,
-  openTab,
   submitInvitation,
 } from './support/manageSteps';
 import { addMenuDish, publishMenu } from './support/menuSteps';
@@ -97,6 +96,8 @@ test('a business starts from an empty database, delivers its first meal and answ
 
   const [chefLink, courierLink] =
     await test.step('the admin opens a metro and invites a chef and a courier', async () => {
+      await expect(getButton(adminPage, 'Create a metro')).toBeVisible();
+      await saveScreenshot(adminPage, 'overview-empty');
       await openTab(adminPage, 'Manage');
       await expect(
         getButton(adminPage, /^Open your first metro/),

@@ -1,10 +1,9 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
 import { createApiClient } from './support/apiClient';
-import { getButton, getField } from './support/locators';
+import { getButton, getField, openTab } from './support/locators';
 import {
   createMetro,
   inviteStaffMember,
-  openTab,
   submitInvitation,
 } from './support/manageSteps';
 
@@ -23,10 +22,8 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
     'Manage',
   );
   await createMetro(page, 'Providence', '02903');
-  await saveScreenshot(page, 'manage');
   await getButton(page, /^Waitlist/).click();
   await expect(page.getByText('Pawtucket, RI')).toBeVisible();
-  await saveScreenshot(page, 'waitlist-demand');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Providence/).click();
@@ -34,7 +31,6 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getField(page, 'ZIP codes').fill(
     '2,860\tPawtucket\t21503\n2910.0\tCranston\t42780\n10001\tNew York\t21102\n21x5\tProvidence\t900',
   );
-  await saveScreenshot(page, 'zips-paste');
   await getButton(page, 'Check the list').click();
   await expect(sheet).toContainText('Choose the columns');
   await saveScreenshot(page, 'zips-columns');
@@ -53,10 +49,8 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getButton(page, /^Until/).click();
   await sheet.getByLabel('Until').fill('15:00');
   await getButton(page, 'Confirm').click();
-  await saveScreenshot(page, 'metro-edit');
   await getButton(page, 'Save changes').click();
   await expect(getButton(page, /^Name and hours/)).toContainText('3:00 PM');
-  await saveScreenshot(page, 'metro');
   expect(await anonymous.get('/zips/02860')).toMatchObject({
     deliveryHours: { end: '15:00' },
   });
@@ -77,10 +71,9 @@ test('an admin opens a metro, pastes ZIPs for the waitlist, edits its hours and 
   await getButton(page, /^Audit log/).click();
   await expect(page.getByText('Deactivated Providence')).toBeVisible();
   await expect(page.getByText('Added 2 ZIP codes to Providence')).toBeVisible();
-  await saveScreenshot(page, 'audit-log');
 });
 
-test('an invited courier joins through the link, and is signed out when deactivated', async ({
+test('an invited courier joins through the link, is signed out when deactivated, and can be transferred', async ({
   page,
   context,
   accounts,
@@ -92,14 +85,12 @@ test('an invited courier joins through the link, and is signed out when deactiva
   );
   await getButton(page, /^Staff/).click();
   const link = await inviteStaffMember(page, devApi, 'Abe Reyes', 'Courier');
-  await saveScreenshot(page, 'staff');
   await getButton(page, /^Abe Reyes/).click();
   await getButton(page, /^Bag capacity/).click();
   await getField(page, 'Meals per trip').fill('24');
   await saveScreenshot(page, 'staff-bag-capacity');
   await getButton(page, 'Save').click();
   await expect(page.getByText('24 meals per trip')).toBeVisible();
-  await saveScreenshot(page, 'staff-member');
 
   const courierPage = await context.newPage();
   await courierPage.goto(`/#${link}`);
@@ -112,4 +103,12 @@ test('an invited courier joins through the link, and is signed out when deactiva
   await refetchApp(courierPage);
   await expect(getButton(courierPage, 'Accept an invitation')).toBeVisible();
   await saveScreenshot(courierPage, 'sign-in-after-deactivation');
+
+  await getButton(page, /^Role and metro/).click();
+  await page.getByRole('radio', { name: 'Boston' }).click();
+  await getButton(page, 'Save changes').click();
+  await expect(getButton(page, /^Reactivate account/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Boston' }).click();
+  await expect(getButton(page, /^Abe Reyes Courier · Boston/)).toBeVisible();
 });

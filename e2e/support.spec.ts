@@ -1,6 +1,7 @@
 import { expect, openApp, saveScreenshot, test } from './support';
-import { deliverOrder, openTracking } from './support/deliverySteps';
-import { getButton, getField } from './support/locators';
+import { openTracking } from './support/deliverySteps';
+import { getButton, getField, openTab } from './support/locators';
+import { deliverTodayOrder } from './support/orderSteps';
 import {
   getMessage,
   openInboxThread,
@@ -17,11 +18,7 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
   const customer = await accounts.createCustomer({
     preferences: { allergens: ['peanuts'] },
   });
-  await clock.advanceTo('09:30');
-  await clock.advanceTo('11:50');
-  const { order } = await customer.get('/today');
-  const courier = await accounts.signInAsCourier(order.courierId);
-  await deliverOrder(await openApp(page, courier), courier, order);
+  const order = await deliverTodayOrder(accounts, clock, customer);
 
   await openTracking(await openApp(page, customer));
   await getButton(page, 'Get help with this delivery').click();
@@ -35,9 +32,8 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
     await context.newPage(),
     await accounts.signInAs('admin'),
   );
-  await adminPage.getByRole('tab', { name: 'Support' }).click();
+  await openTab(adminPage, 'Support');
   await expect(getButton(adminPage, /Casey Morgan.*Waiting/)).toBeVisible();
-  await saveScreenshot(adminPage, 'support-inbox');
   await openInboxThread(adminPage, 'Casey Morgan');
   await expect(adminPage.getByText('Allergies: Peanuts')).toBeVisible();
   await sendSupportMessage(adminPage, 'Sorry about that, Casey.');
@@ -51,16 +47,17 @@ test('an admin answers, credits and closes a thread that starts on Tracking', as
   await getField(adminPage, 'Amount').fill('$4.50');
   await getButton(adminPage, 'Add to wallet').click();
   await expect(getMessage(adminPage, 'We added $4.50')).toBeVisible();
-  await saveScreenshot(adminPage, 'support-admin-thread');
-  await getButton(adminPage, 'Close chat').click();
   await getButton(adminPage, 'Order and payments').click();
   await expect(adminPage.getByText('$4.50 of this order')).toBeVisible();
   await saveScreenshot(adminPage, 'support-payments');
+  await getButton(adminPage, 'Close').click();
+  await getButton(adminPage, 'Close chat').click();
+  await expect(adminPage.getByRole('radio', { name: 'Waiting' })).toBeChecked();
+  await expect(getButton(adminPage, /Casey Morgan/)).toBeHidden();
 
   await expect(getMessage(page, 'This conversation is closed')).toBeVisible();
-  await saveScreenshot(page, 'support-thread');
   await page.reload();
-  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await openTab(page, 'Wallet');
   await getButton(page, /Credit from Noonplate.*\+\$4\.50/).click();
   await expect(page.getByText('We credited $4.50')).toBeVisible();
   await getButton(page, 'Get help with this order').click();
@@ -86,7 +83,7 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   await getField(page, 'Message').fill(
     'I got a rash on both arms after lunch. What was in the sauce?',
   );
-  await saveScreenshot(page, 'support-new');
+  await saveScreenshot(page, 'support-thread-empty');
 
   await page.route(
     '**/support/threads',
@@ -115,5 +112,4 @@ test('an allergic reaction shows advice at once, a lost response is retried with
   await devApi.runJobs();
   await expect(page.getByText('Support replied')).toBeVisible();
   await expect(getButton(page, /New reply/)).toBeVisible();
-  await saveScreenshot(page, 'support-list');
 });

@@ -5,10 +5,6 @@ import { fillFields } from './onboardingSteps';
 
 const STAFF_PASSWORD = 'e2e-staff-password';
 
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
 /** Starts and ends on Manage. */
 export async function createMetro(
   page: Page,
@@ -21,10 +17,8 @@ export async function createMetro(
     "Kitchen's ZIP code": kitchenZip,
     'Delivery radius': '2',
   });
-  await saveScreenshot(page, 'metro-new');
   await getButton(page, 'Check the area').click();
   await expect(page.getByRole('dialog')).toContainText(/\d+ ZIP codes around/);
-  await saveScreenshot(page, 'metro-new-confirmation');
   await getButton(page, 'Open metro').click();
   await expect(getButton(page, new RegExp(`^${name} \\d+ ZIP`))).toBeVisible();
 }
@@ -41,7 +35,6 @@ export async function inviteStaffMember(
   await fillFields(page, { Name: name, Email: email });
   await page.getByRole('radio', { name: role }).click();
   await page.getByRole('radio', { name: 'New York' }).click();
-  await saveScreenshot(page, 'staff-invite');
   await getButton(page, 'Send invitation').click();
   await expect(page.getByRole('button', { name })).toContainText('Invited');
   await devApi.runJobs();
@@ -53,7 +46,6 @@ export async function inviteStaffMember(
 /** Starts on the invitation form, with the code entered. Returns the session. */
 export async function submitInvitation(page: Page) {
   await getField(page, 'New password').fill(STAFF_PASSWORD);
-  await saveScreenshot(page, 'invitation');
   const response = page.waitForResponse('**/auth/invitation');
   await getButton(page, 'Join and sign in').click();
   await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();

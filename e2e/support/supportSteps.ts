@@ -1,15 +1,15 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getField } from './locators';
+import { getButton, getField, openTab } from './locators';
 
 /** Opens the customer's thread list from any tab. */
 export async function openSupport(page: Page) {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, /^Support/).click();
 }
 
 /** Opens the admin's waiting thread whose row contains `text`, from any tab. */
 export async function openInboxThread(page: Page, text: string) {
-  await page.getByRole('tab', { name: 'Support' }).click();
+  await openTab(page, 'Support');
   await page.getByRole('button', { name: text }).click();
 }
 

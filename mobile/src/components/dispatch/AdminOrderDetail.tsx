@@ -126,7 +126,7 @@ export function AdminOrderDetail({
                 : undefined
             }
             subtitle={
-              plannedLocalTime
+              plannedLocalTime && order.canFail
                 ? `Planned for ${formatLocalTime(plannedLocalTime)} ${order.timezoneLabel}`
                 : undefined
             }

@@ -46,7 +46,9 @@ export function DispatchOrderCard({
         <AppText variant="bodyStrong">
           {order.code} · {order.customerName}
         </AppText>
-        <AppText>{formatStreetLine(address)}</AppText>
+        <AppText>
+          {formatStreetLine(address)}, {address.zip}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {caption} · {formatTimeWindow(address.windowStart, address.windowEnd)}
         </AppText>

@@ -20,8 +20,9 @@ export function ChipGroup({
   return (
     <View role={role} aria-label={label} style={styles.group}>
       <AppText variant="label">{label}</AppText>
-      <View style={styles.chips}>{children}</View>
+      {/* Below many chips, the error would be outside the viewport. */}
       <FieldError message={errorMessage} />
+      <View style={styles.chips}>{children}</View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useMetros } from '@/hooks/useMetros';
+import { formatMetroLabel } from '@/utils/metroLabel';
 import { ChipGroup } from './ChipGroup';
 
 /** The `role` and `metroId` fields of the enclosing form. */
@@ -38,13 +39,13 @@ export function StaffRoleFields(): ReactElement {
               Open a metro under Manage first.
             </AppText>
           )}
-          {metros.map(({ id, name }) => (
+          {metros.map(metro => (
             <ChoiceChip
-              key={id}
+              key={metro.id}
               role="radio"
-              label={name}
-              isSelected={id === metroId.field.value}
-              onPress={() => metroId.field.onChange(id)}
+              label={formatMetroLabel(metro)}
+              isSelected={metro.id === metroId.field.value}
+              onPress={() => metroId.field.onChange(metro.id)}
             />
           ))}
         </ChipGroup>

@@ -7,6 +7,7 @@ import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useMetros } from '@/hooks/useMetros';
 import { selectedMetroIdAtom } from '@/store/selectedMetro';
+import { formatMetroLabel } from '@/utils/metroLabel';
 import { ChipRow } from './ChipRow';
 
 interface MetroLayoutProps {
@@ -37,13 +38,13 @@ export function MetroLayout({
             <>
               {metros.length > 1 && (
                 <ChipRow label="Metro">
-                  {metros.map(({ id, name, isActive }) => (
+                  {metros.map(option => (
                     <ChoiceChip
-                      key={id}
+                      key={option.id}
                       role="radio"
-                      label={isActive ? name : `${name} (inactive)`}
-                      isSelected={id === metro.id}
-                      onPress={() => setSelectedId(id)}
+                      label={formatMetroLabel(option)}
+                      isSelected={option.id === metro.id}
+                      onPress={() => setSelectedId(option.id)}
                     />
                   ))}
                 </ChipRow>

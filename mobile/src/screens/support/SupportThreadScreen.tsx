@@ -41,6 +41,8 @@ export function SupportThreadScreen({
   const isEmpty = !threadId && !sender.unsentRequest;
   const topic = (query.data ?? sender.unsentRequest)?.topic ?? selectedTopic;
   const isUrgent = query.data?.isUrgent ?? topic === 'allergic_reaction';
+  const threadTitle =
+    threadId && !query.data ? 'Conversation' : TOPIC_LABELS[topic];
 
   function renderMessages(thread?: SupportThread): ReactElement {
     return (
@@ -58,7 +60,7 @@ export function SupportThreadScreen({
       isScrollable={isEmpty}
       header={
         <ScreenHeader
-          title={isEmpty ? 'New conversation' : TOPIC_LABELS[topic]}
+          title={isEmpty ? 'New conversation' : threadTitle}
           onBack={() => navigation.goBack()}
         />
       }

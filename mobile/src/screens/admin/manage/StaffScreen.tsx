@@ -12,6 +12,7 @@ import { ChipRow } from '@/components/overview/ChipRow';
 import { useMetros } from '@/hooks/useMetros';
 import { useStaff } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
+import { formatMetroLabel } from '@/utils/metroLabel';
 import { formatStaffRole } from '@/utils/staffRole';
 
 const ROLE_ICONS = {
@@ -27,9 +28,9 @@ export function StaffScreen({
   const query = useStaff(metroId);
   const { data: metros = [] } = useMetros();
   const filters = [
-    { id: undefined, name: 'Everyone' },
-    { id: null, name: 'Admins' },
-    ...metros,
+    { id: undefined, label: 'Everyone' },
+    { id: null, label: 'Admins' },
+    ...metros.map(metro => ({ id: metro.id, label: formatMetroLabel(metro) })),
   ];
   return (
     <ScreenLayout
@@ -48,11 +49,11 @@ export function StaffScreen({
         />
       }>
       <ChipRow label="Show">
-        {filters.map(({ id, name }) => (
+        {filters.map(({ id, label }) => (
           <ChoiceChip
             key={String(id)}
             role="radio"
-            label={name}
+            label={label}
             isSelected={id === metroId}
             onPress={() => setMetroId(id)}
           />
