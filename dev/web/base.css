@@ -61,3 +61,8 @@ body.framed > [style*='safe-area-inset'] {
 body.framed * {
   scrollbar-width: none;
 }
+
+/* A phone detaches an inactive tab. A browser only moves it back, where the keyboard could still reach it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -20,9 +20,9 @@ async function waitForContent(page: Page) {
       name: /^No connection|^We couldn't load this/,
     }),
   ).toHaveCount(0);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
-    0,
-  );
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading', exact: true }),
+  ).toHaveCount(0);
 }
 
 async function captureOffline(page: Page, name: string) {

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, spacing } from '@/theme';
 
-export function LoadingView(): ReactElement {
+export function LoadingView({
+  label = 'Loading',
+}: {
+  label?: string;
+}): ReactElement {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      aria-label={label}
       size="large"
       color={colors.brand}
       style={styles.indicator}

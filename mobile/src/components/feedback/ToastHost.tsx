@@ -5,7 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { TextAction } from '@/components/base/TextAction';
-import { dismissToast, openSheetCountAtom, toastAtom } from '@/store/toasts';
+import {
+  dismissToast,
+  footerOffsetAtom,
+  openSheetCountAtom,
+  toastAtom,
+} from '@/store/toasts';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 const TOAST_DURATION_MS = 5_000;
@@ -23,6 +28,7 @@ export function ToastHost({
 }): ReactNode {
   const toast = useAtomValue(toastAtom);
   const isSheetOpen = useAtomValue(openSheetCountAtom) > 0;
+  const footerOffset = useAtomValue(footerOffsetAtom);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -41,13 +47,14 @@ export function ToastHost({
     return null;
   }
   const { title, message, tone = 'info', action } = toast;
-  // Clears the sheet's content, or else the tab bar and a one-button footer.
+  // Without a footer, the toast clears the tab bar.
+  const bottom = Math.max(
+    footerOffset,
+    Math.max(insets.bottom, spacing.sm) + sizes.tabBar + spacing.sm,
+  );
   const position = isInSheet
-    ? { top: insets.top + spacing.md }
-    : {
-        bottom:
-          Math.max(insets.bottom, spacing.md) + sizes.control + spacing.gutter,
-      };
+    ? styles.aboveSheet
+    : [styles.floating, { bottom }];
 
   return (
     <View
@@ -79,10 +86,9 @@ export function ToastHost({
 }
 
 const styles = StyleSheet.create({
+  floating: { position: 'absolute', left: spacing.md, right: spacing.md },
+  aboveSheet: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
   toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gutter,

@@ -56,7 +56,7 @@ export function AuthLayout({
             <Logo size="large" color="white" />
             {!!tagline && (
               <AppText
-                variant="heading"
+                variant="title"
                 color="white"
                 align="center"
                 style={styles.tagline}>
@@ -91,8 +91,8 @@ const styles = StyleSheet.create({
   },
   back: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   brand: { alignItems: 'center', gap: spacing.sm },
-  // Bold at 19 is large text in WCAG, for which white on the brand color passes AA.
-  tagline: { fontFamily: fontFamilies.bold, fontSize: 19 },
+  // White on the brand color passes WCAG AA only for large text.
+  tagline: { fontFamily: fontFamilies.medium },
   card: {
     width: '100%',
     maxWidth: 344,

@@ -36,7 +36,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
       action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
     />
   ) : (
-    <LoadingView />
+    <LoadingView label="Loading more" />
   );
 }
 
@@ -71,6 +71,7 @@ export function PagedList<Item>({
       {items =>
         items.length === 0 ? (
           <ScrollView
+            tabIndex={0}
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, styles.empty]}>
             {header}
@@ -78,6 +79,7 @@ export function PagedList<Item>({
           </ScrollView>
         ) : (
           <FlashList
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             data={items}
             keyExtractor={getItemKey}

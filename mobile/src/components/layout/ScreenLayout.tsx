@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, spacing } from '@/theme';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenLayoutProps {
   children: ReactNode;
@@ -55,6 +56,7 @@ export function ScreenLayout({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, contentStyle]}>
@@ -64,13 +66,7 @@ export function ScreenLayout({
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {!!footer && (
-          <View
-            style={[
-              styles.footer,
-              !hasTabBar && insets.bottom >= spacing.md && styles.insetFooter,
-            ]}>
-            {footer}
-          </View>
+          <ScreenFooter hasTabBar={hasTabBar}>{footer}</ScreenFooter>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -86,6 +82,4 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingTop: spacing.sm,
   },
-  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
-  insetFooter: { paddingBottom: spacing.sm },
 });

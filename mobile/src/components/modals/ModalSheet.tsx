@@ -72,6 +72,7 @@ function OpenSheet({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}>
+        <ToastHost isInSheet />
         <Animated.View
           onAccessibilityEscape={dismissSheet}
           style={[
@@ -106,6 +107,7 @@ function OpenSheet({
             </View>
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
@@ -116,7 +118,6 @@ function OpenSheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost isInSheet />
     </Modal>
   );
 }

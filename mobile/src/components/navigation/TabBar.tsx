@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
-import { colors, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 interface TabBarProps extends BottomTabBarProps {
   /** Keyed by route name, which is also the tab's label. */
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   },
   tab: {
     flex: 1,
+    minHeight: sizes.tabBar,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingTop: spacing.sm,
