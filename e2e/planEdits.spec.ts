@@ -6,7 +6,8 @@ import {
   test,
   type TestSession,
 } from './support';
-import { getButton, getField } from './support/locators';
+import { saveAddress } from './support/addressSteps';
+import { getButton, getField, openTab } from './support/locators';
 import {
   completeAddress,
   completePreferences,
@@ -16,7 +17,7 @@ import { listSeedDishes } from './support/seedDishes';
 
 async function openAccountRow(page: Page, customer: TestSession, name: RegExp) {
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, name).click();
 }
 
@@ -44,7 +45,6 @@ test('a new peanut allergy replaces planned peanut dishes and warns about the lo
   await clock.advanceTo('09:31');
   await openAccountRow(page, customer, /^Diet and allergies/);
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();
-  await saveScreenshot(page, 'preferences');
   await getButton(page, 'Save changes').click();
 
   const sheet = page.getByRole('dialog');
@@ -104,7 +104,6 @@ test('open orders follow an address edit and move to the default on deletion', a
   await openAccountRow(page, customer, /^Addresses/);
   await getButton(page, /^Office/).click();
   await getField(page, 'Street address').fill('20 W 34th St');
-  await saveScreenshot(page, 'address-edit');
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('dialog').getByText('20 W 34th St')).toHaveCount(
     8,
@@ -112,13 +111,10 @@ test('open orders follow an address edit and move to the default on deletion', a
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Add address').click();
-  await getField(page, 'Street address').fill('5 W 29th St');
-  await getButton(page, 'Save address').click();
+  await saveAddress(page, '5 W 29th St', '10001');
   await getButton(page, 'Make default').click();
   await expect(page.getByText('Default address changed')).toBeVisible();
-  await saveScreenshot(page, 'addresses');
   await getButton(page, 'Delete 20 W 34th St').click();
-  await saveScreenshot(page, 'address-delete');
   await getButton(page, 'Delete address').click();
   await getButton(page, 'Done').click();
   expect((await customer.get('/today')).order.address.street).toBe(

@@ -1,5 +1,6 @@
-import { expect, openApp, saveScreenshot, test } from './support';
-import { getButton, getField } from './support/locators';
+import { expect, openApp, test } from './support';
+import { assignWeekdays, saveAddress } from './support/addressSteps';
+import { getButton, openTab } from './support/locators';
 
 test('delivery days use the office on Tuesday to Thursday and home otherwise', async ({
   page,
@@ -9,30 +10,19 @@ test('delivery days use the office on Tuesday to Thursday and home otherwise', a
     address: { label: 'home' },
   });
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   await getButton(page, 'Delivery days').click();
   await getButton(page, /^Tuesday/).click();
   await getButton(page, 'Add address').click();
-  await page.getByRole('radio', { name: 'Office' }).click();
-  await getField(page, 'Street address').fill('350 Fifth Ave');
-  await getButton(page, 'Save address').click();
-  const officeChoice = page.getByRole('radio', { name: '350 Fifth Ave' });
-  await expect(officeChoice).toBeVisible();
-  await saveScreenshot(page, 'delivery-day-sheet');
-  await officeChoice.click();
-  for (const weekdayPattern of [/^Wednesday/, /^Thursday/]) {
-    await getButton(page, weekdayPattern).click();
-    await officeChoice.click();
-  }
-  await getButton(page, /^Sunday/).click();
-  await page.getByRole('radio', { name: 'Day off' }).click();
+  await saveAddress(page, '350 Fifth Ave', '10018');
+  await page.getByRole('radio', { name: '350 Fifth Ave' }).click();
+  await assignWeekdays(page, ['Wednesday', 'Thursday'], '350 Fifth Ave');
+  await assignWeekdays(page, ['Sunday'], 'Day off');
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
-  await saveScreenshot(page, 'delivery-days');
   await getButton(page, 'Save changes').click();
 
   await expect(page.getByRole('dialog')).toContainText('5 days changed');
-  await saveScreenshot(page, 'delivery-days-changes');
   await getButton(page, 'Done').click();
   await expect(getButton(page, /^\w{3} \d /)).toContainText([
     'Office',
@@ -59,9 +49,8 @@ test('a two-week pause takes two taps and creates no charge', async ({
     `/orders/${(await customer.get('/today')).order.id}/confirm`,
   );
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   await getButton(page, 'Pause meals').click();
-  await saveScreenshot(page, 'pause-sheet');
   await getButton(page, /^2 weeks/).click();
   await expect(page.getByText('8 days changed')).toBeVisible();
   await getButton(page, 'Done').click();
@@ -69,12 +58,10 @@ test('a two-week pause takes two taps and creates no charge', async ({
   await expect(page.getByRole('status')).toContainText([
     'Tue, Mar 2 to Mon, Mar 15',
   ]);
-  await saveScreenshot(page, 'week-paused');
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await expect(
     page.getByText('Every day · paused March 2 to March 15'),
   ).toBeVisible();
-  await saveScreenshot(page, 'account-paused');
 
   // The cutoffs of the first and the last paused date, and the planning run between them.
   await clock.advanceTo('09:31');
@@ -92,18 +79,17 @@ test('a two-week pause takes two taps and creates no charge', async ({
   ).toEqual([]);
 });
 
-test('a pause with selected dates skips only those, and Resume plans them again', async ({
+test('a pause with selected dates skips only those, and removing it plans them again', async ({
   page,
   accounts,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, await accounts.createCustomer());
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   await getButton(page, 'Pause meals').click();
   await getButton(page, /^Choose dates/).click();
   await page.getByRole('checkbox', { name: 'Friday, March 5' }).click();
   await page.getByRole('checkbox', { name: 'Monday, March 8' }).click();
-  await saveScreenshot(page, 'pause-dates');
   await getButton(page, 'Pause these days').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /Paused/)).toContainText([
@@ -112,15 +98,10 @@ test('a pause with selected dates skips only those, and Resume plans them again'
     'Sun',
     'Mon',
   ]);
-  await saveScreenshot(page, 'week-paused');
 
   await getButton(page, /^Fri 5/).click();
-  await saveScreenshot(page, 'day-paused');
-  await getButton(page, 'Resume').click();
+  await getButton(page, 'Remove').click();
   await expect(page.getByText('Meal added')).toHaveCount(4);
-  await saveScreenshot(page, 'resume-changes');
   await getButton(page, 'Done').click();
-  await getButton(page, 'Increase meals').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'day');
   await expect(getButton(page, 'Review and confirm')).toBeVisible();
 });

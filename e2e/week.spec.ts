@@ -1,6 +1,6 @@
 import { SEED_CUSTOMERS } from '../dev/seed/data/customers';
 import { expect, openApp, saveScreenshot, test } from './support';
-import { getButton } from './support/locators';
+import { getButton, openTab } from './support/locators';
 
 test('a Week day opens its meal, and the list shows its swap and quantity', async ({
   page,
@@ -14,10 +14,9 @@ test('a Week day opens its meal, and the list shows its swap and quantity', asyn
   const [{ dish }] = (await customer.get(`/orders/${order.id}/alternatives`))
     .items;
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   await page.getByRole('button', { name: `Thu 4 ${order.dish.name}` }).click();
   await expect(page.getByText('Thursday, March 4')).toBeVisible();
-  await saveScreenshot(page, 'day');
   await page.getByRole('button', { name: 'Swap' }).click();
   await page.getByRole('button', { name: dish.name }).click();
   await getButton(page, 'Increase meals').click();
@@ -43,13 +42,11 @@ test('a day off can be ordered', async ({ page, accounts }) => {
     ({ weekdays }) => !weekdays.includes(6),
   );
   await openApp(page, await accounts.signInAs('customer', index));
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   const saturday = page.getByRole('button', { name: 'Sat 6' });
   await expect(saturday).toContainText('Day off');
-  await saveScreenshot(page, 'week');
   await saturday.click();
   await expect(page.getByText("isn't one of your delivery days")).toBeVisible();
-  await saveScreenshot(page, 'day-off');
   await page.getByRole('button', { name: 'Add a meal', exact: true }).click();
   await page
     .getByRole('button', { name: /\d+ cal/ })
@@ -68,7 +65,7 @@ test('an unplanned date can be skipped and unskipped', async ({
   const customer = await accounts.createCustomer();
   await clock.setTime('08:00', 1);
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(page, 'Week');
   await page.getByRole('button', { name: 'Wed 10 Not planned yet' }).click();
   const skipButton = page.getByRole('button', { name: 'Skip Wednesday' });
   await expect(skipButton).toBeVisible();

@@ -1,6 +1,7 @@
 import type {
   Address,
   AddressRequest,
+  Day,
   PlanChanges,
   SavedAddress,
 } from '@noonplate/contracts';
@@ -18,7 +19,9 @@ import {
   setDefaultAddress,
   updateAddress,
 } from '@/services/addressService';
+import { changeOrder } from '@/services/orderService';
 import { isSameAddress } from '@/utils/addressForm';
+import { useDayMutation } from './useOrders';
 import { invalidatePlan } from './useSchedule';
 
 const ADDRESSES_QUERY_KEY = ['addresses'] as const;
@@ -100,12 +103,30 @@ export function useSetDefaultAddress(): UseMutationResult<
   return useAddressMutation(setDefaultAddress, replaceAddress);
 }
 
+interface AddressDeletion {
+  addressId: string;
+  replacementId: string | undefined;
+}
+
 export function useDeleteAddress(): UseMutationResult<
   PlanChanges,
   Error,
-  string
+  AddressDeletion
 > {
-  return useAddressMutation(deleteAddress, (addresses, _result, addressId) =>
-    addresses.filter(address => address.id !== addressId),
+  return useAddressMutation(
+    ({ addressId, replacementId }: AddressDeletion) =>
+      deleteAddress(addressId, replacementId),
+    (addresses, _result, { addressId }) =>
+      addresses.filter(address => address.id !== addressId),
+  );
+}
+
+export function useChangeOrderAddress(
+  orderId: string,
+  onSuccess: (day: Day) => void,
+): UseMutationResult<Day, Error, string> {
+  return useDayMutation(
+    (addressId: string) => changeOrder(orderId, { type: 'address', addressId }),
+    onSuccess,
   );
 }

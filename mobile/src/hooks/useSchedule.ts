@@ -94,9 +94,9 @@ function useScheduleMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation<SavedSchedule, Error, Variables>({
     mutationFn,
-    onSuccess: ({ changedOrders, ...schedule }) => {
+    onSuccess: ({ changedOrders, unplannedDates, ...schedule }) => {
       queryClient.setQueryData(SCHEDULE_QUERY_KEY, schedule);
-      showPlanChanges(successTitle, { changedOrders });
+      showPlanChanges(successTitle, { changedOrders, unplannedDates });
     },
     onSettled: () => invalidatePlan(queryClient),
   });
@@ -110,6 +110,10 @@ export function usePauseSchedule(): ScheduleMutation<PauseRequest> {
   return useScheduleMutation(pauseSchedule, 'Pause saved');
 }
 
-export function useResumeSchedule(): ScheduleMutation<void> {
-  return useScheduleMutation(resumeSchedule, 'Meals resumed');
+/** `isUpcoming` is true when the pause has not started. */
+export function useResumeSchedule(isUpcoming: boolean): ScheduleMutation<void> {
+  return useScheduleMutation(
+    resumeSchedule,
+    isUpcoming ? 'Pause removed' : 'Meals resumed',
+  );
 }

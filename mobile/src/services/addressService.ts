@@ -31,6 +31,13 @@ export async function setDefaultAddress(
   ).data;
 }
 
-export async function deleteAddress(addressId: string): Promise<PlanChanges> {
-  return (await apiClient.delete<PlanChanges>(`/addresses/${addressId}`)).data;
+export async function deleteAddress(
+  addressId: string,
+  replacementId: string | undefined,
+): Promise<PlanChanges> {
+  return (
+    await apiClient.delete<PlanChanges>(`/addresses/${addressId}`, {
+      params: { replacementId },
+    })
+  ).data;
 }

@@ -10,13 +10,13 @@ export const planChangesAtom = atom<(PlanChanges & { title: string }) | null>(
 /** Confirms an edit: in a sheet when it changed orders, otherwise in a toast. */
 export function showPlanChanges(
   title: string,
-  { changedOrders }: PlanChanges,
+  { changedOrders, unplannedDates }: PlanChanges,
 ): void {
-  if (changedOrders.length === 0) {
+  if (changedOrders.length + unplannedDates.length === 0) {
     showToast({ tone: 'success', message: `${title}.` });
   } else {
     dismissToast();
-    appStore.set(planChangesAtom, { title, changedOrders });
+    appStore.set(planChangesAtom, { title, changedOrders, unplannedDates });
   }
 }
 

@@ -22,7 +22,7 @@ export function summarizePreferences({
 }
 
 /** "Every day", "Monday to Friday" or "Mon, Wed". */
-function summarizeWeekdays(days: Schedule['days']): string {
+export function summarizeWeekdays(days: Schedule['days']): string {
   const weekdays = days.map(day => day.weekday).sort();
   const first = Math.min(...weekdays);
   const last = Math.max(...weekdays);

@@ -1,4 +1,4 @@
-import type { DeliveryAddress } from '@noonplate/contracts';
+import type { Address, DeliveryAddress } from '@noonplate/contracts';
 import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
 import { formatTimeWindow } from './localTime';
 
@@ -12,4 +12,22 @@ export function formatStreetLine({
 /** "Office · 12:00–1:00 PM". */
 export function formatAddressTitle(address: DeliveryAddress): string {
   return `${ADDRESS_LABEL_NAMES[address.label]} · ${formatTimeWindow(address.windowStart, address.windowEnd)}`;
+}
+
+/** Served addresses come first: a home for a home or an office for an office, then the default, then the newest. */
+export function rankReplacements(
+  deleted: Address,
+  addresses: Address[],
+): Address[] {
+  const computeScore = ({ isServed, label, isDefault }: Address): number =>
+    4 * Number(isServed) +
+    2 * Number(label === deleted.label && label !== 'other') +
+    Number(isDefault);
+  return addresses
+    .filter(({ id }) => id !== deleted.id)
+    .sort(
+      (first, second) =>
+        computeScore(second) - computeScore(first) ||
+        Number(second.id) - Number(first.id),
+    );
 }

@@ -1,12 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
-import { AppButton } from '@/components/forms/AppButton';
-import { ChoiceTile } from '@/components/forms/ChoiceTile';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useAddresses } from '@/hooks/useAddresses';
-import type { CustomerNavigation } from '@/navigation/customerRoutes';
-import { formatAddressTitle, formatStreetLine } from '@/utils/address';
+import { AddAddressButton } from './AddAddressButton';
+import { AddressChoice } from './AddressChoice';
 
 interface AddressPickerSheetProps {
   title: string;
@@ -27,7 +25,6 @@ export function AddressPickerSheet({
   children,
   ...sheetProps
 }: AddressPickerSheetProps): ReactElement {
-  const navigation = useNavigation<CustomerNavigation>();
   // Hides the sheet while the address form is open, and shows it again with the new address.
   const isFocused = useIsFocused();
   const addressesQuery = useAddresses();
@@ -37,23 +34,13 @@ export function AddressPickerSheet({
       {...sheetProps}
       isVisible={isFocused}
       onClose={onClose}
-      footer={
-        <AppButton
-          variant="outline"
-          icon="plus"
-          label="Add address"
-          isDisabled={isDisabled}
-          onPress={() => navigation.navigate('AddAddress')}
-        />
-      }>
+      footer={<AddAddressButton variant="outline" isDisabled={isDisabled} />}>
       <QueryView query={addressesQuery}>
         {addresses =>
           addresses.map(address => (
-            <ChoiceTile
+            <AddressChoice
               key={address.id}
-              role="radio"
-              label={formatAddressTitle(address)}
-              description={`${formatStreetLine(address)}, ${address.city}`}
+              address={address}
               isSelected={address.id === selectedAddressId}
               isDisabled={isDisabled}
               onPress={

@@ -1,42 +1,89 @@
 import type { Address } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
-import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { Notice } from '@/components/feedback/Notice';
+import { AppButton } from '@/components/forms/AppButton';
+import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useDeleteAddress } from '@/hooks/useAddresses';
 import { showPlanChanges } from '@/store/planChanges';
-import { formatStreetLine } from '@/utils/address';
+import { spacing } from '@/theme';
+import { formatStreetLine, rankReplacements } from '@/utils/address';
+import { getErrorMessage } from '@/utils/errors';
+import { AddressChoice } from './AddressChoice';
 
 interface DeleteAddressSheetProps {
   address: Address;
+  addresses: Address[];
   onClose: () => void;
 }
 
 export function DeleteAddressSheet({
   address,
+  addresses,
   onClose,
 }: DeleteAddressSheetProps): ReactElement {
-  const deleteAddress = useDeleteAddress();
-  const destination = address.isDefault
-    ? 'another of your addresses, which becomes your default'
-    : 'your default address';
+  const { mutate, isPending, error } = useDeleteAddress();
+  const replacements = rankReplacements(address, addresses);
+  const [replacementId, setReplacementId] = useState(replacements[0]?.id);
+  const prompt = address.isDefault
+    ? 'Its meals and delivery days move to your new default:'
+    : 'Any meals and delivery days there move to:';
+
+  function submitDeletion(): void {
+    mutate(
+      { addressId: address.id, replacementId },
+      {
+        onSuccess: changes => {
+          onClose();
+          showPlanChanges('Address deleted', changes);
+        },
+      },
+    );
+  }
 
   return (
-    <ConfirmSheet
+    <ModalSheet
       isVisible
       title="Delete this address?"
-      message={`Delivery days and upcoming meals at ${formatStreetLine(address)} will move to ${destination}. A locked meal keeps its address.`}
-      confirmLabel="Delete address"
-      cancelLabel="Keep address"
-      isLoading={deleteAddress.isPending}
-      error={deleteAddress.error}
-      onConfirm={() =>
-        deleteAddress.mutate(address.id, {
-          onSuccess: changes => {
-            onClose();
-            showPlanChanges('Address deleted', changes);
-          },
-        })
-      }
+      subtitle={formatStreetLine(address)}
+      isDismissible={!isPending}
       onClose={onClose}
-    />
+      footer={
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <AppButton
+            label="Delete address"
+            isLoading={isPending}
+            onPress={submitDeletion}
+          />
+          <AppButton
+            variant="outline"
+            label="Keep address"
+            isDisabled={isPending}
+            onPress={onClose}
+          />
+        </>
+      }>
+      <AppText color="textSecondary">{prompt}</AppText>
+      <View role="radiogroup" aria-label={prompt} style={styles.choices}>
+        {replacements.map(other => (
+          <AddressChoice
+            key={other.id}
+            address={other}
+            isSelected={other.id === replacementId}
+            isDisabled={isPending}
+            onPress={() => setReplacementId(other.id)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        A locked meal keeps its address.
+      </AppText>
+    </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.gutter },
+});

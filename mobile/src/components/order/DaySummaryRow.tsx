@@ -18,7 +18,9 @@ function getSummaryProps(order: Order | null): SummaryProps {
       thumbnailUrl: order.dish.thumbnailUrl,
       title: order.dish.name,
       subtitle: [
-        ADDRESS_LABEL_NAMES[order.address.label],
+        order.address.label === 'other'
+          ? order.address.street
+          : ADDRESS_LABEL_NAMES[order.address.label],
         ...(order.quantity > 1 ? [formatCount(order.quantity, 'meal')] : []),
         formatCents(order.subtotalCents),
       ].join(' · '),
@@ -28,7 +30,7 @@ function getSummaryProps(order: Order | null): SummaryProps {
   const skippedSubtitle =
     order?.skipReason === 'day_off' || order?.hasAvailableDish
       ? 'Tap to add a meal'
-      : 'You will not be charged';
+      : 'No charge';
   return {
     thumbnailUrl: null,
     placeholderIcon: icon,

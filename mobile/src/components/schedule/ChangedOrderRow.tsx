@@ -26,7 +26,7 @@ const CHANGE_LABELS: Record<OrderChangeKind, ChangeLabel> = {
   skipped: {
     label: 'Skipped',
     tone: 'neutral',
-    formatDetail: () => 'You will not be charged',
+    formatDetail: () => 'No charge',
   },
   planned: { label: 'Meal added', tone: 'success' },
   dish_replaced: {

@@ -28,21 +28,14 @@ interface DateRangeCalendarProps {
   minDate: string;
   maxDate: string;
   range: DateRange | null;
-  onChange: (range: DateRange) => void;
-}
-
-/** A later `date` extends a one-day range; any other starts a new range. */
-function selectDate(range: DateRange | null, date: string): DateRange {
-  return range && range.startDate === range.endDate && date > range.startDate
-    ? { ...range, endDate: date }
-    : { startDate: date, endDate: date };
+  onSelect: (date: string) => void;
 }
 
 export function DateRangeCalendar({
   minDate,
   maxDate,
   range,
-  onChange,
+  onSelect,
 }: DateRangeCalendarProps): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(parseISO(minDate)));
   const monthStartDate = serializeLocalDate(month);
@@ -63,7 +56,7 @@ export function DateRangeCalendar({
         aria-label={formatLocalDate(date)}
         aria-checked={isSelected}
         isDisabled={date < minDate || date > maxDate}
-        onPress={() => onChange(selectDate(range, date))}
+        onPress={() => onSelect(date)}
         style={[
           styles.cell,
           isSelected && styles.selected,

@@ -1,19 +1,12 @@
 import type { Address } from '@noonplate/contracts';
-import type { AddressLabel } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
-import type { IconName } from '@/components/base/Icon';
+import { ADDRESS_ICONS } from '@/components/address/addressIcons';
 import { AddressPickerSheet } from '@/components/address/AddressPickerSheet';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { ChoiceTile } from '@/components/forms/ChoiceTile';
 import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
 import { formatStreetLine } from '@/utils/address';
 import { formatWeekday } from '@/utils/schedule';
-
-const ADDRESS_ICONS: Record<AddressLabel, IconName> = {
-  home: 'home',
-  office: 'briefcase',
-  other: 'map-pin',
-};
 
 interface DeliveryDayRowProps {
   weekday: number;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { PAUSE_REASON_MESSAGES } from '@/constants/orderLabels';
+import { useToday } from '@/hooks/useDays';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useResumeSchedule, useSchedule } from '@/hooks/useSchedule';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
@@ -15,7 +16,13 @@ export function PauseNotice({ reason }: { reason?: PauseReason }): ReactNode {
   const navigation = useNavigation<CustomerNavigation>();
   const isOnline = useIsOnline();
   const pause = useSchedule().data?.pause;
-  const resumeSchedule = useResumeSchedule();
+  const { data: today } = useToday();
+  const isUpcoming =
+    !!pause &&
+    !!today &&
+    pause.reason === 'customer' &&
+    pause.startDate > today.date;
+  const resumeSchedule = useResumeSchedule(isUpcoming);
 
   return (
     pause &&
@@ -24,10 +31,14 @@ export function PauseNotice({ reason }: { reason?: PauseReason }): ReactNode {
         <Notice
           tone="warning"
           icon="pause-circle"
-          title={PAUSE_REASON_MESSAGES[pause.reason]}
+          title={
+            isUpcoming
+              ? 'Your meals will pause.'
+              : PAUSE_REASON_MESSAGES[pause.reason]
+          }
           message={formatPauseDates(pause.startDate, pause.endDate)}
           action={{
-            label: 'Resume',
+            label: isUpcoming ? 'Remove' : 'Resume',
             isDisabled: !isOnline || resumeSchedule.isPending,
             onPress: () =>
               resumeSchedule.mutate(undefined, {

@@ -1,4 +1,4 @@
-import type { PauseRequest, Today } from '@noonplate/contracts';
+import type { PauseRequest, Schedule, Today } from '@noonplate/contracts';
 import { CUTOFF_LOCAL_TIME, LIMITS } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { usePauseSchedule } from '@/hooks/useSchedule';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import { computeTimeOfDayMs } from '@/utils/cutoff';
 import { getErrorMessage } from '@/utils/errors';
-import { shiftLocalDate } from '@/utils/localDate';
+import { formatLocalDate, shiftLocalDate } from '@/utils/localDate';
 import { formatPauseDates } from '@/utils/schedule';
 import { type DateRange, DateRangeCalendar } from './DateRangeCalendar';
 
@@ -22,7 +22,16 @@ const PAUSE_PRESETS = [
 
 interface PauseSheetProps {
   today: Today;
+  /** The pause that saving replaces. */
+  pause: Schedule['pause'];
   onClose: () => void;
+}
+
+/** A later `date` extends a one-day range; any other starts a new range. */
+function selectDate(range: DateRange | null, date: string): DateRange {
+  return range && range.startDate === range.endDate && date > range.startDate
+    ? { ...range, endDate: date }
+    : { startDate: date, endDate: date };
 }
 
 function formatRangePrompt(range: DateRange | null): string {
@@ -35,8 +44,20 @@ function formatRangePrompt(range: DateRange | null): string {
     : dates;
 }
 
-export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
+function formatEndPrompt(range: DateRange | null): string {
+  return range
+    ? `Your plan starts again on ${formatLocalDate(shiftLocalDate(range.endDate, 1), 'short')}.`
+    : 'Tap your last day away.';
+}
+
+export function PauseSheet({
+  today,
+  pause: currentPause,
+  onClose,
+}: PauseSheetProps): ReactElement {
   const { mutate, isPending, variables, error } = usePauseSchedule();
+  // The response updates `currentPause` before the sheet closes.
+  const [pause] = useState(currentPause);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const [range, setRange] = useState<DateRange | null>(null);
   const isTodayClosed = useHasTimePassed(
@@ -44,19 +65,25 @@ export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
       ? Date.parse(today.order.cutoffAt)
       : computeTimeOfDayMs(today.dayEndsAt, CUTOFF_LOCAL_TIME),
   );
-  const startDate = shiftLocalDate(today.date, isTodayClosed ? 1 : 0);
+  const hasStarted = pause !== null && pause.startDate <= today.date;
+  const startDate = shiftLocalDate(
+    today.date,
+    isTodayClosed && !hasStarted ? 1 : 0,
+  );
+  const calendarPrompt = hasStarted
+    ? formatEndPrompt(range)
+    : formatRangePrompt(range);
+  const presetPrompt = pause
+    ? `Now: ${formatPauseDates(pause.startDate, pause.endDate)}`
+    : `No meals and no charges, starting ${isTodayClosed ? 'tomorrow' : 'today'}.`;
   const submitPause = (request: PauseRequest): void =>
     mutate(request, { onSuccess: onClose });
 
   return (
     <ModalSheet
       isVisible
-      title="Pause meals"
-      subtitle={
-        isCalendarVisible
-          ? formatRangePrompt(range)
-          : `No meals and no charges, starting ${isTodayClosed ? 'tomorrow' : 'today'}.`
-      }
+      title={pause ? 'Change your pause' : 'Pause meals'}
+      subtitle={isCalendarVisible ? calendarPrompt : presetPrompt}
       isDismissible={!isPending}
       onClose={onClose}
       footer={
@@ -75,7 +102,13 @@ export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
           minDate={startDate}
           maxDate={shiftLocalDate(today.date, LIMITS.pauseHorizonDays)}
           range={range}
-          onChange={setRange}
+          onSelect={date =>
+            setRange(
+              hasStarted
+                ? { startDate, endDate: date }
+                : selectDate(range, date),
+            )
+          }
         />
       ) : (
         <>
@@ -89,7 +122,9 @@ export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
                 subtitle={formatPauseDates(startDate, endDate)}
                 trailing={
                   isPending &&
-                  variables.endDate === endDate && <ActivityIndicator />
+                  variables.endDate === endDate && (
+                    <ActivityIndicator aria-label="Saving" />
+                  )
                 }
                 isDisabled={isPending}
                 onPress={() => submitPause({ startDate, endDate })}
@@ -98,8 +133,12 @@ export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
           })}
           <SettingsRow
             icon="calendar"
-            title="Choose dates"
-            subtitle="For a trip that starts later"
+            title={hasStarted ? 'Choose the last day' : 'Choose dates'}
+            subtitle={
+              hasStarted
+                ? 'Come back earlier or later'
+                : 'Your first and last day away'
+            }
             isDisabled={isPending}
             onPress={() => setIsCalendarVisible(true)}
           />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { DaySummaryRow } from '@/components/order/DaySummaryRow';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { dismissPlanChanges, planChangesAtom } from '@/store/planChanges';
 import { formatCount } from '@/utils/text';
@@ -16,12 +17,12 @@ export function PlanChangesSheet(): ReactNode {
   if (!planChanges?.changedOrders.every(order => order.userId === user.id)) {
     return null;
   }
-  const { title, changedOrders } = planChanges;
+  const { title, changedOrders, unplannedDates } = planChanges;
   const unsafeOrders = changedOrders.filter(
     order => order.change === 'do_not_eat',
   );
   const hasUnsafeOrder = unsafeOrders.length > 0;
-  const summary = `${formatCount(changedOrders.length, 'day')} changed.`;
+  const summary = `${formatCount(changedOrders.length + unplannedDates.length, 'day')} changed.`;
 
   return (
     <ModalSheet
@@ -47,6 +48,12 @@ export function PlanChangesSheet(): ReactNode {
       ))}
       {changedOrders.map(order => (
         <ChangedOrderRow key={order.id} order={order} />
+      ))}
+      {unplannedDates.length > 0 && (
+        <Notice message="The kitchen for your new address has no menu for these days yet." />
+      )}
+      {unplannedDates.map(date => (
+        <DaySummaryRow key={date} day={{ date, order: null }} />
       ))}
     </ModalSheet>
   );

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { DayRow } from '@/components/order/DayRow';
 import { PauseButton } from '@/components/schedule/PauseButton';
 import { PauseNotice } from '@/components/schedule/PauseNotice';
-import { useWeek } from '@/hooks/useDays';
+import { useToday, useWeek } from '@/hooks/useDays';
 import { useSchedule } from '@/hooks/useSchedule';
 import type { CustomerTabScreenProps } from '@/navigation/customerRoutes';
 import { sizes, spacing } from '@/theme';
+import { linkRefetches } from '@/utils/linkRefetches';
 import { formatCents } from '@/utils/money';
 import { isSkippedOrCancelled } from '@/utils/orderState';
 import { formatCount } from '@/utils/text';
@@ -34,8 +36,7 @@ function formatWeekSummary(days: Day[]): string {
 export function WeekScreen({
   navigation,
 }: CustomerTabScreenProps<'Week'>): ReactElement {
-  const weekQuery = useWeek();
-  const scheduleQuery = useSchedule();
+  const weekQuery = linkRefetches(useWeek(), useToday(), useSchedule());
   return (
     <ScreenLayout
       header={
@@ -50,10 +51,9 @@ export function WeekScreen({
           }
         />
       }
-      onRefresh={() =>
-        Promise.all([weekQuery.refetch(), scheduleQuery.refetch()])
-      }
+      onRefresh={weekQuery.refetch}
       contentStyle={styles.content}>
+      <StaleDataNotice query={weekQuery} />
       <QueryView query={weekQuery}>
         {({ days }) => (
           <>
@@ -61,7 +61,7 @@ export function WeekScreen({
               <AppText color="textSecondary" style={styles.summaryText}>
                 {formatWeekSummary(days)}
               </AppText>
-              {!scheduleQuery.data?.pause && <PauseButton />}
+              <PauseButton />
             </View>
             <PauseNotice />
             {days.map(day => (
@@ -75,7 +75,7 @@ export function WeekScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: 0 },
+  content: { gap: spacing.sm, paddingTop: spacing.sm },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

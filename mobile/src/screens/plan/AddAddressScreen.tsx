@@ -1,19 +1,25 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { ADDRESS_LABELS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AddressFields } from '@/components/address/AddressFields';
-import { useSaveAddress } from '@/hooks/useAddresses';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useAddresses, useSaveAddress } from '@/hooks/useAddresses';
 import { showToast } from '@/store/toasts';
 import { addressSchema, createAddressValues } from '@/utils/addressForm';
 import { PlanFormLayout } from './PlanFormLayout';
 
 export function AddAddressScreen(): ReactElement {
-  const { data: user } = useCurrentUser();
+  const { data: addresses = [] } = useAddresses();
+  const unusedLabel = ADDRESS_LABELS.find(label =>
+    addresses.every(address => address.label !== label),
+  );
   const saveAddress = useSaveAddress();
   const form = useForm({
     resolver: yupResolver(addressSchema),
-    defaultValues: createAddressValues(user.zip),
+    defaultValues: {
+      ...createAddressValues(null),
+      label: unusedLabel ?? 'other',
+    },
   });
 
   return (

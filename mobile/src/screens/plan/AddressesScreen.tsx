@@ -1,36 +1,30 @@
 import type { Address } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
+import { AddAddressButton } from '@/components/address/AddAddressButton';
 import { AddressCard } from '@/components/address/AddressCard';
 import { DeleteAddressSheet } from '@/components/address/DeleteAddressSheet';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { QueryView } from '@/components/feedback/QueryView';
-import { AppButton } from '@/components/forms/AppButton';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useAddresses } from '@/hooks/useAddresses';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSchedule } from '@/hooks/useSchedule';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { showToast } from '@/store/toasts';
+import { linkRefetches } from '@/utils/linkRefetches';
 import { PlanLayout } from './PlanLayout';
 
 export function AddressesScreen({
   navigation,
 }: CustomerScreenProps<'Addresses'>): ReactElement {
-  const isOnline = useIsOnline();
-  const addressesQuery = useAddresses();
+  const scheduleQuery = useSchedule();
+  const addressesQuery = linkRefetches(useAddresses(), scheduleQuery);
   const [addressToDelete, setAddressToDelete] = useState<Address | null>(null);
 
   return (
     <PlanLayout
       title="Addresses"
       onRefresh={addressesQuery.refetch}
-      footer={
-        <AppButton
-          icon="plus"
-          label="Add address"
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('AddAddress')}
-        />
-      }>
+      footer={<AddAddressButton />}>
       <QueryView query={addressesQuery}>
         {addresses => (
           <>
@@ -38,6 +32,7 @@ export function AddressesScreen({
               <AddressCard
                 key={address.id}
                 address={address}
+                scheduleDays={scheduleQuery.data?.days}
                 onEdit={() =>
                   navigation.navigate('EditAddress', { addressId: address.id })
                 }
@@ -54,15 +49,16 @@ export function AddressesScreen({
               subtitle="Choose the address for each weekday"
               onPress={() => navigation.navigate('DeliveryDays')}
             />
+            {addressToDelete && (
+              <DeleteAddressSheet
+                address={addressToDelete}
+                addresses={addresses}
+                onClose={() => setAddressToDelete(null)}
+              />
+            )}
           </>
         )}
       </QueryView>
-      {addressToDelete && (
-        <DeleteAddressSheet
-          address={addressToDelete}
-          onClose={() => setAddressToDelete(null)}
-        />
-      )}
     </PlanLayout>
   );
 }

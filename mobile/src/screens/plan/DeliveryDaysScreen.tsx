@@ -11,6 +11,7 @@ import { DeliveryDayRow } from '@/components/schedule/DeliveryDayRow';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useSaveScheduleDays, useSchedule } from '@/hooks/useSchedule';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
+import { linkRefetches } from '@/utils/linkRefetches';
 import { formatLocalTime } from '@/utils/localTime';
 import {
   deliveryDaysSchema,
@@ -100,7 +101,11 @@ export function DeliveryDaysScreen(): ReactElement {
   ) : (
     <PlanLayout title={TITLE}>
       <QueryView<unknown>
-        query={scheduleQuery.data ? addressesQuery : scheduleQuery}>
+        query={
+          scheduleQuery.data
+            ? addressesQuery
+            : linkRefetches(scheduleQuery, addressesQuery)
+        }>
         {() => null}
       </QueryView>
     </PlanLayout>

@@ -1,0 +1,116 @@
+import { LIMITS } from '@noonplate/contracts/constants';
+import { expect, openApp, saveScreenshot, test } from '../support';
+import { assignWeekdays } from '../support/addressSteps';
+import { getButton, getField, openTab } from '../support/locators';
+import { captureQueryScreen, captureScreen } from './captureStates';
+import { repeatText } from './longTextCustomer';
+
+const LONGEST_ADDRESS = {
+  label: 'other',
+  street: repeatText('1250 Avenue of the Americas', LIMITS.streetLength),
+  unit: repeatText('North tower', LIMITS.unitLength),
+  instructions: repeatText('Ask at the front desk.', LIMITS.instructionsLength),
+} as const;
+
+test('Week and Delivery days', async ({ page, accounts }) => {
+  const customer = await accounts.createCustomer({
+    preferences: { mealsPerDay: LIMITS.quantity.max },
+  });
+  const { order } = (await customer.get('/week')).days[0];
+  const { id: addressId } = await customer.post('/addresses', {
+    ...order.address,
+    ...LONGEST_ADDRESS,
+  });
+  await customer.post(`/orders/${order.id}/address`, { addressId });
+  const chef = await accounts.signInAs('chef');
+  await chef.patch(`/chef/dishes/${order.dishId}`, {
+    name: repeatText('Slow-braised vegetables with', LIMITS.dish.nameLength),
+  });
+  await captureQueryScreen(page, 'week', async () => {
+    await openApp(page, customer);
+    await openTab(page, 'Week');
+  });
+  await expect(page.getByText('42 meals planned')).toBeVisible();
+
+  await getButton(page, 'Pause meals').click();
+  await saveScreenshot(page, 'pause');
+  await getButton(page, /^Until I resume/).click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('No meals planned')).toBeVisible();
+  await saveScreenshot(page, 'week-empty');
+  await getButton(page, /^Wed 3/).click();
+  await expect(getButton(page, 'Add a meal')).toBeVisible();
+  await saveScreenshot(page, 'day-paused');
+  await getButton(page, 'Back').click();
+
+  await captureQueryScreen(page, 'delivery-days', () =>
+    getButton(page, 'Delivery days').click(),
+  );
+  await getButton(page, /^Monday/).click();
+  await saveScreenshot(page, 'delivery-days-choices');
+  await page.getByRole('radio', { name: 'Day off' }).click();
+  await assignWeekdays(
+    page,
+    ['Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+    'Day off',
+  );
+  await getButton(page, 'Save changes').click();
+  await expect(
+    page.getByText('Choose at least one delivery day'),
+  ).toBeVisible();
+  await saveScreenshot(page, 'delivery-days-invalid');
+});
+
+test('Addresses and the address forms', async ({ page, accounts }) => {
+  const customer = await accounts.createCustomer({ address: LONGEST_ADDRESS });
+  const admin = await accounts.signInAs('admin');
+  const createMetro = (name: string, kitchenZip: string) =>
+    admin.post('/admin/metros', { name, kitchenZip, radiusMiles: 3 });
+  await createMetro('Denver', '80202');
+  const inactiveMetro = await createMetro('Austin', '78701');
+  await customer.post('/addresses', {
+    label: 'office',
+    street: '500 Congress Ave',
+    zip: '78701',
+    windowStart: '11:30',
+    windowEnd: '12:30',
+  });
+  await admin.post(`/admin/metros/${inactiveMetro.id}/deactivate`);
+  await openApp(page, customer);
+  await captureQueryScreen(page, 'addresses', async () => {
+    await openTab(page, 'Account');
+    await getButton(page, /^Addresses/).click();
+  });
+  await expect(page.getByText('No delivery here right now')).toBeVisible();
+
+  await getButton(page, 'Add address').click();
+  await expect(page.getByRole('radio', { name: 'Home' })).toBeChecked();
+  await captureScreen(page, 'add-address');
+  await getField(page, 'ZIP code').fill('59718');
+  await expect(page.getByText("We don't deliver to this ZIP")).toBeVisible();
+  await getButton(page, 'Save address').click();
+  await expect(page.getByText('Enter your street address.')).toBeVisible();
+  await saveScreenshot(page, 'add-address-error');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Discard/).click();
+
+  await getButton(page, /^Other/).click();
+  await captureScreen(page, 'edit-address');
+  await getField(page, 'ZIP code').fill('80202');
+  await page.route(
+    '**/api/addresses/*',
+    route => route.fulfill({ status: 500 }),
+    { times: 1 },
+  );
+  await getButton(page, 'Save changes').click();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Something went wrong' }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'edit-address-error');
+
+  await getButton(page, 'Save changes').click();
+  await expect(
+    page.getByRole('dialog').getByText('Not planned yet'),
+  ).toHaveCount(8);
+  await saveScreenshot(page, 'plan-changes-unplanned');
+});
