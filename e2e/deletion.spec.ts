@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, openApp, saveScreenshot, test } from './support';
+import { openSettings } from './support/accountSteps';
 import { getButton, getField } from './support/locators';
 
 /** No seeded customer has this card, so its last four digits identify the test's charges. */
@@ -19,12 +20,10 @@ test('account deletion refunds the cash balance and clears the device', async ({
   );
   await devApi.creditWallet({ userId: customer.user.id, coins: 300 });
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, /^Settings/).click();
+  await openSettings(page);
   await getButton(page, /^Delete account/).click();
   await expect(page.getByText('$25.00 goes back to your card')).toBeVisible();
   await expect(page.getByText('You lose 300 coins')).toBeVisible();
-  await saveScreenshot(page, 'deletion');
 
   await page.setViewportSize({ width: 320, height: 640 });
   await getField(page, 'Current password').fill('wrong');
@@ -33,7 +32,6 @@ test('account deletion refunds the cash balance and clears the device', async ({
   await expect(
     page.getByText("That's not your current password."),
   ).toBeInViewport();
-  await saveScreenshot(page, 'deletion-wrong-password');
 
   await getField(page, 'Current password').fill(customer.password);
   await getButton(page, 'Delete my account').click();
@@ -41,13 +39,12 @@ test('account deletion refunds the cash balance and clears the device', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await customer.get('/me')).deletedAt).toBeNull();
   await getButton(page, 'Delete my account').click();
-  await saveScreenshot(page, 'deletion-confirm');
+  await saveScreenshot(page, 'delete-account-confirm');
   await getButton(page, 'Delete for good').click();
 
   await expect(
     page.getByRole('heading', { name: 'Account deleted' }),
   ).toBeVisible();
-  await saveScreenshot(page, 'deletion-done');
   await getButton(page, 'Done').click();
   await expect(getField(page, 'ZIP code')).toBeVisible();
   const storageJson = await page.evaluate(() => JSON.stringify(sessionStorage));

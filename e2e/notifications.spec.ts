@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { OPENED_PUSH_KEY } from '../dev/web/storageKeys';
 import {
   expect,
@@ -9,11 +8,10 @@ import {
   test,
   TEST_CARD_NUMBERS,
 } from './support';
+import { expectHeading } from './support/accountSteps';
 import { getButton } from './support/locators';
 import { submitSignIn } from './support/onboardingSteps';
-
-const expectHeading = (page: Page, name: string) =>
-  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+import { getMessage } from './support/supportSteps';
 
 test('a toast, a list row and a push at a cold start open the order', async ({
   page,
@@ -47,10 +45,8 @@ test('a toast, a list row and a push at a cold start open the order', async ({
   await clock.advanceTo('08:30', 1);
   await page.reload();
   await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
-  await saveScreenshot(page, 'notifications-bell');
   await getButton(page, 'Notifications, 2 unread').click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
-  await saveScreenshot(page, 'notifications-list');
   await getButton(page, /^Tuesday's meal/).click();
   await expectHeading(page, `Order ${order.code}`);
   await getButton(page, 'Back').click();
@@ -123,6 +119,16 @@ test('a link opens its screen after sign-in, while the app runs and at a cold st
   await expect(
     page.getByRole('tab', { name: 'Week', selected: true }),
   ).toBeVisible();
+
+  const admin = await accounts.signInAs('admin');
+  const thread = await customer.post('/support/threads', { text: 'First' });
+  await customer.post('/support/threads', { text: 'Second' });
+  await admin.post(`/admin/support/threads/${thread.id}/messages`, {
+    text: 'Reply to the first',
+  });
+  await page.goto('/#noonplate://notifications');
+  await getButton(page, /^Support replied/).click();
+  await expect(getMessage(page, 'Reply to the first')).toBeVisible();
 
   await page.goto('about:blank');
   await page.goto('/#noonplate://notifications/settings');

@@ -1,4 +1,5 @@
 import { expect, openApp, saveScreenshot, test } from './support';
+import { submitDeletion } from './support/accountSteps';
 import { getButton, getField } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
@@ -40,13 +41,11 @@ test('sign-up through consent stores every answer and plans today', async ({
   await openApp(page);
   const { email, password } = await completeSignUp(page);
   await page.getByRole('checkbox', { name: 'Halal' }).click();
-  await saveScreenshot(page, 'onboarding-1-diets');
   await goToStep(page, 2);
 
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();
   await getButton(page, 'Add Mustard').click();
   await getField(page, 'Other allergies').fill('kiwi');
-  await saveScreenshot(page, 'onboarding-2-allergies');
   await goToStep(page, 3);
 
   await fillFields(page, {
@@ -54,7 +53,6 @@ test('sign-up through consent stores every answer and plans today', async ({
     'Calories per meal': '1,000',
   });
   await getButton(page, 'Increase meals per day').click();
-  await saveScreenshot(page, 'onboarding-3-meals');
   await goToStep(page, 4);
 
   await page.getByRole('radio', { name: 'Office' }).click();
@@ -66,7 +64,6 @@ test('sign-up through consent stores every answer and plans today', async ({
   await getButton(page, 'Deliver from 12:00 PM').click();
   await page.getByRole('dialog').getByLabel('Deliver from').fill('12:30');
   await getButton(page, 'Confirm').click();
-  await saveScreenshot(page, 'onboarding-4-address');
   await goToStep(page, 5);
 
   await fillFields(page, {
@@ -74,7 +71,6 @@ test('sign-up through consent stores every answer and plans today', async ({
     'Expiry date': '335',
     'Security code': '123',
   });
-  await saveScreenshot(page, 'onboarding-5-payment');
   await goToStep(page, 6, 'Save card');
 
   await expect(
@@ -82,7 +78,6 @@ test('sign-up through consent stores every answer and plans today', async ({
   ).toBeVisible();
   await expect(page.getByText(/^\$[\d.]+–\$[\d.]+ a meal$/)).toBeVisible();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await saveScreenshot(page, 'onboarding-6-consent');
   await completeConsent(page, 'Today');
 
   const { token } = await createApiClient(apiUrl).post('/auth/signin', {
@@ -155,22 +150,32 @@ test('Back keeps unsaved answers, and removing a saved allergen requires a confi
   ]);
 });
 
-test('onboarding resumes after a restart and after sign-out', async ({
+test('onboarding resumes after a restart and after sign-out, and allows account deletion', async ({
   page,
   accounts,
 }) => {
   const customer = await accounts.signUp();
   await openApp(page, customer);
-  await completePreferences(page);
+  await page.getByRole('checkbox', { name: 'Halal' }).click();
+  await goToStep(page, 2);
+  await page.getByRole('checkbox', { name: 'Sesame' }).click();
+  await getField(page, 'Other allergies').fill('kiwi');
+  await page.reload();
+  await expectStep(page, 2);
+  await goToStep(page, 3);
+  await goToStep(page, 4);
+  expect(await customer.get('/preferences')).toMatchObject({
+    diets: ['halal'],
+    allergens: ['sesame'],
+    otherAllergies: ['kiwi'],
+  });
+  await getField(page, 'Street address').fill('350 Fifth Ave');
   await page.reload();
   await expectStep(page, 4);
-  await completeAddress(page);
+  await goToStep(page, 5);
 
-  await getButton(page, 'Sign out').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await getButton(page, 'Your account').click();
+  await getButton(page, /^Sign out/).click();
   await submitSignIn(page, customer.user.email, customer.password);
   await expectStep(page, 5);
   await completePayment(page);
@@ -179,9 +184,18 @@ test('onboarding resumes after a restart and after sign-out', async ({
 
   await goToStep(page, 5, 'Back');
   await expect(page.getByText('Visa ending 4242')).toBeVisible();
-  await saveScreenshot(page, 'onboarding-saved-card');
   await goToStep(page, 4, 'Back');
   await expect(getField(page, 'Street address')).toHaveValue('350 Fifth Ave');
+
+  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
+  await getField(page, 'Unit').fill('Room 12');
+  expect(await readStorage()).toContain('Room 12');
+  await getButton(page, 'Your account').click();
+  await getButton(page, /^Settings/).click();
+  await getButton(page, /^Delete account/).click();
+  await submitDeletion(page, customer.password);
+  expect((await customer.sendRequest('GET', '/me')).status).toBe(401);
+  expect(await readStorage()).not.toContain('Room 12');
 });
 
 test('invalid answers get a message on their field and keep the input', async ({
@@ -203,7 +217,7 @@ test('invalid answers get a message on their field and keep the input', async ({
     'Calories per meal': '299',
   });
   await getButton(page, 'Continue').click();
-  await expect(alerts).toHaveText([/at most 40/, /from 300 to 1500/]);
+  await expect(alerts).toHaveText([/from 300 to 1500/, /at most 40/]);
   await expect(getField(page, 'Ingredients you dislike')).toHaveValue(longTerm);
   await fillFields(page, {
     'Ingredients you dislike': '',
@@ -244,7 +258,7 @@ test('invalid answers get a message on their field and keep the input', async ({
   await expect(getField(page, 'Card number')).toHaveValue(
     '4242 4242 4242 4241',
   );
-  await saveScreenshot(page, 'onboarding-card-errors');
+  await saveScreenshot(page, 'payment-invalid-card');
 });
 
 test('the payment step has no card form when the server has no gateway', async ({

@@ -9,7 +9,7 @@ import {
 } from './support';
 import { createApiClient } from './support/apiClient';
 import { deliverOrder } from './support/deliverySteps';
-import { getButton, getField } from './support/locators';
+import { getButton, getField, openTab } from './support/locators';
 import {
   advanceToConsent,
   completeConsent,
@@ -23,7 +23,7 @@ const REFERRER_CARD_NUMBER = '4000056655665556';
 
 async function openReferrals(page: Page, customer: TestSession) {
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, /^Invite friends/).click();
 }
 
@@ -55,7 +55,6 @@ test("acceptance 7: an invitee's first delivery earns the referrer 200 coins tha
   await expect(getField(page, 'Password')).toBeVisible();
   await page.goto(`/#${inviteUrl}`);
   await expect(page.getByText('A friend invited you')).toBeVisible();
-  await saveScreenshot(page, 'welcome-invited');
   await getField(page, 'ZIP code').fill(NEW_CUSTOMER.zip);
   await getButton(page, 'Create account').click();
   await getButton(page, 'Use my phone instead').click();
@@ -135,4 +134,7 @@ test('Referrals shows why a self-referral and a deleted invitee earn no coins', 
   await expect(selfReferralReason).toBeInViewport();
   await expect(page.getByText('No coins', { exact: true })).toHaveCount(2);
   await saveScreenshot(page, 'referrals-ended');
+
+  await page.goto(`/#noonplate://invite/${referralCode}`);
+  await expect(page.getByText(/^Invite links are for new/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, openApp, saveScreenshot, test } from './support';
+import { openSettings } from './support/accountSteps';
 import { requestCode } from './support/codeSteps';
-import { getButton, getField } from './support/locators';
+import { getButton, getField, openTab } from './support/locators';
 import { fillFields } from './support/onboardingSteps';
 
 test('a customer edits the profile, phone and password', async ({
@@ -12,15 +13,13 @@ test('a customer edits the profile, phone and password', async ({
     preferences: { diets: ['halal'], allergens: ['peanuts', 'sesame'] },
   });
   await openApp(page, customer);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await expect(getButton(page, /^Diet and allergies/)).toContainText(
     'Halal · no peanuts, sesame',
   );
   await expect(getButton(page, /^Delivery days/)).toContainText('Every day');
   await expect(getButton(page, /^Addresses/)).toContainText('Office');
-  await saveScreenshot(page, 'account');
   await getButton(page, /^Settings/).click();
-  await saveScreenshot(page, 'settings');
 
   await getButton(page, /^Profile/).click();
   await fillFields(page, {
@@ -32,7 +31,6 @@ test('a customer edits the profile, phone and password', async ({
   await expect(
     page.getByText("That's not your current password."),
   ).toBeVisible();
-  await saveScreenshot(page, 'settings-profile');
   await getField(page, 'Current password').fill(customer.password);
   await getButton(page, 'Save profile').click();
   await expect(getButton(page, /^Profile/)).toContainText('casey@example.com');
@@ -55,14 +53,12 @@ test('a customer edits the profile, phone and password', async ({
   await getField(page, 'Code from your current number').fill(
     await requestCode(page, devApi, 'Text (212) 555-0142'),
   );
-  await saveScreenshot(page, 'settings-password');
+  await saveScreenshot(page, 'password-text-code');
   await getField(page, 'Code from your current number').press('Enter');
 
   await getButton(page, /^Phone/).click();
-  await saveScreenshot(page, 'settings-phone');
   await getButton(page, 'Remove').click();
   await getField(page, 'Password').fill('a new password');
-  await saveScreenshot(page, 'settings-remove-phone');
   await getField(page, 'Password').press('Enter');
   await expect(getButton(page, /^Phone/)).toContainText('Not added');
   expect(await customer.get('/me')).toMatchObject({
@@ -78,8 +74,7 @@ test('a chef changes the name and opens About on a small phone', async ({
   const chef = await accounts.signInAs('chef');
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, chef);
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, /^Settings/).click();
+  await openSettings(page);
   await getButton(page, /^Profile/).click();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Password/)).toBeVisible();
@@ -98,7 +93,6 @@ test('a chef changes the name and opens About on a small phone', async ({
   ]) {
     await expect(getButton(page, name)).toBeVisible();
   }
-  await saveScreenshot(page, 'settings-about');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Profile/).click();

@@ -47,7 +47,11 @@ export function AccountScreen(): ReactElement {
       <ProfileHeader
         name={user.name}
         badge={isStaff && <Badge tone="info" label={formatStaffRole(user)} />}>
-        <AppText color="textSecondary" align="center">
+        <AppText
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          ellipsizeMode="middle">
           {user.email}
         </AppText>
       </ProfileHeader>
