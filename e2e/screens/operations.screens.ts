@@ -57,7 +57,7 @@ test('Overview and its attention lists', async ({
   await getButton(page, 'Back').click();
 
   await captureQueryScreen(page, 'unknown-payments', () =>
-    getButton(page, /unconfirmed payments/).click(),
+    getButton(page, /^1 unconfirmed payment/).click(),
   );
   await devApi.updateGatewaySettings({ failureMode: 'none' });
   await clock.advanceTo('09:50');

@@ -47,7 +47,7 @@ export function DispatchOrderCard({
           {order.code} · {order.customerName}
         </AppText>
         <AppText>
-          {formatStreetLine(address)}, {address.zip}
+          {formatStreetLine(address)} · {address.zip}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {caption} · {formatTimeWindow(address.windowStart, address.windowEnd)}

@@ -14,6 +14,7 @@ export function QueryScrollView<Data>({
     <QueryView query={query}>
       {data => (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl {...refreshProps} />}
           contentContainerStyle={styles.content}>

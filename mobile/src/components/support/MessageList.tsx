@@ -79,6 +79,7 @@ export function MessageList({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}>
