@@ -108,7 +108,7 @@ test('a week of a chef with 800 meals a day', async ({
   await test.step("next week's menus are copied from this week's", async () => {
     await clock.advanceTo('09:31');
     await openTab(page, 'Menu');
-    await openTab(page, 'Tuesday, March 2');
+    await page.getByRole('tab', { name: /March 2$/ }).click();
     await expect(page.getByText(/^Today's orders are final/)).toBeVisible();
     await saveScreenshot(page, 'menu-final');
     await getButton(page, 'Copy menus').click();

@@ -49,8 +49,8 @@ export function OverrideSheet({
   return (
     <ModalSheet
       isVisible
-      title={`Choose for ${item.customerName}`}
-      subtitle={`${item.dishName ? `Now: ${item.dishName}. ` : ''}Dishes that don't fit them are hidden.`}
+      title="Choose a dish"
+      subtitle={`For ${item.customerName}${item.dishName ? `, in place of ${item.dishName}` : ''}. Dishes that don't fit them are hidden.`}
       isDismissible={!isPending}
       onClose={onClose}>
       <RestrictionBadges item={item} isDetailed />

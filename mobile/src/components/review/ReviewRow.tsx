@@ -60,7 +60,9 @@ export function ReviewRow({ item, onOverride }: ReviewRowProps): ReactElement {
   const cells = (
     <>
       <View style={styles.customer}>
-        <AppText variant="bodyStrong">{item.customerName}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {item.customerName}
+        </AppText>
         <RestrictionBadges item={item} />
       </View>
       <View style={styles.pick}>

@@ -53,7 +53,7 @@ export function DishDetailScreen({
           }
         />
       }>
-      <QueryView query={dishQuery}>
+      <QueryView query={{ ...dishQuery, refetch: refetchQueries }}>
         {dish => (
           <PagedList
             query={{ ...commentsQuery, refetch: refetchQueries }}
