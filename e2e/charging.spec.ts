@@ -1,4 +1,3 @@
-import { openAsBlob } from 'node:fs';
 import type { Page } from '@playwright/test';
 import {
   expect,
@@ -8,16 +7,9 @@ import {
   TEST_CARD_NUMBERS,
   type TestSession,
 } from './support';
+import { addPeanuts, deliverTodayOrder } from './support/orderSteps';
+import { CARD_NUMBER, listChargedCents } from './support/paymentSteps';
 import { listSeedDishes } from './support/seedDishes';
-
-/** No seeded customer has this card, so its last four digits identify a test's charges. */
-const CARD_NUMBER = '4000056655665556';
-
-async function listChargedCents(devApi) {
-  return (await devApi.listCharges())
-    .filter(charge => CARD_NUMBER.endsWith(charge.last4))
-    .map(charge => charge.amountCents);
-}
 
 async function openAppWithPush(page: Page, customer: TestSession) {
   const deviceResponse = page.waitForResponse(response =>
@@ -89,7 +81,6 @@ test('acceptance 6: a $12 order takes 300 coins, $5 of wallet cash and $4 from t
     /WalletBalance \$5\.00\$5\.00/,
     /Visa ending 5556Covers the rest\$4\.00/,
   ]);
-  await saveScreenshot(page, 'checkout-split');
   await page.getByRole('button', { name: 'Done' }).click();
 
   await clock.advanceTo('09:31');
@@ -139,7 +130,6 @@ test('acceptance 11: a declined card fails the order and shows a push', async ({
     coins: 300,
     cashCents: 500,
   });
-  await saveScreenshot(page, 'today-declined');
 });
 
 test('Checkout confirms the order without charging it', async ({
@@ -151,7 +141,6 @@ test('Checkout confirms the order without charging it', async ({
   await openApp(page, customer);
   await page.getByRole('button', { name: 'Review and confirm' }).click();
   await expect(page.getByText('Visa ending 5556')).toBeVisible();
-  await saveScreenshot(page, 'checkout');
   await page.getByRole('button', { name: 'Confirm meal' }).click();
 
   await expect(page.getByText('Confirmed', { exact: true })).toBeVisible();
@@ -190,39 +179,28 @@ test('without notifications, Today polls a delivery and shows its refund', async
   await saveScreenshot(page, 'today-refunded');
 });
 
-test('a delivered order shows its time and photo, then its rating', async ({
+test('a delivered order shows its time and photo, then its rating and its recall', async ({
   page,
   accounts,
   clock,
 }) => {
-  const customer = await accounts.createCustomer();
-  await clock.advanceTo('09:31');
-  const { order } = await customer.get('/today');
-  const courier = await accounts.signInAsCourier(order.courierId);
-  const photoForm = new FormData();
-  photoForm.set(
-    'photo',
-    await openAsBlob(
-      `${import.meta.dirname}/../dev/seed/pictures/proof-photo.jpg`,
-    ),
-  );
-  await courier.post(`/courier/orders/${order.id}/start`);
-  await courier.post(`/courier/orders/${order.id}/photo`, photoForm);
-  await clock.setTime('12:14');
-  await courier.post(`/courier/orders/${order.id}/deliver`);
+  const customer = await accounts.createCustomer({
+    preferences: { allergens: ['peanuts'] },
+  });
+  const order = await deliverTodayOrder(accounts, clock, customer);
   await openApp(page, customer);
 
   await expect(
     page.getByRole('button', { name: 'Delivered at 12:14 PM' }).locator('img'),
   ).toHaveAttribute('src', /photos\/proofs/);
   await expect(page.getByRole('button', { name: 'Rate meal' })).toBeEnabled();
-  await saveScreenshot(page, 'today-delivered');
 
   await customer.post('/ratings', { orderId: order.id, stars: 4 });
+  await addPeanuts(accounts, order.dish);
   await page.reload();
   await expect(
     page.getByLabel('You rated this meal 4 of 5 stars'),
   ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Rate meal' })).toBeHidden();
-  await saveScreenshot(page, 'today-rated');
+  await expect(page.getByText('Do not eat this meal')).toBeVisible();
 });

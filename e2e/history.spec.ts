@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
 import { createConnection } from 'mysql2/promise';
 import { getConnectionOptions } from '../server/src/database/connection';
 import { listDates, shiftDate } from '../server/src/utils/time';
-import { expect, openApp, saveScreenshot, test } from './support';
-import { deliverOrder, expectProofPhoto } from './support/deliverySteps';
-import { getButton } from './support/locators';
-
-function openHistory(page: Page) {
-  return page.getByRole('tab', { name: 'History' }).click();
-}
+import { expect, openApp, test } from './support';
+import { expectProofPhoto } from './support/deliverySteps';
+import { getButton, openTab } from './support/locators';
+import { deliverTodayOrder } from './support/orderSteps';
 
 test('an order detail shows its photo and payment, edits the rating and reorders the dish', async ({
   page,
@@ -35,11 +31,7 @@ test('an order detail shows its photo and payment, edits the rating and reorders
     cashCents: 500,
     coins: 300,
   });
-  await clock.advanceTo('09:30');
-  await clock.advanceTo('11:50');
-  const { order } = await customer.get('/today');
-  const courier = await accounts.signInAsCourier(order.courierId);
-  await deliverOrder(await openApp(page, courier), courier, order);
+  const order = await deliverTodayOrder(accounts, clock, customer);
   await customer.post('/ratings', {
     orderId: order.id,
     stars: 3,
@@ -47,22 +39,19 @@ test('an order detail shows its photo and payment, edits the rating and reorders
   });
   const { days } = await customer.get('/week');
   await customer.post(`/orders/${days[0].order.id}/cancel`);
-  await openHistory(await openApp(page, customer));
+  await openTab(await openApp(page, customer), 'History');
   await expect(getButton(page, /Canceled No charge/)).toBeVisible();
-  await saveScreenshot(page, 'history');
 
   await getButton(page, /Mar 2 .*Delivered/).click();
   await expect(
     page.getByRole('list', { name: 'How you paid' }).getByRole('listitem'),
   ).toHaveText([/300 coins\$3\.00/, /Wallet\$5\.00/, /Card/]);
   await expectProofPhoto(page);
-  await saveScreenshot(page, 'order-detail');
 
   await getButton(page, /^Your rating/).click();
   await getButton(page, 'Edit rating').click();
   await expect(page.getByRole('textbox')).toHaveValue('More sauce.');
   await page.getByRole('radio', { name: '5 stars' }).click();
-  await saveScreenshot(page, 'rating-edit');
   await getButton(page, 'Save changes').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /5 of 5 stars/)).toBeVisible();
@@ -73,7 +62,6 @@ test('an order detail shows its photo and payment, edits the rating and reorders
     .getByRole('button', { name: /Mar \d/ })
     .first();
   await expect(dateButton).toBeVisible();
-  await saveScreenshot(page, 'reorder');
   const { orders } = await customer.get(
     `/dishes/${order.dishId}/reorder-options`,
   );
@@ -92,25 +80,22 @@ test('Undo restores a removed favorite', async ({ page, accounts }) => {
   const customer = await accounts.createCustomer();
   const { dish } = (await customer.get('/today')).order;
   await customer.put(`/favorites/${dish.id}`);
-  await openHistory(await openApp(page, customer));
+  await openTab(await openApp(page, customer), 'History');
   await expect(page.getByText('No orders yet')).toBeVisible();
-  await saveScreenshot(page, 'history-empty');
   await getButton(page, 'Favorites').click();
   const favoriteButton = page.getByRole('checkbox', {
     name: `Favorite ${dish.name}`,
   });
   await expect(favoriteButton).toBeChecked();
-  await saveScreenshot(page, 'favorites');
 
   await favoriteButton.click();
   await expect(page.getByText('No favorites yet')).toBeVisible();
-  await saveScreenshot(page, 'favorites-empty');
   await getButton(page, 'Undo').click();
   await expect(favoriteButton).toBeChecked();
   expect((await customer.get('/favorites')).items).toHaveLength(1);
 });
 
-test('History pages through 2,000 orders with under 60 rows mounted', async ({
+test('History pages through 2,000 orders with under 60 rows mounted, and a refresh loads one page', async ({
   page,
   accounts,
   database,
@@ -126,7 +111,7 @@ test('History pages through 2,000 orders with under 60 rows mounted', async ({
     [JSON.stringify(listDates(shiftDate(order.date, -2000), 2000)), order.id],
   );
   await connection.end();
-  await openHistory(await openApp(page, customer));
+  await openTab(await openApp(page, customer), 'History');
   const rows = page.locator('[role=button]', { hasText: 'Delivered' });
   await expect(rows.first()).toBeVisible();
 
@@ -149,4 +134,11 @@ test('History pages through 2,000 orders with under 60 rows mounted', async ({
   });
   expect(maxRowCount).toBeGreaterThan(0);
   expect(maxRowCount).toBeLessThan(60);
+
+  const requestUrls: string[] = [];
+  page.on('request', request => requestUrls.push(request.url()));
+  await customer.post(`/orders/${order.id}/cancel`);
+  await openTab(page, 'History');
+  await expect(getButton(page, /Canceled/)).toBeVisible();
+  expect(requestUrls.filter(url => url.includes('/orders'))).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
+import { expect, openApp, refetchApp, test } from './support';
 import { getButton } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
@@ -88,7 +88,6 @@ test('one meal day runs from sign-up to rating', async ({
     await expect(
       page.getByRole('img', { name: 'You rated this meal 5 of 5 stars' }),
     ).toBeVisible();
-    await saveScreenshot(page, 'today-rated');
     expect(await getOrder()).toMatchObject({
       state: 'delivered',
       rating: { stars: 5 },

@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
-import {
-  expect,
-  openApp,
-  saveScreenshot,
-  setDeviceSettings,
-  test,
-} from './support';
-import { getButton } from './support/locators';
+import { expect, openApp, setDeviceSettings, test } from './support';
+import { getButton, openTab } from './support/locators';
 import { submitSignIn } from './support/onboardingSteps';
 
 const API_URL_PATTERN = '**/api/**';
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 function getOfflineBanner(page: Page) {
   return page.getByRole('status').filter({ hasText: "You're offline" });
@@ -92,14 +82,11 @@ test('acceptance 12: in airplane mode a cold start shows cached Today and Histor
   ]) {
     await expect(getButton(page, name)).toBeDisabled();
   }
-  await saveScreenshot(page, 'today-cached');
 
   await openTab(page, 'History');
   await expect(getOfflineBanner(page)).toBeVisible();
-  await saveScreenshot(page, 'history-cached');
   await getButton(page, /Canceled/).click();
   await expect(getButton(page, 'Reorder as favorite')).toBeDisabled();
-  await saveScreenshot(page, 'order-detail-cached');
   await setDeviceSettings(page, { isAirplaneMode: false });
   await expect(getButton(page, 'Reorder as favorite')).toBeEnabled();
 });
@@ -167,7 +154,6 @@ test('a query and a mutation that time out each offer Retry', async ({
   await page.addInitScript(shortenNextTimeout, '/today');
   await openApp(page, await accounts.createCustomer());
   await expect(page.getByText('That took too long.')).toBeVisible();
-  await saveScreenshot(page, 'today-timeout');
   await page.unroute('**/api/today');
   await getButton(page, 'Retry').click();
 

@@ -8,17 +8,10 @@ import {
   type TestSession,
 } from './support';
 import { getButton } from './support/locators';
+import { getAlternatives, getTodayOrder } from './support/orderSteps';
 import { listSeedDishes } from './support/seedDishes';
 
 const TILE_NAMES = ['Swap', 'Address', 'Skip today', 'Cancel'];
-
-function getAlternatives(page: Page) {
-  return page.getByRole('dialog').getByRole('button', { name: /\d+ cal/ });
-}
-
-async function getTodayOrder(customer: TestSession) {
-  return (await customer.get('/today')).order;
-}
 
 async function expectTilesDisabled(page: Page) {
   for (const name of TILE_NAMES) {
@@ -68,7 +61,6 @@ test('acceptance 2: the Swap sheet offers no peanut dish to a customer with a pe
   for (const { name } of peanutDishes) {
     await expect(page.getByText(name)).toHaveCount(0);
   }
-  await saveScreenshot(page, 'swap');
 });
 
 test('acceptance 3: a swap at 09:29 shows the new dish as confirmed', async ({
@@ -83,6 +75,8 @@ test('acceptance 3: a swap at 09:29 shows the new dish as confirmed', async ({
     .items;
   await openApp(page, customer);
   await getButton(page, 'Swap').click();
+  await getButton(page, `Ingredients of ${dish.name}`).click();
+  await expect(page.getByText(dish.ingredients.join(', '))).toBeVisible();
   await getAlternatives(page).filter({ hasText: dish.name }).click();
 
   await expect(page.getByRole('heading', { name: dish.name })).toBeVisible();
@@ -91,7 +85,6 @@ test('acceptance 3: a swap at 09:29 shows the new dish as confirmed', async ({
     state: 'confirmed',
     dishId: dish.id,
   });
-  await saveScreenshot(page, 'today-confirmed');
 });
 
 test('acceptance 4: at 09:31 the order is locked and its actions are disabled', async ({
@@ -119,7 +112,6 @@ test('offline, the actions are disabled and Today locks when the countdown ends'
   await setDeviceSettings(page, { isAirplaneMode: true });
   await expectTilesDisabled(page);
   await expect(getButton(page, 'Review and confirm')).toBeDisabled();
-  await saveScreenshot(page, 'today-offline');
 
   await page.clock.fastForward('01:15:00');
   await expect(page.getByText('Locked', { exact: true })).toBeVisible();
@@ -153,12 +145,10 @@ test('the meal card lists every ingredient and toggles the favorite', async ({
   await expect
     .poll(async () => (await customer.get('/favorites')).items)
     .toMatchObject([{ dishId: dish.id }]);
-  await saveScreenshot(page, 'today');
 
   await getButton(page, 'Ingredients and details').click();
   await expect(page.getByText(dish.ingredients.join(', '))).toBeVisible();
   await expect(page.getByText('traces are possible')).toBeVisible();
-  await saveScreenshot(page, 'dish-details');
 });
 
 test('one tap skips today, and Undo confirms the same dish', async ({
@@ -188,7 +178,6 @@ test('Cancel asks first, and the cancelled meal can be ordered again', async ({
   const customer = await accounts.createCustomer();
   await openApp(page, customer);
   await getButton(page, 'Cancel').click();
-  await saveScreenshot(page, 'cancel');
   await getButton(page, 'Keep meal').click();
   expect((await getTodayOrder(customer)).state).toBe('recommended');
 
@@ -218,7 +207,6 @@ test("the Address sheet changes only today's order", async ({
   await getButton(page, 'Add address').click();
   await getButton(page, 'Back').click();
   await expect(page.getByRole('radio', { name: '12 W 31st St' })).toBeChecked();
-  await saveScreenshot(page, 'address-sheet');
   await page.getByRole('radio', { name: '88 Bedford St' }).click();
 
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp, saveScreenshot, test } from '../support';
+import { getButton, openTab } from '../support/locators';
+import { submitCard } from '../support/paymentSteps';
+import { captureQueryScreen, captureScreen } from './captureStates';
+import { createLongTextCustomer } from './longTextCustomer';
+
+function overrideResponseFields(
+  page: Page,
+  urlPattern: string,
+  fields: object,
+) {
+  return page.route(urlPattern, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), ...fields } });
+  });
+}
+
+test('Wallet, its activity and the cards', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+}) => {
+  const customer = await createLongTextCustomer(accounts);
+  await devApi.creditWallet({
+    userId: customer.user.id,
+    cashCents: 120_000,
+    coins: 10_000,
+    expiresAt: '2027-03-29T16:00:00.000Z',
+  });
+  await clock.advanceTo('09:31');
+  await openApp(page, customer, { notifications: 'denied' });
+  await expect(getButton(page, 'Track')).toBeVisible();
+  await captureQueryScreen(page, 'wallet', () => openTab(page, 'Wallet'));
+  await expect(page.getByText('expire on March 29')).toBeVisible();
+
+  await getButton(page, 'See all').click();
+  await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+  await captureScreen(page, 'transactions');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Top up $100').click();
+  await expect(getButton(page, 'Pay $100.00')).toBeVisible();
+  await saveScreenshot(page, 'top-up');
+  await getButton(page, 'Change').click();
+  await expect(page.getByRole('heading', { name: 'Your cards' })).toBeVisible();
+
+  await getButton(page, 'Add card').click();
+  await expect(getButton(page, 'Save card')).toBeVisible();
+  await captureScreen(page, 'add-card');
+  await submitCard(page, '4242 4242 4242 4241', '01/20');
+  await expect(page.getByText('Check the card number')).toBeVisible();
+  await saveScreenshot(page, 'add-card-error');
+});
+
+test('Today, Checkout and Wallet without card payments', async ({
+  page,
+  accounts,
+}) => {
+  // The dev server always has a gateway.
+  await overrideResponseFields(page, '**/api/config', {
+    isCardPaymentAvailable: false,
+  });
+  await overrideResponseFields(page, '**/checkout', {
+    paymentWarning: 'payments_unavailable',
+  });
+  const notice = page
+    .getByRole('status')
+    .filter({ hasText: "We can't take cards right now" });
+  await openApp(page, await accounts.createCustomer());
+  await expect(notice).toContainText("this meal won't be sent");
+  await saveScreenshot(page, 'today-payments-unavailable');
+
+  await getButton(page, 'Review and confirm').click();
+  await expect(page.getByRole('listitem')).toContainText(
+    "Can't be charged right now",
+  );
+  await saveScreenshot(page, 'checkout-payments-unavailable');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Wallet');
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await expect(getButton(page, 'Top up $25')).toBeDisabled();
+  await expect(getButton(page, 'Add card')).toBeDisabled();
+  await saveScreenshot(page, 'wallet-payments-unavailable');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.reload();
+  await openTab(page, 'Wallet');
+  await expect(getButton(page, 'Top up $25')).toBeEnabled();
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await saveScreenshot(page, 'wallet-empty');
+});
