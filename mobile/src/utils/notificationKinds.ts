@@ -41,7 +41,11 @@ const CONFIG_BY_KIND: Record<NotificationKind, KindConfig> = {
     path: 'support/reply',
   },
   support_urgent: { icon: 'alert-triangle', tone: 'error', path: 'support' },
-  delivery_problem: { icon: 'alert-circle', tone: 'warning', path: DETAIL_PATH },
+  delivery_problem: {
+    icon: 'alert-circle',
+    tone: 'warning',
+    path: DETAIL_PATH,
+  },
   coins_earned: { icon: 'award', tone: 'success', path: WALLET_PATH },
 };
 
