@@ -62,7 +62,7 @@ export function DeliveryScreen({
         <ScreenHeader
           title={
             stop
-              ? `Stop ${stop.stopNumber} of ${stops.at(-1)?.stopNumber}`
+              ? `Stop ${stop.stopNumber} of ${(stops.at(-1) ?? stop).stopNumber}`
               : 'Stop'
           }
           onBack={() => navigation.goBack()}
