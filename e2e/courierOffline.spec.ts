@@ -60,8 +60,6 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
   await expect(banner).toBeVisible();
   await expect(stopCard).toContainText('Delivered 12:05 PM');
   await expect(stopCard).toContainText('Not sent yet');
-  await stopCard.scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'run-not-sent');
   await openStop(page, courier, nextOrder);
   await startStop(page);
   await getButton(page, 'Back').click();
