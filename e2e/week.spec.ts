@@ -18,7 +18,7 @@ test('a Week day opens its meal, and the list shows its swap and quantity', asyn
   await page.getByRole('button', { name: `Thu 4 ${order.dish.name}` }).click();
   await expect(page.getByText('Thursday, March 4')).toBeVisible();
   await page.getByRole('button', { name: 'Swap' }).click();
-  await page.getByRole('button', { name: dish.name }).click();
+  await getButton(page, new RegExp(`^${dish.name}`)).click();
   await getButton(page, 'Increase meals').click();
   await expect(page.getByText('3 meals', { exact: true })).toBeVisible();
   await getButton(page, 'Back').click();
