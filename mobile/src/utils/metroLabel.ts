@@ -1,13 +1,7 @@
 import type { Metro } from '@noonplate/contracts';
 
-// Fits one line of a chip at 320 points.
-const MAX_NAME_LENGTH = 24;
-
+/** Truncates the name to 24 code points, which fit one line of a chip at 320 points. */
 export function formatMetroLabel({ name, isActive }: Metro): string {
-  const characters = [...name];
-  const label =
-    characters.length > MAX_NAME_LENGTH
-      ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
-      : name;
+  const label = name.replace(/^(.{23}).{2,}$/u, '$1…');
   return isActive ? label : `${label} (inactive)`;
 }
