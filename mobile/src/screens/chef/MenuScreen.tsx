@@ -100,7 +100,8 @@ function DailyMenu({
           <View style={styles.actions}>
             <AppButton
               variant="outline"
-              icon="plus"
+              // Two buttons fit a narrow screen only without it.
+              icon={editor.isChanged ? undefined : 'plus'}
               label="Add a dish"
               onPress={() => setSheet('dishes')}
               style={styles.action}
