@@ -176,14 +176,18 @@ test('a week of a household of four with a peanut allergy', async ({
       quantity: 4,
     }),
   );
-  expect(await listChargedCents(devApi)).toEqual([
-    ratedOrder.subtotalCents,
-    recalledOrder.subtotalCents,
-    10_000,
-  ]);
+  // The picks vary with the customer's id, so the refund may not cover Thursday's meal.
+  expect(await listChargedCents(devApi)).toEqual(
+    [
+      ratedOrder.subtotalCents,
+      recalledOrder.subtotalCents,
+      reducedOrder.cardCents,
+      10_000,
+    ].filter(amountCents => amountCents > 0),
+  );
   expect((await customer.get('/wallet')).cashCents).toBe(
     recalledOrder.subtotalCents -
-      reducedOrder.subtotalCents +
+      reducedOrder.walletCents +
       10_000 -
       (await getTodayOrder(customer)).subtotalCents,
   );
