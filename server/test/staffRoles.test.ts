@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { adminTimezonesMigration } from '../src/database/migrations/0014_admin_timezones';
+import { adminTimezonesMigration } from '../src/database/migrations/0011_admin_timezones';
 import { createAdmin } from '../src/modules/admin/staff/createAdmin';
 import { findUserBy, getUser } from '../src/modules/users/userRepository';
 import {

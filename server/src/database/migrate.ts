@@ -9,9 +9,9 @@ import { notificationsMigration } from './migrations/0005_notifications';
 import { operationsMigration } from './migrations/0006_operations';
 import { dishOrdersMigration } from './migrations/0007_dish_orders';
 import { metroJobsMigration } from './migrations/0008_metro_jobs';
-import { dateOverridesMigration } from './migrations/0011_date_overrides';
-import { invitedCouriersMigration } from './migrations/0013_invited_couriers';
-import { adminTimezonesMigration } from './migrations/0014_admin_timezones';
+import { dateOverridesMigration } from './migrations/0009_date_overrides';
+import { invitedCouriersMigration } from './migrations/0010_invited_couriers';
+import { adminTimezonesMigration } from './migrations/0011_admin_timezones';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -22,9 +22,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006_operations': operationsMigration,
   '0007_dish_orders': dishOrdersMigration,
   '0008_metro_jobs': metroJobsMigration,
-  '0011_date_overrides': dateOverridesMigration,
-  '0013_invited_couriers': invitedCouriersMigration,
-  '0014_admin_timezones': adminTimezonesMigration,
+  '0009_date_overrides': dateOverridesMigration,
+  '0010_invited_couriers': invitedCouriersMigration,
+  '0011_admin_timezones': adminTimezonesMigration,
 };
 
 export function createMigrator(database: Database): Migrator {
