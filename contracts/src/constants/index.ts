@@ -4,6 +4,7 @@ export * from './adminActions';
 export * from './enums';
 export * from './errorCodes';
 export * from './limits';
+export * from './orderStates';
 export * from './patterns';
 export * from './rules';
 export * from './support';

@@ -1,6 +1,7 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import type { Database } from '../../database/connection';
 import type { Transaction } from '../../database/transaction';
-import { FULFILLMENT_STATES, PLANNED_STATES } from '../orders/orderStates';
+import { FULFILLMENT_STATES } from '../orders/orderStates';
 import type { NewCardRefund } from '../payments/refundRepository';
 
 const ACTIVE_STATES = [...PLANNED_STATES, ...FULFILLMENT_STATES];

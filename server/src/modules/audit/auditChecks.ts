@@ -2,10 +2,10 @@ import {
   MAX_COIN_SHARE,
   type OrderState,
   type PaymentStatus,
+  PLANNED_STATES,
 } from '@noonplate/contracts';
 import { findDishConflicts } from '../catalog/findDishConflicts';
 import { getSubtotalCents } from '../orders/orderRepository';
-import { PLANNED_STATES } from '../orders/orderStates';
 import type {
   AttemptTotals,
   CoinLotTotals,

@@ -1,3 +1,4 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import { type RawBuilder, sql } from 'kysely';
 import type {
   DishContent,
@@ -6,7 +7,6 @@ import type {
 import type { Transaction } from '../../database/transaction';
 import type { FoodRestrictions } from '../catalog/findDishConflicts';
 import type { OrderRecord } from '../orders/orderRepository';
-import { PLANNED_STATES } from '../orders/orderStates';
 
 /** Selects the first `limit` rows whose id exceeds `afterId`. */
 export interface KeysetPage {

@@ -1,4 +1,4 @@
-import { type FailReason, PAYMENT_FAIL_REASONS } from '@noonplate/contracts';
+import { type FailReason, isPaymentFailure } from '@noonplate/contracts';
 import { formatDate, formatMoney } from '../../utils/format';
 import type { NewNotification } from '../notifications/enqueue';
 import { getSubtotalCents, type OrderRecord } from '../orders/orderRepository';
@@ -73,7 +73,7 @@ export function buildFailureNotification(
   reason: FailReason,
 ): NewNotification {
   const recipient = { userId: order.userId, orderId: order.id };
-  if (PAYMENT_FAIL_REASONS.some(paymentReason => paymentReason === reason)) {
+  if (isPaymentFailure(reason)) {
     return {
       ...recipient,
       kind: 'payment_failed',

@@ -1,3 +1,4 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import { differenceInMinutes } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
@@ -14,7 +15,6 @@ import {
   type OrderPatch,
   type OrderRecord,
 } from '../orders/orderRepository';
-import { PLANNED_STATES } from '../orders/orderStates';
 import {
   applyOrderChanges,
   buildSkipPatch,

@@ -1,11 +1,10 @@
-import type { OrderState } from '@noonplate/contracts';
+import { type OrderState, PLANNED_STATES } from '@noonplate/contracts';
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { DB, Deliveries } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
-import { PLANNED_STATES } from '../orders/orderStates';
 import type { OrderView } from '../orders/orderViewRepository';
 import type { AttemptRecord } from '../payments/attemptRepository';
 

@@ -1,8 +1,8 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import { isEqual, uniqWith } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { OrderRecord } from '../orders/orderRepository';
-import { PLANNED_STATES } from '../orders/orderStates';
 import { UNSTARTED_STATES } from './dispatchRepository';
 
 export async function listOnDutyMetroIds(

@@ -2,6 +2,7 @@ import {
   type DishPatchRequest,
   type EditImpact,
   LIMITS,
+  PLANNED_STATES,
   type SavedDish,
 } from '@noonplate/contracts';
 import { isEqual, memoize, union } from 'es-toolkit';
@@ -22,11 +23,7 @@ import {
 } from '../catalog/findDishConflicts';
 import { updateDishEntries } from '../catalog/menuRepository';
 import { normalizeDish, validateDish } from '../catalog/validateDish';
-import {
-  FULFILLMENT_STATES,
-  isOrderOpen,
-  PLANNED_STATES,
-} from '../orders/orderStates';
+import { FULFILLMENT_STATES, isOrderOpen } from '../orders/orderStates';
 import type { Actor } from '../users/types';
 import {
   assertPhotoUploaded,

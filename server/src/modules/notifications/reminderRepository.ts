@@ -1,3 +1,4 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { type Selectable, sql } from 'kysely';
 import { insertRows } from '../../database/batchWrites';
@@ -18,7 +19,6 @@ export interface ReminderOrder {
 }
 
 // Each state is queried separately, so that every query reads one range of the index `state_cutoff`.
-const PLANNED_STATES = ['recommended', 'confirmed'] as const;
 
 /** The earliest cutoff after `now`, per planned state. */
 export async function listNextCutoffs(

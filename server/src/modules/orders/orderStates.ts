@@ -2,6 +2,7 @@ import {
   CUTOFF_LOCAL_TIME,
   type OrderState,
   type PaymentStatus,
+  PLANNED_STATES,
 } from '@noonplate/contracts';
 import { ApiError } from '../../errors';
 import { toInstant } from '../../utils/time';
@@ -18,12 +19,6 @@ const TRANSITIONS: Record<OrderState, readonly OrderState[]> = {
   delivered: [],
   failed: [],
 };
-
-/** States that the cutoff locks and charges. */
-export const PLANNED_STATES: readonly OrderState[] = [
-  'recommended',
-  'confirmed',
-];
 
 /** States between the cutoff and the end of the order. */
 export const FULFILLMENT_STATES: readonly OrderState[] = [

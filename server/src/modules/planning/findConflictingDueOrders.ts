@@ -1,9 +1,9 @@
+import { PLANNED_STATES } from '@noonplate/contracts';
 import type { Database } from '../../database/connection';
 import { getRequired, indexBy } from '../../utils/collections';
 import { listDishesBy } from '../catalog/dishRepository';
 import { isDishEligible } from '../catalog/findDishConflicts';
 import type { OrderRecord } from '../orders/orderRepository';
-import { PLANNED_STATES } from '../orders/orderStates';
 import type { PlanningCustomer } from './planningData';
 
 /** Finds the ineligible orders that are past their cutoff, but that the cutoff job has not reached yet. */

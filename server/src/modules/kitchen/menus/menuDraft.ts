@@ -1,9 +1,9 @@
-import type { MenuRequest } from '@noonplate/contracts';
+import { type MenuRequest, PLANNED_STATES } from '@noonplate/contracts';
 import type { Database } from '../../../database/connection';
 import { ApiError, createFieldError, requireFound } from '../../../errors';
 import type { DishRecord } from '../../catalog/dishRepository';
 import type { MenuEntry } from '../../catalog/menuRepository';
-import { isOrderOpen, PLANNED_STATES } from '../../orders/orderStates';
+import { isOrderOpen } from '../../orders/orderStates';
 import { listDishOrders } from '../editRepository';
 
 /** A menu to publish or preview. */
