@@ -90,6 +90,7 @@ test('every route refuses no token, each wrong role, another customer and other 
       quantity: 1,
       stars: 1,
       reason: 'other',
+      problem: 'running_late',
       text: 'Hello',
       lastMessageId: '1',
     },
