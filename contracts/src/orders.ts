@@ -24,6 +24,8 @@ export const Order = Type.Object({
   /** True on a `no_safe_meal` or `sold_out` day for which a dish has since become available. */
   hasAvailableDish: Type.Boolean(),
   failReason: Nullable(Type.Enum(FAIL_REASONS)),
+  /** True once the customer was told not to eat the meal. A delivered order keeps its `state`. */
+  isRecalled: Type.Boolean(),
   cutoffAt: Instant,
   /** Abbreviation of the address's zone, such as "ET". */
   timezoneLabel: Type.String(),

@@ -161,6 +161,7 @@ test('an allergen added after the cutoff fails and refunds the order, and alerts
     change: 'do_not_eat',
     state: 'failed',
     failReason: 'allergen_conflict',
+    isRecalled: true,
   });
   expect((await getWallet(customer)).cashCents).toBe(1200);
   const alerts = await listMessages(server, {
@@ -172,7 +173,7 @@ test('an allergen added after the cutoff fails and refunds the order, and alerts
   );
 });
 
-test('an allergy added after delivery sends one do-not-eat notice, and a dislike sends none', async () => {
+test('an allergy added after delivery sets isRecalled and sends one do-not-eat notice, and a dislike does neither', async () => {
   const { courier } = await createTestKitchen(server);
   const customer = await createTestCustomer(server);
   await runJobsAt(server, '09:30');
@@ -190,11 +191,15 @@ test('an allergy added after delivery sends one do-not-eat notice, and a dislike
 
   await savePreferences(customer, { dislikes: ['carrot'] });
   expect(await countAlerts()).toBe(0);
+  expect((await getTodayOrder(customer)).isRecalled).toBe(false);
 
   await savePreferences(customer, { otherAllergies: ['carrot'] });
   await savePreferences(customer, { otherAllergies: ['carrot', 'kiwi'] });
   expect(await countAlerts()).toBe(1);
-  expect((await getTodayOrder(customer)).state).toBe('delivered');
+  expect(await getTodayOrder(customer)).toMatchObject({
+    state: 'delivered',
+    isRecalled: true,
+  });
 });
 
 test('a swap that races a new allergen never leaves the conflicting dish', async () => {

@@ -148,6 +148,41 @@ test('the migrations keep every value of version 0.1.0, and give the same schema
   );
 });
 
+test("the migrations set isRecalled from a customer's alert or the fail reason", async () => {
+  const { database } = await createReleasedDatabase();
+  const [deliveredOrderId, failedOrderId] = ['1', '9'];
+  await database
+    .insertInto('notifications')
+    .values({
+      userId: '4',
+      orderId: deliveredOrderId,
+      kind: 'allergen_alert',
+      title: "Do not eat today's meal",
+      text: 'Rice bowl contains sesame.',
+      sentAt: FIXTURE_TIME,
+    })
+    .execute();
+  await database
+    .updateTable('orders')
+    .set({ failReason: 'allergen_conflict' })
+    .where('id', '=', failedOrderId)
+    .execute();
+
+  await migrateDatabase(database);
+
+  expect(
+    await database
+      .selectFrom('orders')
+      .select(['id', 'state'])
+      .where('isRecalled', '=', true)
+      .orderBy('id')
+      .execute(),
+  ).toEqual([
+    { id: deliveredOrderId, state: 'delivered' },
+    { id: failedOrderId, state: 'failed' },
+  ]);
+});
+
 test('the audit, the API and the jobs work on the migrated data of version 0.1.0', async () => {
   const { database, databaseUrl } = await createReleasedDatabase();
   await migrateDatabase(database);

@@ -12,6 +12,7 @@ import { metroJobsMigration } from './migrations/0008_metro_jobs';
 import { dateOverridesMigration } from './migrations/0009_date_overrides';
 import { invitedCouriersMigration } from './migrations/0010_invited_couriers';
 import { adminTimezonesMigration } from './migrations/0011_admin_timezones';
+import { orderRecallsMigration } from './migrations/0012_order_recalls';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0009_date_overrides': dateOverridesMigration,
   '0010_invited_couriers': invitedCouriersMigration,
   '0011_admin_timezones': adminTimezonesMigration,
+  '0012_order_recalls': orderRecallsMigration,
 };
 
 export function createMigrator(database: Database): Migrator {

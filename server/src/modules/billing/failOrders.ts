@@ -23,15 +23,15 @@ export interface OrderFailure {
 }
 
 function buildFailurePatch({ order, reason }: OrderFailure): OrderPatch {
+  const patch: OrderPatch = {
+    state: 'failed',
+    failReason: reason,
+    isRecalled: reason === 'allergen_conflict',
+  };
   return order.paymentStatus === 'paid'
-    ? {
-        state: 'failed',
-        failReason: reason,
-        refundedCents: getSubtotalCents(order),
-      }
+    ? { ...patch, refundedCents: getSubtotalCents(order) }
     : {
-        state: 'failed',
-        failReason: reason,
+        ...patch,
         paymentStatus: 'failed',
         coinsUsed: 0,
         walletCents: 0,

@@ -18,9 +18,7 @@ export interface ReminderOrder {
   unitPriceCents: number;
 }
 
-// Each state is queried separately, so that every query reads one range of the index `state_cutoff`.
-
-/** The earliest cutoff after `now`, per planned state. */
+/** The earliest cutoff after `now`, per planned state. One query per state reads one range of the index `state_cutoff`. */
 export async function listNextCutoffs(
   database: Database,
   now: Date,
@@ -86,6 +84,7 @@ export async function listUnremindedOrders(
   limit: number,
 ): Promise<ReminderOrder[]> {
   const orders: ReminderOrder[] = [];
+  // One query per state reads one range of the index.
   for (const state of PLANNED_STATES) {
     const { rows } = await sql<ReminderOrder>`
       SELECT id, user_id, date, dish_id, quantity, unit_price_cents

@@ -85,6 +85,7 @@ export function toOrder(context: AppContext, view: OrderView): Order {
     skipReason: view.skipReason,
     hasAvailableDish: view.hasAvailableDish && isOrderOpen(view, now),
     failReason: view.failReason,
+    isRecalled: view.isRecalled,
     cutoffAt: view.cutoffAt.toISOString(),
     timezoneLabel: getTimezoneLabel(view.address.timezone, now),
     dishId: view.dishId,

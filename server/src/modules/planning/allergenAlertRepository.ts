@@ -18,16 +18,3 @@ export function listAlertedStaff(
     .where('deletedAt', 'is', null)
     .execute();
 }
-
-export async function listAlertedOrderIds(
-  database: Database,
-  userIds: string[],
-): Promise<Set<string | null>> {
-  const rows = await database
-    .selectFrom('notifications')
-    .select('orderId')
-    .where('userId', 'in', toIdList(userIds))
-    .where('kind', '=', 'allergen_alert')
-    .execute();
-  return new Set(rows.map(row => row.orderId));
-}

@@ -13,11 +13,9 @@ import {
 import type { OrderRecord } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
+import { applyOrderChanges } from '../orders/orderWrites';
 import { getOrderCode } from '../orders/toOrder';
-import {
-  listAlertedOrderIds,
-  listAlertedStaff,
-} from './allergenAlertRepository';
+import { listAlertedStaff } from './allergenAlertRepository';
 import { extendDishSnapshots } from './extendDishSnapshots';
 import type { PlanningCustomer } from './planningData';
 import type { PlanChange } from './planNotifications';
@@ -99,20 +97,13 @@ export async function recallConflictingOrders(
       order.state !== 'delivered' ||
       order.date === toLocalDate(now, order.address.timezone),
   );
-  const allConflicts = (
-    await extendDishSnapshots(transaction, views, now)
-  ).flatMap(order =>
-    findAllergenConflict(order, getRequired(customersById, order.userId)),
-  );
-  if (allConflicts.length === 0) return [];
+  const conflicts = (await extendDishSnapshots(transaction, views, now))
+    .filter(order => !order.isRecalled)
+    .flatMap(order =>
+      findAllergenConflict(order, getRequired(customersById, order.userId)),
+    );
+  if (conflicts.length === 0) return [];
 
-  const alertedOrderIds = await listAlertedOrderIds(
-    transaction,
-    allConflicts.map(({ order }) => order.userId),
-  );
-  const conflicts = allConflicts.filter(
-    ({ order }) => !alertedOrderIds.has(order.id),
-  );
   const [delivered, undelivered] = partition(
     conflicts,
     ({ order }) => order.state === 'delivered',
@@ -120,6 +111,12 @@ export async function recallConflictingOrders(
   await failOrders(
     transaction,
     undelivered.map(({ order }) => ({ order, reason: 'allergen_conflict' })),
+    actorId,
+    now,
+  );
+  await applyOrderChanges(
+    transaction,
+    delivered.map(({ order }) => ({ order, patch: { isRecalled: true } })),
     actorId,
     now,
   );
