@@ -1,8 +1,8 @@
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
+import { insertRows } from '@noonplate/server/database/batchWrites';
 import type { Database } from '@noonplate/server/database/connection';
 import { runTransaction } from '@noonplate/server/database/transaction';
 import { listDishesBy } from '@noonplate/server/modules/catalog/dishRepository';
-import { insertMenuDays } from '@noonplate/server/modules/catalog/menuRepository';
 import { lockMetro } from '@noonplate/server/modules/metros/metroRepository';
 import {
   listDates,
@@ -70,7 +70,7 @@ export function publishSeedMenus(
             portionCap: PORTION_CAP,
           })),
       );
-      await insertMenuDays(transaction, menuDays);
+      await insertRows(transaction, 'menuDays', menuDays);
       entryCount += menuDays.length;
     }
     return entryCount;

@@ -76,19 +76,25 @@ async function listTableNames(database: Database): Promise<string[]> {
   return rows.map(row => row.name);
 }
 
+/** Leaves an existing database unchanged. */
+export function createEmptyDatabase(databaseUrl: string): Promise<void> {
+  return executeOnServer(
+    databaseUrl,
+    sql.raw(
+      `CREATE DATABASE IF NOT EXISTS \`${getDatabaseName(databaseUrl)}\``,
+    ),
+  );
+}
+
 /** Creates and migrates the database as needed. Refuses one that holds tables from anywhere else. */
 export async function openDevDatabase(databaseUrl: string): Promise<Database> {
-  const name = getDatabaseName(databaseUrl);
-  await executeOnServer(
-    databaseUrl,
-    sql.raw(`CREATE DATABASE IF NOT EXISTS \`${name}\``),
-  );
+  await createEmptyDatabase(databaseUrl);
   const database = connectDatabase(databaseUrl);
   const tableNames = await listTableNames(database);
   if (tableNames.length > 0 && !tableNames.includes('dev_settings')) {
     await database.destroy();
     throw new DevSetupError(
-      `Database "${name}" was not set up by the dev server, so it is left untouched. Set DATABASE_URL to a new database name.`,
+      `Database "${getDatabaseName(databaseUrl)}" was not set up by the dev server, so it is left untouched. Set DATABASE_URL to a new database name.`,
     );
   }
   await createDevTables(database);

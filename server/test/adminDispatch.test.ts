@@ -4,7 +4,7 @@ import { insertRows } from '../src/database/batchWrites';
 import {
   getOrderCode,
   listOrderIdsWithCode,
-} from '../src/modules/orders/toOrder';
+} from '../src/modules/orders/orderCodes';
 import {
   collectStatuses,
   createDispatchedOrder,

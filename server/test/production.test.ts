@@ -4,11 +4,11 @@ import { Agent, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createDevTables } from '../../dev/fakes/devTables';
 import { startSmtpListener } from '../../dev/fakes/smtpListener';
 import {
+  createEmptyDatabase,
   createTemporaryDatabaseUrl,
   dropDevDatabase,
 } from '../../dev/server/devDatabase';
@@ -65,13 +65,7 @@ afterAll(() => rm(directory, { recursive: true }));
 /** Creates an unmigrated database and an SMTP listener for one test. */
 async function createDeployment() {
   const databaseUrl = createTemporaryDatabaseUrl('production');
-  const databaseServer = connectDatabase(
-    Object.assign(new URL(databaseUrl), { pathname: '' }).href,
-  );
-  await sql`CREATE DATABASE ${sql.id(new URL(databaseUrl).pathname.slice(1))}`.execute(
-    databaseServer,
-  );
-  await databaseServer.destroy();
+  await createEmptyDatabase(databaseUrl);
   const database = connectDatabase(databaseUrl);
   // The SMTP listener stores its mail in a dev table.
   await createDevTables(database);

@@ -5,6 +5,7 @@ import { createDevTables } from '../../dev/fakes/devTables';
 import { FakeClock } from '../../dev/fakes/fakeClock';
 import { createDevContext } from '../../dev/server/createDevContext';
 import {
+  createEmptyDatabase,
   createTemporaryDatabaseUrl,
   dropDevDatabase,
 } from '../../dev/server/devDatabase';
@@ -38,13 +39,7 @@ const INVITEE_TOKEN = 'Rlmn6N6DOiJ3EjAT78jh1NEsX24mqT4cWnj_yBuhfRw';
 /** Creates a database with the schema and the rows of version 0.1.0. */
 async function createReleasedDatabase() {
   const databaseUrl = createTemporaryDatabaseUrl('upgrade');
-  const databaseServer = connectDatabase(
-    Object.assign(new URL(databaseUrl), { pathname: '' }).href,
-  );
-  await sql`CREATE DATABASE ${sql.id(new URL(databaseUrl).pathname.slice(1))}`.execute(
-    databaseServer,
-  );
-  await databaseServer.destroy();
+  await createEmptyDatabase(databaseUrl);
   const database = connectDatabase(databaseUrl);
   onTestFinished(async () => {
     await database.destroy();

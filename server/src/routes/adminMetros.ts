@@ -18,10 +18,8 @@ import { toSinglePage } from '../database/pagination';
 import { ADMIN } from '../http/access';
 import type { App } from '../http/types';
 import {
-  addZips,
   editMetro,
   openMetro,
-  removeZips,
   setMetroActive,
 } from '../modules/admin/metros/metroEdits';
 import { listMetros } from '../modules/admin/metros/metroReadRepository';
@@ -30,6 +28,7 @@ import {
   previewServiceArea,
   previewZipList,
 } from '../modules/admin/metros/metroReads';
+import { addZips, removeZips } from '../modules/admin/metros/zipEdits';
 import { listWaitlistDemand } from '../modules/waitlist/waitlistRepository';
 
 const metroSchema = { params: IdParams, response: { 200: MetroDetail } };

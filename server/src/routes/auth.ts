@@ -34,11 +34,9 @@ export function registerAuthRoutes(app: App, context: AppContext): void {
     {
       config: PUBLIC,
       schema: { body: SignUpRequest, response: { 200: Session } },
+      preHandler: limitSignUps,
     },
-    async request => {
-      await limitSignUps(request);
-      return signUp(context, request.body);
-    },
+    request => signUp(context, request.body),
   );
 
   app.post(
@@ -46,11 +44,10 @@ export function registerAuthRoutes(app: App, context: AppContext): void {
     {
       config: PUBLIC,
       schema: { body: PhoneSignUpRequest, response: { 200: Session } },
+      preHandler: limitSignUps,
     },
-    async request => {
-      await limitSignUps(request);
-      return signUpWithPhone(context, request.body, getClientAddress(request));
-    },
+    request =>
+      signUpWithPhone(context, request.body, getClientAddress(request)),
   );
 
   app.post(
@@ -108,11 +105,9 @@ export function registerAuthRoutes(app: App, context: AppContext): void {
     {
       config: PUBLIC,
       schema: { body: InvitationAcceptance, response: { 200: Session } },
+      preHandler: limitSignUps,
     },
-    async request => {
-      await limitSignUps(request);
-      return acceptInvitation(context, request.body);
-    },
+    request => acceptInvitation(context, request.body),
   );
 
   app.post(

@@ -1,4 +1,5 @@
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
+import { insertRows } from '../../src/database/batchWrites';
 import type { DishContent } from '../../src/database/columnTypes';
 import { runTransaction } from '../../src/database/transaction';
 import {
@@ -6,7 +7,6 @@ import {
   insertDish,
   listDishesBy,
 } from '../../src/modules/catalog/dishRepository';
-import { insertMenuDays } from '../../src/modules/catalog/menuRepository';
 import { createMetro } from '../../src/modules/metros/createMetro';
 import type { MetroRecord } from '../../src/modules/metros/metroRepository';
 import { schedulePlanningRun } from '../../src/modules/planning/planningQueueRepository';
@@ -79,8 +79,9 @@ export function publishTestMenu(
     portionCap = 1000,
   }: MenuOptions = {},
 ) {
-  return insertMenuDays(
+  return insertRows(
     database,
+    'menuDays',
     dates.flatMap(date =>
       dishes.map(({ id, metroId, revisionId }) => ({
         date,

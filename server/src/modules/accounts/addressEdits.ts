@@ -22,10 +22,10 @@ import { replaceScheduleAddress } from '../customers/schedules';
 import { pinAddressRevision } from '../orders/orderRepository';
 import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
+import { loadPlanChanges } from '../planning/loadPlanChanges';
 import type { PlanChange } from '../planning/planNotifications';
 import { replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
-import { toPlanChanges } from '../planning/revalidateOrders';
 import { lockActiveUser, updateUser } from '../users/userRepository';
 
 type AddressEdit = (
@@ -100,7 +100,7 @@ async function editAddress(
       };
     },
   );
-  return { ...address, ...(await toPlanChanges(context, changes)) };
+  return { ...address, ...(await loadPlanChanges(context, changes)) };
 }
 
 async function promoteToDefault(

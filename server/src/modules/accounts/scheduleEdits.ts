@@ -15,9 +15,9 @@ import {
   updateScheduleDays,
 } from '../customers/scheduleRepository';
 import { getSchedule, validateScheduleDays } from '../customers/schedules';
+import { loadPlanChanges } from '../planning/loadPlanChanges';
 import { replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
-import { toPlanChanges } from '../planning/revalidateOrders';
 import type { Actor } from '../users/types';
 
 async function editSchedule(
@@ -40,7 +40,7 @@ async function editSchedule(
   });
   return {
     ...(await getSchedule(context, customer)),
-    ...(await toPlanChanges(context, changes)),
+    ...(await loadPlanChanges(context, changes)),
   };
 }
 

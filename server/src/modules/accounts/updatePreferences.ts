@@ -7,11 +7,9 @@ import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { findPreferences } from '../customers/preferenceRepository';
 import { savePreferences } from '../customers/savePreferences';
-import {
-  getReplanDate,
-  revalidateOrders,
-  toPlanChanges,
-} from '../planning/revalidateOrders';
+import { loadPlanChanges } from '../planning/loadPlanChanges';
+import { getReplanDate } from '../planning/replanAfterTasteChange';
+import { revalidateOrders } from '../planning/revalidateOrders';
 
 /** The fields that affect which dish is best. The household size does not. */
 const TASTE_FIELDS = [
@@ -51,5 +49,5 @@ export async function updatePreferences(
       };
     },
   );
-  return { ...preferences, ...(await toPlanChanges(context, changes)) };
+  return { ...preferences, ...(await loadPlanChanges(context, changes)) };
 }

@@ -6,8 +6,8 @@ import {
   enqueueNotifications,
   type NewMessage,
 } from '../notifications/enqueue';
+import { getOrderCode } from '../orders/orderCodes';
 import { getSubtotalCents, type OrderRecord } from '../orders/orderRepository';
-import { getOrderCode } from '../orders/toOrder';
 import { buildPaidNotification } from './billingNotifications';
 import { getDishNamesByRevisionId } from './receiptRepository';
 

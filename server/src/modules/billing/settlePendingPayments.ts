@@ -8,7 +8,7 @@ import {
   type AttemptUpdate,
   leaseOrderAttempts,
   lockAttemptsWithStatus,
-  type PaymentAttempt,
+  type OrderAttempt,
   updateAttempts,
 } from '../payments/attemptRepository';
 import {
@@ -25,7 +25,7 @@ import { failOrders, type OrderFailure } from './failOrders';
 const STATUS_MAX_AGE_MS = 1000;
 
 interface ChargeOutcome {
-  item: PaymentAttempt;
+  item: OrderAttempt;
   result: ChargeResult | 'unknown';
 }
 

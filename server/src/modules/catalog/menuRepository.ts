@@ -1,11 +1,4 @@
-import {
-  type Insertable,
-  type Selectable,
-  sql,
-  type SqlBool,
-  type Updateable,
-} from 'kysely';
-import { insertRows } from '../../database/batchWrites';
+import { type Selectable, sql, type SqlBool, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
@@ -25,13 +18,6 @@ export interface PortionChange {
   portionCount: number;
   /** The revision whose eligibility was checked. */
   checkedRevisionId?: string | undefined;
-}
-
-export function insertMenuDays(
-  database: Database,
-  menuDays: Insertable<MenuDays>[],
-): Promise<void> {
-  return insertRows(database, 'menuDays', menuDays);
 }
 
 export function listMenuEntries(

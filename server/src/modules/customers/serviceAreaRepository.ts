@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { updateRows } from '../../database/batchWrites';
 import type { Transaction } from '../../database/transaction';
 
-interface AffectedAddress {
+export interface AffectedAddress {
   id: string;
   userId: string;
   /** The customer's schedule delivers to this address on some weekday. */

@@ -6,7 +6,7 @@ import {
   type NewNotification,
 } from '../notifications/enqueue';
 import { notifyAdmins } from '../notifications/notifyAdmins';
-import { getOrderCode } from '../orders/toOrder';
+import { getOrderCode } from '../orders/orderCodes';
 import { getUser } from '../users/userRepository';
 import type { AssignedOrderView } from './deliveryRepository';
 

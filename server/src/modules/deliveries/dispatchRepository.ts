@@ -1,14 +1,13 @@
-import { type OrderState, PLANNED_STATES } from '@noonplate/contracts';
+import { PLANNED_STATES } from '@noonplate/contracts';
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import { insertRows } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { DB, Deliveries } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
+import { IN_KITCHEN_STATES } from '../orders/orderStates';
 import type { OrderView } from '../orders/orderViewRepository';
 import type { AttemptRecord } from '../payments/attemptRepository';
-
-export const UNSTARTED_STATES: readonly OrderState[] = ['locked', 'preparing'];
 
 export interface MetroDate {
   metroId: string;
@@ -103,7 +102,7 @@ function selectDispatchOrders(
       'plannedAt',
       'deliveredAt',
       // The condition skips the lookup for an order that cannot have the event.
-      sql<Date | null>`IF(state IN (${UNSTARTED_STATES}), NULL, (
+      sql<Date | null>`IF(state IN (${IN_KITCHEN_STATES}), NULL, (
         SELECT occurred_at FROM order_events
         WHERE order_events.order_id = orders.id AND order_events.state = 'out_for_delivery' LIMIT 1))`.as(
         'departedAt',

@@ -4,12 +4,12 @@ import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 import { toLocalDate } from '../../utils/time';
 import { lockOrders } from '../orders/orderRepository';
+import { IN_KITCHEN_STATES } from '../orders/orderStates';
 import type { Actor } from '../users/types';
 import { getUser } from '../users/userRepository';
 import { updateCourier } from './courierRepository';
 import { getCourierRun } from './courierRun';
 import { deleteDeliveries, selectRunStops } from './deliveryRepository';
-import { UNSTARTED_STATES } from './dispatchRepository';
 
 type Courier = Pick<Actor, 'id' | 'timezone'>;
 
@@ -33,7 +33,7 @@ async function applyDuty(
   await deleteDeliveries(
     transaction,
     courier.id,
-    orders.filter(order => UNSTARTED_STATES.includes(order.state)),
+    orders.filter(order => IN_KITCHEN_STATES.includes(order.state)),
   );
 }
 

@@ -3,7 +3,7 @@ import { isEqual, uniqWith } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { OrderRecord } from '../orders/orderRepository';
-import { UNSTARTED_STATES } from './dispatchRepository';
+import { IN_KITCHEN_STATES } from '../orders/orderStates';
 
 export async function listOnDutyMetroIds(
   database: Database,
@@ -23,7 +23,7 @@ export async function listUnstartedCutoffs(
 ): Promise<Date[]> {
   const { rows } = await sql<{ cutoffAt: Date }>`
     SELECT state, cutoff_at FROM orders FORCE INDEX (state_cutoff)
-    WHERE state IN (${UNSTARTED_STATES}) GROUP BY state, cutoff_at`.execute(
+    WHERE state IN (${IN_KITCHEN_STATES}) GROUP BY state, cutoff_at`.execute(
     database,
   );
   return uniqWith(
@@ -56,7 +56,7 @@ export async function listUnassignedDays(
     FROM orders candidates FORCE INDEX (state_cutoff)
     LEFT JOIN deliveries ON deliveries.order_id = candidates.id
     JOIN orders ON orders.id = candidates.id
-    WHERE candidates.state IN (${UNSTARTED_STATES}) AND candidates.cutoff_at = ${cutoffAt}
+    WHERE candidates.state IN (${IN_KITCHEN_STATES}) AND candidates.cutoff_at = ${cutoffAt}
       AND deliveries.order_id IS NULL`.execute(database);
   return rows;
 }

@@ -4,9 +4,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { getWeekday } from '../../utils/time';
 import type { FoodRestrictions } from '../catalog/findDishConflicts';
+import { selectDishOrders } from '../orders/dishOrderRepository';
 import type { OrderRecord } from '../orders/orderRepository';
 import { holdsPortions } from '../orders/orderStates';
-import { selectDishOrders } from './dishOrderRepository';
 
 const ORDER_COLUMNS = [
   'orders.userId',
@@ -106,19 +106,6 @@ export async function listReservations(
     ])
     .execute();
   return parseRestrictions(rows.filter(row => holdsPortions(row.state)));
-}
-
-/** Lists the customers for whom no dish was available on one of `dates`. */
-export async function listUserIdsWithoutMeal(
-  database: Database,
-  metroId: string,
-  dates: string[],
-): Promise<string[]> {
-  const rows = await selectDishOrders(database, metroId, null, dates)
-    .select('userId')
-    .where('skipReason', 'in', ['no_safe_meal', 'sold_out'])
-    .execute();
-  return rows.map(row => row.userId);
 }
 
 /** Tests each element of `schedules.days`, which takes half the time of JSON_CONTAINS. */

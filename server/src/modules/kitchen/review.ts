@@ -13,7 +13,11 @@ import { splitWords } from '../../utils/text';
 import { type DishRecord, listDishesBy } from '../catalog/dishRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import type { OrderRecord } from '../orders/orderRepository';
-import { getVisibleState, isOrderOpen } from '../orders/orderStates';
+import {
+  getVisibleState,
+  isMenuSkipReason,
+  isOrderOpen,
+} from '../orders/orderStates';
 import { findOrderView } from '../orders/orderViewRepository';
 import { changeOpenOrder } from '../planning/changeOpenOrder';
 import { requireOrderableDish } from '../planning/dishChecks';
@@ -32,11 +36,7 @@ function isOverridable({
   state,
   skipReason,
 }: Pick<OrderRecord, 'state' | 'skipReason'>): boolean {
-  return (
-    state === 'recommended' ||
-    skipReason === 'no_safe_meal' ||
-    skipReason === 'sold_out'
-  );
+  return state === 'recommended' || isMenuSkipReason(skipReason);
 }
 
 function toReviewItem(

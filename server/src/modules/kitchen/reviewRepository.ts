@@ -18,6 +18,7 @@ import { toContainsPattern } from '../../database/search';
 import type { DB } from '../../database/tables';
 import { selectMetroOrders } from '../metros/metroOrderRepository';
 import type { OrderRecord } from '../orders/orderRepository';
+import { MENU_SKIP_REASONS } from '../orders/orderStates';
 
 export type ReviewRow = Omit<ReviewItem, 'dishName' | 'canOverride'> &
   Pick<OrderRecord, 'cutoffAt' | 'paymentStatus'>;
@@ -85,7 +86,7 @@ function selectScope(
     builder('state', 'not in', ['skipped', 'cancelled']).or(
       'skipReason',
       'in',
-      ['no_safe_meal', 'sold_out'],
+      MENU_SKIP_REASONS,
     ),
   );
   return search

@@ -23,6 +23,7 @@ import {
 } from '../catalog/findDishConflicts';
 import { updateDishEntries } from '../catalog/menuRepository';
 import { normalizeDish, validateDish } from '../catalog/validateDish';
+import { listUserIdsWithoutMeal } from '../orders/dishOrderRepository';
 import { FULFILLMENT_STATES, isOrderOpen } from '../orders/orderStates';
 import type { Actor } from '../users/types';
 import {
@@ -30,11 +31,7 @@ import {
   getChefDish,
   requireMetroDish,
 } from './chefDishes';
-import {
-  listDishDates,
-  listOrdersWithRestrictions,
-  listUserIdsWithoutMeal,
-} from './editRepository';
+import { listDishDates, listOrdersWithRestrictions } from './editRepository';
 import { type EditEffect, runKitchenEdit } from './runKitchenEdit';
 
 const COMPOSITION_FIELDS: (keyof DishComposition)[] = [

@@ -3,6 +3,7 @@ import {
   type OrderState,
   type PaymentStatus,
   PLANNED_STATES,
+  type SkipReason,
 } from '@noonplate/contracts';
 import { ApiError } from '../../errors';
 import { toInstant } from '../../utils/time';
@@ -20,12 +21,23 @@ const TRANSITIONS: Record<OrderState, readonly OrderState[]> = {
   failed: [],
 };
 
+/** States between the cutoff and the courier's start. */
+export const IN_KITCHEN_STATES: readonly OrderState[] = ['locked', 'preparing'];
+
 /** States between the cutoff and the end of the order. */
 export const FULFILLMENT_STATES: readonly OrderState[] = [
-  'locked',
-  'preparing',
+  ...IN_KITCHEN_STATES,
   'out_for_delivery',
 ];
+
+/** Skip reasons of a date whose menu has no available, eligible dish. */
+export const MENU_SKIP_REASONS = ['no_safe_meal', 'sold_out'] as const;
+
+export function isMenuSkipReason(
+  skipReason: SkipReason | null,
+): skipReason is (typeof MENU_SKIP_REASONS)[number] {
+  return MENU_SKIP_REASONS.some(reason => reason === skipReason);
+}
 
 export function assertTransition(from: OrderState, to: OrderState): void {
   if (!TRANSITIONS[from].includes(to))

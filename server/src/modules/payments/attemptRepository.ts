@@ -9,10 +9,10 @@ import { leaseDueRows } from '../../database/workQueue';
 
 export type AttemptRecord = Selectable<PaymentAttempts>;
 /** The card attempt of an order. */
-export type PaymentAttempt = AttemptRecord & { orderId: string };
+export type OrderAttempt = AttemptRecord & { orderId: string };
 export type AttemptUpdate = [attemptId: string, Updateable<PaymentAttempts>];
 export type NewPaymentAttempt = Pick<
-  PaymentAttempt,
+  OrderAttempt,
   'userId' | 'orderId' | 'providerToken' | 'amountCents'
 >;
 
@@ -48,20 +48,20 @@ export async function leaseOrderAttempts(
   database: Database,
   now: Date,
   limit: number,
-): Promise<PaymentAttempt[]> {
+): Promise<OrderAttempt[]> {
   return (await leaseAttempts(
     database,
     { status: 'pending', purpose: 'order' },
     now,
     limit,
-  )) as PaymentAttempt[];
+  )) as OrderAttempt[];
 }
 
 /** Locks the attempts and returns the ids of those that still have `status`. */
 export async function lockAttemptsWithStatus(
   transaction: Transaction,
   attemptIds: string[],
-  status: PaymentAttempt['status'],
+  status: OrderAttempt['status'],
 ): Promise<Set<string>> {
   const rows = await transaction
     .selectFrom('paymentAttempts')

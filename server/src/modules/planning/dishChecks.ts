@@ -2,12 +2,11 @@ import { ApiError } from '../../errors';
 import { getRequired } from '../../utils/collections';
 import { findDishConflicts } from '../catalog/findDishConflicts';
 import { selectMenuEntry } from '../catalog/menuRepository';
-import { holdsPortions } from '../orders/orderStates';
+import { holdsPortions, isMenuSkipReason } from '../orders/orderStates';
 import type { OpenOrder } from './changeOpenOrder';
 import {
   type DishPick,
   hasPortions,
-  isMenuSkipReason,
   listEligibleOptions,
   pickDish,
 } from './pickDish';

@@ -12,13 +12,13 @@ import {
 import { listMetroCustomerIds } from '../customers/addressRepository';
 import { listPreferences } from '../customers/preferenceRepository';
 import { getMetro, type MetroRecord } from '../metros/metroRepository';
+import { listUserIdsWithoutMeal } from '../orders/dishOrderRepository';
 import { loadPlanningData } from './planningData';
 import {
   claimPlanningRun,
   dequeuePlanningRequests,
   insertPlanningRequests,
   insertRevalidationRequests,
-  listCustomersWithoutMeal,
   schedulePlanningRun,
 } from './planningQueueRepository';
 import { planOrders } from './planOrders';
@@ -94,14 +94,15 @@ export function startPlanningRun({
         await queueCustomers(transaction, metro, userIds, now);
       lastUserId = userIds.at(-1);
     }
+    const [firstDate] = getPlanningRange(metro, now);
     // Other customers may have released portions since these days were skipped.
     await insertRevalidationRequests(
       transaction,
       uniq(
-        await listCustomersWithoutMeal(
+        await listUserIdsWithoutMeal(
           transaction,
           metro.id,
-          ...getPlanningRange(metro, now),
+          listDates(firstDate, PLANNING_DAY_COUNT),
         ),
       ),
       now,

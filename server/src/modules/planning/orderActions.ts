@@ -6,11 +6,11 @@ import {
   assertOrderOpen,
   computeCutoffTime,
   holdsPortions,
+  isMenuSkipReason,
 } from '../orders/orderStates';
 import { NO_DISH } from '../orders/orderWrites';
 import { changeOpenOrder } from './changeOpenOrder';
 import { requireBestDish, requireOrderableDish } from './dishChecks';
-import { isMenuSkipReason } from './pickDish';
 
 const CONFIRMATION = {
   state: 'confirmed',

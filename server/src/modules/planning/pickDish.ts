@@ -1,4 +1,3 @@
-import type { SkipReason } from '@noonplate/contracts';
 import { maxBy } from 'es-toolkit';
 import { toDayNumber } from '../../utils/time';
 import type { MenuEntry } from '../catalog/menuRepository';
@@ -9,13 +8,6 @@ import { createDishScorer, explainPick } from './scoreDish';
 export interface DishPick {
   patch: DishAssignment;
   checkedRevisionId?: string;
-}
-
-/** True for the reasons with which `pickDish` skips a date. */
-export function isMenuSkipReason(
-  skipReason: SkipReason | null,
-): skipReason is 'no_safe_meal' | 'sold_out' {
-  return skipReason === 'no_safe_meal' || skipReason === 'sold_out';
 }
 
 export function hasPortions(entry: MenuEntry, portionCount: number): boolean {

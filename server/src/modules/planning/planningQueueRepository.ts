@@ -106,21 +106,3 @@ export async function dequeueRevalidationRequests(
       .execute();
   return requests.map(request => request.userId);
 }
-
-/** Lists the customers with a day in the range that was skipped because no dish was available. */
-export async function listCustomersWithoutMeal(
-  database: Database,
-  metroId: string,
-  firstDate: string,
-  lastDate: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('orders')
-    .select('userId')
-    .where('metroId', '=', metroId)
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .where('skipReason', 'in', ['no_safe_meal', 'sold_out'])
-    .execute();
-  return rows.map(row => row.userId);
-}

@@ -10,11 +10,11 @@ import {
   enqueueNotifications,
   type NewNotification,
 } from '../notifications/enqueue';
+import { getOrderCode } from '../orders/orderCodes';
 import type { OrderRecord } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
 import { applyOrderChanges } from '../orders/orderWrites';
-import { getOrderCode } from '../orders/toOrder';
 import { listAlertedStaff } from './allergenAlertRepository';
 import { extendDishSnapshots } from './extendDishSnapshots';
 import type { PlanningCustomer } from './planningData';

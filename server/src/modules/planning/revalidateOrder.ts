@@ -5,17 +5,13 @@ import {
 } from '../catalog/findDishConflicts';
 import type { ScheduleRecord } from '../customers/scheduleRepository';
 import type { OrderPatch, OrderRecord } from '../orders/orderRepository';
+import { isMenuSkipReason } from '../orders/orderStates';
 import {
   buildSkipPatch,
   NO_DISH,
   type OrderDecision,
 } from '../orders/orderWrites';
-import {
-  hasPortions,
-  isMenuSkipReason,
-  listEligibleOptions,
-  pickDish,
-} from './pickDish';
+import { hasPortions, listEligibleOptions, pickDish } from './pickDish';
 import type {
   MenuOption,
   PlanningCustomer,

@@ -1,9 +1,7 @@
-import type { PlanChanges } from '@noonplate/contracts';
 import { isEqual, pickBy, sortBy } from 'es-toolkit';
-import type { AppContext } from '../../context';
-import { runTransaction, type Transaction } from '../../database/transaction';
-import { getRequired, indexBy } from '../../utils/collections';
-import { shiftDate, toDayNumber, toLocalDate } from '../../utils/time';
+import type { Transaction } from '../../database/transaction';
+import { getRequired } from '../../utils/collections';
+import { toDayNumber } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import {
@@ -12,10 +10,7 @@ import {
   type OrderRecord,
 } from '../orders/orderRepository';
 import { isOrderOpen } from '../orders/orderStates';
-import { listOrderViews } from '../orders/orderViewRepository';
 import { applyOrderChanges, buildSkipPatch } from '../orders/orderWrites';
-import { toCustomerOrder } from '../orders/toOrder';
-import { listUsers } from '../users/userRepository';
 import { deleteOpenOrders, getEarliestLocalDate } from './deleteOpenOrders';
 import { findConflictingDueOrders } from './findConflictingDueOrders';
 import { listPlanChanges, type OrderRevalidation } from './listPlanChanges';
@@ -28,9 +23,6 @@ import {
   revalidateOrder,
   type RevalidationOptions,
 } from './revalidateOrder';
-
-/** Tomorrow's pick stays, since the customer may already have seen it. */
-const REPLAN_OFFSET_DAYS = 2;
 
 function decideChanges(
   openOrders: OrderRecord[],
@@ -132,60 +124,4 @@ export async function revalidateOrders(
     now,
   );
   return sortBy([...recalls, ...planChanges], [change => change.order.date]);
-}
-
-export async function getReplanDate(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<string | undefined> {
-  const [user] = await listUsers(transaction, [userId]);
-  return user && shiftDate(toLocalDate(now, user.timezone), REPLAN_OFFSET_DAYS);
-}
-
-/** Picks the customer's recommended orders again after a change of their ratings or favorites. */
-export async function replanAfterTasteChange(
-  { database, clock }: AppContext,
-  userId: string,
-): Promise<void> {
-  await runTransaction(database, async transaction => {
-    const now = clock.now();
-    await revalidateOrders(
-      transaction,
-      [userId],
-      { replanFromDate: await getReplanDate(transaction, userId, now) },
-      userId,
-      now,
-    );
-  });
-}
-
-export async function toPlanChanges(
-  context: AppContext,
-  changes: PlanChange[],
-): Promise<PlanChanges> {
-  const viewsById = indexBy(
-    await listOrderViews(
-      context.database,
-      changes.map(change => change.order.id),
-    ),
-    view => view.id,
-  );
-  return {
-    unplannedDates: changes
-      .filter(({ order }) => !viewsById.has(order.id))
-      .map(({ order }) => order.date),
-    changedOrders: changes.flatMap(({ order, kind, previousDishName }) => {
-      const view = viewsById.get(order.id);
-      return view
-        ? [
-            {
-              ...toCustomerOrder(context, view),
-              change: kind,
-              previousDishName,
-            },
-          ]
-        : [];
-    }),
-  };
 }

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { insertPauseRequests } from '../customers/scheduleRepository';
 import {
+  type AffectedAddress,
   markMetroAddressesUnserved,
   updateAddressService,
 } from '../customers/serviceAreaRepository';
@@ -22,16 +23,14 @@ import {
   schedulePlanningRun,
 } from './planningQueueRepository';
 
-type AffectedAddresses = Awaited<ReturnType<typeof updateAddressService>>;
-
-function listUserIds(addresses: AffectedAddresses): string[] {
+function listUserIds(addresses: AffectedAddress[]): string[] {
   return uniq(addresses.map(address => address.userId));
 }
 
 /** Queues a pause of each schedule that delivers to one of `addresses`. Returns the ids of those customers. */
 async function requestPauses(
   transaction: Transaction,
-  addresses: AffectedAddresses,
+  addresses: AffectedAddress[],
 ): Promise<string[]> {
   const userIds = listUserIds(addresses.filter(address => address.isScheduled));
   await insertPauseRequests(transaction, userIds, 'metro_inactive');
@@ -65,7 +64,7 @@ export async function resumeService(
   metroId: string,
   zips: string[],
   now: Date,
-): Promise<AffectedAddresses> {
+): Promise<AffectedAddress[]> {
   const addresses = await updateAddressService(
     transaction,
     metroId,

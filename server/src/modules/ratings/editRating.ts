@@ -10,7 +10,7 @@ import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
 import { normalizeOptionalText } from '../../utils/text';
 import { lockCustomerOrderBy } from '../orders/orderRepository';
-import { replanAfterTasteChange } from '../planning/revalidateOrders';
+import { replanAfterTasteChange } from '../planning/replanAfterTasteChange';
 import {
   addToRatingTotals,
   findRating,

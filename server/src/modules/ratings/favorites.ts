@@ -4,7 +4,7 @@ import { ApiError, requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
 import { listDishesBy } from '../catalog/dishRepository';
 import { toDish } from '../catalog/toDish';
-import { replanAfterTasteChange } from '../planning/revalidateOrders';
+import { replanAfterTasteChange } from '../planning/replanAfterTasteChange';
 import {
   deleteFavorite,
   insertFavorite,

@@ -5,13 +5,13 @@ import { ApiError, requireFound } from '../../errors';
 import { formatMoney } from '../../utils/format';
 import { recordAdminAction } from '../adminLog/adminLogRepository';
 import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
+import { getOrderCode } from '../orders/orderCodes';
 import {
   getSubtotalCents,
   lockCustomerOrderBy,
   updateOrderRows,
 } from '../orders/orderRepository';
 import { findOrderView } from '../orders/orderViewRepository';
-import { getOrderCode } from '../orders/toOrder';
 import { lockActiveUser } from '../users/userRepository';
 import { creditCash } from '../wallet/credits';
 import {

@@ -12,7 +12,7 @@ import type { Database } from '../../database/connection';
 import { mapPage } from '../../database/pagination';
 import { requireFound } from '../../errors';
 import { toLocalDate, toLocalTime } from '../../utils/time';
-import { getOrderCode } from '../orders/toOrder';
+import { getOrderCode } from '../orders/orderCodes';
 import type { Actor } from '../users/types';
 import {
   getThreadView,

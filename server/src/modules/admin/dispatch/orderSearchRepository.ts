@@ -7,7 +7,7 @@ import { toContainsPattern } from '../../../database/search';
 import { listDates, shiftDate } from '../../../utils/time';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
-import { listOrderIdsWithCode } from '../../orders/toOrder';
+import { listOrderIdsWithCode } from '../../orders/orderCodes';
 
 const SEARCH_DAY_COUNT = 14;
 // With this many matching users, a scan of the metro's orders fills a page sooner than a lookup per user.

@@ -1,111 +1,36 @@
-import {
-  type AdminAction,
-  LIMITS,
-  type MetroDetail,
-  type MetroRequest,
-  type NewMetroRequest,
+import type {
+  MetroDetail,
+  MetroRequest,
+  NewMetroRequest,
 } from '@noonplate/contracts';
-import { intersection, uniq } from 'es-toolkit';
-import pluralize from 'pluralize';
 import type { AppContext } from '../../../context';
-import {
-  ConcurrentUpdateError,
-  runTransaction,
-  type Transaction,
-} from '../../../database/transaction';
-import {
-  ApiError,
-  createFieldError,
-  isDuplicateKeyError,
-} from '../../../errors';
+import { runTransaction } from '../../../database/transaction';
+import { createFieldError, isDuplicateKeyError } from '../../../errors';
 import { formatLocalTime } from '../../../utils/format';
 import { normalizeLine } from '../../../utils/text';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { createMetro } from '../../metros/createMetro';
-import {
-  deactivateServiceZips,
-  getMetro,
-  insertServiceZips,
-  listServiceZips,
-  lockMetro,
-  type MetroRecord,
-  updateMetro,
-} from '../../metros/metroRepository';
-import {
-  applyStatusChanges,
-  changeMetroStatus,
-  resumeService,
-  suspendService,
-} from '../../planning/serviceChanges';
+import { listServiceZips, updateMetro } from '../../metros/metroRepository';
+import { changeMetroStatus } from '../../planning/serviceChanges';
 import { notifyWaitlist } from '../../waitlist/notifyWaitlist';
 import { updateAdminTimezones } from '../staff/adminTimezone';
 import {
-  classifyZips,
-  filterZips,
   getMetroAddressTotals,
   getMetroDetail,
   getMetroSettings,
 } from './metroReads';
+import {
+  commitMetroEdit,
+  type MetroTarget,
+  runMetroEdit,
+} from './runMetroEdit';
 import { validateHours } from './validateHours';
-
-interface MetroTarget {
-  adminId: string;
-  metroId: string;
-}
-
-/** Null when the edit changed nothing. */
-type LogEntry = { action: AdminAction; summary: string; note?: string } | null;
-
-type MetroEdit = (
-  transaction: Transaction,
-  metro: MetroRecord,
-  now: Date,
-) => Promise<LogEntry>;
+import { formatZipCount, openZips } from './zipEdits';
 
 function rethrowMetroWriteError(error: unknown): never {
   if (isDuplicateKeyError(error, 'name'))
     throw createFieldError('name', 'taken', 'belongs to another metro');
   throw error;
-}
-
-function formatZipCount(zips: string[]): string {
-  return pluralize('ZIP code', zips.length, true);
-}
-
-async function openZips(
-  transaction: Transaction,
-  metroId: string,
-  zips: string[],
-  now: Date,
-): Promise<void> {
-  await resumeService(transaction, metroId, zips, now);
-  await notifyWaitlist(transaction, zips, now);
-}
-
-function commitMetroEdit(
-  { database, clock }: AppContext,
-  { adminId, metroId }: MetroTarget,
-  applyEdit: MetroEdit,
-): Promise<void> {
-  return runTransaction(database, async transaction => {
-    await lockMetro(transaction, metroId);
-    const now = clock.now();
-    const entry = await applyEdit(
-      transaction,
-      await getMetro(transaction, metroId),
-      now,
-    );
-    if (entry) await recordAdminAction(transaction, { ...entry, adminId }, now);
-  });
-}
-
-async function runMetroEdit(
-  context: AppContext,
-  target: MetroTarget,
-  applyEdit: MetroEdit,
-): Promise<MetroDetail> {
-  await commitMetroEdit(context, target, applyEdit);
-  return getMetroDetail(context.database, target.metroId);
 }
 
 export function openMetro(
@@ -191,57 +116,4 @@ export async function setMetroActive(
     ...(await getMetroSettings(context.database, target.metroId)),
     ...addressTotals,
   };
-}
-
-export function addZips(
-  context: AppContext,
-  target: MetroTarget,
-  requestedZips: string[],
-): Promise<MetroDetail> {
-  return runMetroEdit(context, target, async (transaction, metro, now) => {
-    const items = await classifyZips(transaction, metro, uniq(requestedZips));
-    for (const { zip, status } of items) {
-      if (status === 'other_metro')
-        throw new ApiError('zip_taken', `zip ${zip} belongs to another metro`);
-      if (status === 'unknown' || status === 'too_far')
-        throw createFieldError(
-          'zips',
-          'out_of_range',
-          `must be US ZIP codes within ${LIMITS.radiusMiles.max} miles of the kitchen, received ${zip}`,
-        );
-    }
-    const zips = filterZips(items, 'available');
-    if (zips.length === 0) return null;
-    await applyStatusChanges(transaction, metro.id, now);
-    if ((await insertServiceZips(transaction, metro.id, zips)) < zips.length)
-      throw new ConcurrentUpdateError();
-    if (metro.isActive) await openZips(transaction, metro.id, zips, now);
-    return {
-      action: 'zips_added',
-      summary: `Added ${formatZipCount(zips)} to ${metro.name}`,
-      note: zips.join(', '),
-    };
-  });
-}
-
-export function removeZips(
-  context: AppContext,
-  target: MetroTarget,
-  requestedZips: string[],
-): Promise<MetroDetail> {
-  return runMetroEdit(context, target, async (transaction, metro, now) => {
-    const zips = intersection(
-      await listServiceZips(transaction, metro.id),
-      requestedZips,
-    );
-    if (zips.length === 0) return null;
-    await applyStatusChanges(transaction, metro.id, now);
-    await deactivateServiceZips(transaction, zips);
-    if (metro.isActive) await suspendService(transaction, metro.id, zips, now);
-    return {
-      action: 'zips_removed',
-      summary: `Removed ${formatZipCount(zips)} from ${metro.name}`,
-      note: zips.join(', '),
-    };
-  });
 }

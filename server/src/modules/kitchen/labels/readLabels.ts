@@ -2,8 +2,8 @@ import { chunk, compact } from 'es-toolkit';
 import type { Database } from '../../../database/connection';
 import { getRequired, indexBy } from '../../../utils/collections';
 import { formatLocalTime } from '../../../utils/format';
+import { getOrderCode } from '../../orders/orderCodes';
 import { listOrderViews } from '../../orders/orderViewRepository';
-import { getOrderCode } from '../../orders/toOrder';
 import { listUsers } from '../../users/userRepository';
 
 /** The text that all portions of one order share. */

@@ -16,9 +16,9 @@ import {
   replaceMenuEntries,
 } from '../../catalog/menuRepository';
 import { lockPreferences } from '../../customers/preferenceRepository';
+import { listUserIdsWithoutMeal } from '../../orders/dishOrderRepository';
 import { schedulePlanningRun } from '../../planning/planningQueueRepository';
 import { type Actor, getStaffMetroId } from '../../users/types';
-import { listUserIdsWithoutMeal } from '../editRepository';
 import { type EditEffect, runKitchenEdit } from '../runKitchenEdit';
 import {
   assertCapsReachable,

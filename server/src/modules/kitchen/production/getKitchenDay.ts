@@ -4,9 +4,8 @@ import type { AppContext } from '../../../context';
 import { toLocalDate } from '../../../utils/time';
 import { type DishRecord, listDishesBy } from '../../catalog/dishRepository';
 import { toDish } from '../../catalog/toDish';
-import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
-import { computeCutoffTime } from '../../orders/orderStates';
-import { getOrderCode } from '../../orders/toOrder';
+import { getOrderCode } from '../../orders/orderCodes';
+import { computeCutoffTime, IN_KITCHEN_STATES } from '../../orders/orderStates';
 import { type Actor, getStaffMetroId } from '../../users/types';
 import {
   findFirstWindowStart,
@@ -83,7 +82,7 @@ export async function getProductionTotals(
         paidTotals.filter(row => row.state === 'locked'),
       ),
       unsentPortionCount: sumPortions(
-        paidTotals.filter(row => UNSTARTED_STATES.includes(row.state)),
+        paidTotals.filter(row => IN_KITCHEN_STATES.includes(row.state)),
       ),
       recalledOrderCodes: listOrderCodes(dish.id, 'allergen_conflict'),
       shortageOrderCodes: listOrderCodes(dish.id, 'kitchen_shortage'),

@@ -4,10 +4,10 @@ import type { Database } from '../../../database/connection';
 import { forceIndex } from '../../../database/forceIndex';
 import type { DB } from '../../../database/tables';
 import { shiftDate } from '../../../utils/time';
-import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
+import { selectDishOrders } from '../../orders/dishOrderRepository';
 import type { OrderRecord } from '../../orders/orderRepository';
-import { selectDishOrders } from '../dishOrderRepository';
+import { IN_KITCHEN_STATES } from '../../orders/orderStates';
 
 export interface DishDay {
   date: string;
@@ -128,7 +128,7 @@ export function listUnsentOrders(
       'orders.unitPriceCents',
     ])
     .where('orders.paymentStatus', '=', 'paid')
-    .where('orders.state', 'in', UNSTARTED_STATES)
+    .where('orders.state', 'in', IN_KITCHEN_STATES)
     .orderBy(windowStart, 'desc')
     .orderBy('orders.id', 'desc')
     .execute();

@@ -7,9 +7,9 @@ import {
 } from '../../../database/transaction';
 import { ApiError, createFieldError } from '../../../errors';
 import { failOrders } from '../../billing/failOrders';
-import { UNSTARTED_STATES } from '../../deliveries/dispatchRepository';
 import { claimIdempotencyKey } from '../../idempotency/idempotencyRepository';
 import { getSubtotalCents, lockOrders } from '../../orders/orderRepository';
+import { IN_KITCHEN_STATES } from '../../orders/orderStates';
 import type { Actor } from '../../users/types';
 import { requireMetroDish } from '../chefDishes';
 import { getKitchenDay } from './getKitchenDay';
@@ -90,7 +90,7 @@ export async function reportShortage(
       transaction,
       selection.map(order => order.id),
     );
-    if (orders.some(order => !UNSTARTED_STATES.includes(order.state)))
+    if (orders.some(order => !IN_KITCHEN_STATES.includes(order.state)))
       throw new ConcurrentUpdateError('a selected order changed its state');
     await failOrders(
       transaction,

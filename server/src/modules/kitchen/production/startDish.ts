@@ -6,9 +6,8 @@ import {
   runTransaction,
   type Transaction,
 } from '../../../database/transaction';
-import { enqueueNotifications } from '../../notifications/enqueue';
+import { advanceOrders } from '../../orders/advanceOrders';
 import { lockOrders } from '../../orders/orderRepository';
-import { applyOrderChanges } from '../../orders/orderWrites';
 import type { Actor } from '../../users/types';
 import { requireMetroDish } from '../chefDishes';
 import { getFirstWindowStart, getProductionTotals } from './getKitchenDay';
@@ -32,23 +31,7 @@ async function markPreparing(
   now: Date,
 ): Promise<void> {
   const orders = (await lockOrders(transaction, orderIds)).filter(isUnstarted);
-  await applyOrderChanges(
-    transaction,
-    orders.map(order => ({ order, patch: { state: 'preparing' } })),
-    chefId,
-    now,
-  );
-  await enqueueNotifications(
-    transaction,
-    orders.map(order => ({
-      userId: order.userId,
-      orderId: order.id,
-      kind: 'preparing',
-      title: 'Your meal is being cooked',
-      text: "The chef has started on today's meal.",
-    })),
-    now,
-  );
+  await advanceOrders(transaction, orders, 'preparing', chefId, now);
 }
 
 async function startOrders(

@@ -2,6 +2,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import type { DB } from '../../database/tables';
+import { MENU_SKIP_REASONS } from './orderStates';
 
 /**
  * Selects a metro's orders of `dishIds`, or for null those without a dish, on `dates`.
@@ -28,4 +29,17 @@ export function selectDishOrders(
       ),
     )
     .modifyFront(sql`STRAIGHT_JOIN`);
+}
+
+/** Lists the customers for whom no dish was available on one of `dates`. */
+export async function listUserIdsWithoutMeal(
+  database: Database,
+  metroId: string,
+  dates: string[],
+): Promise<string[]> {
+  const rows = await selectDishOrders(database, metroId, null, dates)
+    .select('userId')
+    .where('skipReason', 'in', MENU_SKIP_REASONS)
+    .execute();
+  return rows.map(row => row.userId);
 }
