@@ -31,11 +31,17 @@ test('openDevDatabase reports a refused login in one line without the password',
   const url = new URL(createTemporaryDatabaseUrl('test'));
   url.username = 'noonplate_unknown_user';
   url.password = 'wrong-password';
-  await expect(openDevDatabase(url.href)).rejects.toThrow(
-    new DevSetupError(
-      `MySQL at ${url.host} refused user "noonplate_unknown_user" (ER_ACCESS_DENIED_ERROR). Set DATABASE_URL to a login that may create databases.`,
-    ),
+  const error = await openDevDatabase(url.href).catch(
+    (cause: unknown) => cause,
   );
+  expect(
+    ['ER_ACCESS_DENIED_ERROR', 'ER_PLUGIN_IS_NOT_LOADED'].map(
+      code =>
+        new DevSetupError(
+          `MySQL at ${url.host} refused user "noonplate_unknown_user" (${code}). Set DATABASE_URL to a login that may create databases.`,
+        ),
+    ),
+  ).toContainEqual(error);
 });
 
 test('openDevDatabase names the expected form of a URL without a database', async () => {

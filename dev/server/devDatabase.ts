@@ -43,7 +43,8 @@ export function getPhotoDirectory(databaseUrl: string): string {
 }
 
 function formatConnectionError({ host, username }: URL, code: string): string {
-  if (code.includes('ACCESS_DENIED'))
+  // MySQL 8.4 checks an unknown user against a random authentication plugin, which can be a disabled one.
+  if (code.includes('ACCESS_DENIED') || code === 'ER_PLUGIN_IS_NOT_LOADED')
     return `MySQL at ${host} refused user "${username}" (${code}). Set DATABASE_URL to a login that may create databases.`;
   if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED')
     return `MySQL at ${host} needs TLS to check a password. Add ?ssl={} to DATABASE_URL.`;
