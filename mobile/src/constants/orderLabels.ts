@@ -52,3 +52,6 @@ export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   kitchen_shortage: "The kitchen ran out of this dish. We're sorry.",
   not_delivered: "This meal wasn't delivered.",
 };
+
+export const RECALL_ADVICE =
+  "It contains something you're allergic to. If you ate it and feel unwell, call 911.";

@@ -1,12 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { usePlatform } from '@/platform/PlatformContext';
-import { getOnboardingDraftKey } from '@/store/session';
 import type { AddressValues } from '@/utils/addressForm';
-import { reportUnexpectedError } from '@/utils/errors';
 import type { PreferenceValues } from '@/utils/preferenceForm';
-import { useCurrentUser } from './useCurrentUser';
+import { type StoredDraft, useStoredDraft } from './useStoredDraft';
 
 /** Form values on the device, for the steps that the server has not stored yet. Never holds card data. */
 export interface OnboardingDraft {
@@ -14,19 +10,8 @@ export interface OnboardingDraft {
   address?: AddressValues;
 }
 
-/** Reads the draft once per session. */
-export function useOnboardingDraft(): UseQueryResult<OnboardingDraft> {
-  const { cacheStorage } = usePlatform();
-  const storageKey = getOnboardingDraftKey(useCurrentUser().data.id);
-  return useQuery({
-    queryKey: [storageKey],
-    queryFn: async () =>
-      JSON.parse(
-        (await cacheStorage.getItem(storageKey)) ?? '{}',
-      ) as OnboardingDraft,
-    networkMode: 'always',
-    staleTime: 'static',
-  });
+export function useOnboardingDraft(): StoredDraft<OnboardingDraft> {
+  return useStoredDraft('onboarding');
 }
 
 /** Writes the draft after each change of either form. */
@@ -34,18 +19,14 @@ export function useSaveOnboardingDraft(
   preferenceForm: UseFormReturn<PreferenceValues>,
   addressForm: UseFormReturn<AddressValues>,
 ): void {
-  const { cacheStorage, crashReporter } = usePlatform();
-  const storageKey = getOnboardingDraftKey(useCurrentUser().data.id);
+  const { updateDraft } = useOnboardingDraft();
 
   useEffect(() => {
     function saveDraft(): void {
-      const draft: OnboardingDraft = {
+      updateDraft(() => ({
         preferences: preferenceForm.getValues(),
         address: addressForm.getValues(),
-      };
-      cacheStorage
-        .setItem(storageKey, JSON.stringify(draft))
-        .catch((error: unknown) => reportUnexpectedError(crashReporter, error));
+      }));
     }
     const options = { formState: { values: true }, callback: saveDraft };
     const subscriptions = [
@@ -53,5 +34,5 @@ export function useSaveOnboardingDraft(
       addressForm.subscribe(options),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [preferenceForm, addressForm, cacheStorage, crashReporter, storageKey]);
+  }, [preferenceForm, addressForm, updateDraft]);
 }

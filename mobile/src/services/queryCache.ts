@@ -12,7 +12,10 @@ import { getQueryCacheKey, isCurrentToken } from '@/store/session';
 import { reportUnexpectedError } from '@/utils/errors';
 
 const CACHE_MAX_AGE_MS = milliseconds({ days: 7 });
-/** Increment when the shape of a persisted response changes. */
+/**
+ * Increment when the app cannot render a persisted response of the previous release. That discards
+ * the whole cache, including unsent support messages and the run of an offline courier.
+ */
 const CACHE_VERSION = '1';
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {

@@ -5,7 +5,9 @@ import { appStore } from './appStore';
 import { inviteAtom } from './invite';
 
 const USER_STORAGE_KEY = 'session-user';
+const DRAFT_NAMES = ['onboarding', 'menu'] as const;
 
+export type DraftName = (typeof DRAFT_NAMES)[number];
 export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 type SessionStorage = Pick<AppPlatform, 'tokenStorage' | 'cacheStorage'>;
 
@@ -18,8 +20,8 @@ export function getQueryCacheKey(userId: string): string {
   return `query-cache:${userId}`;
 }
 
-export function getOnboardingDraftKey(userId: string): string {
-  return `onboarding-draft:${userId}`;
+export function getDraftKey(name: DraftName, userId: string): string {
+  return `${name}-draft:${userId}`;
 }
 
 export function isCurrentToken(token: string): boolean {
@@ -81,6 +83,8 @@ export async function endSession(
     storage.tokenStorage.removeToken(),
     storage.cacheStorage.removeItem(USER_STORAGE_KEY),
     storage.cacheStorage.removeItem(getQueryCacheKey(session.user.id)),
-    storage.cacheStorage.removeItem(getOnboardingDraftKey(session.user.id)),
+    ...DRAFT_NAMES.map(name =>
+      storage.cacheStorage.removeItem(getDraftKey(name, session.user.id)),
+    ),
   ]);
 }

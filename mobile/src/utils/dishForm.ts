@@ -19,22 +19,14 @@ import {
   findIngredientError,
   type IngredientInput,
 } from './ingredients';
-import { formatCents } from './money';
+import { formatCents, parsePriceCents } from './money';
+import { normalizeNumberText } from './text';
 
 const { dish: DISH_LIMITS } = LIMITS;
-const THOUSANDS_SEPARATOR_PATTERN = /,(?=\d{3}(?!\d))/g;
-
-/** Accepts "12", "$12.50" and "12,50". NaN for other text. */
-export function parsePriceCents(text: string): number {
-  const match = /^\$?\s*(\d+)(?:[.,](\d{0,2}))?\s*(?:\$|usd)?$/i.exec(
-    text.trim().replace(THOUSANDS_SEPARATOR_PATTERN, ''),
-  );
-  return Number(match?.[1]) * 100 + Number((match?.[2] ?? '').padEnd(2, '0'));
-}
 
 /** Accepts "1,200", "650 kcal" and "21g". Null for blank text, NaN for other text. */
 function parseNutrient(text: string): number | null {
-  const amount = text.trim().replace(THOUSANDS_SEPARATOR_PATTERN, '');
+  const amount = normalizeNumberText(text);
   return amount
     ? Number(/^(\d+)\s*(?:g|grams|k?cal|calories)?$/i.exec(amount)?.[1])
     : null;

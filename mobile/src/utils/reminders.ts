@@ -1,6 +1,7 @@
 import type { Order } from '@noonplate/contracts';
 import {
   CUTOFF_LOCAL_TIME,
+  PLANNED_STATES,
   REMINDER_LEAD_TIME_MS,
 } from '@noonplate/contracts/constants';
 import type { LocalReminder } from '@/platform/types';
@@ -14,7 +15,7 @@ export function buildReminders(
   clockOffsetMs: number,
 ): LocalReminder[] {
   return orders.flatMap(order => {
-    if (!order?.dish || !['recommended', 'confirmed'].includes(order.state)) {
+    if (!order?.dish || !PLANNED_STATES.includes(order.state)) {
       return [];
     }
     const { dish, quantity } = order;

@@ -6,3 +6,8 @@ export function formatCount(
 ): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
 }
+
+/** Trims `text` and removes its thousands separators. A decimal comma stays. */
+export function normalizeNumberText(text: string): string {
+  return text.trim().replace(/,(?=\d{3}(?!\d))/g, '');
+}

@@ -1,9 +1,9 @@
 import type { WalletTransaction } from '@noonplate/contracts';
 import type { FailReason } from '@noonplate/contracts/constants';
+import { isPaymentFailure } from '@noonplate/contracts/constants';
 import type { FeatherIconName } from '@react-native-vector-icons/feather/static';
 import { formatLocalDate } from './localDate';
 import { formatCents } from './money';
-import { isPaymentFailure } from './paymentFailure';
 import { formatCount } from './text';
 
 interface TransactionLabel {

@@ -60,9 +60,7 @@ export function AddressFields({
         autoComplete="address-line1"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('unit')}
+        onNext={() => form.setFocus('unit')}
       />
       <View style={styles.row}>
         <FormTextField
@@ -72,9 +70,7 @@ export function AddressFields({
           placeholder="Apt or floor"
           autoComplete="address-line2"
           autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('zip')}
+          onNext={() => form.setFocus('zip')}
           style={styles.column}
         />
         <View style={styles.column}>

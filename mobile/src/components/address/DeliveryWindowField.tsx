@@ -5,6 +5,7 @@ import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { FieldError } from '@/components/forms/FieldError';
+import { TimeField } from '@/components/forms/TimeField';
 import { spacing } from '@/theme';
 import type { AddressValues } from '@/utils/addressForm';
 import {
@@ -12,7 +13,6 @@ import {
   findWindowError,
 } from '@/utils/deliveryWindow';
 import { formatTimeWindow } from '@/utils/localTime';
-import { TimeField } from './TimeField';
 
 interface DeliveryWindowFieldProps {
   control: Control<AddressValues>;

@@ -29,9 +29,9 @@ export function AppPressable({
       disabled={isDisabled}
       style={({ pressed }) => [
         styles.target,
+        isDisabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
       ]}
       {...PRESS_TIMING_PROPS}
       {...pressableProps}

@@ -29,9 +29,7 @@ export function DishFields({
         name="name"
         label="Name"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('description')}
+        onNext={() => form.setFocus('description')}
       />
       <FormTextField
         control={control}
@@ -72,9 +70,7 @@ export function DishFields({
           placeholder="thai, chicken, spicy"
           icon="tag"
           autoCapitalize="none"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('chefNote')}
+          onNext={() => form.setFocus('chefNote')}
         />
         <FormTextField
           control={control}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import type { IconName } from '@/components/base/Icon';
 import { SettingsRow } from '@/components/base/SettingsRow';
-import { colors, radii, spacing } from '@/theme';
+import { colors, opacities, radii, spacing } from '@/theme';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -26,11 +26,17 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       isDisabled={isDisabled}
-      onPress={() => onChange(!value)}>
+      onPress={() => onChange(!value)}
+      style={styles.row}>
       <SettingsRow
         {...rowProps}
         trailing={
-          <View style={[styles.track, value && styles.checkedTrack]}>
+          <View
+            style={[
+              styles.track,
+              value && styles.checkedTrack,
+              isDisabled && styles.disabledTrack,
+            ]}>
             <View style={styles.thumb} />
           </View>
         }
@@ -40,6 +46,9 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
+  // Only the track is dimmed when disabled, so the title stays readable.
+  row: { opacity: 1 },
+  disabledTrack: { opacity: opacities.disabled },
   track: {
     width: 48,
     padding: spacing.xxs,

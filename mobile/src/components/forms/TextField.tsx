@@ -1,4 +1,11 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   type TextInput as NativeTextInput,
   type StyleProp,
@@ -12,6 +19,7 @@ import { Icon, type IconName } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
 import { colors, sizes, spacing } from '@/theme';
 import { FieldError } from './FieldError';
+import { FormScrollContext } from './FormScrollContext';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -24,6 +32,8 @@ export interface TextFieldProps extends Omit<
   errorMessage?: string;
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
+  /** Makes the return key Next, which calls this and keeps the keyboard open. */
+  onNext?: () => void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<NativeTextInput>;
 }
@@ -34,12 +44,27 @@ export function TextField({
   icon,
   errorMessage,
   isPassword = false,
+  onNext,
+  onFocus,
+  onBlur,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const revealField = useContext(FormScrollContext);
+
+  useEffect(
+    () =>
+      isFocused && errorMessage && fieldRef.current
+        ? revealField?.(fieldRef.current)
+        : undefined,
+    [isFocused, errorMessage, revealField],
+  );
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="label">
           {label}
@@ -63,6 +88,19 @@ export function TextField({
             isPassword && styles.trailingInset,
             inputProps.multiline && styles.multiline,
           ]}
+          {...(onNext && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: onNext,
+          })}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           {...inputProps}
         />
         {icon && (

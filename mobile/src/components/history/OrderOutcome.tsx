@@ -45,7 +45,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactElement {
   }
   return (
     <>
-      <DeliveredRecallNotice orderId={order.id} />
+      <DeliveredRecallNotice order={order} />
       <Card padding="none">
         {!!order.proofPhotoUrl && (
           <ProofPhoto url={order.proofPhotoUrl} style={styles.photo} />

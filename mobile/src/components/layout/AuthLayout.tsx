@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   StyleSheet,
   View,
@@ -11,6 +10,7 @@ import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { Logo } from '@/components/base/Logo';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { FormScrollView } from '@/components/forms/FormScrollView';
 import { colors, fontFamilies, radii, spacing } from '@/theme';
 
 interface AuthLayoutProps {
@@ -40,9 +40,7 @@ export function AuthLayout({
       <StatusBar barStyle="light-content" />
       <OfflineBanner message="You're offline. Reconnect to continue." />
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           {onBack && (
             <IconButton
               icon="arrow-left"
@@ -73,7 +71,7 @@ export function AuthLayout({
               {children}
             </View>
           </View>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </View>
   );

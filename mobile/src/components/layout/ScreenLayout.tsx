@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -11,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { FormScrollView } from '@/components/forms/FormScrollView';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, spacing } from '@/theme';
 import { ScreenFooter } from './ScreenFooter';
@@ -55,13 +55,12 @@ export function ScreenLayout({
       <OfflineBanner message={offlineMessage} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -4,7 +4,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   Modal,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { ToastHost } from '@/components/feedback/ToastHost';
+import { FormScrollView } from '@/components/forms/FormScrollView';
 import { openSheetCountAtom } from '@/store/toasts';
 import { colors, radii, spacing } from '@/theme';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -106,13 +106,12 @@ function OpenSheet({
               />
             </View>
           </View>
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {!!footer && (
             <View style={[styles.content, styles.footer]}>{footer}</View>
           )}

@@ -8,6 +8,7 @@ import { showToast } from '@/store/toasts';
 import { ApiError, type ApiErrorCode } from '@/types/ApiError';
 import { formatStreetLine } from '@/utils/address';
 import { formatLocalTime } from '@/utils/localTime';
+import { isSkippedOrCancelled } from '@/utils/orderState';
 
 /** These errors concern the destination, so they replace the general sentences. */
 const DESTINATION_ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
@@ -25,6 +26,9 @@ interface AddressSheetProps {
 }
 
 function formatConfirmation(previousOrder: Order, order: Order): string {
+  if (isSkippedOrCancelled(order)) {
+    return `If you add a meal, we'll deliver it to ${formatStreetLine(order.address)}.`;
+  }
   return order.dishId === previousOrder.dishId
     ? `We'll deliver to ${formatStreetLine(order.address)}.`
     : `Another kitchen serves ${order.address.city}, so we picked a dish from its menu.`;

@@ -7,7 +7,6 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { RatingRow } from '@/components/rating/RatingRow';
-import { useAllergenAlert } from '@/hooks/useAllergenAlert';
 import { radii, spacing } from '@/theme';
 import { formatDeliveredTitle } from '@/utils/deliveredTitle';
 
@@ -22,7 +21,6 @@ export function DeliveredCard({
   onOpenTracking,
   onRate,
 }: DeliveredCardProps): ReactElement {
-  const isRecalled = useAllergenAlert(order.id) !== undefined;
   return (
     <Card padding="compact" style={styles.card}>
       <AppPressable onPress={onOpenTracking} style={styles.delivery}>
@@ -40,7 +38,7 @@ export function DeliveredCard({
         <Icon name="chevron-right" color="textSecondary" />
       </AppPressable>
       <RatingRow
-        buttonVariant={isRecalled ? 'outline' : 'filled'}
+        buttonVariant={order.isRecalled ? 'outline' : 'filled'}
         rating={order.rating}
         onPress={onRate}
       />

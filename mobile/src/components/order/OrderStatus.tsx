@@ -1,4 +1,5 @@
 import type { Order } from '@noonplate/contracts';
+import { isPaymentFailure } from '@noonplate/contracts/constants';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
@@ -7,7 +8,6 @@ import { FAIL_REASON_MESSAGES } from '@/constants/orderLabels';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { formatTimeWindow } from '@/utils/localTime';
 import { formatCents } from '@/utils/money';
-import { isPaymentFailure } from '@/utils/paymentFailure';
 import { DeliveredCard } from './DeliveredCard';
 import { DeliveredRecallNotice, RecallNotice } from './RecallNotice';
 
@@ -53,7 +53,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   if (order.state === 'delivered') {
     return (
       <>
-        <DeliveredRecallNotice orderId={order.id} />
+        <DeliveredRecallNotice order={order} />
         <DeliveredCard
           order={order}
           onOpenTracking={openTracking}

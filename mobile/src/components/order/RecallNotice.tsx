@@ -1,7 +1,8 @@
+import type { Order } from '@noonplate/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import { useAllergenAlert } from '@/hooks/useAllergenAlert';
+import { RECALL_ADVICE } from '@/constants/orderLabels';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 
 export function RecallNotice({
@@ -26,12 +27,11 @@ export function RecallNotice({
   );
 }
 
-/** Renders nothing unless the order was recalled after its delivery. */
-export function DeliveredRecallNotice({
-  orderId,
-}: {
-  orderId: string;
-}): ReactNode {
-  const alert = useAllergenAlert(orderId);
-  return alert && <RecallNotice orderId={orderId} message={alert.text} />;
+/** Renders nothing unless the delivered `order` was recalled. */
+export function DeliveredRecallNotice({ order }: { order: Order }): ReactNode {
+  return (
+    order.isRecalled && (
+      <RecallNotice orderId={order.id} message={RECALL_ADVICE} />
+    )
+  );
 }

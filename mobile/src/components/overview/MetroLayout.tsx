@@ -3,12 +3,12 @@ import { useAtom } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
+import { ChipRow } from '@/components/forms/ChipRow';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useMetros } from '@/hooks/useMetros';
 import { selectedMetroIdAtom } from '@/store/selectedMetro';
 import { formatMetroLabel } from '@/utils/metroLabel';
-import { ChipRow } from './ChipRow';
 
 interface MetroLayoutProps {
   header: ReactNode;

@@ -28,9 +28,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
         formatText={formatCardNumber}
         inputMode="numeric"
         autoComplete="cc-number"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('expiry')}
+        onNext={() => form.setFocus('expiry')}
       />
       <View style={styles.row}>
         <FormTextField
@@ -42,9 +40,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
           formatText={formatExpiry}
           inputMode="numeric"
           autoComplete="cc-exp"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('cvc')}
+          onNext={() => form.setFocus('cvc')}
           style={styles.fill}
         />
         <FormTextField

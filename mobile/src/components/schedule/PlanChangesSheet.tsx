@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { DaySummaryRow } from '@/components/order/DaySummaryRow';
+import { RECALL_ADVICE } from '@/constants/orderLabels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { dismissPlanChanges, planChangesAtom } from '@/store/planChanges';
 import { formatCount } from '@/utils/text';
@@ -43,7 +44,7 @@ export function PlanChangesSheet(): ReactNode {
           tone="error"
           icon="alert-octagon"
           title={`Do not eat the ${order.dish?.name ?? 'meal'}`}
-          message="It contains something you're allergic to. If you ate it and feel unwell, call 911."
+          message={RECALL_ADVICE}
         />
       ))}
       {changedOrders.map(order => (

@@ -10,8 +10,7 @@ import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreditOrder } from '@/hooks/useSupport';
 import { getCreditableCents } from '@/utils/credits';
-import { parsePriceCents } from '@/utils/dishForm';
-import { formatCents } from '@/utils/money';
+import { formatCents, parsePriceCents } from '@/utils/money';
 
 interface CreditSheetProps {
   /** The thread that announces the credit. Defaults to a new one. */

@@ -4,21 +4,17 @@ import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { AppButton } from '@/components/forms/AppButton';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ReferralOffer } from '@/components/referral/ReferralOffer';
 import { ReferralRow } from '@/components/referral/ReferralRow';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useReferrals } from '@/hooks/useReferrals';
-import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { usePlatform } from '@/platform/PlatformContext';
 import { showErrorToast } from '@/store/toasts';
 import { spacing } from '@/theme';
 import { buildInviteText } from '@/utils/inviteLink';
 
-export function ReferralsScreen({
-  navigation,
-}: CustomerScreenProps<'Referrals'>): ReactElement {
+export function ReferralsScreen(): ReactElement {
   const { shareText } = usePlatform();
   const { referralCode } = useCurrentUser().data;
   const referralsQuery = useReferrals();
@@ -33,14 +29,9 @@ export function ReferralsScreen({
   );
 
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={!isListLoaded}
-      header={
-        <ScreenHeader
-          title="Invite friends"
-          onBack={() => navigation.goBack()}
-        />
-      }
+      title="Invite friends"
       footer={
         <AppButton
           icon="share"
@@ -66,7 +57,7 @@ export function ReferralsScreen({
           </Card>
         }
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

@@ -5,8 +5,7 @@ import { AdminOrderDetail } from '@/components/dispatch/AdminOrderDetail';
 import { ReassignSheet } from '@/components/dispatch/ReassignSheet';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { CreditSheet } from '@/components/support/CreditSheet';
 import { useAdminOrder, useFailOrder } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -31,13 +30,8 @@ export function AdminOrderScreen({
   }
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={order ? `Order ${order.code}` : 'Order'}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title={order ? `Order ${order.code}` : 'Order'}
       footer={
         order?.canFail ? (
           <View style={styles.actions}>
@@ -104,7 +98,7 @@ export function AdminOrderScreen({
           onClose={closeSheet}
         />
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

@@ -6,8 +6,7 @@ import { EndDutySheet } from '@/components/dispatch/EndDutySheet';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useCarriedOrderCount, useRunOrders } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
@@ -24,11 +23,9 @@ export function AdminRunScreen({
   const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={false}
-      header={
-        <ScreenHeader title={courier.name} onBack={() => navigation.goBack()} />
-      }
+      title={courier.name}
       footer={
         carriedCount > 0 && (
           <AppButton
@@ -75,7 +72,7 @@ export function AdminRunScreen({
           onClose={() => setIsSheetVisible(false)}
         />
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

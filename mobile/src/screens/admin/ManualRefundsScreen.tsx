@@ -3,13 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { TextAction } from '@/components/base/TextAction';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AttentionCard } from '@/components/overview/AttentionCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useMarkRefundPaid } from '@/hooks/useOverview';
-import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { formatCents } from '@/utils/money';
 
 const SOURCE_MESSAGES: Record<ManualRefund['source'], string> = {
@@ -19,9 +17,7 @@ const SOURCE_MESSAGES: Record<ManualRefund['source'], string> = {
     'The card was charged after we gave up, and the processor rejected the refund.',
 };
 
-export function ManualRefundsScreen({
-  navigation,
-}: AdminScreenProps<'ManualRefunds'>): ReactElement {
+export function ManualRefundsScreen(): ReactElement {
   const refundsQuery = useAttentionList('manual-refunds');
   const isOnline = useIsOnline();
   const markPaid = useMarkRefundPaid();
@@ -33,14 +29,7 @@ export function ManualRefundsScreen({
   }
 
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Refunds to pay by hand"
-          onBack={() => navigation.goBack()}
-        />
-      }>
+    <StackScreenLayout isScrollable={false} title="Refunds to pay by hand">
       <PagedList
         query={refundsQuery}
         getItemKey={refund => refund.source + refund.sourceId}
@@ -83,6 +72,6 @@ export function ManualRefundsScreen({
           onClose={closeSheet}
         />
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

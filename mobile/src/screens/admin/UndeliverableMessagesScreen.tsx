@@ -4,13 +4,11 @@ import { TextAction } from '@/components/base/TextAction';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AttentionCard } from '@/components/overview/AttentionCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useResolveMessages } from '@/hooks/useOverview';
-import type { AdminScreenProps } from '@/navigation/adminRoutes';
 import { showErrorToast, showToast } from '@/store/toasts';
 import { formatCount } from '@/utils/text';
 
@@ -18,9 +16,7 @@ type IdRange = Omit<ResolveMessagesRequest, 'action'>;
 
 const CHANNEL_LABELS = { push: 'Push', mail: 'Email', sms: 'Text message' };
 
-export function UndeliverableMessagesScreen({
-  navigation,
-}: AdminScreenProps<'UndeliverableMessages'>): ReactElement {
+export function UndeliverableMessagesScreen(): ReactElement {
   const messagesQuery = useAttentionList('undeliverable-messages');
   const isOnline = useIsOnline();
   const retry = useResolveMessages();
@@ -47,14 +43,9 @@ export function UndeliverableMessagesScreen({
   }
 
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Unsent messages"
-          onBack={() => navigation.goBack()}
-        />
-      }
+      title="Unsent messages"
       footer={
         newestId && (
           <>
@@ -125,6 +116,6 @@ export function UndeliverableMessagesScreen({
           onClose={closeSheet}
         />
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

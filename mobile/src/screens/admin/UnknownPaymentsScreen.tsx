@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { TextAction } from '@/components/base/TextAction';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { AttentionCard } from '@/components/overview/AttentionCard';
 import { useAttentionList } from '@/hooks/useOverview';
 import type { AdminScreenProps } from '@/navigation/adminRoutes';
@@ -14,14 +13,7 @@ export function UnknownPaymentsScreen({
 }: AdminScreenProps<'UnknownPayments'>): ReactElement {
   const paymentsQuery = useAttentionList('unknown-payments');
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Unconfirmed payments"
-          onBack={() => navigation.goBack()}
-        />
-      }>
+    <StackScreenLayout isScrollable={false} title="Unconfirmed payments">
       <PagedList
         query={paymentsQuery}
         getItemKey={payment => payment.id}
@@ -50,6 +42,6 @@ export function UnknownPaymentsScreen({
           />
         }
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -50,9 +50,7 @@ export function AcceptInvitationScreen({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        onNext={() => form.setFocus('newPassword')}
       />
       <FormTextField
         {...NEW_PASSWORD_FIELD_PROPS}

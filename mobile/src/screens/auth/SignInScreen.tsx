@@ -48,9 +48,7 @@ export function SignInScreen({
         {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onNext={() => form.setFocus('password')}
       />
       <FormTextField
         {...PASSWORD_FIELD_PROPS}

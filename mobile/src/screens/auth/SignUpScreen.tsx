@@ -73,19 +73,13 @@ export function SignUpScreen({
         {...NAME_FIELD_PROPS}
         control={form.control}
         name="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        onNext={() => form.setFocus('email')}
       />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() =>
-          form.setFocus(isPhoneSelected ? 'phone' : 'password')
-        }
+        onNext={() => form.setFocus(isPhoneSelected ? 'phone' : 'password')}
       />
       {isPhoneSelected ? (
         <FormProvider {...form}>
@@ -102,9 +96,7 @@ export function SignUpScreen({
           control={form.control}
           name="password"
           label="Password"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('referralCode')}
+          onNext={() => form.setFocus('referralCode')}
         />
       )}
       {isSmsAvailable && (

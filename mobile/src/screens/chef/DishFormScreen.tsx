@@ -7,9 +7,8 @@ import { PhotoField } from '@/components/dishForm/PhotoField';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormError } from '@/components/forms/FormError';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { DiscardSheet } from '@/components/modals/DiscardSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useChefDish } from '@/hooks/useChefDishes';
 import { useDishForm } from '@/hooks/useDishForm';
 import { useDishPhotoUpload } from '@/hooks/useDishPhotoUpload';
@@ -47,13 +46,8 @@ function DishForm({
   }, [navigation, saveResult]);
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={dish ? 'Edit dish' : 'New dish'}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title={dish ? 'Edit dish' : 'New dish'}
       footer={
         <>
           <FormError control={form.control} />
@@ -84,7 +78,7 @@ function DishForm({
         title={dish ? 'Discard your changes?' : 'Discard this dish?'}
         message="What you entered hasn't been saved."
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 
@@ -96,12 +90,9 @@ function ExistingDishForm({
   return dishQuery.data ? (
     <DishForm navigation={navigation} dish={dishQuery.data} />
   ) : (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Edit dish" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout title="Edit dish">
       <QueryView query={dishQuery}>{() => null}</QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

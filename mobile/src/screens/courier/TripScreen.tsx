@@ -7,8 +7,7 @@ import { PackingList } from '@/components/courier/PackingList';
 import { StartButton } from '@/components/courier/StartButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
@@ -30,13 +29,8 @@ export function TripScreen({
   const [firstOrder] = openOrders;
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={`Trip ${params.tripNumber}`}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title={`Trip ${params.tripNumber}`}
       offlineMessage={offlineMessage}
       onRefresh={runQuery.refetch}
       footer={
@@ -88,6 +82,6 @@ export function TripScreen({
           )
         }
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -5,15 +5,11 @@ import { FavoriteButton } from '@/components/dish/FavoriteButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ReorderSheet } from '@/components/history/ReorderSheet';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useFavorites, useSetFavorite } from '@/hooks/useFavorites';
-import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { showErrorToast, showToast } from '@/store/toasts';
 
-export function FavoritesScreen({
-  navigation,
-}: CustomerScreenProps<'Favorites'>): ReactElement {
+export function FavoritesScreen(): ReactElement {
   const favoritesQuery = useFavorites();
   const setFavorite = useSetFavorite();
   const [selectedDishId, setSelectedDishId] = useState<string | null>(null);
@@ -33,11 +29,7 @@ export function FavoritesScreen({
   }
 
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader title="Favorites" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout isScrollable={false} title="Favorites">
       <PagedList
         query={favoritesQuery}
         getItemKey={favorite => favorite.dishId}
@@ -71,6 +63,6 @@ export function FavoritesScreen({
           onClose={() => setSelectedDishId(null)}
         />
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

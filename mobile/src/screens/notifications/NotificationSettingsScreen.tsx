@@ -10,16 +10,14 @@ import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   useNotificationSettings,
   useSetCategoryEnabled,
 } from '@/hooks/useNotificationSettings';
 import { usePushRegistration } from '@/hooks/usePushNotifications';
-import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { usePlatform } from '@/platform/PlatformContext';
 
 const CATEGORY_LABELS: Record<
@@ -86,18 +84,10 @@ function PermissionNotice(): ReactNode {
   );
 }
 
-export function NotificationSettingsScreen({
-  navigation,
-}: CustomerScreenProps<'NotificationSettings'>): ReactElement {
+export function NotificationSettingsScreen(): ReactElement {
   const settingsQuery = useNotificationSettings();
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title="Notification settings"
-          onBack={() => navigation.goBack()}
-        />
-      }>
+    <StackScreenLayout title="Notification settings">
       <PermissionNotice />
       <QueryView query={settingsQuery}>
         {settings => (
@@ -130,6 +120,6 @@ export function NotificationSettingsScreen({
           </>
         )}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

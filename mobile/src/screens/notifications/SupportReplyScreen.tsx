@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useSupportThreads } from '@/hooks/useSupport';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 
@@ -29,13 +28,10 @@ export function SupportReplyScreen({
   }, [navigation, threads]);
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Support" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout title="Support">
       <QueryView query={{ data: threads, error, refetch }}>
         {() => null}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

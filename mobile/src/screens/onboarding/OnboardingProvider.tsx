@@ -30,17 +30,19 @@ import { OnboardingContext } from './OnboardingContext';
 interface FormsProviderProps {
   savedPreferences: Preferences | null;
   initialAddress: Address | undefined;
-  draft: OnboardingDraft;
+  initialDraft: OnboardingDraft;
   children: ReactNode;
 }
 
 function FormsProvider({
   savedPreferences,
   initialAddress,
-  draft,
+  initialDraft,
   children,
 }: FormsProviderProps): ReactElement {
   const { data: user } = useCurrentUser();
+  // Fixed at mount, since a change of `values` resets the form.
+  const [draft] = useState(initialDraft);
   const [savedAddress, setSavedAddress] = useState(initialAddress);
   const preferenceForm = useForm({
     resolver: yupResolver(preferenceSchema),
@@ -93,12 +95,12 @@ export function OnboardingProvider({
 }): ReactElement {
   const preferencesQuery = usePreferences();
   const addressesQuery = useAddresses();
-  const draftQuery = useOnboardingDraft();
+  const { draft = {}, isRestoring } = useOnboardingDraft();
 
   if (
     preferencesQuery.data === undefined ||
     !addressesQuery.data ||
-    draftQuery.isPending
+    isRestoring
   ) {
     return (
       <ScreenLayout header={<ScreenHeader trailing={<AccountMenu />} />}>
@@ -113,7 +115,7 @@ export function OnboardingProvider({
     <FormsProvider
       savedPreferences={preferencesQuery.data}
       initialAddress={addressesQuery.data.at(-1)}
-      draft={draftQuery.data ?? {}}>
+      initialDraft={draft}>
       {children}
     </FormsProvider>
   );

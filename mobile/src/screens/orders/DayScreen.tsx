@@ -2,11 +2,11 @@ import type { Today, Week } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { DayView } from '@/components/order/DayView';
 import { useToday, useWeek } from '@/hooks/useDays';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
+import { linkRefetches } from '@/utils/linkRefetches';
 import { formatLocalDate } from '@/utils/localDate';
 
 export function DayScreen({
@@ -14,8 +14,8 @@ export function DayScreen({
   route,
 }: CustomerScreenProps<'Day'>): ReactElement {
   const { date } = route.params;
-  const todayQuery = useToday();
   const weekQuery = useWeek();
+  const todayQuery = linkRefetches(useToday(), weekQuery);
 
   // At midnight the date can move from the week to today, and from today to the past.
   function renderDay(today: Today, week: Week): ReactElement {
@@ -42,16 +42,9 @@ export function DayScreen({
   }
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={`${formatLocalDate(date, 'weekday')}'s meal`}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      onRefresh={() =>
-        Promise.all([todayQuery.refetch(), weekQuery.refetch()])
-      }>
+    <StackScreenLayout
+      title={`${formatLocalDate(date, 'weekday')}'s meal`}
+      onRefresh={todayQuery.refetch}>
       <QueryView query={todayQuery}>
         {today => (
           <QueryView query={weekQuery}>
@@ -59,6 +52,6 @@ export function DayScreen({
           </QueryView>
         )}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

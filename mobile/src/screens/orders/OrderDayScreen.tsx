@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useToday } from '@/hooks/useDays';
 import { useOrder } from '@/hooks/useOrders';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
@@ -31,13 +30,10 @@ export function OrderDayScreen({
   }, [navigation, orderId, date, today]);
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Your meal" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout title="Your meal">
       <QueryView<unknown> query={date ? todayQuery : orderQuery}>
         {() => null}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -9,8 +9,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormSubmit } from '@/components/forms/FormSubmit';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { DiscardSheet } from '@/components/modals/DiscardSheet';
 import { FavoriteSwitch } from '@/components/rating/FavoriteSwitch';
 import { RatingFields } from '@/components/rating/RatingFields';
@@ -88,13 +87,8 @@ export function RateMealScreen({
   );
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={rating ? 'Your rating' : 'Rate your meal'}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title={rating ? 'Your rating' : 'Rate your meal'}
       footer={orderQuery.data && footer}>
       <QueryView query={orderQuery}>
         {({ dish }) =>
@@ -123,7 +117,7 @@ export function RateMealScreen({
         title={isEditing ? 'Discard your changes?' : 'Discard your rating?'}
         message="Your stars and your note haven't been sent yet."
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

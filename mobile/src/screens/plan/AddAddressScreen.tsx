@@ -3,10 +3,10 @@ import { ADDRESS_LABELS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AddressFields } from '@/components/address/AddressFields';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useAddresses, useSaveAddress } from '@/hooks/useAddresses';
-import { showToast } from '@/store/toasts';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { addressSchema, createAddressValues } from '@/utils/addressForm';
-import { PlanFormLayout } from './PlanFormLayout';
 
 export function AddAddressScreen(): ReactElement {
   const { data: addresses = [] } = useAddresses();
@@ -21,18 +21,18 @@ export function AddAddressScreen(): ReactElement {
       label: unusedLabel ?? 'other',
     },
   });
+  const submitForm = useFormSubmit(form, saveAddress.mutateAsync);
 
   return (
-    <PlanFormLayout
+    <FormLayout
       title="New address"
       form={form}
       submitLabel="Save address"
       discardTitle="Discard this address?"
-      onSave={async values => {
-        await saveAddress.mutateAsync(values);
-        showToast({ tone: 'success', message: 'Address saved.' });
-      }}>
+      onSubmit={submitForm}
+      isSaved={saveAddress.isSuccess}
+      savedMessage="Address saved.">
       <AddressFields form={form} />
-    </PlanFormLayout>
+    </FormLayout>
   );
 }

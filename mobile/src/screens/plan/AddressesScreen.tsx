@@ -5,13 +5,13 @@ import { AddressCard } from '@/components/address/AddressCard';
 import { DeleteAddressSheet } from '@/components/address/DeleteAddressSheet';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useSchedule } from '@/hooks/useSchedule';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { showToast } from '@/store/toasts';
 import { linkRefetches } from '@/utils/linkRefetches';
-import { PlanLayout } from './PlanLayout';
 
 export function AddressesScreen({
   navigation,
@@ -21,7 +21,7 @@ export function AddressesScreen({
   const [addressToDelete, setAddressToDelete] = useState<Address | null>(null);
 
   return (
-    <PlanLayout
+    <StackScreenLayout
       title="Addresses"
       onRefresh={addressesQuery.refetch}
       footer={<AddAddressButton />}>
@@ -59,6 +59,6 @@ export function AddressesScreen({
           </>
         )}
       </QueryView>
-    </PlanLayout>
+    </StackScreenLayout>
   );
 }

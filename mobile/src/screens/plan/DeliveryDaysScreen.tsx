@@ -7,8 +7,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { FormLayout } from '@/components/layout/FormLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { DeliveryDayRow } from '@/components/schedule/DeliveryDayRow';
 import { useAddresses } from '@/hooks/useAddresses';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSaveScheduleDays, useSchedule } from '@/hooks/useSchedule';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
 import { linkRefetches } from '@/utils/linkRefetches';
@@ -18,8 +21,6 @@ import {
   WEEKEND_DAYS,
   WORKWEEK_DAYS,
 } from '@/utils/schedule';
-import { PlanFormLayout } from './PlanFormLayout';
-import { PlanLayout } from './PlanLayout';
 
 const TITLE = 'Delivery days';
 
@@ -42,6 +43,9 @@ function DeliveryDaysForm({
     defaultValues: createDayValues(schedule),
   });
   useSyncPristineForm(form, schedule, createDayValues);
+  const submitForm = useFormSubmit(form, values =>
+    saveDays.mutateAsync(values.days),
+  );
   const {
     field: { value: days, onChange },
     fieldState: { error },
@@ -59,13 +63,14 @@ function DeliveryDaysForm({
   }
 
   return (
-    <PlanFormLayout
+    <FormLayout
       title={TITLE}
       form={form}
       notice={
         !!error?.message && <Notice tone="error" message={error.message} />
       }
-      onSave={values => saveDays.mutateAsync(values.days)}>
+      onSubmit={submitForm}
+      isSaved={saveDays.isSuccess}>
       <AppText color="textSecondary">
         We pick a meal for each delivery day, and charge at{' '}
         {formatLocalTime(CUTOFF_LOCAL_TIME)} that day unless you skip.
@@ -85,7 +90,7 @@ function DeliveryDaysForm({
           );
         })}
       </View>
-    </PlanFormLayout>
+    </FormLayout>
   );
 }
 
@@ -99,7 +104,7 @@ export function DeliveryDaysScreen(): ReactElement {
       addresses={addressesQuery.data}
     />
   ) : (
-    <PlanLayout title={TITLE}>
+    <StackScreenLayout title={TITLE}>
       <QueryView<unknown>
         query={
           scheduleQuery.data
@@ -108,6 +113,6 @@ export function DeliveryDaysScreen(): ReactElement {
         }>
         {() => null}
       </QueryView>
-    </PlanLayout>
+    </StackScreenLayout>
   );
 }

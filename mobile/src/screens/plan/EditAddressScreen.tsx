@@ -5,13 +5,14 @@ import { useForm } from 'react-hook-form';
 import { AddressFields } from '@/components/address/AddressFields';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
+import { FormLayout } from '@/components/layout/FormLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useAddresses, useUpdateAddress } from '@/hooks/useAddresses';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { showPlanChanges } from '@/store/planChanges';
 import { addressSchema, convertToAddressValues } from '@/utils/addressForm';
-import { PlanFormLayout } from './PlanFormLayout';
-import { PlanLayout } from './PlanLayout';
 
 const TITLE = 'Edit address';
 
@@ -22,19 +23,21 @@ function EditAddressForm({ address }: { address: Address }): ReactElement {
     defaultValues: convertToAddressValues(address),
   });
   useSyncPristineForm(form, address, convertToAddressValues);
+  const submitForm = useFormSubmit(form, async values =>
+    showPlanChanges(
+      'Address saved',
+      await updateAddress.mutateAsync({ ...values, id: address.id }),
+    ),
+  );
 
   return (
-    <PlanFormLayout
+    <FormLayout
       title={TITLE}
       form={form}
-      onSave={async values =>
-        showPlanChanges(
-          'Address saved',
-          await updateAddress.mutateAsync({ ...values, id: address.id }),
-        )
-      }>
+      onSubmit={submitForm}
+      isSaved={updateAddress.isSuccess}>
       <AddressFields form={form} />
-    </PlanFormLayout>
+    </FormLayout>
   );
 }
 
@@ -49,7 +52,7 @@ export function EditAddressScreen({
   return address ? (
     <EditAddressForm address={address} />
   ) : (
-    <PlanLayout title={TITLE}>
+    <StackScreenLayout title={TITLE}>
       <QueryView query={addressesQuery}>
         {() => (
           <EmptyView
@@ -59,6 +62,6 @@ export function EditAddressScreen({
           />
         )}
       </QueryView>
-    </PlanLayout>
+    </StackScreenLayout>
   );
 }

@@ -4,10 +4,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { FormLayout } from '@/components/layout/FormLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { AllergyFields } from '@/components/preferences/AllergyFields';
 import { DietField } from '@/components/preferences/DietField';
 import { MealFields } from '@/components/preferences/MealFields';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { usePreferences, useSavePreferences } from '@/hooks/usePreferences';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
 import { showPlanChanges } from '@/store/planChanges';
@@ -20,8 +23,6 @@ import {
   preferenceSchema,
   type PreferenceValues,
 } from '@/utils/preferenceForm';
-import { PlanFormLayout } from './PlanFormLayout';
-import { PlanLayout } from './PlanLayout';
 
 const TITLE = 'Diet and allergies';
 
@@ -40,6 +41,7 @@ function PreferencesForm({
     defaultValues: createPreferenceValues(preferences),
   });
   useSyncPristineForm(form, preferences, createPreferenceValues);
+  const submitForm = useFormSubmit(form, saveValues);
   const allergenMessage = form.formState.errors.allergens?.message;
 
   async function saveValues(values: PreferenceValues): Promise<void> {
@@ -67,13 +69,14 @@ function PreferencesForm({
   }
 
   return (
-    <PlanFormLayout
+    <FormLayout
       title={TITLE}
       form={form}
       notice={
         !!allergenMessage && <Notice tone="error" message={allergenMessage} />
       }
-      onSave={saveValues}>
+      onSubmit={submitForm}
+      isSaved={savePreferences.isSuccess}>
       <TitledSection title="Allergies" gap={spacing.gutter}>
         <AllergyFields control={form.control} savedPreferences={preferences} />
       </TitledSection>
@@ -83,16 +86,16 @@ function PreferencesForm({
       <TitledSection title="Meals" gap={spacing.gutter}>
         <MealFields control={form.control} />
       </TitledSection>
-    </PlanFormLayout>
+    </FormLayout>
   );
 }
 
 export function PreferencesScreen(): ReactElement {
   const preferencesQuery = usePreferences();
   return preferencesQuery.data === undefined ? (
-    <PlanLayout title={TITLE}>
+    <StackScreenLayout title={TITLE}>
       <QueryView query={preferencesQuery}>{() => null}</QueryView>
-    </PlanLayout>
+    </StackScreenLayout>
   ) : (
     <PreferencesForm
       preferences={preferencesQuery.data}

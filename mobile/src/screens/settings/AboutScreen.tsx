@@ -4,11 +4,9 @@ import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Logo } from '@/components/base/Logo';
 import { SettingsRow } from '@/components/base/SettingsRow';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useLegalLinks, useServerConfig } from '@/hooks/useServerConfig';
-import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
 import { spacing } from '@/theme';
 import { openWebPage } from '@/utils/externalUrls';
 import { version } from '../../../package.json';
@@ -63,16 +61,12 @@ function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
   );
 }
 
-export function AboutScreen({
-  navigation,
-}: SettingsScreenProps<'About'>): ReactElement {
+export function AboutScreen(): ReactElement {
   const { refetch } = useServerConfig();
   const legalLinks = useLegalLinks();
 
   return (
-    <ScreenLayout
-      header={<ScreenHeader title="About" onBack={() => navigation.goBack()} />}
-      onRefresh={refetch}>
+    <StackScreenLayout title="About" onRefresh={refetch}>
       <View style={styles.brand}>
         <Logo size="large" />
         <AppText color="textSecondary">Version {version}</AppText>
@@ -89,7 +83,7 @@ export function AboutScreen({
           <LinkRow key={credit.url} {...credit} />
         ))}
       </TitledSection>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

@@ -5,22 +5,18 @@ import { Keyboard } from 'react-native';
 import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields';
 import { QueryView } from '@/components/feedback/QueryView';
 import { FormSubmit } from '@/components/forms/FormSubmit';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useDeleteAccount } from '@/hooks/useProfile';
 import { useWallet } from '@/hooks/useWallet';
-import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
 import {
   REAUTHENTICATION_DEFAULTS,
   reauthenticationSchema,
 } from '@/utils/accountSchemas';
 import { DeletionEffects } from './DeletionEffects';
 
-export function DeleteAccountScreen({
-  navigation,
-}: SettingsScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const walletQuery = useWallet();
   const deleteAccount = useDeleteAccount();
   const [isConfirmVisible, setIsConfirmVisible] = useState(false);
@@ -40,13 +36,8 @@ export function DeleteAccountScreen({
   );
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title="Delete account"
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title="Delete account"
       footer={
         walletQuery.data && (
           <FormSubmit
@@ -76,6 +67,6 @@ export function DeleteAccountScreen({
         onConfirm={submitForm}
         onClose={() => setIsConfirmVisible(false)}
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

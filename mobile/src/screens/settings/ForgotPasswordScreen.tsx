@@ -4,19 +4,15 @@ import { useForm } from 'react-hook-form';
 import { PasswordResetFields } from '@/components/auth/PasswordResetFields';
 import { AppText } from '@/components/base/AppText';
 import { FormSubmit } from '@/components/forms/FormSubmit';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useResetPassword } from '@/hooks/useAuth';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
 import { showToast } from '@/store/toasts';
 import { passwordResetSchema } from '@/utils/accountSchemas';
 
 /** Resets the signed-in user's password. The reset replaces the session, which reopens the role's first screen. */
-export function ForgotPasswordScreen({
-  navigation,
-}: SettingsScreenProps<'ForgotPassword'>): ReactElement {
+export function ForgotPasswordScreen(): ReactElement {
   const { email } = useCurrentUser().data;
   const resetPassword = useResetPassword();
   const form = useForm({
@@ -29,13 +25,8 @@ export function ForgotPasswordScreen({
   });
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title="Reset password"
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title="Reset password"
       footer={
         <FormSubmit
           control={form.control}
@@ -47,6 +38,6 @@ export function ForgotPasswordScreen({
         {`We'll send a code to ${email}. A new password signs you out everywhere except on this phone.`}
       </AppText>
       <PasswordResetFields form={form} onSubmit={submitForm} />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

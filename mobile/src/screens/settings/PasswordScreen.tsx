@@ -5,6 +5,7 @@ import { NEW_PASSWORD_FIELD_PROPS } from '@/components/auth/fieldProps';
 import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields';
 import { AppText } from '@/components/base/AppText';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useChangePassword } from '@/hooks/useProfile';
 import {
@@ -12,7 +13,6 @@ import {
   REAUTHENTICATION_DEFAULTS,
   reauthenticationSchema,
 } from '@/utils/accountSchemas';
-import { SettingsForm } from './SettingsForm';
 
 const passwordChangeSchema = reauthenticationSchema.shape({
   newPassword: newPasswordSchema,
@@ -28,7 +28,7 @@ export function PasswordScreen(): ReactElement {
   const submitForm = useFormSubmit(form, changePassword.mutateAsync);
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Password"
       submitLabel="Save password"
@@ -44,6 +44,6 @@ export function PasswordScreen(): ReactElement {
         name="newPassword"
       />
       <ReauthenticationFields onSubmitEditing={submitForm} />
-    </SettingsForm>
+    </FormLayout>
   );
 }

@@ -8,6 +8,7 @@ import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { TextAction } from '@/components/base/TextAction';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useChangePhone } from '@/hooks/useProfile';
@@ -19,7 +20,6 @@ import {
   reauthenticationSchema,
 } from '@/utils/accountSchemas';
 import { formatPhone } from '@/utils/phone';
-import { SettingsForm } from './SettingsForm';
 
 const phoneChangeSchema = reauthenticationSchema.shape({
   phone: phoneSchema,
@@ -39,7 +39,7 @@ export function PhoneScreen({
   const submitForm = useFormSubmit(form, changePhone.mutateAsync);
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Phone"
       submitLabel="Save number"
@@ -77,6 +77,6 @@ export function PhoneScreen({
       />
       <CodeField name="phoneCode" recipientField="phone" />
       <ReauthenticationFields onSubmitEditing={submitForm} />
-    </SettingsForm>
+    </FormLayout>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '@/components/auth/fieldProps';
 import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateProfile } from '@/hooks/useProfile';
@@ -16,7 +17,6 @@ import {
   reauthenticationSchema,
 } from '@/utils/accountSchemas';
 import { emailSchema } from '@/utils/fieldSchemas';
-import { SettingsForm } from './SettingsForm';
 
 const profileSchema = reauthenticationSchema.shape({
   name: nameSchema,
@@ -39,7 +39,7 @@ export function ProfileScreen(): ReactElement {
   });
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Profile"
       submitLabel="Save profile"
@@ -50,9 +50,7 @@ export function ProfileScreen(): ReactElement {
         {...NAME_FIELD_PROPS}
         control={form.control}
         name="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        onNext={() => form.setFocus('email')}
       />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
@@ -64,6 +62,6 @@ export function ProfileScreen(): ReactElement {
       {emailInput.trim().toLowerCase() !== email && (
         <ReauthenticationFields onSubmitEditing={submitForm} />
       )}
-    </SettingsForm>
+    </FormLayout>
   );
 }

@@ -5,10 +5,10 @@ import { object } from 'yup';
 import { PASSWORD_FIELD_PROPS } from '@/components/auth/fieldProps';
 import { AppText } from '@/components/base/AppText';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRemovePhone } from '@/hooks/useProfile';
 import { passwordSchema } from '@/utils/accountSchemas';
-import { SettingsForm } from './SettingsForm';
 
 const phoneRemovalSchema = object({ password: passwordSchema });
 
@@ -21,7 +21,7 @@ export function RemovePhoneScreen(): ReactElement {
   const submitForm = useFormSubmit(form, removePhone.mutateAsync);
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Remove your number"
       submitLabel="Remove number"
@@ -39,6 +39,6 @@ export function RemovePhoneScreen(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-    </SettingsForm>
+    </FormLayout>
   );
 }

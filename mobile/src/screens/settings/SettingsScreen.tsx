@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsSmsAvailable } from '@/hooks/useServerConfig';
 import type { SettingsScreenProps } from '@/navigation/settingsRoutes';
@@ -16,11 +15,7 @@ export function SettingsScreen({
   const isCustomer = user.role === 'customer';
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Settings" onBack={() => navigation.goBack()} />
-      }
-      onRefresh={refetch}>
+    <StackScreenLayout title="Settings" onRefresh={refetch}>
       <TitledSection title="Profile and sign-in">
         <SettingsRow
           icon="user"
@@ -85,6 +80,6 @@ export function SettingsScreen({
           />
         </TitledSection>
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -4,8 +4,7 @@ import { Badge } from '@/components/base/Badge';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { ThreadRow } from '@/components/support/ThreadRow';
 import { TOPIC_LABELS } from '@/constants/supportLabels';
 import { useMessageSender } from '@/hooks/useMessageSender';
@@ -26,11 +25,9 @@ export function SupportScreen({
   const query = useSupportThreads('customer');
   const { unsentRequest } = useMessageSender('customer');
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={false}
-      header={
-        <ScreenHeader title="Support" onBack={() => navigation.goBack()} />
-      }
+      title="Support"
       footer={
         <AppButton
           icon="edit"
@@ -68,6 +65,6 @@ export function SupportScreen({
           />
         )}
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

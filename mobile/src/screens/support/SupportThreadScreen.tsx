@@ -8,8 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { EmergencyNotice } from '@/components/support/EmergencyNotice';
 import { MessageComposer } from '@/components/support/MessageComposer';
 import { MessageList } from '@/components/support/MessageList';
@@ -56,14 +55,9 @@ export function SupportThreadScreen({
   }
 
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={isEmpty}
-      header={
-        <ScreenHeader
-          title={isEmpty ? 'New conversation' : threadTitle}
-          onBack={() => navigation.goBack()}
-        />
-      }
+      title={isEmpty ? 'New conversation' : threadTitle}
       offlineMessage="You're offline. Replies show when you reconnect."
       footer={
         <>
@@ -117,7 +111,7 @@ export function SupportThreadScreen({
           )}
         </>
       )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

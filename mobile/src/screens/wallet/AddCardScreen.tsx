@@ -2,10 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { SwitchRow } from '@/components/forms/SwitchRow';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { CardFields } from '@/components/payment/CardFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useAddCard, usePaymentMethods } from '@/hooks/usePaymentMethods';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import {
   buildCardInput,
   cardSchema,
@@ -30,7 +30,7 @@ export function AddCardScreen(): ReactElement {
   });
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Add a card"
       submitLabel="Save card"
@@ -47,6 +47,6 @@ export function AddCardScreen(): ReactElement {
           onChange={setIsDefault}
         />
       )}
-    </SettingsForm>
+    </FormLayout>
   );
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { CardList } from '@/components/payment/CardList';
 import { PaymentsUnavailableNotice } from '@/components/payment/PaymentsUnavailableNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -20,10 +19,8 @@ export function CardsScreen({
   const isCardPaymentAvailable = useIsCardPaymentAvailable();
   const cardsQuery = usePaymentMethods();
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Your cards" onBack={() => navigation.goBack()} />
-      }
+    <StackScreenLayout
+      title="Your cards"
       onRefresh={cardsQuery.refetch}
       footer={
         <AppButton
@@ -39,6 +36,6 @@ export function CardsScreen({
       <QueryView query={cardsQuery}>
         {cards => <CardList cards={cards} />}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -2,26 +2,15 @@ import type { WalletTransaction } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { MonthHeading } from '@/components/layout/MonthHeading';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { EmptyTransactions } from '@/components/wallet/EmptyTransactions';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
 import { useWalletTransactions } from '@/hooks/useWallet';
-import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 
-export function TransactionsScreen({
-  navigation,
-}: CustomerScreenProps<'Transactions'>): ReactElement {
+export function TransactionsScreen(): ReactElement {
   const transactionsQuery = useWalletTransactions();
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Wallet activity"
-          onBack={() => navigation.goBack()}
-        />
-      }>
+    <StackScreenLayout isScrollable={false} title="Wallet activity">
       <PagedList<WalletTransaction>
         query={transactionsQuery}
         gap={0}
@@ -37,6 +26,6 @@ export function TransactionsScreen({
         )}
         emptyView={<EmptyTransactions />}
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

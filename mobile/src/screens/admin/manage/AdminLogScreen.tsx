@@ -5,10 +5,8 @@ import type { IconName } from '@/components/base/Icon';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useAdminLog } from '@/hooks/useAdminLog';
-import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatLocalTime } from '@/utils/localTime';
 
@@ -45,16 +43,10 @@ function formatDetails(entry: AdminLogEntry): string {
     .join('\n');
 }
 
-export function AdminLogScreen({
-  navigation,
-}: ManageScreenProps<'AdminLog'>): ReactElement {
+export function AdminLogScreen(): ReactElement {
   const query = useAdminLog();
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader title="Audit log" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout isScrollable={false} title="Audit log">
       <PagedList<AdminLogEntry>
         query={query}
         gap={0}
@@ -74,6 +66,6 @@ export function AdminLogScreen({
           />
         }
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

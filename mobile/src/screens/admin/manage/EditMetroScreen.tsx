@@ -3,14 +3,14 @@ import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { TimeField } from '@/components/address/TimeField';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { TimeField } from '@/components/forms/TimeField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateMetro } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { spacing } from '@/theme';
 import { formatLocalTime, formatTimeWindow } from '@/utils/localTime';
 import { METRO_NAME_MESSAGES, metroSchema } from '@/utils/manageForms';
@@ -49,10 +49,9 @@ export function EditMetroScreen({
   const end = useController({ control: form.control, name: 'deliveryEnd' });
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Name and hours"
-      submitLabel="Save changes"
       onSubmit={submitForm}
       isSaved={updateMetro.isSuccess}
       savedMessage="Metro saved.">
@@ -88,7 +87,7 @@ export function EditMetroScreen({
             : "Customers choose a delivery window inside these hours. Times are the kitchen's."
         }
       />
-    </SettingsForm>
+    </FormLayout>
   );
 }
 

@@ -9,12 +9,12 @@ import {
 } from '@/components/auth/fieldProps';
 import { AppText } from '@/components/base/AppText';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { StaffRoleFields } from '@/components/manage/StaffRoleFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMetros } from '@/hooks/useMetros';
 import { useInviteStaffMember } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { invitationSchema } from '@/utils/manageForms';
 
 const FIELD_MESSAGES = {
@@ -41,7 +41,7 @@ export function InviteStaffScreen({
   const submitForm = useFormSubmit(form, invite.mutateAsync, FIELD_MESSAGES);
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Invite someone"
       submitLabel="Send invitation"
@@ -54,9 +54,7 @@ export function InviteStaffScreen({
         control={form.control}
         name="name"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        onNext={() => form.setFocus('email')}
       />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
@@ -66,6 +64,6 @@ export function InviteStaffScreen({
         enterKeyHint="done"
       />
       <StaffRoleFields />
-    </SettingsForm>
+    </FormLayout>
   );
 }

@@ -5,11 +5,10 @@ import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ZipGroups } from '@/components/manage/ZipGroups';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useMetro, useSetMetroActive } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatTimeWindow } from '@/utils/localTime';
@@ -62,13 +61,8 @@ export function MetroScreen({
   const { metroId } = route.params;
   const query = useMetro(metroId);
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={query.data?.name ?? 'Metro'}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <StackScreenLayout
+      title={query.data?.name ?? 'Metro'}
       onRefresh={query.refetch}>
       <QueryView query={query}>
         {metro => (
@@ -123,6 +117,6 @@ export function MetroScreen({
           </>
         )}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

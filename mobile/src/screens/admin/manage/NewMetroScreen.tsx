@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreateMetro, usePreviewServiceArea } from '@/hooks/useMetros';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { applyApiError } from '@/utils/applyApiError';
 import { METRO_NAME_MESSAGES, newMetroSchema } from '@/utils/manageForms';
 import { describeOpening } from '@/utils/serviceEffects';
@@ -53,7 +53,7 @@ export function NewMetroScreen(): ReactElement {
   }
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="New metro"
       submitLabel="Check the area"
@@ -70,9 +70,7 @@ export function NewMetroScreen(): ReactElement {
         label="Metro name"
         icon="map"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('kitchenZip')}
+        onNext={() => form.setFocus('kitchenZip')}
       />
       <FormTextField
         control={form.control}
@@ -80,9 +78,7 @@ export function NewMetroScreen(): ReactElement {
         label="Kitchen's ZIP code"
         icon="map-pin"
         inputMode="numeric"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('radiusMiles')}
+        onNext={() => form.setFocus('radiusMiles')}
       />
       <FormTextField
         control={form.control}
@@ -105,6 +101,6 @@ export function NewMetroScreen(): ReactElement {
           onClose={preview.reset}
         />
       )}
-    </SettingsForm>
+    </FormLayout>
   );
 }

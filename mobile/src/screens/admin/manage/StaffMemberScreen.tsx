@@ -6,11 +6,10 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ProfileHeader } from '@/components/layout/ProfileHeader';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { BagCapacitySheet } from '@/components/manage/BagCapacitySheet';
 import { StaffBadge } from '@/components/manage/StaffBadge';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useStaff, useStaffAction } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
@@ -123,11 +122,7 @@ export function StaffMemberScreen({
   const { data: members, error, refetch } = useStaff();
   const data = members?.find(({ id }) => id === route.params.userId);
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader title="Team member" onBack={() => navigation.goBack()} />
-      }
-      onRefresh={refetch}>
+    <StackScreenLayout title="Team member" onRefresh={refetch}>
       <QueryView query={{ data, error, refetch }}>
         {member => (
           <>
@@ -146,6 +141,6 @@ export function StaffMemberScreen({
           </>
         )}
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -2,11 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { StaffRoleFields } from '@/components/manage/StaffRoleFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useChangeStaffRole } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { staffRoleSchema } from '@/utils/manageForms';
 
 export function StaffRoleScreen({
@@ -21,10 +21,9 @@ export function StaffRoleScreen({
   const submitForm = useFormSubmit(form, changeRole.mutateAsync);
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title="Role and metro"
-      submitLabel="Save changes"
       onSubmit={submitForm}
       isSaved={changeRole.isSuccess}
       savedMessage="Role and metro saved.">
@@ -34,6 +33,6 @@ export function StaffRoleScreen({
           ' They go off duty, and their orders go to the other couriers.'}
       </AppText>
       <StaffRoleFields />
-    </SettingsForm>
+    </FormLayout>
   );
 }

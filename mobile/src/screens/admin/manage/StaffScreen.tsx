@@ -3,12 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppButton } from '@/components/forms/AppButton';
+import { ChipRow } from '@/components/forms/ChipRow';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { StaffBadge } from '@/components/manage/StaffBadge';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { ChipRow } from '@/components/overview/ChipRow';
 import { useMetros } from '@/hooks/useMetros';
 import { useStaff } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
@@ -33,9 +32,9 @@ export function StaffScreen({
     ...metros.map(metro => ({ id: metro.id, label: formatMetroLabel(metro) })),
   ];
   return (
-    <ScreenLayout
+    <StackScreenLayout
       isScrollable={false}
-      header={<ScreenHeader title="Staff" onBack={() => navigation.goBack()} />}
+      title="Staff"
       footer={
         <AppButton
           icon="user-plus"
@@ -87,6 +86,6 @@ export function StaffScreen({
           />
         }
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -4,22 +4,14 @@ import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useWaitlistDemand } from '@/hooks/useMetros';
-import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatCount } from '@/utils/text';
 
-export function WaitlistDemandScreen({
-  navigation,
-}: ManageScreenProps<'WaitlistDemand'>): ReactElement {
+export function WaitlistDemandScreen(): ReactElement {
   const query = useWaitlistDemand();
   return (
-    <ScreenLayout
-      isScrollable={false}
-      header={
-        <ScreenHeader title="Waitlist" onBack={() => navigation.goBack()} />
-      }>
+    <StackScreenLayout isScrollable={false} title="Waitlist">
       <PagedList<WaitlistDemand>
         query={query}
         gap={0}
@@ -52,6 +44,6 @@ export function WaitlistDemandScreen({
           />
         }
       />
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -4,11 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormLayout } from '@/components/layout/FormLayout';
 import { ZipPreviewSheet } from '@/components/manage/ZipPreviewSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { usePreviewZipList } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
-import { SettingsForm } from '@/screens/settings/SettingsForm';
 import { zipListSchema } from '@/utils/manageForms';
 
 const FIELD_MESSAGES = {
@@ -36,7 +36,7 @@ export function ZipListScreen({
   );
 
   return (
-    <SettingsForm
+    <FormLayout
       form={form}
       title={change === 'add' ? 'Add ZIP codes' : 'Remove ZIP codes'}
       submitLabel="Check the list"
@@ -66,6 +66,6 @@ export function ZipListScreen({
           onClose={() => setPreview(null)}
         />
       )}
-    </SettingsForm>
+    </FormLayout>
   );
 }

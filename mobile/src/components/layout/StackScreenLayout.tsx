@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ScreenLayout } from './ScreenLayout';
 
-export function PlanLayout({
+/** A `ScreenLayout` whose header has a title and a Back button. */
+export function StackScreenLayout({
   title,
   ...layoutProps
-}: { title: string } & ComponentProps<typeof ScreenLayout>): ReactElement {
+}: { title: string } & Omit<
+  ComponentProps<typeof ScreenLayout>,
+  'header'
+>): ReactElement {
   const navigation = useNavigation();
   return (
     <ScreenLayout

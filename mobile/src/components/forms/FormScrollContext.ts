@@ -1,0 +1,8 @@
+import { createContext } from 'react';
+import type { View } from 'react-native';
+
+/** Keeps the bottom of `field` inside the viewport until the returned function is called. */
+export type RevealField = (field: View) => () => void;
+
+/** Null outside a `FormScrollView`. */
+export const FormScrollContext = createContext<RevealField | null>(null);
