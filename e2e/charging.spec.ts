@@ -7,7 +7,11 @@ import {
   TEST_CARD_NUMBERS,
   type TestSession,
 } from './support';
-import { addPeanuts, deliverTodayOrder } from './support/orderSteps';
+import {
+  addPeanuts,
+  deliverTodayOrder,
+  getTodayOrder,
+} from './support/orderSteps';
 import { CARD_NUMBER, listChargedCents } from './support/paymentSteps';
 import { listSeedDishes } from './support/seedDishes';
 
@@ -45,8 +49,8 @@ test('acceptance 5: a skipped day creates no charge and no wallet transaction', 
   await page.reload();
 
   await expect(page.getByText('Ordering closed at 9:30 AM ET.')).toBeVisible();
-  expect((await control.get('/today')).order.paymentStatus).toBe('paid');
-  expect((await customer.get('/today')).order).toMatchObject({
+  expect((await getTodayOrder(control)).paymentStatus).toBe('paid');
+  expect(await getTodayOrder(customer)).toMatchObject({
     state: 'skipped',
     paymentStatus: null,
   });
@@ -122,7 +126,7 @@ test('acceptance 11: a declined card fails the order and shows a push', async ({
   await expect(
     page.getByText("Your card was declined. You weren't charged"),
   ).toBeVisible();
-  expect((await customer.get('/today')).order).toMatchObject({
+  expect(await getTodayOrder(customer)).toMatchObject({
     state: 'failed',
     failReason: 'card_declined',
   });
@@ -144,7 +148,7 @@ test('Checkout confirms the order without charging it', async ({
   await page.getByRole('button', { name: 'Confirm meal' }).click();
 
   await expect(page.getByText('Confirmed', { exact: true })).toBeVisible();
-  expect((await customer.get('/today')).order).toMatchObject({
+  expect(await getTodayOrder(customer)).toMatchObject({
     state: 'confirmed',
     paymentStatus: null,
   });

@@ -1,5 +1,5 @@
 import { expect, openApp, test } from './support';
-import { deliverOrder } from './support/deliverySteps';
+import { deliverAsAssignedCourier } from './support/deliverySteps';
 import {
   fillDishFields,
   getFindingButton,
@@ -15,6 +15,7 @@ import {
   overridePick,
   publishMenu,
 } from './support/menuSteps';
+import { getTodayOrder } from './support/orderSteps';
 
 const DISH_NAME = 'Roasted carrots with tahini';
 const COMMENT = 'The carrots were perfectly charred.';
@@ -29,7 +30,7 @@ test('one chef day runs from a new dish to its rating', async ({
   const customer = await accounts.createCustomer({
     preferences: { mealsPerDay: 2, allergens: ['peanuts'] },
   });
-  const getOrder = async () => (await customer.get('/today')).order;
+  const getOrder = async () => await getTodayOrder(customer);
   await openApp(page, await accounts.signInAs('chef'));
 
   await test.step('the chef adds a dish and declares its allergen', async () => {
@@ -79,10 +80,7 @@ test('one chef day runs from a new dish to its rating', async ({
   await test.step('the chef reads the rating of the delivered meal', async () => {
     await clock.advanceTo('12:05');
     const order = await getOrder();
-    const courier = await accounts.signInAsCourier(order.courierId);
-    const courierPage = await openApp(await context.newPage(), courier);
-    await deliverOrder(courierPage, courier, order);
-    await courierPage.close();
+    await deliverAsAssignedCourier(context, accounts, order);
     await customer.post('/ratings', {
       orderId: order.id,
       stars: 5,

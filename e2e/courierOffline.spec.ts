@@ -14,6 +14,7 @@ import {
 } from './support/deliverySteps';
 import { getButton } from './support/locators';
 import { submitSignIn } from './support/onboardingSteps';
+import { getTodayOrder } from './support/orderSteps';
 
 const STREET = '77 W 29th St';
 
@@ -74,18 +75,18 @@ test('a delivery made offline at 12:05 survives a restart and is recorded once, 
       : route.fulfill({ response }));
   });
   await clock.setTime('12:20');
-  expect((await customer.get('/today')).order.state).toBe('locked');
+  expect((await getTodayOrder(customer)).state).toBe('locked');
   await reconnectNetwork(page);
   await expect(stopCard).not.toContainText('Not sent yet');
   await expect(stopCard).toContainText('Delivered 12:05 PM');
   expect(idempotencyKeys).toEqual([expect.any(String), idempotencyKeys[0]]);
 
   await clock.advanceTo('12:21');
-  expect((await customer.get('/today')).order).toMatchObject({
+  expect(await getTodayOrder(customer)).toMatchObject({
     state: 'delivered',
     deliveredLocalTime: '12:05',
   });
-  expect((await referrer.get('/today')).order.state).toBe('out_for_delivery');
+  expect((await getTodayOrder(referrer)).state).toBe('out_for_delivery');
   expect(
     (await devApi.listMessages()).filter(
       ({ channel, kind, orderId }) =>
@@ -121,7 +122,7 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
   await startStop(page);
   await takeProofPhoto(page);
   await getButton(page, 'Mark delivered').click();
-  await openStop(page, courier, (await nextCustomer.get('/today')).order);
+  await openStop(page, courier, await getTodayOrder(nextCustomer));
   await startStop(page);
   await reconnectNetwork(page);
 
@@ -130,7 +131,7 @@ test('a queued delivery of a recalled order is refused, blocks nothing, and stay
     .filter({ hasText: `Order ${order.code} wasn't marked delivered` });
   await expect(refusal).toContainText('recalled for an allergy');
   await expect
-    .poll(async () => (await nextCustomer.get('/today')).order.state)
+    .poll(async () => (await getTodayOrder(nextCustomer)).state)
     .toBe('out_for_delivery');
   await page.reload();
   await expect(refusal).toContainText('recalled for an allergy');
@@ -171,6 +172,6 @@ test('Sign out warns of unsent entries, which survive an expired session', async
   await reconnectNetwork(page);
   await submitSignIn(page, courier.user.email, courier.password);
   await expect
-    .poll(async () => (await customer.get('/today')).order.state)
+    .poll(async () => (await getTodayOrder(customer)).state)
     .toBe('out_for_delivery');
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, openApp, saveScreenshot, test } from './support';
 import { openSettings } from './support/accountSteps';
+import { readStorage } from './support/appPage';
 import { getButton, getField } from './support/locators';
 
 /** No seeded customer has this card, so its last four digits identify the test's charges. */
@@ -47,14 +48,14 @@ test('account deletion refunds the cash balance and clears the device', async ({
   ).toBeVisible();
   await getButton(page, 'Done').click();
   await expect(getField(page, 'ZIP code')).toBeVisible();
-  const storageJson = await page.evaluate(() => JSON.stringify(sessionStorage));
+  const storedText = await readStorage(page);
   for (const text of [
     customer.token,
     customer.user.email,
     customer.user.name,
     'query-cache',
   ]) {
-    expect(storageJson).not.toContain(text);
+    expect(storedText).not.toContain(text);
   }
   expect((await customer.sendRequest('GET', '/me')).status).toBe(401);
 

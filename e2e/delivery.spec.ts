@@ -15,6 +15,7 @@ import {
   startStop,
   takeProofPhoto,
 } from './support/deliverySteps';
+import { getTodayOrder } from './support/orderSteps';
 import type { TestAccounts } from './support/testAccounts';
 import type { TestClock } from './support/testClock';
 
@@ -134,7 +135,7 @@ test('a failed delivery needs a reason and a confirmation, and is refunded to th
   await page.getByRole('radio', { name: 'into the building' }).click();
   await getButton(page, 'Continue').click();
   await expect
-    .poll(async () => (await customer.get('/today')).order.state)
+    .poll(async () => (await getTodayOrder(customer)).state)
     .toBe('out_for_delivery');
   await getButton(page, 'Mark as failed').click();
   await expect(
@@ -170,7 +171,7 @@ test('denied location blocks Start until the permission is granted', async ({
   await expect(page.getByText('use your precise location')).toBeVisible();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await saveScreenshot(page, 'stop-location-denied');
-  expect((await customer.get('/today')).order.state).toBe('locked');
+  expect((await getTodayOrder(customer)).state).toBe('locked');
 
   await setDeviceSettings(page, { location: 'granted' });
   await getButton(page, 'Try again').click();
@@ -294,7 +295,7 @@ test('Start trip starts every order of the trip, and one photo delivers the orde
     .poll(() =>
       Promise.all(
         [customer, colleague, neighbor].map(
-          async session => (await session.get('/today')).order.state,
+          async session => (await getTodayOrder(session)).state,
         ),
       ),
     )

@@ -4,7 +4,7 @@ import { listDates, shiftDate } from '../server/src/utils/time';
 import { expect, openApp, test } from './support';
 import { expectProofPhoto } from './support/deliverySteps';
 import { getButton, openTab } from './support/locators';
-import { deliverTodayOrder } from './support/orderSteps';
+import { deliverTodayOrder, getTodayOrder } from './support/orderSteps';
 
 test('an order detail shows its photo and payment, edits the rating and reorders the dish', async ({
   page,
@@ -78,7 +78,7 @@ test('an order detail shows its photo and payment, edits the rating and reorders
 
 test('Undo restores a removed favorite', async ({ page, accounts }) => {
   const customer = await accounts.createCustomer();
-  const { dish } = (await customer.get('/today')).order;
+  const { dish } = await getTodayOrder(customer);
   await customer.put(`/favorites/${dish.id}`);
   await openTab(await openApp(page, customer), 'History');
   await expect(page.getByText('No orders yet')).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect, openApp, refetchApp, saveScreenshot, test } from './support';
 import { printLabels } from './support/kitchenSteps';
 import { getButton } from './support/locators';
+import { getTodayOrder } from './support/orderSteps';
 
 test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortage and opens the labels', async ({
   page,
@@ -27,7 +28,7 @@ test('a chef reads the forecast, starts a dish, sees a recall, refunds a shortag
   await expect(page.getByText(/^Final since/)).toBeVisible();
   await dishRow.getByRole('button', { name: 'Start' }).click();
   await expect(dishRow.getByText('Cooking')).toBeVisible();
-  expect((await customer.get('/today')).order.state).toBe('preparing');
+  expect((await getTodayOrder(customer)).state).toBe('preparing');
 
   const { order: recalledOrder } = await allergicCustomer.get('/today');
   await allergicCustomer.put('/preferences', {

@@ -2,7 +2,7 @@ import { expect, openApp, refetchApp, test } from './support';
 import { getButton } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
-  deliverOrder,
+  deliverAsAssignedCourier,
   expectProofPhoto,
   openTracking,
 } from './support/deliverySteps';
@@ -69,10 +69,7 @@ test('one meal day runs from sign-up to rating', async ({
   await test.step('the courier delivers with a photo', async () => {
     await clock.advanceTo('12:05');
     const order = await getOrder();
-    const courier = await accounts.signInAsCourier(order.courierId);
-    const courierPage = await openApp(await context.newPage(), courier);
-    await deliverOrder(courierPage, courier, order);
-    await courierPage.close();
+    await deliverAsAssignedCourier(context, accounts, order);
   });
 
   await test.step('the customer sees the photo and rates the meal', async () => {

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, setDeviceSettings, test } from './support';
+import {
+  API_URL_PATTERN,
+  readStorage,
+  waitUntilPersisted,
+} from './support/appPage';
 import { getButton, openTab } from './support/locators';
 import { submitSignIn } from './support/onboardingSteps';
-
-const API_URL_PATTERN = '**/api/**';
 
 function getOfflineBanner(page: Page) {
   return page.getByRole('status').filter({ hasText: "You're offline" });
@@ -11,19 +14,6 @@ function getOfflineBanner(page: Page) {
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name });
-}
-
-function readStorage(page: Page) {
-  return page.evaluate(() => Object.values(sessionStorage).join());
-}
-
-/** Cache writes are throttled. `names` are the last segments of order query keys. */
-async function waitUntilPersisted(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await expect
-      .poll(() => readStorage(page))
-      .toContain(`["orders","${name}"]`);
-  }
 }
 
 /** Runs in the page. Playwright's clock does not control XMLHttpRequest, so this shortens one 15 s timeout. */
@@ -64,7 +54,7 @@ test('acceptance 12: in airplane mode a cold start shows cached Today and Histor
   await customer.post(`/orders/${days[0].order.id}/cancel`);
   await page.clock.install();
   await openTab(await openApp(page, customer), 'History');
-  await waitUntilPersisted(page, 'today', 'history');
+  await waitUntilPersisted(page, ['orders', 'today'], ['orders', 'history']);
   await setDeviceSettings(page, { isAirplaneMode: true });
   await page.clock.fastForward('12:00');
   await page.reload();
@@ -126,7 +116,7 @@ test("after sign-out, the next user sees none of the first user's data offline",
   const { days } = await firstCustomer.get('/week');
   await firstCustomer.post(`/orders/${days[0].order.id}/cancel`);
   await openTab(await openApp(page, firstCustomer), 'History');
-  await waitUntilPersisted(page, 'today', 'history');
+  await waitUntilPersisted(page, ['orders', 'today'], ['orders', 'history']);
   expect(await readStorage(page)).toContain('9 Private Way');
   await openTab(page, 'Account');
   await getButton(page, 'Sign out').click();
@@ -137,7 +127,7 @@ test("after sign-out, the next user sees none of the first user's data offline",
 
   await getButton(page, 'Sign in').click();
   await submitSignIn(page, secondCustomer.user.email, secondCustomer.password);
-  await waitUntilPersisted(page, 'today');
+  await waitUntilPersisted(page, ['orders', 'today']);
   await setDeviceSettings(page, { isAirplaneMode: true });
   await expect(page.getByText('12 W 31st St')).toBeVisible();
   await openTab(page, 'History');
@@ -207,7 +197,7 @@ test.describe('with the phone in Tokyo and its clock 3 days ahead', () => {
     await openApp(page, await accounts.createCustomer());
     const countdown = page.getByText(/^1 h 1\d min to change$/);
     await expect(countdown).toBeVisible();
-    await waitUntilPersisted(page, 'today');
+    await waitUntilPersisted(page, ['orders', 'today']);
     await setDeviceSettings(page, { isAirplaneMode: true });
     await page.reload();
 

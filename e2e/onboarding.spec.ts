@@ -1,5 +1,6 @@
 import { expect, openApp, saveScreenshot, test } from './support';
 import { submitDeletion } from './support/accountSteps';
+import { readStorage } from './support/appPage';
 import { getButton, getField } from './support/locators';
 import { createApiClient } from './support/apiClient';
 import {
@@ -13,6 +14,7 @@ import {
   goToStep,
   submitSignIn,
 } from './support/onboardingSteps';
+import { getTodayOrder } from './support/orderSteps';
 
 test('acceptance 1: an unserved ZIP shows "Not yet here" and no sign-up', async ({
   page,
@@ -98,7 +100,7 @@ test('sign-up through consent stores every answer and plans today', async ({
   expect((await api.get('/schedule')).days).toMatchObject(
     [1, 2, 3, 4].map(weekday => ({ weekday })),
   );
-  expect((await api.get('/today')).order).toMatchObject({
+  expect(await getTodayOrder(api)).toMatchObject({
     state: 'recommended',
     quantity: 2,
     address: {
@@ -187,15 +189,14 @@ test('onboarding resumes after a restart and after sign-out, and allows account 
   await goToStep(page, 4, 'Back');
   await expect(getField(page, 'Street address')).toHaveValue('350 Fifth Ave');
 
-  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
   await getField(page, 'Unit').fill('Room 12');
-  expect(await readStorage()).toContain('Room 12');
+  expect(await readStorage(page)).toContain('Room 12');
   await getButton(page, 'Your account').click();
   await getButton(page, /^Settings/).click();
   await getButton(page, /^Delete account/).click();
   await submitDeletion(page, customer.password);
   expect((await customer.sendRequest('GET', '/me')).status).toBe(401);
-  expect(await readStorage()).not.toContain('Room 12');
+  expect(await readStorage(page)).not.toContain('Room 12');
 });
 
 test('invalid answers get a message on their field and keep the input', async ({

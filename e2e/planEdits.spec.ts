@@ -1,25 +1,13 @@
-import type { Page } from '@playwright/test';
-import {
-  expect,
-  openApp,
-  saveScreenshot,
-  test,
-  type TestSession,
-} from './support';
+import { expect, openApp, saveScreenshot, test } from './support';
 import { saveAddress } from './support/addressSteps';
-import { getButton, getField, openTab } from './support/locators';
+import { getButton, getField, openAccountRow } from './support/locators';
 import {
   completeAddress,
   completePreferences,
   goToStep,
 } from './support/onboardingSteps';
+import { getTodayOrder } from './support/orderSteps';
 import { listSeedDishes } from './support/seedDishes';
-
-async function openAccountRow(page: Page, customer: TestSession, name: RegExp) {
-  await openApp(page, customer);
-  await openTab(page, 'Account');
-  await getButton(page, name).click();
-}
 
 test('a new peanut allergy replaces planned peanut dishes and warns about the locked one', async ({
   page,
@@ -43,7 +31,8 @@ test('a new peanut allergy replaces planned peanut dishes and warns about the lo
   const [lockedDishName, ...openDishNames] = peanutDishNames;
   expect(openDishNames.length).toBeGreaterThan(0);
   await clock.advanceTo('09:31');
-  await openAccountRow(page, customer, /^Diet and allergies/);
+  await openApp(page, customer);
+  await openAccountRow(page, /^Diet and allergies/);
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();
   await getButton(page, 'Save changes').click();
 
@@ -69,7 +58,8 @@ test('a stale preferences form reloads with its edits, and removing an allergen 
   const customer = await accounts.createCustomer();
   const sesameCheckbox = page.getByRole('checkbox', { name: 'Sesame' });
   await page.setViewportSize({ width: 320, height: 640 });
-  await openAccountRow(page, customer, /^Diet and allergies/);
+  await openApp(page, customer);
+  await openAccountRow(page, /^Diet and allergies/);
   await page.getByRole('checkbox', { name: 'Soy' }).click();
   await getField(page, 'Calories per meal').fill('700');
   await customer.put('/preferences', {
@@ -101,7 +91,8 @@ test('open orders follow an address edit and move to the default on deletion', a
 }) => {
   const customer = await accounts.createCustomer();
   await page.setViewportSize({ width: 320, height: 640 });
-  await openAccountRow(page, customer, /^Addresses/);
+  await openApp(page, customer);
+  await openAccountRow(page, /^Addresses/);
   await getButton(page, /^Office/).click();
   await getField(page, 'Street address').fill('20 W 34th St');
   await getButton(page, 'Save changes').click();
@@ -117,9 +108,7 @@ test('open orders follow an address edit and move to the default on deletion', a
   await getButton(page, 'Delete 20 W 34th St').click();
   await getButton(page, 'Delete address').click();
   await getButton(page, 'Done').click();
-  expect((await customer.get('/today')).order.address.street).toBe(
-    '5 W 29th St',
-  );
+  expect((await getTodayOrder(customer)).address.street).toBe('5 W 29th St');
 
   await getButton(page, /^Delete/).click();
   await expect(page.getByText('This is your only address.')).toBeVisible();

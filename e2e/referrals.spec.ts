@@ -9,7 +9,7 @@ import {
 } from './support';
 import { createApiClient } from './support/apiClient';
 import { deliverOrder } from './support/deliverySteps';
-import { getButton, getField, openTab } from './support/locators';
+import { getButton, getField, openAccountRow } from './support/locators';
 import {
   advanceToConsent,
   completeConsent,
@@ -23,8 +23,7 @@ const REFERRER_CARD_NUMBER = '4000056655665556';
 
 async function openReferrals(page: Page, customer: TestSession) {
   await openApp(page, customer);
-  await openTab(page, 'Account');
-  await getButton(page, /^Invite friends/).click();
+  await openAccountRow(page, /^Invite friends/);
 }
 
 test("acceptance 7: an invitee's first delivery earns the referrer 200 coins that expire in 180 days", async ({

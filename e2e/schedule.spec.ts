@@ -1,6 +1,7 @@
 import { expect, openApp, test } from './support';
 import { assignWeekdays, saveAddress } from './support/addressSteps';
 import { getButton, openTab } from './support/locators';
+import { getTodayOrder } from './support/orderSteps';
 
 test('delivery days use the office on Tuesday to Thursday and home otherwise', async ({
   page,
@@ -33,7 +34,7 @@ test('delivery days use the office on Tuesday to Thursday and home otherwise', a
     'Home',
     'Office',
   ]);
-  expect((await customer.get('/today')).order.address.label).toBe('office');
+  expect((await getTodayOrder(customer)).address.label).toBe('office');
 });
 
 test('a two-week pause takes two taps and creates no charge', async ({
@@ -45,9 +46,7 @@ test('a two-week pause takes two taps and creates no charge', async ({
   // No seeded customer has this card.
   const cardNumber = '4000056655665556';
   const customer = await accounts.createCustomer({ cardNumber });
-  await customer.post(
-    `/orders/${(await customer.get('/today')).order.id}/confirm`,
-  );
+  await customer.post(`/orders/${(await getTodayOrder(customer)).id}/confirm`);
   await openApp(page, customer);
   await openTab(page, 'Week');
   await getButton(page, 'Pause meals').click();
@@ -67,7 +66,7 @@ test('a two-week pause takes two taps and creates no charge', async ({
   await clock.advanceTo('09:31');
   await clock.advanceTo('18:01', 12);
   await clock.advanceTo('09:31', 1);
-  expect((await customer.get('/today')).order).toMatchObject({
+  expect(await getTodayOrder(customer)).toMatchObject({
     date: '2027-03-15',
     skipReason: 'paused',
   });

@@ -1,8 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 import { expect, saveScreenshot, setDeviceSettings } from '../support';
+import { API_URL_PATTERN } from '../support/appPage';
 import { getButton } from '../support/locators';
-
-const API_PATTERN = '**/api/**';
 
 function failRead(route: Route) {
   const request = route.request();
@@ -48,11 +47,11 @@ export async function captureQueryScreen(
   openScreen: () => Promise<unknown>,
 ) {
   const retryButton = getButton(page, 'Retry').first();
-  await page.route(API_PATTERN, failRead);
+  await page.route(API_URL_PATTERN, failRead);
   await openScreen();
   await expect(retryButton).toBeVisible();
   await saveScreenshot(page, `${name}-error`);
-  await page.unroute(API_PATTERN, failRead);
+  await page.unroute(API_URL_PATTERN, failRead);
   await retryButton.click();
   await captureScreen(page, name);
 }

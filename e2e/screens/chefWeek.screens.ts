@@ -1,6 +1,6 @@
 import { LIMITS } from '@noonplate/contracts/constants';
 import { expect, openApp, saveScreenshot, test } from '../support';
-import { deliverOrder } from '../support/deliverySteps';
+import { deliverAsAssignedCourier } from '../support/deliverySteps';
 import {
   fillDishFields,
   openDish,
@@ -184,10 +184,7 @@ test('a week of a chef with 800 meals a day', async ({
   await test.step('the chef reads the rating', async () => {
     await clock.advanceTo('12:05');
     const { order } = await customer.get('/today');
-    const courier = await accounts.signInAsCourier(order.courierId);
-    const courierPage = await openApp(await context.newPage(), courier);
-    await deliverOrder(courierPage, courier, order);
-    await courierPage.close();
+    await deliverAsAssignedCourier(context, accounts, order);
     await customer.post('/ratings', {
       orderId: order.id,
       stars: 5,

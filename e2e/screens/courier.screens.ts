@@ -7,18 +7,19 @@ import {
 } from '../support/deliverySteps';
 import { getButton } from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
+import { repeatText } from './longTextCustomer';
 
 const LONGEST_CUSTOMER = {
-  name: ''.padEnd(LIMITS.nameLength, 'Alexandria Montgomery-Okafor '),
+  name: repeatText('Alexandria Montgomery-Okafor', LIMITS.nameLength),
   address: {
-    street: '2130 '.padEnd(
+    street: repeatText(
+      '2130 Adam Clayton Powell Boulevard',
       LIMITS.streetLength,
-      'Adam Clayton Powell Boulevard ',
     ),
-    unit: ''.padEnd(LIMITS.unitLength, 'Penthouse North Tower '),
-    instructions: ''.padEnd(
+    unit: repeatText('Penthouse North Tower', LIMITS.unitLength),
+    instructions: repeatText(
+      'Use the freight entrance and ask for the mail room.',
       LIMITS.instructionsLength,
-      'Use the freight entrance and ask for the mail room. ',
     ),
   },
 };

@@ -10,8 +10,9 @@ import {
   goToStep,
 } from '../support/onboardingSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
+import { repeatText } from './longTextCustomer';
 
-const LONGEST_TERM = ''.padEnd(LIMITS.foodTermLength, 'pomegranate ');
+const LONGEST_TERM = repeatText('pomegranate', LIMITS.foodTermLength);
 
 /** Unlike `captureQueryScreen`, fails only `urlPattern`, since `openScreen` depends on other reads. */
 async function captureLoadError(
@@ -59,8 +60,8 @@ test('onboarding steps', async ({ page, accounts }) => {
 
   await goToStep(page, 4);
   await fillFields(page, {
-    'Street address': '350 '.padEnd(LIMITS.streetLength, 'Americas Avenue '),
-    Unit: ''.padEnd(LIMITS.unitLength, 'Residence Hall '),
+    'Street address': repeatText('350 Americas Avenue', LIMITS.streetLength),
+    Unit: repeatText('Residence Hall', LIMITS.unitLength),
     'ZIP code': '59718',
   });
   await captureSubmitError(page, 'address', 'Continue', [/don't deliver/]);

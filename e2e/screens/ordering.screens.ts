@@ -5,7 +5,7 @@ import {
   setDeviceSettings,
   test,
 } from '../support';
-import { getButton, getField, openTab } from '../support/locators';
+import { getButton, getField, openAccountRow } from '../support/locators';
 import { getAlternatives } from '../support/orderSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { createLongTextCustomer } from './longTextCustomer';
@@ -55,8 +55,7 @@ test('Today, its sheets, Checkout and Preferences', async ({
   // The Swap sheet has cached the preferences.
   await page.reload();
   await captureQueryScreen(page, 'preferences', async () => {
-    await openTab(page, 'Account');
-    await getButton(page, /^Diet and allergies/).click();
+    await openAccountRow(page, /^Diet and allergies/);
   });
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();
   await expect(page.getByText('dishes with peanuts')).toBeVisible();
@@ -64,7 +63,9 @@ test('Today, its sheets, Checkout and Preferences', async ({
   await getButton(page, 'Keep').click();
   await getField(page, 'Calories per meal').fill('90');
   await getButton(page, 'Save changes').click();
-  await expect(page.getByText('Enter a whole number from 300')).toBeVisible();
+  await expect(page.getByText('Enter a whole number from 300')).toBeInViewport({
+    ratio: 1,
+  });
   await saveScreenshot(page, 'preferences-invalid');
 });
 

@@ -1,7 +1,12 @@
 import { LIMITS } from '@noonplate/contracts/constants';
 import { expect, openApp, saveScreenshot, test } from '../support';
 import { assignWeekdays } from '../support/addressSteps';
-import { getButton, getField, openTab } from '../support/locators';
+import {
+  getButton,
+  getField,
+  openAccountRow,
+  openTab,
+} from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { repeatText } from './longTextCustomer';
 
@@ -78,8 +83,7 @@ test('Addresses and the address forms', async ({ page, accounts }) => {
   await admin.post(`/admin/metros/${inactiveMetro.id}/deactivate`);
   await openApp(page, customer);
   await captureQueryScreen(page, 'addresses', async () => {
-    await openTab(page, 'Account');
-    await getButton(page, /^Addresses/).click();
+    await openAccountRow(page, /^Addresses/);
   });
   await expect(page.getByText('No delivery here right now')).toBeVisible();
 

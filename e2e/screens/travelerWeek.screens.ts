@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, refetchApp, saveScreenshot, test } from '../support';
 import { assignWeekdays, saveAddress } from '../support/addressSteps';
-import { getButton, openTab } from '../support/locators';
+import { getButton, openAccountRow, openTab } from '../support/locators';
+import { getTodayOrder } from '../support/orderSteps';
 
 const HOME_STREET = '88 Bedford St';
 const OFFICE_STREET = '350 Fifth Ave';
@@ -31,7 +32,7 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
     address: { label: 'home', street: HOME_STREET, zip: '10014' },
   });
   async function expectPaidOrderAt(street: string) {
-    expect((await customer.get('/today')).order).toMatchObject({
+    expect(await getTodayOrder(customer)).toMatchObject({
       paymentStatus: 'paid',
       address: { street },
     });
@@ -82,6 +83,11 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
   await test.step('a meal on Saturday, and a pause from Monday', async () => {
     await getButton(page, /^Sat 6/).click();
     await saveScreenshot(page, 'day-off');
+    await getButton(page, new RegExp(`^Home.*${HOME_STREET}`)).click();
+    await getChoice(page, OFFICE_STREET).click();
+    await expect(
+      page.getByText(`If you add a meal, we'll deliver it to ${OFFICE_STREET}`),
+    ).toBeVisible();
     await getButton(page, 'Add a meal').click();
     await getButton(page, /\d+ cal/)
       .first()
@@ -121,7 +127,7 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
     for (const [localTime, dayOffset, street] of [
       ['12:31', 0, HOTEL_STREET],
       ['12:31', 1, HOTEL_STREET],
-      ['09:31', 1, HOME_STREET],
+      ['09:31', 1, OFFICE_STREET],
     ] as const) {
       await clock.advanceTo(localTime, dayOffset);
       await expectPaidOrderAt(street);
@@ -144,8 +150,7 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
   });
 
   await test.step('a new apartment', async () => {
-    await openTab(page, 'Account');
-    await getButton(page, /^Addresses/).click();
+    await openAccountRow(page, /^Addresses/);
     await getButton(page, 'Add address').click();
     await getChoice(page, 'Home').click();
     await saveAddress(page, NEW_HOME_STREET, '10014');

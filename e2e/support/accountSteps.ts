@@ -1,6 +1,6 @@
 import { LIMITS } from '@noonplate/contracts/constants';
 import { expect, type Page } from '@playwright/test';
-import { getButton, getField, openTab } from './locators';
+import { getButton, getField, openAccountRow } from './locators';
 import { saveScreenshot } from './screenshots';
 
 export const LONGEST_PROFILE = {
@@ -15,8 +15,7 @@ export async function expectHeading(page: Page, name: string) {
 
 /** Starts on any tab. */
 export async function openSettings(page: Page) {
-  await openTab(page, 'Account');
-  await getButton(page, /^Settings/).click();
+  await openAccountRow(page, /^Settings/);
 }
 
 /** Starts on Delete account and ends on its confirmation. */

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Session } from '@noonplate/contracts';
 import type { DeviceSettings } from '../../dev/web/deviceSettings';
 import { REFETCH_EVENT } from '../../dev/web/refetchEvent';
@@ -6,6 +6,8 @@ import {
   DEVICE_SETTINGS_KEY,
   LAUNCH_SESSION_KEY,
 } from '../../dev/web/storageKeys';
+
+export const API_URL_PATTERN = '**/api/**';
 
 const BLANK_PAGE_PATH = '/blank';
 
@@ -64,4 +66,18 @@ export function refetchApp(page: Page) {
     type => window.dispatchEvent(new Event(type)),
     REFETCH_EVENT,
   );
+}
+
+/** Every key and value that the app has stored on the device. */
+export function readStorage(page: Page) {
+  return page.evaluate(() => Object.entries(sessionStorage).join());
+}
+
+/** Cache writes are throttled. */
+export async function waitUntilPersisted(page: Page, ...queryKeys: string[][]) {
+  for (const queryKey of queryKeys) {
+    await expect
+      .poll(() => readStorage(page))
+      .toContain(JSON.stringify(queryKey));
+  }
 }

@@ -1,10 +1,12 @@
 import type { Order } from '@noonplate/contracts';
-import { expect, type Page } from '@playwright/test';
-import { setDeviceSettings } from './appPage';
+import type { Page } from '@playwright/test';
+import {
+  API_URL_PATTERN,
+  setDeviceSettings,
+  waitUntilPersisted,
+} from './appPage';
 import { test } from './fixtures';
 import type { TestSession } from './testAccounts';
-
-const API_URL_PATTERN = '**/api/**';
 
 export const courierTest = test.extend<{
   /** The only courier on duty, who is therefore assigned every stop. */
@@ -23,10 +25,7 @@ export const courierTest = test.extend<{
 });
 
 export async function disconnectNetwork(page: Page) {
-  // Cache writes are throttled.
-  await expect
-    .poll(() => page.evaluate(() => Object.values(sessionStorage).join()))
-    .toContain('["courierRun"]');
+  await waitUntilPersisted(page, ['courierRun']);
   await page.route(API_URL_PATTERN, route => route.abort());
   await setDeviceSettings(page, { isAirplaneMode: true });
 }

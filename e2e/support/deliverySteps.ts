@@ -1,7 +1,8 @@
 import type { Order } from '@noonplate/contracts';
-import { expect, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Page } from '@playwright/test';
+import { openApp } from './appPage';
 import { getButton } from './locators';
-import type { TestSession } from './testAccounts';
+import type { TestAccounts, TestSession } from './testAccounts';
 
 /** Opens the stop of `order` from the run list. */
 export async function openStop(page: Page, courier: TestSession, order: Order) {
@@ -42,6 +43,18 @@ export async function deliverOrder(
   const response = page.waitForResponse(`**/orders/${order.id}/deliver`);
   await getButton(page, 'Mark delivered').click();
   expect((await response).status()).toBe(200);
+}
+
+/** Runs `deliverOrder` in a temporary page, signed in as the courier of `order`. */
+export async function deliverAsAssignedCourier(
+  context: BrowserContext,
+  accounts: TestAccounts,
+  order: Order & { courierId: string },
+) {
+  const courier = await accounts.signInAsCourier(order.courierId);
+  const page = await openApp(await context.newPage(), courier);
+  await deliverOrder(page, courier, order);
+  await page.close();
 }
 
 /** Opens Tracking from Today. */

@@ -12,3 +12,9 @@ export function getButton(page: Page, name: string | RegExp) {
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
+
+/** Starts on any tab. */
+export async function openAccountRow(page: Page, name: RegExp) {
+  await openTab(page, 'Account');
+  await getButton(page, name).click();
+}

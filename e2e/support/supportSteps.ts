@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getField, openTab } from './locators';
+import { getButton, getField, openAccountRow, openTab } from './locators';
 
 /** Opens the customer's thread list from any tab. */
 export async function openSupport(page: Page) {
-  await openTab(page, 'Account');
-  await getButton(page, /^Support/).click();
+  await openAccountRow(page, /^Support/);
 }
 
 /** Opens the admin's waiting thread whose row contains `text`, from any tab. */
