@@ -51,11 +51,6 @@ test('a menu draft is validated, survives a restart and a concurrent publish, an
   await capField.fill('1,200');
   await getButton(page, `Remove ${removedItem.dish.name}`).click();
 
-  // The cache is written at intervals.
-  await page.waitForFunction(
-    text => Object.values(sessionStorage).some(value => value.includes(text)),
-    `"removedDishIds":["${removedItem.dishId}"]`,
-  );
   await page.reload();
   await getTab(page, 'Menu').click();
   await getTab(page, 'Wednesday, March 3, edited').click();
