@@ -51,6 +51,6 @@ export const Address = Type.Object({
 export type Address = Static<typeof Address>;
 
 export const DeleteAddressQuery = Type.Object({
-  /** The address that takes over the weekdays and open orders. Omit it for the default address. */
+  /** The served address that takes over the weekdays and open orders. If omitted, a served one is preferred, the default first. */
   replacementId: Type.Optional(Id),
 });

@@ -29,6 +29,11 @@ async function changeMetro(metro, action: 'deactivate' | 'reactivate') {
   await expectSuccess(admin.post(`/admin/metros/${metro.id}/${action}`));
 }
 
+async function getLatestNoticeText(customer) {
+  const { items } = await expectSuccess(customer.get('/notifications'));
+  return items[0].text;
+}
+
 test('deactivation skips 7 open orders and frees their portions, with one notice, no charge and no new order', async () => {
   const { metro, dishes } = await createTestKitchen(server, {
     dates: listDates(TODAY, 12),
@@ -55,6 +60,9 @@ test('deactivation skips 7 open orders and frees their portions, with one notice
   expect(
     await listMessages(server, { channel: 'push', userId: customer.id }),
   ).toMatchObject([{ kind: 'schedule_paused' }]);
+  expect(await getLatestNoticeText(customer)).toContain(
+    "we'll tell you when we're back",
+  );
   expect(await listCharges(server)).toEqual([]);
 });
 
@@ -85,6 +93,7 @@ test('a deactivation that is applied after the reactivation pauses only the earl
   expect(
     await listMessages(server, { channel: 'push', kind: 'schedule_paused' }),
   ).toMatchObject([{ userId: customer.id }]);
+  expect(await getLatestNoticeText(customer)).toContain("We're back now");
   expect((await getTodayOrder(customer)).skipReason).toBe('paused');
   await expectSuccess(customer.post('/schedule/resume'));
   expect((await getTodayOrder(customer)).state).toBe('recommended');
@@ -155,4 +164,25 @@ test("a visitor's one order is skipped with a notice, and their schedule keeps r
   expect(await listMessages(server, { channel: 'push' })).toMatchObject([
     { kind: 'order_skipped' },
   ]);
+});
+
+test('an unserved address is refused as replacementId, and the fallback prefers a served one', async () => {
+  await createTestKitchen(server);
+  const { metro } = await createTestKitchen(server, { location: LOS_ANGELES });
+  const customer = await createTestCustomer(server);
+  const unservedId = await addTestAddress(customer, { zip: LOS_ANGELES.zip });
+  const servedId = await addTestAddress(customer, { label: 'office' });
+  await changeMetro(metro, 'deactivate');
+  const path = `/addresses/${customer.addressId}`;
+
+  await expectError(
+    customer.delete(`${path}?replacementId=${unservedId}`),
+    'zip_not_served',
+  );
+  await expectSuccess(customer.delete(path));
+
+  expect(await getTodayOrder(customer)).toMatchObject({
+    state: 'recommended',
+    addressId: servedId,
+  });
 });

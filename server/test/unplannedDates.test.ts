@@ -89,40 +89,114 @@ test("an unplanned date's custom address follows the replacement of a deleted ad
   expect((await getTomorrowOrder(customer)).addressId).toBe(replacementId);
 });
 
-test.each([
-  ['recommended', {}, [TOMORROW]],
-  ['no_safe_meal', { dislikes: ['carrots'] }, []],
-])(
-  'a %s order that moves to a metro without a menu is unplanned until that menu is published',
-  async (_status, preferences, expectedDates) => {
-    const { dishes } = await createTestKitchen(server);
-    const westKitchen = await createTestKitchen(server, {
-      location: LOS_ANGELES,
-      dishes: [{ ingredients: ['rice'] }],
-      dates: [],
-    });
-    const customer = await createTestCustomer(server, {
-      weekdays: [2],
-      preferences,
-    });
-    const addressId = await addTestAddress(customer, { zip: LOS_ANGELES.zip });
+/** Creates a customer whose only delivery day is tomorrow, and a second metro without a menu. */
+async function createMovingCustomer(preferences = {}) {
+  const kitchen = await createTestKitchen(server);
+  const westKitchen = await createTestKitchen(server, {
+    location: LOS_ANGELES,
+    dishes: [{ ingredients: ['rice'] }],
+    dates: [],
+  });
+  const customer = await createTestCustomer(server, {
+    weekdays: [2],
+    preferences,
+  });
+  const addressId = await addTestAddress(customer, { zip: LOS_ANGELES.zip });
+  const moveSchedule = () =>
+    expectSuccess(
+      customer.put('/schedule', { days: [{ weekday: 2, addressId }] }),
+    );
+  return { kitchen, westKitchen, customer, addressId, moveSchedule };
+}
 
-    expect(
-      await expectSuccess(
-        customer.put('/schedule', { days: [{ weekday: 2, addressId }] }),
-      ),
-    ).toMatchObject({ changedOrders: [], unplannedDates: expectedDates });
-    expect(await getTomorrowOrder(customer)).toBeNull();
-    expect(await getPortionsTaken(server, dishes[0], TOMORROW)).toBe(0);
+const emptyTomorrowMenu = ({ metro }) =>
+  expectSuccess(metro.chef.put(`/chef/menus/${TOMORROW}`, { items: [] }));
 
-    await publishTomorrowMenu(westKitchen);
-    expect(await getTomorrowOrder(customer)).toMatchObject({
-      state: 'recommended',
-      addressId,
-      dishId: westKitchen.dishes[0].id,
-    });
-  },
-);
+test('a recommended order that moves to a metro without a menu is unplanned until that menu is published', async () => {
+  const { kitchen, westKitchen, customer, addressId, moveSchedule } =
+    await createMovingCustomer();
+
+  expect(await moveSchedule()).toMatchObject({
+    changedOrders: [],
+    unplannedDates: [TOMORROW],
+  });
+  expect(await getTomorrowOrder(customer)).toBeNull();
+  expect(await getPortionsTaken(server, kitchen.dishes[0], TOMORROW)).toBe(0);
+
+  await publishTomorrowMenu(westKitchen);
+  expect(await getTomorrowOrder(customer)).toMatchObject({
+    state: 'recommended',
+    addressId,
+    dishId: westKitchen.dishes[0].id,
+  });
+});
+
+test('a no_safe_meal order that moves to a metro without a menu stays skipped after that menu is published', async () => {
+  const { westKitchen, customer, addressId, moveSchedule } =
+    await createMovingCustomer({ dislikes: ['carrots'] });
+
+  expect(await moveSchedule()).toMatchObject({
+    changedOrders: [],
+    unplannedDates: [],
+  });
+  await publishTomorrowMenu(westKitchen);
+
+  expect(await getTomorrowOrder(customer)).toMatchObject({
+    skipReason: 'no_safe_meal',
+    hasAvailableDish: true,
+    addressId,
+  });
+});
+
+test('emptying a menu skips its orders as sold_out', async () => {
+  const kitchen = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+
+  await emptyTomorrowMenu(kitchen);
+
+  expect((await getTomorrowOrder(customer)).skipReason).toBe('sold_out');
+});
+
+test("deleting an order clears its notifications' orderId", async () => {
+  const { kitchen, customer, moveSchedule } = await createMovingCustomer();
+  const listNotifiedOrderIds = async () =>
+    (await expectSuccess(customer.get('/notifications'))).items.map(
+      item => item.orderId,
+    );
+  const { id } = await getTomorrowOrder(customer);
+  await emptyTomorrowMenu(kitchen);
+  await publishTomorrowMenu(kitchen);
+  await expectSuccess(
+    customer.post(`/orders/${id}/swap`, { dishId: kitchen.dishes[0].id }),
+  );
+  expect(await listNotifiedOrderIds()).toEqual([id, id]);
+
+  await moveSchedule();
+
+  expect(await listNotifiedOrderIds()).toEqual([null, null]);
+});
+
+test('edits that do not affect an unplanned today create no order for it', async () => {
+  const { metro, dishes } = await createTestKitchen(server, { dates: [] });
+  const customer = await createTestCustomer(server);
+  await expectSuccess(
+    metro.chef.put(`/chef/menus/${TODAY}`, {
+      items: [{ dishId: dishes[0].id, portionCap: 10 }],
+    }),
+  );
+
+  await expectSuccess(
+    customer.put(
+      `/addresses/${customer.addressId}`,
+      buildAddressRequest({ street: '9 New St' }),
+    ),
+  );
+  await expectSuccess(
+    customer.post('/schedule/pause', { startDate: TOMORROW }),
+  );
+
+  expect(await getTodayOrder(customer)).toBeNull();
+});
 
 test('an address edit into a metro without a menu skips an ordered day off, and its reversal plans the week at once', async () => {
   await createTestKitchen(server);

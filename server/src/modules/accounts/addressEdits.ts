@@ -3,14 +3,13 @@ import type {
   PlanChanges,
   SavedAddress,
 } from '@noonplate/contracts';
-import { isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { isEqual, orderBy, sortBy, uniqBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../errors';
 import { shiftDate, toLocalDate } from '../../utils/time';
 import {
   type AddressRecord,
-  listAddresses,
   markAddressDefault,
   markAddressDeleted,
   reviseAddress,
@@ -24,7 +23,7 @@ import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import { selectOrderViewsAfterDate } from '../orders/orderViewRepository';
 import { loadPlanChanges } from '../planning/loadPlanChanges';
 import type { PlanChange } from '../planning/planNotifications';
-import { replanWeek } from '../planning/replanWeek';
+import { loadScheduleOwner, replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
 import { lockActiveUser, updateUser } from '../users/userRepository';
 
@@ -73,7 +72,8 @@ async function editAddress(
         await lockServiceArea(transaction, userId, newZip);
       await lockActiveUser(transaction, userId);
       await lockPreferences(transaction, [userId]);
-      const addresses = await listAddresses(transaction, [userId]);
+      const previousOwner = await loadScheduleOwner(transaction, userId);
+      const { addresses } = previousOwner;
       const current = requireFound(
         addresses.find(({ id }) => id === addressId),
         `address ${addressId}`,
@@ -90,7 +90,13 @@ async function editAddress(
         edited.revisionId === current.revisionId
           ? []
           : await listRedirectedOrders(transaction, edited, now);
-      const revalidated = await replanWeek(transaction, userId, options, now);
+      const revalidated = await replanWeek(
+        transaction,
+        userId,
+        previousOwner,
+        options,
+        now,
+      );
       return {
         address: edited,
         changes: sortBy(
@@ -157,7 +163,36 @@ export function setDefaultAddress(
   );
 }
 
-/** The address's weekdays and open orders move to `replacementId`, or else to the default or the oldest address. */
+/** Without `replacementId`, prefers a served address, then the default, then the oldest. */
+function resolveReplacement(
+  addressId: string,
+  otherAddresses: AddressRecord[],
+  replacementId: string | undefined,
+): AddressRecord {
+  const [fallback] = orderBy(
+    otherAddresses,
+    ['isServed', 'isDefault'],
+    ['desc', 'desc'],
+  );
+  if (!fallback)
+    throw new ApiError(
+      'last_address',
+      `address ${addressId} is the customer's only address`,
+    );
+  if (replacementId === undefined) return fallback;
+  const replacement = requireFound(
+    otherAddresses.find(({ id }) => id === replacementId),
+    `replacement address ${replacementId}`,
+  );
+  if (!replacement.isServed)
+    throw new ApiError(
+      'zip_not_served',
+      `replacement address ${replacementId} is outside the service area`,
+    );
+  return replacement;
+}
+
+/** The address's weekdays and open orders move to its replacement. */
 export function deleteAddress(
   context: AppContext,
   userId: string,
@@ -169,20 +204,11 @@ export function deleteAddress(
     userId,
     addressId,
     async (transaction, address, otherAddresses) => {
-      const fallback =
-        otherAddresses.find(other => other.isDefault) ?? otherAddresses[0];
-      if (!fallback)
-        throw new ApiError(
-          'last_address',
-          `address ${addressId} is the customer's only address`,
-        );
-      const replacement =
-        replacementId === undefined
-          ? fallback
-          : requireFound(
-              otherAddresses.find(({ id }) => id === replacementId),
-              `replacement address ${replacementId}`,
-            );
+      const replacement = resolveReplacement(
+        addressId,
+        otherAddresses,
+        replacementId,
+      );
       await markAddressDeleted(transaction, addressId, context.clock.now());
       if (address.isDefault) await promoteToDefault(transaction, replacement);
       await replaceScheduleAddress(

@@ -10,13 +10,12 @@ import { assertDateInRange } from '../../errors';
 import { shiftDate, toLocalDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import {
-  listSchedules,
   updatePauses,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
 import { getSchedule, validateScheduleDays } from '../customers/schedules';
 import { loadPlanChanges } from '../planning/loadPlanChanges';
-import { replanWeek } from '../planning/replanWeek';
+import { loadScheduleOwner, replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
 import type { Actor } from '../users/types';
 
@@ -29,12 +28,13 @@ async function editSchedule(
   const { database, clock } = context;
   const changes = await runTransaction(database, async transaction => {
     await lockPreferences(transaction, [customer.id]);
-    const [previousSchedule] = await listSchedules(transaction, [customer.id]);
+    const previousOwner = await loadScheduleOwner(transaction, customer.id);
     await edit(transaction);
     return replanWeek(
       transaction,
       customer.id,
-      { ...options, previousSchedule },
+      previousOwner,
+      options,
       clock.now(),
     );
   });

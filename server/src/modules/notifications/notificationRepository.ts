@@ -17,6 +17,20 @@ export function insertNotifications(
   return insertRows(database, 'notifications', notifications);
 }
 
+/** `notifications.order_id` has no foreign key or index, so `userId` selects the rows. */
+export async function unlinkOrderNotifications(
+  database: Database,
+  userId: string,
+  orderIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ orderId: null })
+    .where('userId', '=', userId)
+    .where('orderId', 'in', orderIds)
+    .execute();
+}
+
 export function readNotificationPage(
   database: Database,
   userId: string,

@@ -1,11 +1,13 @@
 import type { AppContext } from '../../context';
 import type { AutomaticPauseReason } from '../../database/columnTypes';
-import { runTransaction } from '../../database/transaction';
+import { runTransaction, type Transaction } from '../../database/transaction';
 import { getRequired, groupToMap, indexBy } from '../../utils/collections';
 import { toLocalDate } from '../../utils/time';
+import { listAddresses } from '../customers/addressRepository';
 import { lockPreferences } from '../customers/preferenceRepository';
 import {
   dequeuePauseRequests,
+  listSchedules,
   updatePauses,
 } from '../customers/scheduleRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -20,6 +22,24 @@ const PAUSE_SENTENCES: Record<AutomaticPauseReason, string> = {
   payment_failed:
     "Two payments in a row didn't go through. Update your card in Wallet, then resume your meals from Week.",
 };
+/** For service that returned before the pause was applied, which `resumeService` does not announce. */
+const SERVICE_RESUMED_SENTENCE =
+  "We had to stop delivering to your area, so your upcoming meals are skipped. We're back now: resume your meals from Week whenever you're ready.";
+
+/** Returns those of `userIds` whose scheduled addresses are all served. */
+async function listServedUserIds(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<string[]> {
+  const addresses = await listAddresses(transaction, userIds);
+  const addressesById = indexBy(addresses, address => address.id);
+  const schedules = await listSchedules(transaction, userIds);
+  return schedules
+    .filter(({ days }) =>
+      days.every(day => addressesById.get(day.addressId)?.isServed),
+    )
+    .map(schedule => schedule.userId);
+}
 
 /** Pauses one batch of schedules until their customers resume. Returns the batch size. */
 export function applyPauseRequests({
@@ -59,6 +79,7 @@ export function applyPauseRequests({
         group[0],
       );
     }
+    const servedUserIds = await listServedUserIds(transaction, userIds);
     await enqueueNotifications(
       transaction,
       pauses.map(({ userId, reason }) => ({
@@ -66,7 +87,10 @@ export function applyPauseRequests({
         orderId: null,
         kind: 'schedule_paused',
         title: 'We paused your meals',
-        text: PAUSE_SENTENCES[reason],
+        text:
+          reason === 'metro_inactive' && servedUserIds.includes(userId)
+            ? SERVICE_RESUMED_SENTENCE
+            : PAUSE_SENTENCES[reason],
       })),
       now,
     );

@@ -6,6 +6,7 @@ import {
   listSchedules,
   updateDateOverrides,
 } from '../customers/scheduleRepository';
+import { unlinkOrderNotifications } from '../notifications/notificationRepository';
 import { deleteOrderRow, type OrderRecord } from '../orders/orderRepository';
 
 /** Yesterday in UTC, which is never later than today in a US zone. */
@@ -47,6 +48,11 @@ export async function deleteOpenOrders(
         .filter(order => order.hasCustomAddress || order.hasCustomQuantity)
         .map(buildDateOverride),
     ]);
+    await unlinkOrderNotifications(
+      transaction,
+      userId,
+      userOrders.map(order => order.id),
+    );
   }
   for (const order of orders) await deleteOrderRow(transaction, order.id);
 }

@@ -169,7 +169,8 @@ export function revalidateOrder(
   const isSkippedByMenu = isMenuSkipReason(order.skipReason);
   if (
     menu.length === 0 &&
-    (!isSameMetro || (order.state === 'skipped' && !isSkippedByMenu))
+    !isSkippedByMenu &&
+    (!isSameMetro || order.state === 'skipped')
   ) {
     customer.dishIdsByDay.delete(toDayNumber(order.date));
     return {
@@ -214,6 +215,8 @@ export function revalidateOrder(
           quantity,
           isRevokedByKitchen ? { ...options, isKitchenEdit: true } : options,
         );
+  // `no_safe_meal` would attribute an empty menu to the customer's restrictions.
+  if (menu.length === 0) decision.patch.skipReason = 'sold_out';
   // The customer has not confirmed a substitute, so a later day off must skip it.
   if (!day.skipReason && decision.patch.state !== undefined)
     patch.isRequested = false;

@@ -23,7 +23,7 @@ export interface ScheduledDay {
   override: DateOverride | undefined;
 }
 
-type ScheduleOwner = Pick<PlanningCustomer, 'schedule' | 'addresses'>;
+export type ScheduleOwner = Pick<PlanningCustomer, 'schedule' | 'addresses'>;
 
 interface UnplannedDay {
   day: ScheduledDay;
