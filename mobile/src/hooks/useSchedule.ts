@@ -22,7 +22,7 @@ import {
   saveScheduleDays,
   startSchedule,
 } from '@/services/scheduleService';
-import { showPlanChanges } from '@/store/planChanges';
+import { useShowPlanChanges } from './useShowPlanChanges';
 import { showToast } from '@/store/toasts';
 import { formatSchedule } from '@/utils/schedule';
 import { CURRENT_USER_QUERY_KEY } from './useCurrentUser';
@@ -92,6 +92,7 @@ function useScheduleMutation<Variables>(
   successTitle: string,
 ): ScheduleMutation<Variables> {
   const queryClient = useQueryClient();
+  const showPlanChanges = useShowPlanChanges();
   return useMutation<SavedSchedule, Error, Variables>({
     mutationFn,
     onSuccess: ({ changedOrders, unplannedDates, ...schedule }) => {

@@ -1,5 +1,6 @@
 import type { Wallet } from '@noonplate/contracts';
 import type { CacheStorage } from '@/platform/types';
+import { getUnconfirmedTopUpKey } from '@/store/session';
 import { hasErrorCode } from '@/utils/errors';
 import { createIdempotencyKey } from '@/utils/idempotencyKey';
 import { createTopUp } from './walletService';
@@ -10,15 +11,11 @@ export interface UnconfirmedTopUp {
   idempotencyKey: string;
 }
 
-function getStorageKey(userId: string): string {
-  return `unconfirmed-top-up:${userId}`;
-}
-
 export async function readUnconfirmedTopUp(
   storage: CacheStorage,
   userId: string,
 ): Promise<UnconfirmedTopUp | null> {
-  const json = await storage.getItem(getStorageKey(userId));
+  const json = await storage.getItem(getUnconfirmedTopUpKey(userId));
   return json ? (JSON.parse(json) as UnconfirmedTopUp) : null;
 }
 
@@ -31,7 +28,7 @@ export async function sendTopUp(
   userId: string,
   amountCents: number,
 ): Promise<Wallet> {
-  const storageKey = getStorageKey(userId);
+  const storageKey = getUnconfirmedTopUpKey(userId);
   const idempotencyKey =
     (await readUnconfirmedTopUp(storage, userId))?.idempotencyKey ??
     createIdempotencyKey();

@@ -24,6 +24,10 @@ export function getDraftKey(name: DraftName, userId: string): string {
   return `${name}-draft:${userId}`;
 }
 
+export function getUnconfirmedTopUpKey(userId: string): string {
+  return `unconfirmed-top-up:${userId}`;
+}
+
 export function isCurrentToken(token: string): boolean {
   return appStore.get(sessionAtom)?.token === token;
 }
@@ -86,5 +90,12 @@ export async function endSession(
     ...DRAFT_NAMES.map(name =>
       storage.cacheStorage.removeItem(getDraftKey(name, session.user.id)),
     ),
+    ...(reason === 'account_deleted'
+      ? [
+          storage.cacheStorage.removeItem(
+            getUnconfirmedTopUpKey(session.user.id),
+          ),
+        ]
+      : []),
   ]);
 }

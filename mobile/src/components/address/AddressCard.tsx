@@ -9,7 +9,7 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { TextAction } from '@/components/base/TextAction';
 import { useSetDefaultAddress } from '@/hooks/useAddresses';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { showPlanChanges } from '@/store/planChanges';
+import { useShowPlanChanges } from '@/hooks/useShowPlanChanges';
 import { showErrorToast } from '@/store/toasts';
 import { colors, spacing } from '@/theme';
 import { summarizeWeekdays } from '@/utils/accountSummaries';
@@ -31,6 +31,7 @@ export function AddressCard({
   onDelete,
 }: AddressCardProps): ReactElement {
   const setDefaultAddress = useSetDefaultAddress();
+  const showPlanChanges = useShowPlanChanges();
   const isDisabled = !useIsOnline() || setDefaultAddress.isPending;
   const streetLine = formatStreetLine(address);
   const days = scheduleDays?.filter(day => day.addressId === address.id);

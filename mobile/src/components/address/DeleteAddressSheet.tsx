@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useDeleteAddress } from '@/hooks/useAddresses';
-import { showPlanChanges } from '@/store/planChanges';
+import { useShowPlanChanges } from '@/hooks/useShowPlanChanges';
 import { spacing } from '@/theme';
 import { formatStreetLine, rankReplacements } from '@/utils/address';
 import { getErrorMessage } from '@/utils/errors';
@@ -24,8 +24,12 @@ export function DeleteAddressSheet({
   onClose,
 }: DeleteAddressSheetProps): ReactElement {
   const { mutate, isPending, error } = useDeleteAddress();
+  const showPlanChanges = useShowPlanChanges();
   const replacements = rankReplacements(address, addresses);
-  const [replacementId, setReplacementId] = useState(replacements[0]?.id);
+  const [replacementId, setReplacementId] = useState(
+    replacements.find(other => other.isServed)?.id,
+  );
+  const requiresServedAddress = address.isServed && replacementId === undefined;
   const prompt = address.isDefault
     ? 'Its meals and delivery days move to your new default:'
     : 'Any meals and delivery days there move to:';
@@ -52,8 +56,12 @@ export function DeleteAddressSheet({
       footer={
         <>
           {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          {requiresServedAddress && (
+            <Notice message="First add another address that we deliver to." />
+          )}
           <AppButton
             label="Delete address"
+            isDisabled={requiresServedAddress}
             isLoading={isPending}
             onPress={submitDeletion}
           />

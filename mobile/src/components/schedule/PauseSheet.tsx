@@ -66,10 +66,12 @@ export function PauseSheet({
       : computeTimeOfDayMs(today.dayEndsAt, CUTOFF_LOCAL_TIME),
   );
   const hasStarted = pause !== null && pause.startDate <= today.date;
-  const startDate = shiftLocalDate(
+  const minDate = shiftLocalDate(
     today.date,
     isTodayClosed && !hasStarted ? 1 : 0,
   );
+  const maxDate = shiftLocalDate(today.date, LIMITS.pauseHorizonDays);
+  const startDate = pause && !hasStarted ? pause.startDate : minDate;
   const calendarPrompt = hasStarted
     ? formatEndPrompt(range)
     : formatRangePrompt(range);
@@ -99,8 +101,8 @@ export function PauseSheet({
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {isCalendarVisible ? (
         <DateRangeCalendar
-          minDate={startDate}
-          maxDate={shiftLocalDate(today.date, LIMITS.pauseHorizonDays)}
+          minDate={minDate}
+          maxDate={maxDate}
           range={range}
           onSelect={date =>
             setRange(
@@ -126,7 +128,7 @@ export function PauseSheet({
                     <ActivityIndicator aria-label="Saving" />
                   )
                 }
-                isDisabled={isPending}
+                isDisabled={isPending || (endDate ?? startDate) > maxDate}
                 onPress={() => submitPause({ startDate, endDate })}
               />
             );

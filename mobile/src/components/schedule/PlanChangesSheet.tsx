@@ -14,8 +14,7 @@ import { ChangedOrderRow } from './ChangedOrderRow';
 export function PlanChangesSheet(): ReactNode {
   const planChanges = useAtomValue(planChangesAtom);
   const { data: user } = useCurrentUser();
-  // The atom outlives a session, and a response can arrive after sign-out.
-  if (!planChanges?.changedOrders.every(order => order.userId === user.id)) {
+  if (planChanges?.userId !== user.id) {
     return null;
   }
   const { title, changedOrders, unplannedDates } = planChanges;

@@ -9,15 +9,16 @@ import { FormLayout } from '@/components/layout/FormLayout';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useAddresses, useUpdateAddress } from '@/hooks/useAddresses';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useShowPlanChanges } from '@/hooks/useShowPlanChanges';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
-import { showPlanChanges } from '@/store/planChanges';
 import { addressSchema, convertToAddressValues } from '@/utils/addressForm';
 
 const TITLE = 'Edit address';
 
 function EditAddressForm({ address }: { address: Address }): ReactElement {
   const updateAddress = useUpdateAddress();
+  const showPlanChanges = useShowPlanChanges();
   const form = useForm({
     resolver: yupResolver(addressSchema),
     defaultValues: convertToAddressValues(address),

@@ -12,8 +12,8 @@ import { DietField } from '@/components/preferences/DietField';
 import { MealFields } from '@/components/preferences/MealFields';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { usePreferences, useSavePreferences } from '@/hooks/usePreferences';
+import { useShowPlanChanges } from '@/hooks/useShowPlanChanges';
 import { useSyncPristineForm } from '@/hooks/useSyncPristineForm';
-import { showPlanChanges } from '@/store/planChanges';
 import { spacing } from '@/theme';
 import { hasErrorCode } from '@/utils/errors';
 import {
@@ -36,6 +36,7 @@ function PreferencesForm({
   refetchPreferences,
 }: PreferencesFormProps): ReactElement {
   const savePreferences = useSavePreferences();
+  const showPlanChanges = useShowPlanChanges();
   const form = useForm({
     resolver: yupResolver(preferenceSchema),
     defaultValues: createPreferenceValues(preferences),
