@@ -19,7 +19,7 @@ export const DispatchSummary = Type.Object({
   couriers: Type.Array(CourierProgress),
   unassignedCount: Type.Integer(),
   lateCount: Type.Integer(),
-  /** Today's orders that are locked, preparing or out for delivery, paid or not. */
+  /** The orders that stopping deliveries ends: today's unfinished ones past their cutoff, without a proof photo. */
   undeliveredCount: Type.Integer(),
 });
 export type DispatchSummary = Static<typeof DispatchSummary>;

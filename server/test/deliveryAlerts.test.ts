@@ -58,7 +58,7 @@ test.each([
 
 test("report returns not_found for another courier's order, and is discarded for a delivered one", async () => {
   const { admin, courier, metro, order } = await createStartedOrder();
-  const payload = { problem: 'running_late' };
+  const payload = { problem: 'damaged' };
   const otherCourier = await createTestStaff(server, 'courier', metro);
   await expectError(
     postAction(otherCourier, order, 'report', payload),
@@ -68,6 +68,23 @@ test("report returns not_found for another courier's order, and is discarded for
   await expectSuccess(postAction(courier, order, 'report', payload));
   expect(await listNotifications(admin, 'delivery_problem')).toEqual([]);
 });
+
+test.each([
+  ['cannot_continue', "can't finish the run"],
+  ['running_late', 'is running late'],
+])(
+  'a report of %s on a failed order notifies the admin',
+  async (problem, expectedText) => {
+    const { admin, courier, order } = await createStartedOrder();
+    await expectSuccess(
+      admin.post(`/admin/orders/${order.id}/fail`, { reason: 'other' }),
+    );
+    await expectSuccess(postAction(courier, order, 'report', { problem }));
+    expect(await listNotifications(admin, 'delivery_problem')).toMatchObject([
+      { text: expect.stringContaining(expectedText) },
+    ]);
+  },
+);
 
 test.each([
   ['allergen_conflict', 'allergen_alert'],

@@ -18,6 +18,7 @@ import {
   setLocalTime,
   setUpTestServer,
   startTestDelivery,
+  uploadProofPhoto,
 } from './support';
 
 const server = setUpTestServer();
@@ -50,6 +51,11 @@ async function createDepartedRun() {
 
 const handOverRun = (admin, source, target) =>
   admin.post(`/admin/couriers/${source.id}/handover`, { courierId: target.id });
+const stopDeliveries = (admin, metro) =>
+  admin.post(`/admin/metros/${metro.id}/stop-deliveries`);
+const countUndeliveredOrders = async (admin, metro) =>
+  (await expectSuccess(admin.get(`/admin/metros/${metro.id}/dispatch`)))
+    .undeliveredCount;
 const getLatestNotification = async user =>
   (await expectSuccess(user.get('/notifications'))).items[0];
 const listLogSummaries = async admin =>
@@ -74,7 +80,7 @@ test('a handover moves the carried orders once, ends the duty and returns later 
   expect(await listOrders()).toMatchObject([
     { state: 'delivered', courierId: courier.id },
     { state: 'out_for_delivery', courierId: otherCourier.id },
-    { state: 'locked', courierId: otherCourier.id },
+    { state: 'out_for_delivery', courierId: otherCourier.id },
     { state: 'locked', courierId: null },
   ]);
   expect(await getRun()).toMatchObject({
@@ -94,6 +100,54 @@ test('a handover moves the carried orders once, ends the duty and returns later 
   for (const { id } of orders.slice(1))
     expect((await deliverTestOrder(otherCourier, id)).state).toBe('delivered');
 });
+
+test.each([
+  ['a handover', 'out_for_delivery'],
+  ['a handover', 'locked'],
+  ['a reassignment', 'out_for_delivery'],
+])(
+  "%s puts a carried %s order in its own trip, before the target's unstarted trip",
+  async (operation, state) => {
+    const { metro, courier } = await createTestKitchen(server);
+    const customers = await createTestCustomers(server, 3);
+    await runJobsAt(server, '09:30');
+    const [deliveredOrder, carriedOrder, kitchenOrder] = await Promise.all(
+      customers.map(getTodayOrder),
+    );
+    const admin = await createTestStaff(server, 'admin');
+    const target = await createTestStaff(server, 'courier', metro);
+    const reassignOrder = order =>
+      admin.post(`/admin/orders/${order.id}/reassign`, {
+        courierId: target.id,
+      });
+    await expectSuccess(reassignOrder(kitchenOrder));
+    setLocalTime(server, '12:00');
+    await deliverTestOrder(courier, deliveredOrder.id);
+    if (state === 'out_for_delivery')
+      await startTestDelivery(courier, carriedOrder.id);
+
+    await expectSuccess(
+      operation === 'a handover'
+        ? handOverRun(admin, courier, target)
+        : reassignOrder(carriedOrder),
+    );
+
+    const { items, carriedOrderCount } = await expectSuccess(
+      admin.get(`/admin/couriers/${target.id}/run`),
+    );
+    expect(items).toMatchObject([
+      {
+        id: carriedOrder.id,
+        state: 'out_for_delivery',
+        tripNumber: 1,
+        stopNumber: 1,
+      },
+      { id: kitchenOrder.id, state: 'locked', tripNumber: 2, stopNumber: 2 },
+    ]);
+    expect(items[1].plannedLocalTime > items[0].plannedLocalTime).toBe(true);
+    expect(carriedOrderCount).toBe(1);
+  },
+);
 
 test('a handover rejects the same courier, an off-duty courier and a courier of another metro', async () => {
   const { admin, metro, courier } = await createDepartedRun();
@@ -143,6 +197,55 @@ test("a courier's role changes only after the handover of their carried orders",
   expect((await expectSuccess(changeRole())).role).toBe('chef');
 });
 
+test("a courier's role changes only after they deliver a photographed order", async () => {
+  const { admin, courier, otherCourier, orders } = await createDepartedRun();
+  const changeRole = () =>
+    admin.put(`/admin/staff/${courier.id}/role`, { role: 'admin' });
+  await expectSuccess(uploadProofPhoto(courier, orders[1].id));
+  await expectSuccess(handOverRun(admin, courier, otherCourier));
+  await expectError(changeRole(), 'handover_required');
+  await expectSuccess(courier.post(`/courier/orders/${orders[1].id}/deliver`));
+  expect((await expectSuccess(changeRole())).role).toBe('admin');
+});
+
+test('stopping deliveries leaves a photographed order to be delivered', async () => {
+  const { admin, metro, courier, orders, listOrders } =
+    await createDepartedRun();
+  await expectSuccess(uploadProofPhoto(courier, orders[1].id));
+  expect(await countUndeliveredOrders(admin, metro)).toBe(2);
+
+  await expectSuccess(stopDeliveries(admin, metro));
+
+  await expectSuccess(courier.post(`/courier/orders/${orders[1].id}/deliver`));
+  expect(
+    (await listOrders()).map(order => order.failReason ?? order.state),
+  ).toEqual(['delivered', 'delivered', 'not_delivered', 'not_delivered']);
+});
+
+test('stopping deliveries skips an unlocked order only from its cutoff on, and it is never charged', async () => {
+  const { metro } = await createTestKitchen(server);
+  const customer = await createTestCustomer(server);
+  const admin = await createTestStaff(server, 'admin');
+  setLocalTime(server, '09:29:59');
+  await expectSuccess(stopDeliveries(admin, metro));
+  expect((await getTodayOrder(customer)).state).toBe('recommended');
+
+  setLocalTime(server, '09:30');
+  expect(await countUndeliveredOrders(admin, metro)).toBe(1);
+  await expectSuccess(stopDeliveries(admin, metro));
+  expect((await getLatestNotification(customer)).kind).toBe('order_skipped');
+  await runJobs(server);
+
+  expect(await getTodayOrder(customer)).toMatchObject({
+    state: 'skipped',
+    skipReason: 'service_outage',
+    paymentStatus: null,
+  });
+  expect(await listLogSummaries(admin)).toEqual([
+    'Stopped 1 delivery in New York',
+  ]);
+});
+
 test("stopping deliveries refunds one metro's undelivered orders of today, once", async () => {
   await createTestKitchen(server, { location: LOS_ANGELES });
   const otherCustomer = await createTestCustomer(server, {
@@ -151,20 +254,17 @@ test("stopping deliveries refunds one metro's undelivered orders of today, once"
   const { admin, metro, courier, customers, listOrders } =
     await createDepartedRun();
   await runJobsAt(server, '12:30');
-  const path = `/admin/metros/${metro.id}`;
-  const countUndeliveredOrders = async () =>
-    (await expectSuccess(admin.get(`${path}/dispatch`))).undeliveredCount;
-  expect(await countUndeliveredOrders()).toBe(3);
+  expect(await countUndeliveredOrders(admin, metro)).toBe(3);
 
   expect(
     await collectStatuses([
-      admin.post(`${path}/stop-deliveries`),
-      admin.post(`${path}/stop-deliveries`),
+      stopDeliveries(admin, metro),
+      stopDeliveries(admin, metro),
     ]),
   ).toEqual([204, 204]);
   await runJobs(server);
 
-  expect(await countUndeliveredOrders()).toBe(0);
+  expect(await countUndeliveredOrders(admin, metro)).toBe(0);
   expect((await listOrders()).map(order => order.state)).toEqual([
     'delivered',
     'failed',

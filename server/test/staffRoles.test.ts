@@ -1,16 +1,21 @@
 import { expect, test } from 'vitest';
 import { adminTimezonesMigration } from '../src/database/migrations/0011_admin_timezones';
 import { createAdmin } from '../src/modules/admin/staff/createAdmin';
+import { issueToken } from '../src/modules/auth/tokens';
 import { findUserBy, getUser } from '../src/modules/users/userRepository';
 import {
+  createApiClient,
   createDispatchedOrder,
+  createTestCustomer,
   createTestKitchen,
   createTestStaff,
+  deliverTestOrder,
   expectError,
   expectSuccess,
   getTodayOrder,
   LOS_ANGELES,
   NEW_YORK,
+  runJobsAt,
   setUpTestServer,
 } from './support';
 
@@ -48,6 +53,36 @@ test('a transferred courier is signed out, loses their orders and is off duty in
         'Changed Test courier from courier in New York to courier in Los Angeles',
     },
   ]);
+});
+
+test("a transferred courier cannot reach the previous metro's orders, and is dispatched in the new one that day", async () => {
+  const newKitchen = await createTestKitchen(server, { location: LOS_ANGELES });
+  await expectSuccess(
+    newKitchen.courier.put('/courier/duty', { isOnDuty: false }),
+  );
+  const customer = await createTestCustomer(server, { zip: LOS_ANGELES.zip });
+  const { courier, order } = await createDispatchedOrder(server);
+  await deliverTestOrder(courier, order.id);
+  const admin = await createTestStaff(server, 'admin');
+
+  await expectSuccess(changeRole(admin, courier, 'courier', newKitchen.metro));
+
+  const client = createApiClient(
+    server.app,
+    await issueToken(server.database, courier.id, server.clock.now()),
+  );
+  for (const action of ['report', 'deliver'])
+    await expectError(
+      client.post(`/courier/orders/${order.id}/${action}`, {
+        problem: 'damaged',
+      }),
+      'not_found',
+    );
+  await expectSuccess(client.put('/courier/duty', { isOnDuty: true }));
+  await runJobsAt(server, '12:30');
+  expect((await expectSuccess(client.get('/courier/run'))).items).toMatchObject(
+    [{ id: (await getTodayOrder(customer)).id }],
+  );
 });
 
 test('a member is in Dispatch only while their role is courier, and keeps their bagCapacity', async () => {

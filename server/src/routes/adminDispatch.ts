@@ -17,7 +17,6 @@ import type { App } from '../http/types';
 import {
   changeCourierDuty,
   failOrderAsAdmin,
-  stopDeliveries,
 } from '../modules/admin/dispatch/dispatchActions';
 import {
   getAdminOrder,
@@ -29,6 +28,7 @@ import {
   handOverRun,
   reassignOrder,
 } from '../modules/admin/dispatch/reassignOrders';
+import { stopDeliveries } from '../modules/admin/dispatch/stopDeliveries';
 
 export function registerAdminDispatchRoutes(
   app: App,

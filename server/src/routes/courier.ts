@@ -27,7 +27,7 @@ import { getCourierRun } from '../modules/deliveries/courierRun';
 import { recordPing } from '../modules/deliveries/locationSharing';
 import type { CourierAction } from '../modules/deliveries/runCourierAction';
 import { changeOwnDuty } from '../modules/deliveries/setCourierDuty';
-import type { Actor } from '../modules/users/types';
+import { type Actor, getStaffMetroId } from '../modules/users/types';
 
 function getAction({
   actor,
@@ -40,6 +40,7 @@ function getAction({
 }): CourierAction {
   return {
     courierId: actor.id,
+    metroId: getStaffMetroId(actor),
     orderId: params.id,
     requestKey: headers['idempotency-key'],
   };

@@ -3,6 +3,7 @@ import type {
   CourierActionRequest,
   CourierOrder,
   DeliverRequest,
+  DeliveryProblem,
   FailDeliveryRequest,
   ProblemReportRequest,
 } from '@noonplate/contracts';
@@ -27,6 +28,9 @@ import {
   resolveCaptureTime,
   runCourierAction,
 } from './runCourierAction';
+
+/** These concern the whole run, whichever order they are reported on. */
+const RUN_PROBLEMS: DeliveryProblem[] = ['running_late', 'cannot_continue'];
 
 function createStateError(order: Pick<OrderView, 'state'>): ApiError {
   return new ApiError(
@@ -80,7 +84,7 @@ export function announceArrival(
   );
 }
 
-/** Leaves the order unchanged. A report about an order that has ended is discarded. */
+/** Leaves the order unchanged. For an order that has ended, only `RUN_PROBLEMS` are reported. */
 export function reportProblem(
   context: AppContext,
   action: CourierAction,
@@ -91,7 +95,11 @@ export function reportProblem(
     action,
     ['report', problem, at],
     async (transaction, order, now) => {
-      if (!FULFILLMENT_STATES.includes(order.state)) return;
+      if (
+        !RUN_PROBLEMS.includes(problem) &&
+        !FULFILLMENT_STATES.includes(order.state)
+      )
+        return;
       await notifyOfProblem(
         transaction,
         order,
@@ -109,7 +117,7 @@ export async function saveProofPhoto(
   content: Buffer,
 ): Promise<CourierOrder> {
   const { database, photoStore } = context;
-  await getAssignedOrderView(database, action.courierId, action.orderId);
+  await getAssignedOrderView(database, action);
   const photoKey = await storePhoto(photoStore, 'proofs', content);
   const candidateKeys = new Set([photoKey]);
   try {

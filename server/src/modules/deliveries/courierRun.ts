@@ -83,14 +83,16 @@ async function toCourierOrders(
 
 export async function getCourierRun(
   context: AppContext,
-  courier: Pick<Actor, 'id' | 'timezone'>,
+  courier: Pick<Actor, 'id' | 'metroId' | 'timezone'>,
 ): Promise<CourierRun> {
   const { database, clock } = context;
   const date = toLocalDate(clock.now(), courier.timezone);
-  const [views, isOnDuty] = await Promise.all([
+  const [assignedViews, isOnDuty] = await Promise.all([
     listRunOrders(database, courier.id, date),
     isCourierOnDuty(database, courier.id),
   ]);
+  // A courier who changed metro today is still assigned their finished orders in the previous one.
+  const views = assignedViews.filter(view => view.metroId === courier.metroId);
   return {
     date,
     serverTime: clock.now().toISOString(),
@@ -101,15 +103,22 @@ export async function getCourierRun(
   };
 }
 
+export interface CourierOrderKey {
+  courierId: string;
+  /** The courier's current metro. */
+  metroId: string;
+  orderId: string;
+}
+
 export async function getAssignedOrderView(
   database: Database,
-  courierId: string,
-  orderId: string,
+  { courierId, metroId, orderId }: CourierOrderKey,
 ): Promise<AssignedOrderView> {
   const views = await listOrderViews(database, [orderId]);
   return requireFound(
     views.find(
-      (view): view is AssignedOrderView => view.courierId === courierId,
+      (view): view is AssignedOrderView =>
+        view.courierId === courierId && view.metroId === metroId,
     ),
     `order ${orderId}`,
   );
@@ -117,12 +126,11 @@ export async function getAssignedOrderView(
 
 export async function getCourierOrder(
   context: AppContext,
-  courierId: string,
-  orderId: string,
+  key: CourierOrderKey,
 ): Promise<CourierOrder> {
-  const view = await getAssignedOrderView(context.database, courierId, orderId);
+  const view = await getAssignedOrderView(context.database, key);
   return requireFound(
     (await toCourierOrders(context, [view]))[0],
-    `order ${orderId}`,
+    `order ${key.orderId}`,
   );
 }

@@ -64,6 +64,21 @@ export const selectRunStops = precompileQuery(
       .orderBy('stopNumber'),
 );
 
+export async function hasOrderOutForDelivery(
+  database: Database,
+  courierId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('deliveries')
+    .innerJoin('orders', 'orders.id', 'deliveries.orderId')
+    .select('orders.id')
+    .where('courierId', '=', courierId)
+    .where('state', '=', 'out_for_delivery')
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Lists the unfinished orders that precede the `date` of their metro in `currentDays`, which must not be empty. */
 export async function listOverdueOrderIds(
   database: Database,

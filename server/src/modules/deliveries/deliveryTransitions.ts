@@ -8,10 +8,10 @@ import { updateDeliveries } from './deliveryRepository';
 export function markOutForDelivery(
   transaction: Transaction,
   orders: OrderRecord[],
-  courierId: string,
+  actorId: string,
   now: Date,
 ): Promise<void> {
-  return advanceOrders(transaction, orders, 'out_for_delivery', courierId, now);
+  return advanceOrders(transaction, orders, 'out_for_delivery', actorId, now);
 }
 
 export async function markDelivered(

@@ -73,7 +73,7 @@ async function validatePlans(
     await listDispatchOrders(transaction, orderIds),
     order => order.id,
   );
-  const runOrders = await listAssignedOrders(transaction, courierIds, day.date);
+  const runOrders = await listAssignedOrders(transaction, courierIds, day);
   const listRunEntries = (orders: DispatchOrder[]): unknown[] =>
     orders
       .filter(({ courierId }) => courierId && courierIds.includes(courierId))

@@ -131,11 +131,12 @@ export function listPaidOrders(
 export function listAssignedOrders(
   database: Database,
   courierIds: string[],
-  date: string,
+  { metroId, date }: MetroDate,
 ): Promise<DispatchOrder[]> {
   return selectDispatchOrders(database)
     .where('courierId', 'in', toIdList(courierIds))
     .where('deliveries.date', '=', date)
+    .where('orders.metroId', '=', metroId)
     .execute();
 }
 

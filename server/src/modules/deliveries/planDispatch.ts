@@ -115,6 +115,30 @@ function toRunPlan(
   return { courier, assignments };
 }
 
+function buildSearchOptions(
+  newStops: Stop[],
+  stops: Stop[],
+): Parameters<typeof planRoutes>[1] {
+  return {
+    seed: SEARCH_SEED,
+    iterationCount: computeIterationCount(newStops.length, stops.length),
+  };
+}
+
+/** Inserts `newStops` into one run, and numbers and times its open trips. */
+export function* planRun(
+  kitchen: Coordinates,
+  run: DispatchRun,
+  newStops: Stop[],
+): Generator<void, RunPlan> {
+  const stops = [...newStops, ...run.openTrips.flat()];
+  const [route] = yield* planRoutes(
+    buildProblem(kitchen, [run], stops),
+    buildSearchOptions(newStops, stops),
+  );
+  return toRunPlan(run, route as PlannedRoute, stops);
+}
+
 /** Plans one sector of the unassigned orders. Returns the runs that gain an order. */
 export function* planDispatch({
   kitchen,
@@ -149,10 +173,7 @@ export function* planDispatch({
   );
   const stops = [...newStops, ...runs.flatMap(run => run.openTrips.flat())];
   const problem = buildProblem(kitchen, runs, stops);
-  const options = {
-    seed: SEARCH_SEED,
-    iterationCount: computeIterationCount(newStops.length, stops.length),
-  };
+  const options = buildSearchOptions(newStops, stops);
   const vehicles = balanceTrips(problem, yield* planRoutes(problem, options));
   yield;
   // Every trip is fixed, so this call only computes the visit times.

@@ -5,12 +5,14 @@ import { runTransaction, type Transaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
 import { listOrderEvents, lockOrders } from '../orders/orderRepository';
 import type { OrderView } from '../orders/orderViewRepository';
-import { getAssignedOrderView, getCourierOrder } from './courierRun';
+import {
+  type CourierOrderKey,
+  getAssignedOrderView,
+  getCourierOrder,
+} from './courierRun';
 import type { AssignedOrderView } from './deliveryRepository';
 
-export interface CourierAction {
-  courierId: string;
-  orderId: string;
+export interface CourierAction extends CourierOrderKey {
   requestKey: string | undefined;
 }
 
@@ -23,13 +25,14 @@ type Operation = (
 /** Runs `operation` under the order's lock, if the order is assigned to this courier and the request is no repeat. */
 export async function runCourierAction(
   context: AppContext,
-  { courierId, orderId, requestKey }: CourierAction,
+  action: CourierAction,
   parameters: unknown[],
   operation: Operation,
 ): Promise<CourierOrder> {
+  const { courierId, orderId, requestKey } = action;
   await runTransaction(context.database, async transaction => {
     await lockOrders(transaction, [orderId]);
-    const order = await getAssignedOrderView(transaction, courierId, orderId);
+    const order = await getAssignedOrderView(transaction, action);
     const now = context.clock.now();
     if (
       await claimIdempotencyKey(
@@ -41,7 +44,7 @@ export async function runCourierAction(
     )
       await operation(transaction, order, now);
   });
-  return getCourierOrder(context, courierId, orderId);
+  return getCourierOrder(context, action);
 }
 
 /** A queued action reports when it happened. That time lies between the order's previous event and now. */

@@ -11,7 +11,7 @@ import { updateCourier } from './courierRepository';
 import { getCourierRun } from './courierRun';
 import { deleteDeliveries, selectRunStops } from './deliveryRepository';
 
-type Courier = Pick<Actor, 'id' | 'timezone'>;
+type Courier = Pick<Actor, 'id' | 'metroId' | 'timezone'>;
 
 /** Going off duty returns the unstarted orders to dispatch. */
 async function applyDuty(

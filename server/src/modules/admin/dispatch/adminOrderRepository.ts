@@ -14,6 +14,7 @@ import {
 } from '../../orders/orderViewRepository';
 import {
   buildLateCondition,
+  buildStoppableCondition,
   buildWindowJoinCondition,
   IS_UNASSIGNED,
   IS_UNFINISHED,
@@ -48,7 +49,11 @@ export function countOrdersByCourier(
   today: MetroDate,
   now: Date,
 ): Promise<
-  (OrderCounts & { courierId: string | null; undeliveredCount: number })[]
+  (OrderCounts & {
+    courierId: string | null;
+    undeliveredCount: number;
+    stoppableCount: number;
+  })[]
 > {
   return selectOrderCounts(database, today, now)
     .select([
@@ -56,6 +61,7 @@ export function countOrdersByCourier(
       sql<number>`SUM(orders.state IN (${FULFILLMENT_STATES}))`.as(
         'undeliveredCount',
       ),
+      sql<number>`SUM(${buildStoppableCondition(now)})`.as('stoppableCount'),
     ])
     .groupBy('courierId')
     .execute();
@@ -70,14 +76,31 @@ export function sumDelayedCounts(
   };
 }
 
-export function listUndeliveredOrders(
+export async function listStoppableOrderIds(
   database: Database,
   { metroId, date }: MetroDate,
+  now: Date,
+): Promise<string[]> {
+  const rows = await selectMetroOrders(database, metroId, [date])
+    .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
+    .select('orders.id')
+    .where(buildStoppableCondition(now))
+    .orderBy('orders.id')
+    .execute();
+  return rows.map(row => row.id);
+}
+
+export function filterStoppableOrders(
+  database: Database,
+  orderIds: string[],
+  now: Date,
 ): Promise<{ id: string; courierId: string | null }[]> {
-  return selectMetroOrders(database, metroId, [date])
+  return database
+    .selectFrom('orders')
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
     .select(['orders.id', 'deliveries.courierId'])
-    .where('orders.state', 'in', FULFILLMENT_STATES)
+    .where('orders.id', 'in', toIdList(orderIds))
+    .where(buildStoppableCondition(now))
     .execute();
 }
 

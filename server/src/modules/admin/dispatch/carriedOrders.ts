@@ -20,14 +20,13 @@ export function canReassignOrder(order: OrderView, now: Date): boolean {
 /** Lists the reassignable orders of the courier's departed trips. A trip departs when any of its orders starts. */
 export async function listCarriedOrders(
   database: Database,
-  courier: { id: string; timezone: string },
+  courier: { id: string; metroId: string; timezone: string },
   now: Date,
 ): Promise<OrderView[]> {
-  const runOrders = await listAssignedOrders(
-    database,
-    [courier.id],
-    toLocalDate(now, courier.timezone),
-  );
+  const runOrders = await listAssignedOrders(database, [courier.id], {
+    metroId: courier.metroId,
+    date: toLocalDate(now, courier.timezone),
+  });
   const departedTripNumbers = new Set(
     runOrders.filter(order => order.departedAt).map(order => order.tripNumber),
   );

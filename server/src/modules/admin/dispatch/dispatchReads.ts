@@ -71,7 +71,7 @@ export async function getDispatchSummary(
       };
     }),
     ...sumDelayedCounts(groups),
-    undeliveredCount: sumBy(groups, group => group.undeliveredCount),
+    undeliveredCount: sumBy(groups, group => group.stoppableCount),
   };
 }
 

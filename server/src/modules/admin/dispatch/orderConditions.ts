@@ -1,4 +1,4 @@
-import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts';
+import { CUTOFF_LOCAL_TIME, PLANNED_STATES } from '@noonplate/contracts';
 import { type RawBuilder, sql } from 'kysely';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 
@@ -21,6 +21,12 @@ export function buildWindowJoinCondition(
 export const IS_UNFINISHED = sql<boolean>`(orders.state IN (${FULFILLMENT_STATES}) AND orders.payment_status = 'paid')`;
 
 export const IS_UNASSIGNED = sql<boolean>`(deliveries.order_id IS NULL AND ${IS_UNFINISHED})`;
+
+/** Matches the unfinished orders past their cutoff, except those with a proof photo, which are at their address. */
+export function buildStoppableCondition(now: Date): RawBuilder<boolean> {
+  return sql<boolean>`((orders.state IN (${FULFILLMENT_STATES}) AND deliveries.proof_photo_key IS NULL)
+    OR (orders.state IN (${PLANNED_STATES}) AND orders.cutoff_at <= TIMESTAMP ${now}))`;
+}
 
 /** Matches the paid, unfinished orders for which `isOrderLate` is true. */
 export function buildLateCondition(now: Date): RawBuilder<boolean> {

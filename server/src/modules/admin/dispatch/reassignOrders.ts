@@ -9,39 +9,25 @@ import { ApiError, createFieldError } from '../../../errors';
 import { toLocalDate } from '../../../utils/time';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { deleteDeliveries } from '../../deliveries/deliveryRepository';
+import { markOutForDelivery } from '../../deliveries/deliveryTransitions';
 import { storeAssignments } from '../../deliveries/dispatchOrders';
-import {
-  listAssignedOrders,
-  lockMetroCouriers,
-  type MetroDate,
-} from '../../deliveries/dispatchRepository';
+import { listAssignedOrders } from '../../deliveries/dispatchRepository';
 import { planDispatch } from '../../deliveries/planDispatch';
+import { planHandover } from '../../deliveries/planHandover';
 import { runInTimeSlices } from '../../deliveries/routing/runInTimeSlices';
 import { setCourierDuty } from '../../deliveries/setCourierDuty';
 import { getMetro } from '../../metros/metroRepository';
 import { getOrderCode } from '../../orders/orderCodes';
-import { lockOrders } from '../../orders/orderRepository';
 import type { OrderView } from '../../orders/orderViewRepository';
-import { getUserIncludingDeleted } from '../../users/userRepository';
+import {
+  getUserIncludingDeleted,
+  type UserRecord,
+} from '../../users/userRepository';
 import { type ActiveCourier, getActiveCourier } from './adminCourierRepository';
 import { canReassignOrder, listCarriedOrders } from './carriedOrders';
 import { getAdminOrder, getOrderView } from './dispatchReads';
+import { lockRuns } from './lockRuns';
 import { notifyCouriers } from './notifyCouriers';
-
-/** Locks the metro's dispatch, `orderIds` and the couriers' runs, so that none of their trips starts during the move. */
-async function lockRuns(
-  transaction: Transaction,
-  { metroId, date }: MetroDate,
-  courierIds: string[],
-  orderIds: string[] = [],
-): Promise<void> {
-  await lockMetroCouriers(transaction, metroId);
-  const runOrders = await listAssignedOrders(transaction, courierIds, date);
-  await lockOrders(transaction, [
-    ...orderIds,
-    ...runOrders.map(({ id }) => id),
-  ]);
-}
 
 async function getTargetCourier(
   transaction: Transaction,
@@ -60,51 +46,58 @@ async function getTargetCourier(
   return courier;
 }
 
-/** `orders` must have no `deliveries` row. */
+interface OrderMove {
+  adminId: string;
+  /** They must have no `deliveries` row. */
+  orders: OrderView[];
+  courier: ActiveCourier;
+  date: string;
+  /** True if `orders` are in another courier's bag. */
+  isCarried: boolean;
+}
+
 async function insertOrdersIntoRun(
   transaction: Transaction,
-  orders: OrderView[],
-  courier: ActiveCourier,
-  date: string,
+  { adminId, orders, courier, date, isCarried }: OrderMove,
   now: Date,
 ): Promise<void> {
   const metro = await getMetro(transaction, courier.metroId);
-  const runOrders = await listAssignedOrders(transaction, [courier.id], date);
+  const kitchen = { lat: metro.kitchenLat, lng: metro.kitchenLng };
+  const target = { userId: courier.id, bagCapacity: courier.bagCapacity };
+  const runOrders = [
+    ...(await listAssignedOrders(transaction, [courier.id], {
+      metroId: metro.id,
+      date,
+    })),
+    ...orders.map(order => ({ ...order, courierId: null, departedAt: null })),
+  ];
   const plans = await runInTimeSlices(
-    planDispatch({
-      kitchen: { lat: metro.kitchenLat, lng: metro.kitchenLng },
-      couriers: [{ userId: courier.id, bagCapacity: courier.bagCapacity }],
-      orders: [
-        ...runOrders,
-        ...orders.map(order => ({
-          ...order,
-          courierId: null,
-          departedAt: null,
-        })),
-      ],
-      now,
-    }),
+    isCarried
+      ? planHandover(target, runOrders, kitchen, now)
+      : planDispatch({ kitchen, couriers: [target], orders: runOrders, now }),
   );
   await storeAssignments(transaction, plans);
+  // A trip without a started order would count as waiting at the kitchen.
+  if (isCarried)
+    await markOutForDelivery(
+      transaction,
+      orders.filter(order => order.state !== 'out_for_delivery'),
+      adminId,
+      now,
+    );
 }
 
-/** Call it before the move, since it reads the previous courier's run. */
 async function notifyBothCouriers(
   transaction: Transaction,
-  order: OrderView,
-  courier: ActiveCourier,
+  { courier, isCarried }: OrderMove,
+  previousCourier: UserRecord | null,
+  code: string,
   now: Date,
 ): Promise<void> {
-  const code = getOrderCode(order.id);
-  const previousCourier =
-    order.courierId &&
-    (await getUserIncludingDeleted(transaction, order.courierId));
-  const isCarried =
-    previousCourier &&
-    (await listCarriedOrders(transaction, previousCourier, now)).some(
-      ({ id }) => id === order.id,
-    );
-  const pickup = isCarried ? `from ${previousCourier.name}` : 'at the kitchen';
+  const pickup =
+    previousCourier && isCarried
+      ? `from ${previousCourier.name}`
+      : 'at the kitchen';
   await notifyCouriers(
     transaction,
     [courier.id],
@@ -149,17 +142,37 @@ export async function reassignOrder(
         'invalid_state',
         `order ${orderId} must be paid, unfinished, due today and without a proof photo`,
       );
-    await notifyBothCouriers(transaction, order, courier, now);
+    const code = getOrderCode(orderId);
+    const previousCourier = order.courierId
+      ? await getUserIncludingDeleted(transaction, order.courierId)
+      : null;
+    const isCarried =
+      previousCourier !== null &&
+      (
+        await listCarriedOrders(
+          transaction,
+          { ...previousCourier, metroId: order.metroId },
+          now,
+        )
+      ).some(({ id }) => id === orderId);
+    const move = {
+      adminId,
+      orders: [order],
+      courier,
+      date: order.date,
+      isCarried,
+    };
+    await notifyBothCouriers(transaction, move, previousCourier, code, now);
     if (order.courierId)
       await deleteDeliveries(transaction, order.courierId, [order]);
-    await insertOrdersIntoRun(transaction, [order], courier, order.date, now);
+    await insertOrdersIntoRun(transaction, move, now);
     await recordAdminAction(
       transaction,
       {
         adminId,
         action: 'order_reassigned',
         customerId: order.userId,
-        summary: `Assigned order ${getOrderCode(orderId)} to ${courier.name}`,
+        summary: `Assigned order ${code} to ${courier.name}`,
       },
       now,
     );
@@ -194,7 +207,11 @@ export function handOverRun(
         `courier ${sourceId} carries no order`,
       );
     await deleteDeliveries(transaction, sourceId, orders);
-    await insertOrdersIntoRun(transaction, orders, target, date, now);
+    await insertOrdersIntoRun(
+      transaction,
+      { adminId, orders, courier: target, date, isCarried: true },
+      now,
+    );
     await setCourierDuty(transaction, source, false, now);
     const countText = pluralize('order', orders.length, true);
     await notifyCouriers(

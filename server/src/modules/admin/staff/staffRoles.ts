@@ -2,15 +2,22 @@ import type { Role, StaffMember, StaffRoleRequest } from '@noonplate/contracts';
 import type { AppContext } from '../../../context';
 import type { Transaction } from '../../../database/transaction';
 import { ApiError, createFieldError } from '../../../errors';
+import { toLocalDate } from '../../../utils/time';
 import { deleteUserTokens } from '../../auth/tokenRepository';
 import {
   insertCourier,
   updateCourier,
 } from '../../deliveries/courierRepository';
+import { hasOrderOutForDelivery } from '../../deliveries/deliveryRepository';
 import { setCourierDuty } from '../../deliveries/setCourierDuty';
 import { getMetro, type MetroRecord } from '../../metros/metroRepository';
-import { getUser, updateUser } from '../../users/userRepository';
+import {
+  getUser,
+  updateUser,
+  type UserRecord,
+} from '../../users/userRepository';
 import { listCarriedOrders } from '../dispatch/carriedOrders';
+import { lockRuns } from '../dispatch/lockRuns';
 import { getAdminTimezone } from './adminTimezone';
 import { runStaffEdit, type StaffTarget } from './runStaffEdit';
 import { hasCourierRow, lockAdmins } from './staffRepository';
@@ -49,6 +56,28 @@ async function assertAnotherAdminRemains(
     throw new ApiError('last_admin', `user ${userId} is the last active admin`);
 }
 
+/** A photographed order cannot be handed over, so its courier has to finish it. */
+async function assertNoCarriedOrders(
+  transaction: Transaction,
+  user: UserRecord,
+  now: Date,
+): Promise<void> {
+  const { id, role, metroId, timezone } = user;
+  if (role !== 'courier' || metroId === null) return;
+  await lockRuns(transaction, { metroId, date: toLocalDate(now, timezone) }, [
+    id,
+  ]);
+  if (
+    (await hasOrderOutForDelivery(transaction, id)) ||
+    (await listCarriedOrders(transaction, { id, metroId, timezone }, now))
+      .length > 0
+  )
+    throw new ApiError(
+      'handover_required',
+      `courier ${id} must have no unfinished order in a departed trip`,
+    );
+}
+
 /** Revokes the member's tokens and ends a courier's duty. Throws for the last admin. */
 export async function revokeRole(
   transaction: Transaction,
@@ -75,12 +104,7 @@ export function changeStaffRole(
     const metroId = metro?.id ?? null;
     if (member.role === role && member.metroId === metroId) return null;
     const user = await getUser(transaction, member.id);
-    const carriedOrders = await listCarriedOrders(transaction, user, now);
-    if (carriedOrders.length > 0)
-      throw new ApiError(
-        'handover_required',
-        `courier ${user.id} must carry no order, found ${carriedOrders.length}`,
-      );
+    await assertNoCarriedOrders(transaction, user, now);
     await revokeRole(transaction, target, now);
     await updateUser(transaction, user.id, {
       role,
