@@ -257,16 +257,11 @@ test('Tracking is live after a ping, and delayed after 2 minutes without one', a
   await expect(page.getByText('Location delayed')).toBeVisible();
 });
 
-test('Start trip starts every order of the trip, and one photo delivers the orders of one unit', async ({
+test('Start trip starts every order of the trip', async ({
   page,
-  accounts,
   clock,
+  delivery: { courier, order },
 }) => {
-  const colleague = await accounts.createCustomer({ address: ADDRESS });
-  const neighbor = await accounts.createCustomer({
-    address: { street: ADDRESS.street, unit: 'Suite 900' },
-  });
-  const { customer, courier, order } = await createDelivery(accounts, clock);
   const { items } = await courier.get('/courier/run');
   const { tripNumber } = items.find(({ id }) => id === order.id);
   await clock.setTime('12:30');
@@ -285,21 +280,48 @@ test('Start trip starts every order of the trip, and one photo delivers the orde
         item.tripNumber === tripNumber ? 'out_for_delivery' : 'locked',
       ),
     );
+});
 
-  await getButton(page, 'Back').click();
-  await openStop(page, courier, order);
-  await takeProofPhoto(page);
-  await getButton(page, 'Mark 2 delivered').click();
-  await expect(getButton(page, 'Mark delivered')).toBeDisabled();
-  await expect
-    .poll(() =>
-      Promise.all(
-        [customer, colleague, neighbor].map(
-          async session => (await getTodayOrder(session)).state,
-        ),
+test('orders at one street address share a stop, and each needs its own photo and fails on its own', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const colleague = await accounts.createCustomer({ address: ADDRESS });
+  const neighbor = await accounts.createCustomer({
+    name: 'Alexandria Montgomery-Okafor',
+    address: ADDRESS,
+  });
+  const { customer, courier, order } = await createDelivery(accounts, clock);
+  const listStates = () =>
+    Promise.all(
+      [customer, colleague, neighbor].map(
+        async session => (await getTodayOrder(session)).state,
       ),
-    )
-    .toEqual(['delivered', 'delivered', 'out_for_delivery']);
+    );
+  await deliverOrder(await openApp(page, courier), courier, order);
+
+  expect(await listStates()).toEqual([
+    'delivered',
+    'out_for_delivery',
+    'out_for_delivery',
+  ]);
+  await expect(
+    page.getByText(`Selected: ${(await getTodayOrder(colleague)).code}`),
+  ).toBeVisible();
+  await expect(getButton(page, 'Mark delivered')).toBeDisabled();
+  await saveScreenshot(page, 'stop-shared');
+
+  await getButton(page, "Couldn't deliver").click();
+  await page.getByRole('radio', { name: 'Meal was damaged' }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Mark as failed').click();
+  await expect(
+    page.getByText(`Selected: ${(await getTodayOrder(neighbor)).code}`),
+  ).toBeVisible();
+  await expect
+    .poll(listStates)
+    .toEqual(['delivered', 'failed', 'out_for_delivery']);
 });
 
 test('going off duty asks first, keeps the started stop and returns the others', async ({

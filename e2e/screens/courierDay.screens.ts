@@ -48,31 +48,33 @@ async function refetchRun(page: Page) {
 }
 
 /** Takes three taps. */
-async function deliverSelection(page: Page) {
+async function deliverSelectedOrder(page: Page) {
   await takeProofPhoto(page);
-  await getButton(page, /^Mark (\d+ )?delivered$/).click();
+  await getButton(page, 'Mark delivered').click();
 }
 
-async function deliverAllOrders(page: Page) {
-  if (await getButton(page, 'Select all').isVisible()) {
-    await getButton(page, 'Select all').click();
+async function deliverAllOrders(page: Page, orders: CourierOrder[]) {
+  for (const { code } of orders) {
+    if (orders.length > 1) {
+      await expect(page.getByText(`Selected: ${code}`)).toBeVisible();
+    }
+    await deliverSelectedOrder(page);
   }
-  await deliverSelection(page);
 }
 
-async function deliverToOffice(page: Page) {
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
+async function deliverToOffice(page: Page, orders: CourierOrder[]) {
+  await expect(page.getByRole('radio')).toHaveCount(OFFICE_UNITS.length);
   await saveScreenshot(page, 'delivery-office');
   await takeProofPhoto(page);
   await saveScreenshot(page, 'delivery-office-photo');
-  await getButton(page, 'Mark 4 delivered').click();
+  await getButton(page, 'Mark delivered').click();
   await expect(getButton(page, 'Mark delivered')).toBeDisabled();
-  await deliverSelection(page);
+  await deliverAllOrders(page, orders.slice(1));
 }
 
 async function deliverOffline(page: Page) {
   await disconnectNetwork(page);
-  await deliverSelection(page);
+  await deliverSelectedOrder(page);
   await expect(
     page.getByText(/^Offline\. .* will be sent when you reconnect/).last(),
   ).toBeVisible();
@@ -177,7 +179,10 @@ test('a courier finishes over 30 stops in several trips, with an office, an outa
       await expect(
         page.getByRole('heading', { name: `Stop ${stopNumber} of` }),
       ).toBeVisible();
-      await (handlersByStreet[address.street] ?? deliverAllOrders)(page);
+      await (handlersByStreet[address.street] ?? deliverAllOrders)(
+        page,
+        orders.filter(order => order.stopNumber === stopNumber),
+      );
     }
     await expect
       .poll(() => listOrdersInState(courier, 'out_for_delivery'))

@@ -33,11 +33,12 @@ export async function deliverOrder(
 ) {
   await openStop(page, courier, order);
   await startStop(page);
-  // Only a stop with several open orders has checkboxes.
-  for (const checkbox of await page.getByRole('checkbox').all()) {
-    await checkbox.setChecked(
-      (await checkbox.innerText()).includes(order.code),
-    );
+  // Only a stop with several open orders has radio buttons.
+  const orderRadio = page
+    .getByRole('radio')
+    .filter({ has: page.getByText(order.code, { exact: true }) });
+  if (await orderRadio.isVisible()) {
+    await orderRadio.check();
   }
   await takeProofPhoto(page);
   const response = page.waitForResponse(`**/orders/${order.id}/deliver`);

@@ -13,6 +13,7 @@ export const COURIER_FAIL_REASON_LABELS: Record<CourierFailReason, string> &
   damaged: 'Meal was damaged',
   other: 'Something else',
   kitchen_shortage: 'The kitchen ran out',
+  not_delivered: 'Stopped by dispatch',
 };
 
 export const DELIVERY_PROBLEM_LABELS: Record<DeliveryProblem, string> = {

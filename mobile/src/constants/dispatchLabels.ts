@@ -17,7 +17,7 @@ export const ADMIN_FAIL_REASON_LABELS: Record<FailReason, string> = {
   payment_timeout: "Payment wasn't confirmed in time",
   payments_unavailable: 'No card processor was set up',
   allergen_conflict: 'Stopped for an allergen',
-  not_delivered: 'Still undelivered the next morning',
+  not_delivered: 'Deliveries were stopped, or the day ended',
 };
 
 export const ADMIN_SKIP_REASON_LABELS: Record<SkipReason, string> = {
@@ -27,5 +27,5 @@ export const ADMIN_SKIP_REASON_LABELS: Record<SkipReason, string> = {
   no_safe_meal: "No dish fit the customer's preferences",
   sold_out: 'Every dish that fit was sold out',
   metro_inactive: "We weren't delivering to this address",
-  service_outage: 'An outage delayed the cutoff too long',
+  service_outage: 'Deliveries were stopped, or an outage delayed the cutoff',
 };

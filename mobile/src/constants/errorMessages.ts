@@ -33,7 +33,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
     'This courier needs to accept their invitation before going on duty.',
   last_admin: 'This is the only active admin. Add another one first.',
   handover_required:
-    'This courier is still carrying meals. Hand them over in Dispatch first.',
+    "This courier is still delivering meals. Hand them over in Dispatch, or wait until they're marked delivered.",
   account_deactivated:
     'This account has been deactivated. An admin can reactivate it.',
   stale_version:

@@ -1,7 +1,9 @@
+import type { User } from '@noonplate/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { usePlatform } from '@/platform/PlatformContext';
+import { clearCourierQueue } from '@/services/clearCourierQueue';
 import { CourierQueue } from '@/services/CourierQueue';
 import { sendQueueEntry } from '@/services/courierService';
 import { appStore } from '@/store/appStore';
@@ -93,6 +95,18 @@ export function useOpenCourierQueue(): CourierQueue | null {
     throw restoreError;
   }
   return restoredQueue;
+}
+
+/** Clears the queue of a former courier, whose new role cannot send its entries. */
+export function useCourierQueueCleanup({ id, role }: User): void {
+  const platform = usePlatform();
+  useEffect(() => {
+    if (role === 'chef' || role === 'admin') {
+      void clearCourierQueue(platform, id, error =>
+        reportUnexpectedError(platform.crashReporter, error),
+      );
+    }
+  }, [platform, id, role]);
 }
 
 /** Such as "1 delivery". Empty when nothing is pending. */

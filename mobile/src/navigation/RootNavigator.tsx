@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useState } from 'react';
+import { useCourierQueueCleanup } from '@/hooks/useCourierQueue';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { usePushNotifications } from '@/hooks/usePushNotifications';
 import { useSession, useSessionEndReason } from '@/hooks/useSession';
@@ -53,6 +54,7 @@ function NavigatorContainer({ name }: { name: NavigatorName }): ReactElement {
 function SignedInNavigator(): ReactElement {
   const { data: user } = useCurrentUser();
   usePushNotifications(user);
+  useCourierQueueCleanup(user);
   const name = user.onboardingStep === null ? user.role : 'onboarding';
   // The key discards the previous navigator's state.
   return <NavigatorContainer key={name} name={name} />;

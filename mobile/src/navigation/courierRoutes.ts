@@ -21,7 +21,7 @@ export type CourierStackParams = {
     previousStop?: { stopNumber: number; outcome: 'delivered' | 'failed' };
   };
   Trip: { tripNumber: number };
-  ProofCamera: { orders: OrderReference[] };
+  ProofCamera: { order: OrderReference };
 };
 
 export type CourierScreenProps<Name extends keyof CourierStackParams> =

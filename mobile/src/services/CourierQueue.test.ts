@@ -1,5 +1,6 @@
 import { recordServerTime } from '@/store/serverClock';
 import { ApiError } from '@/types/ApiError';
+import { clearCourierQueue } from './clearCourierQueue';
 import { CourierQueue } from './CourierQueue';
 
 const FIRST_ORDER = { id: '1', code: 'K7M2' };
@@ -19,8 +20,7 @@ async function openQueue({ userId = '7', isOnline = true } = {}) {
   const setItem = jest.fn(
     async (key, value) => void storedItems.set(key, value),
   );
-  const queue = new CourierQueue({
-    userId,
+  const storage = {
     cacheStorage: {
       getItem: async key => storedItems.get(key) ?? null,
       setItem,
@@ -30,6 +30,10 @@ async function openQueue({ userId = '7', isOnline = true } = {}) {
       savePhoto: async (fileName, uri) => void storedPhotos.set(fileName, uri),
       removePhoto: async fileName => void storedPhotos.delete(fileName),
     },
+  };
+  const queue = new CourierQueue({
+    userId,
+    ...storage,
     sendEntry: entry =>
       new Promise((resolve, reject) =>
         requests.push({ entry, resolve, reject }),
@@ -42,6 +46,7 @@ async function openQueue({ userId = '7', isOnline = true } = {}) {
   await queue.restoreEntries();
   return {
     queue,
+    storage,
     requests,
     setItem,
     onWriteError,
@@ -71,7 +76,7 @@ test('offline entries and their photo survive a restart, and replay in order wit
   recordServerTime(expectedAt);
   const offline = await openQueue({ isOnline: false });
   await offline.queue.enqueueAction([FIRST_ORDER], { type: 'start' });
-  await offline.queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
+  await offline.queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
   await offline.queue.enqueueAction([FIRST_ORDER], { type: 'deliver' });
   offline.queue.close();
   await advanceTime(900_000);
@@ -92,20 +97,22 @@ test('offline entries and their photo survive a restart, and replay in order wit
   expect([storedItems.size, storedPhotos.size]).toEqual([0, 0]);
 });
 
-test("a photo for two orders remains stored after the first order's upload", async () => {
-  const { queue, requests, listRequestPaths, resolveRequest } =
-    await openQueue();
-  await queue.enqueuePhoto([FIRST_ORDER, SECOND_ORDER], 'file:///cache/1.jpg');
-  await resolveRequest(0);
-  expect(listRequestPaths()).toEqual(['1/photo', '2/photo']);
-  expect([...storedPhotos]).toEqual([
-    [requests[1].entry.action.fileName, 'file:///cache/1.jpg'],
-  ]);
+test("clearCourierQueue removes only that user's entries and photos", async () => {
+  const former = await openQueue({ isOnline: false });
+  const other = await openQueue({ userId: '8', isOnline: false });
+  await former.queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
+  await other.queue.enqueuePhoto(SECOND_ORDER, 'file:///cache/2.jpg');
+  former.queue.close();
+
+  await clearCourierQueue(former.storage, '7', jest.fn());
+
+  expect([...storedItems.keys()]).toEqual(['courier-queue:8']);
+  expect([...storedPhotos.values()]).toEqual(['file:///cache/2.jpg']);
 });
 
 test("a slow upload delays its own order's deliver, but not another order's start", async () => {
   const { queue, listRequestPaths, resolveRequest } = await openQueue();
-  await queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
+  await queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
   await queue.enqueueAction([FIRST_ORDER], { type: 'deliver' });
   await queue.enqueueAction([SECOND_ORDER], { type: 'start' });
   await resolveRequest(1);
@@ -148,7 +155,7 @@ test('a backoff delays only its own order, and retryEntries ends it', async () =
 
 test('a refused entry blocks nothing, is not resent, and persists until it is dismissed', async () => {
   const initial = await openQueue();
-  await initial.queue.enqueuePhoto([FIRST_ORDER], 'file:///cache/1.jpg');
+  await initial.queue.enqueuePhoto(FIRST_ORDER, 'file:///cache/1.jpg');
   await initial.queue.enqueueAction([FIRST_ORDER], { type: 'arrive' });
   await initial.rejectRequest(0, 'invalid_image');
   await initial.resolveRequest(1);

@@ -81,16 +81,10 @@ export class CourierQueue {
     ]);
   }
 
-  /** Stores one copy per order, since an entry's file is removed when the entry is sent. */
-  async enqueuePhoto(
-    orders: OrderReference[],
-    photoUri: string,
-  ): Promise<void> {
-    for (const order of orders) {
-      const fileName = `proof-${createIdempotencyKey()}.jpg`;
-      await this.options.photoStorage.savePhoto(fileName, photoUri);
-      await this.enqueueAction([order], { type: 'photo', fileName });
-    }
+  async enqueuePhoto(order: OrderReference, photoUri: string): Promise<void> {
+    const fileName = `proof-${createIdempotencyKey()}.jpg`;
+    await this.options.photoStorage.savePhoto(fileName, photoUri);
+    await this.enqueueAction([order], { type: 'photo', fileName });
   }
 
   dismissRefusals(orderId: string): Promise<void> {

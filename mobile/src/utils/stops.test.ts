@@ -1,4 +1,9 @@
-import { findFollowingStop, groupStops, requiresPickup } from './stops';
+import {
+  findFollowingStop,
+  findOpenOrder,
+  groupStops,
+  requiresPickup,
+} from './stops';
 
 function buildStops(orders) {
   return groupStops(
@@ -37,6 +42,19 @@ test('findFollowingStop returns a skipped stop after the last started one, and n
   expect(findFollowingStop(stops[1], stops)).toBe(stops[2]);
   expect(findFollowingStop(stops[2], stops)).toBe(stops[0]);
   expect(findFollowingStop(stops[2], stops.slice(2))).toBeUndefined();
+});
+
+test('findOpenOrder returns the given order while it is open, then the next open one, then a skipped one', () => {
+  const orders = [
+    'out_for_delivery',
+    'delivered',
+    'out_for_delivery',
+    'failed',
+  ].map((state, index) => ({ id: String(index), state }));
+  expect(findOpenOrder(orders, '2')).toBe(orders[2]);
+  expect(findOpenOrder(orders, '1')).toBe(orders[2]);
+  expect(findOpenOrder(orders, '3')).toBe(orders[0]);
+  expect(findOpenOrder(orders.slice(3), '3')).toBeUndefined();
 });
 
 test.each([

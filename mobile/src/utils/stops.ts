@@ -1,8 +1,11 @@
 import type { CourierOrder, DeliveryAddress } from '@noonplate/contracts';
 import type { FailReason } from '@noonplate/contracts/constants';
 import type { RunOrder } from '@/types/courierQueue';
-import { isAwaitingStart, isOutForDelivery } from './deliveryStates';
-import { formatCount } from './text';
+import {
+  isAwaitingStart,
+  isInProgress,
+  isOutForDelivery,
+} from './deliveryStates';
 
 /** An order that failed for one of these reasons had left the kitchen. */
 const DESTINATION_FAIL_REASONS: (FailReason | null)[] = [
@@ -82,6 +85,18 @@ export function findFollowingStop(stop: Stop, stops: Stop[]): Stop | undefined {
   );
 }
 
+/** Returns the first open order from `orderId` on, or else one before it that was skipped. */
+export function findOpenOrder(
+  orders: RunOrder[],
+  orderId: string,
+): RunOrder | undefined {
+  const startIndex = orders.findIndex(({ id }) => id === orderId);
+  return (
+    orders.find((order, index) => index >= startIndex && isInProgress(order)) ??
+    orders.find(isInProgress)
+  );
+}
+
 function hasLeftKitchen(order: CourierOrder): boolean {
   return (
     isOutForDelivery(order) ||
@@ -111,20 +126,6 @@ export function countDelivered(orders: CourierOrder[]): number {
 
 export function countMeals(orders: CourierOrder[]): number {
   return orders.reduce((sum, { quantity }) => sum + quantity, 0);
-}
-
-/** Joins the codes. For several orders, `customerName` is their count. */
-export function summarizeOrders(
-  orders: CourierOrder[],
-): Pick<CourierOrder, 'code' | 'customerName'> {
-  const [firstOrder] = orders;
-  return {
-    code: orders.map(({ code }) => code).join(', '),
-    customerName:
-      firstOrder && orders.length === 1
-        ? firstOrder.customerName
-        : formatCount(orders.length, 'customer'),
-  };
 }
 
 export function getStopStatus(orders: CourierOrder[]): StopStatus {

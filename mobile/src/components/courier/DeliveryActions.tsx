@@ -5,36 +5,34 @@ import { useCourierQueue } from '@/hooks/useCourierQueue';
 import { usePermissionGuard } from '@/hooks/usePermission';
 import { isAwaitingStart } from '@/utils/deliveryStates';
 import { getFreshPosition } from '@/utils/freshPosition';
-import { type Stop, summarizeOrders } from '@/utils/stops';
+import type { Stop } from '@/utils/stops';
 import { FooterHint } from './FooterHint';
 import { PermissionSheet } from './PermissionSheet';
 import { StartButton } from './StartButton';
 
 interface DeliveryActionsProps {
   stop: Stop;
-  selectedOrders: CourierOrder[];
+  selectedOrder: CourierOrder;
   /** Called only when the camera permission is granted. */
   onOpenCamera: () => void;
   onDelivered: () => void;
 }
 
-/** Start applies to the whole stop; the other actions apply to `selectedOrders`. */
+/** Start applies to the whole stop; the other actions apply to `selectedOrder`. */
 export function DeliveryActions({
   stop,
-  selectedOrders,
+  selectedOrder,
   onOpenCamera,
   onDelivered,
 }: DeliveryActionsProps): ReactElement {
   const queue = useCourierQueue();
   const cameraGuard = usePermissionGuard('camera', onOpenCamera);
   const unstartedOrders = stop.orders.filter(isAwaitingStart);
-  const selectedCount = selectedOrders.length;
-  const hasPhotos =
-    selectedCount > 0 && selectedOrders.every(order => order.proofPhotoUrl);
-  const { code, customerName } = summarizeOrders(selectedOrders);
+  const { code, customerName, proofPhotoUrl } = selectedOrder;
+  const hasPhoto = !!proofPhotoUrl;
 
   async function markDelivered(): Promise<void> {
-    await queue.enqueueAction(selectedOrders, {
+    await queue.enqueueAction([selectedOrder], {
       type: 'deliver',
       position: getFreshPosition(),
     });
@@ -59,28 +57,17 @@ export function DeliveryActions({
   return (
     <>
       {stop.orders.length > 1 && (
-        <FooterHint
-          text={
-            selectedCount > 0
-              ? `Selected: ${code} · ${customerName}`
-              : 'Select the orders that you leave here.'
-          }
-        />
+        <FooterHint text={`Selected: ${code} · ${customerName}`} />
       )}
       <AppButton
-        variant={hasPhotos ? 'outline' : 'filled'}
+        variant={hasPhoto ? 'outline' : 'filled'}
         icon="camera"
-        label={hasPhotos ? 'Retake photo' : 'Take photo'}
-        isDisabled={selectedCount === 0}
+        label={hasPhoto ? 'Retake photo' : 'Take photo'}
         onPress={cameraGuard.runAction}
       />
       <AppButton
-        label={
-          selectedCount > 1
-            ? `Mark ${selectedCount} delivered`
-            : 'Mark delivered'
-        }
-        isDisabled={!hasPhotos}
+        label="Mark delivered"
+        isDisabled={!hasPhoto}
         onPress={markDelivered}
       />
       <PermissionSheet guard={cameraGuard} />

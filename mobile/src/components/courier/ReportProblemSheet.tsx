@@ -9,11 +9,13 @@ import { DELIVERY_PROBLEM_LABELS } from '@/constants/courierLabels';
 import { ReasonList } from './ReasonList';
 
 interface ReportProblemSheetProps {
+  orderCode: string;
   onConfirm: (problem: DeliveryProblem) => Promise<void>;
   onClose: () => void;
 }
 
 export function ReportProblemSheet({
+  orderCode,
   onConfirm,
   onClose,
 }: ReportProblemSheetProps): ReactElement {
@@ -23,7 +25,7 @@ export function ReportProblemSheet({
     <ModalSheet
       isVisible
       title="Tell dispatch"
-      subtitle="The stop stays open, so you can still deliver."
+      subtitle={`Order ${orderCode} stays open, so you can still deliver it.`}
       onClose={onClose}
       footer={
         <AppButton

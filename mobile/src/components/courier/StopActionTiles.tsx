@@ -12,19 +12,17 @@ import type { Stop } from '@/utils/stops';
 
 interface StopActionTilesProps {
   stop: Stop;
-  selectedOrders: CourierOrder[];
+  selectedOrder: CourierOrder;
 }
 
-/** Call dials the first of `selectedOrders` with a phone; the arrival applies to every started order of `stop`. */
+/** Call dials the customer of `selectedOrder`; the arrival applies to every started order of `stop`. */
 export function StopActionTiles({
   stop,
-  selectedOrders,
+  selectedOrder,
 }: StopActionTilesProps): ReactElement {
   const queue = useCourierQueue();
-  const calledOrder = selectedOrders.find(order => order.customerPhone);
-  const customerPhone = calledOrder?.customerPhone;
-  const callLabel =
-    calledOrder && stop.orders.length > 1 ? `Call ${calledOrder.code}` : 'Call';
+  const { code, customerPhone } = selectedOrder;
+  const callLabel = stop.orders.length > 1 ? `Call ${code}` : 'Call';
   const startedOrders = stop.orders.filter(isOutForDelivery);
   const unnotifiedOrders = startedOrders.filter(order => !order.hasArrived);
   const hasArrived = startedOrders.length > 0 && unnotifiedOrders.length === 0;

@@ -47,7 +47,7 @@ export function StopOrderCard({
           <AppText variant="heading">{order.code}</AppText>
           {isSelected !== undefined && (
             <Icon
-              name={isSelected ? 'check-square' : 'square'}
+              name={isSelected ? 'check-circle' : 'circle'}
               size={24}
               color={isSelected ? 'brandText' : 'controlBorder'}
             />

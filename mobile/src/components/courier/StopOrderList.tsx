@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ProofPhoto } from '@/components/tracking/ProofPhoto';
@@ -14,25 +14,25 @@ interface StopOrderListProps {
   selection: OrderSelection;
 }
 
-/** Shows the selection's photo above the orders, or each order's photo once the stop is finished. */
+/** Shows the selected order's photo above the orders, or each order's photo once the stop is finished. */
 export function StopOrderList({
   stop: { orders },
-  selection: { openOrders, selectedOrders, toggleOrder, selectAllOrders },
+  selection: { openOrders, selectedOrder, selectOrder },
 }: StopOrderListProps): ReactElement {
   const isSelectable = openOrders.length > 1;
   const isSharedStop = orders.length > 1;
-  const selectedPhotoUrl = selectedOrders[0]?.proofPhotoUrl;
+  const selectedPhotoUrl = selectedOrder?.proofPhotoUrl;
   const cards = orders.map(order =>
     isSelectable && isInProgress(order) ? (
       <AppPressable
         key={order.id}
-        role="checkbox"
-        aria-checked={selectedOrders.includes(order)}
-        onPress={() => toggleOrder(order.id)}>
+        role="radio"
+        aria-checked={order === selectedOrder}
+        onPress={() => selectOrder(order.id)}>
         <StopOrderCard
           order={order}
           isSharedStop
-          isSelected={selectedOrders.includes(order)}
+          isSelected={order === selectedOrder}
         />
       </AppPressable>
     ) : (
@@ -51,15 +51,10 @@ export function StopOrderList({
         <ProofPhoto url={selectedPhotoUrl} style={styles.photo} />
       )}
       {isSelectable ? (
-        <TitledSection
-          title={`${selectedOrders.length} of ${openOrders.length} orders selected`}
-          action={
-            selectedOrders.length < openOrders.length
-              ? { label: 'Select all', onPress: selectAllOrders }
-              : undefined
-          }
-          gap={spacing.sm}>
-          {cards}
+        <TitledSection title={`${openOrders.length} orders to deliver here`}>
+          <View role="radiogroup" aria-label="Order" style={styles.orders}>
+            {cards}
+          </View>
         </TitledSection>
       ) : (
         cards
@@ -69,5 +64,6 @@ export function StopOrderList({
 }
 
 const styles = StyleSheet.create({
+  orders: { gap: spacing.sm },
   photo: { aspectRatio: 1, borderRadius: radii.card },
 });

@@ -28,21 +28,15 @@ export function DeliveryScreen({
   const stop = stops.find(({ orders }) =>
     orders.some(({ id }) => id === params.orderId),
   );
-  const selection = useOrderSelection(stop?.orders ?? []);
-  const { openOrders, selectedOrders } = selection;
-  const isOpen = openOrders.length > 0;
+  const selection = useOrderSelection(stop?.orders ?? [], params.orderId);
+  const { openOrders, selectedOrder } = selection;
 
   function openRun(): void {
     navigation.popTo('Tabs', { screen: 'Run' });
   }
 
   function handleFinished(outcome: 'delivered' | 'failed'): void {
-    selection.resetSelection();
-    if (
-      !stop ||
-      selectedOrders.length < openOrders.length ||
-      !navigation.isFocused()
-    ) {
+    if (!stop || openOrders.length > 1 || !navigation.isFocused()) {
       return;
     }
     const followingStop = findFollowingStop(stop, stops);
@@ -70,13 +64,13 @@ export function DeliveryScreen({
       }
       offlineMessage={offlineMessage}
       footer={
-        stop && isOpen ? (
+        stop && selectedOrder ? (
           <DeliveryActions
             stop={stop}
-            selectedOrders={selectedOrders}
+            selectedOrder={selectedOrder}
             onOpenCamera={() =>
               navigation.navigate('ProofCamera', {
-                orders: selectedOrders.map(({ id, code }) => ({ id, code })),
+                order: { id: selectedOrder.id, code: selectedOrder.code },
               })
             }
             onDelivered={() => handleFinished('delivered')}
@@ -91,7 +85,7 @@ export function DeliveryScreen({
             <>
               <DoNotDeliverAlerts orders={stop.orders} />
               <QueueNotices runOrders={items} />
-              {isOpen && params.previousStop && (
+              {selectedOrder && params.previousStop && (
                 <Notice
                   tone={
                     params.previousStop.outcome === 'delivered'
@@ -102,15 +96,15 @@ export function DeliveryScreen({
                 />
               )}
               <StopHeading stop={stop} />
-              {isOpen && (
-                <StopActionTiles stop={stop} selectedOrders={selectedOrders} />
+              {selectedOrder && (
+                <StopActionTiles stop={stop} selectedOrder={selectedOrder} />
               )}
               <StopOrderList stop={stop} selection={selection} />
-              {isOpen && (
+              {selectedOrder && (
                 <StopProblems
-                  // An open sheet closes when its orders change, so that it never applies to others.
-                  key={selectedOrders.map(({ id }) => id).join()}
-                  selectedOrders={selectedOrders}
+                  // An open sheet closes when its order ends, so that it never applies to the next one.
+                  key={selectedOrder.id}
+                  order={selectedOrder}
                   onFailed={() => handleFinished('failed')}
                 />
               )}

@@ -6,7 +6,7 @@ import { usePlatform } from '@/platform/PlatformContext';
 import { showToast } from '@/store/toasts';
 import { reportUnexpectedError } from '@/utils/errors';
 
-/** Stores the photo for each of `params.orders` and returns to Delivery, which shows it. */
+/** Stores the photo of `params.order` and returns to Delivery, which shows it. */
 export function ProofCameraScreen({
   navigation,
   route: { params },
@@ -28,7 +28,7 @@ export function ProofCameraScreen({
 
   function savePhoto(photoUri: string): void {
     queue
-      .enqueuePhoto(params.orders, photoUri)
+      .enqueuePhoto(params.order, photoUri)
       .then(closeScreen, (error: unknown) =>
         handleError(
           error,
