@@ -32,6 +32,7 @@ module.exports = {
     createProject('ios', '**/*.test.{ts,tsx}'),
     createProject('android', '**/releaseEntry.test.tsx'),
   ],
+  maxWorkers: '100%',
   // With an empty cache, the first render in a file waits for Babel to transform React Native.
   testTimeout: 60_000,
 };

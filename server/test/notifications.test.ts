@@ -133,7 +133,11 @@ test('toggles mute queued pushes, but not the list, mandatory kinds or other use
     'support_urgent',
     'top_up_failed',
   ];
-  const unmutedKinds = [...mandatoryKinds, 'support_reply'].sort();
+  const unmutedKinds = [
+    ...mandatoryKinds,
+    'delivery_problem',
+    'support_reply',
+  ].sort();
   expect(await listSentKinds({ userId: user.id, channel: 'mail' })).toEqual(
     mandatoryKinds,
   );
