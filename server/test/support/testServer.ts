@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { once } from 'es-toolkit';
+import { sql } from 'kysely';
 import { afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { updateDevSettings } from '../../../dev/fakes/devTables';
 import { FakeClock } from '../../../dev/fakes/fakeClock';
@@ -55,6 +56,20 @@ const startWorkerServer = once(async (): Promise<TestServer> => {
   };
 });
 
+/** Makes a file's generated ids independent of the files that its worker ran earlier. */
+async function resetIdCounters({ database, databaseUrl }: TestServer) {
+  await clearDevDatabase(database, databaseUrl);
+  const { rows } = await sql<{ name: string }>`
+    SELECT table_name AS name FROM information_schema.columns
+    WHERE table_schema = DATABASE() AND extra = 'auto_increment'`.execute(
+    database,
+  );
+  for (const { name } of rows)
+    await sql`ALTER TABLE ${sql.table(name)} AUTO_INCREMENT = 1`.execute(
+      database,
+    );
+}
+
 /**
  * Call once at the top of a test file. Each test starts with empty tables at 08:00 on `TODAY`
  * in New York, and ends with the data audit.
@@ -64,6 +79,7 @@ export function setUpTestServer(): TestServer {
 
   beforeAll(async () => {
     Object.assign(server, await startWorkerServer());
+    await resetIdCounters(server);
   });
 
   beforeEach(async () => {

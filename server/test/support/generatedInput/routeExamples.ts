@@ -62,6 +62,9 @@ export async function createRouteExamples(server: TestServer) {
   const thread = await expectSuccess(
     customer.post('/support/threads', { text: 'Hello' }),
   );
+  const { messages } = await expectSuccess(
+    customer.get(`/support/threads/${thread.id}`),
+  );
   const cards = await expectSuccess(customer.get('/payment-methods'));
   const shortage = await expectSuccess(
     metro.chef.get(
@@ -122,7 +125,8 @@ export async function createRouteExamples(server: TestServer) {
     metroId: metro.id,
     courierId: idleCourier.id,
     providerToken: createCardToken(TEST_CARD_NUMBERS.approved),
-    ...{ role: 'courier', portionCap: 50, lastMessageId: '1', maxId: '1' },
+    ...{ role: 'courier', portionCap: 50, maxId: '1' },
+    lastMessageId: messages.at(-1).id,
   };
   // Every pattern that matches a route's name applies, in this order.
   const examplesByPattern = [
