@@ -1,5 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/findChromium';
+
+// Each worker has a connection pool, and MySQL accepts 151 connections by default.
+const MAX_WORKER_COUNT = 4;
 
 // Workers load this file too, and inherit the runner's value.
 process.env.E2E_RUN_ID ??= String(process.pid);
@@ -10,7 +14,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   globalSetup: ['./support/buildPreview.ts', './support/seededDatabase.ts'],
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,

@@ -126,7 +126,7 @@ export async function createRouteExamples(server: TestServer) {
     courierId: idleCourier.id,
     providerToken: createCardToken(TEST_CARD_NUMBERS.approved),
     ...{ role: 'courier', portionCap: 50, maxId: '1' },
-    lastMessageId: messages.at(-1).id,
+    lastMessageId: messages[0].id,
   };
   // Every pattern that matches a route's name applies, in this order.
   const examplesByPattern = [
