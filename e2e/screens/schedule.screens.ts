@@ -37,6 +37,11 @@ test('Week and Delivery days', async ({ page, accounts }) => {
   });
   await expect(page.getByText('42 meals planned')).toBeVisible();
 
+  await captureQueryScreen(page, 'delivery-days', () =>
+    getButton(page, 'Delivery days').click(),
+  );
+  await getButton(page, 'Back').click();
+
   await getButton(page, 'Pause meals').click();
   await saveScreenshot(page, 'pause');
   await getButton(page, /^Until I resume/).click();
@@ -48,9 +53,7 @@ test('Week and Delivery days', async ({ page, accounts }) => {
   await saveScreenshot(page, 'day-paused');
   await getButton(page, 'Back').click();
 
-  await captureQueryScreen(page, 'delivery-days', () =>
-    getButton(page, 'Delivery days').click(),
-  );
+  await getButton(page, 'Delivery days').click();
   await getButton(page, /^Monday/).click();
   await saveScreenshot(page, 'delivery-days-choices');
   await page.getByRole('radio', { name: 'Day off' }).click();
