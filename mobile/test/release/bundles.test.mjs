@@ -27,7 +27,7 @@ const HERMESC_PATH = path.join(
 const APP_SOURCE_PATTERN =
   /^(mobile\/(?!test\/)|contracts\/src\/|node_modules\/)/;
 const SERVER_SOURCE_PATTERN =
-  /^(server\/(?!test\/)|contracts\/src\/)|^node_modules\/(date-fns|es-toolkit|typebox)\//;
+  /^(server\/(?!test\/)|contracts\/src\/)|^node_modules\/(date-fns|es-toolkit|kysely|libphonenumber-js|typebox)\//;
 const TYPEBOX_SOURCE_PATTERN = /node_modules\/(@sinclair\/)?typebox\//;
 const TEST_DATA_PATTERNS = [
   /[fF]ake(PaymentGateway|Push|SmsSender|Clock|Card)/,
