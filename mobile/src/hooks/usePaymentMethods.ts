@@ -16,6 +16,7 @@ import {
   setDefaultPaymentMethod,
 } from '@/services/paymentMethodService';
 import { ApiError } from '@/types/ApiError';
+import { useIsOnline } from './useIsOnline';
 import { invalidateOrders } from './useOrders';
 import { useServerConfig } from './useServerConfig';
 
@@ -59,6 +60,7 @@ export function useAddCard(): (
 ) => Promise<PaymentMethod['id']> {
   const { paymentGateway } = usePlatform();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
 
   return async (card, { isDefault }) => {
     // The gateway's error is discarded, because it can contain the card data.
@@ -67,7 +69,7 @@ export function useAddCard(): (
       .catch(() => undefined);
     if (!providerToken) {
       throw new ApiError(
-        'payments_unavailable',
+        isOnline ? 'payments_unavailable' : 'network',
         'paymentGateway.tokenize returned no token',
       );
     }

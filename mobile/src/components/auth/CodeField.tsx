@@ -5,6 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { type CodeRecipientField, useSendCode } from '@/hooks/useAuth';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { applyApiError } from '@/utils/applyApiError';
 
 interface CodeFieldProps {
@@ -29,6 +30,7 @@ export function CodeField({
   const recipient = (recipientField && values[recipientField]) ?? '';
   const [lastRecipient, setLastRecipient] = useState<string>();
   const sendCode = useSendCode(recipientField);
+  const isOnline = useIsOnline();
 
   async function requestCode(): Promise<void> {
     form.clearErrors(['root', name]);
@@ -56,13 +58,18 @@ export function CodeField({
           tone="success"
           title={recipientField === 'email' ? 'Check your email' : 'Code sent'}
           message={`Valid for ${VERIFICATION_CODE_MINUTES} min`}
-          action={{ label: 'Resend', onPress: () => void requestCode() }}
+          action={{
+            label: 'Resend',
+            isDisabled: !isOnline,
+            onPress: () => void requestCode(),
+          }}
         />
       ) : (
         <AppButton
           variant="outline"
           label={sendLabel}
           isLoading={sendCode.isPending}
+          isDisabled={!isOnline}
           onPress={requestCode}
         />
       )}

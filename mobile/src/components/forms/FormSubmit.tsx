@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { AppButton } from './AppButton';
 import { FormError } from './FormError';
 
@@ -9,17 +10,23 @@ interface FormSubmitProps<Values extends FieldValues, Output> {
   onPress: () => void;
 }
 
-/** A form's submit button, below the error that belongs to no field. */
+/** A form's submit button, below the error that belongs to no field. Disabled while offline. */
 export function FormSubmit<Values extends FieldValues, Output>({
   control,
   label,
   onPress,
 }: FormSubmitProps<Values, Output>): ReactElement {
   const { isSubmitting } = useFormState({ control });
+  const isOnline = useIsOnline();
   return (
     <>
       <FormError control={control} />
-      <AppButton label={label} isLoading={isSubmitting} onPress={onPress} />
+      <AppButton
+        label={label}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline}
+        onPress={onPress}
+      />
     </>
   );
 }

@@ -5,7 +5,6 @@ import { Badge } from '@/components/base/Badge';
 import { Icon } from '@/components/base/Icon';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 import { formatCardExpiry, formatCardName } from '@/utils/paymentMethod';
 import { CardSheet } from './CardSheet';
@@ -28,7 +27,6 @@ function CardStatus({
 }
 
 export function CardList({ cards }: { cards: PaymentMethod[] }): ReactElement {
-  const isOnline = useIsOnline();
   const [selectedCard, setSelectedCard] = useState<PaymentMethod | null>(null);
   const defaultStatus = cards.find(card => card.isDefault)?.expiryStatus;
 
@@ -41,7 +39,6 @@ export function CardList({ cards }: { cards: PaymentMethod[] }): ReactElement {
           title={formatCardName(card)}
           subtitle={formatCardExpiry(card)}
           trailing={<CardStatus card={card} />}
-          isDisabled={!isOnline}
           onPress={() => setSelectedCard(card)}
         />
       ))}

@@ -4,6 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemoveCard, useSetDefaultCard } from '@/hooks/usePaymentMethods';
 import { showToast } from '@/store/toasts';
 import { getErrorMessage } from '@/utils/errors';
@@ -37,6 +38,7 @@ export function CardSheet({
   onClose,
 }: RemovalProps & { onClose: () => void }): ReactElement {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const isOnline = useIsOnline();
   const setDefaultCard = useSetDefaultCard();
   const removeCard = useRemoveCard();
   const { mutate, isPending, error } = isConfirmingRemoval
@@ -66,6 +68,7 @@ export function CardSheet({
             <AppButton
               label="Remove"
               isLoading={isPending}
+              isDisabled={!isOnline}
               onPress={() => submitChange('Card removed.')}
             />
             <AppButton
@@ -81,13 +84,14 @@ export function CardSheet({
               <AppButton
                 label="Make default"
                 isLoading={isPending}
+                isDisabled={!isOnline}
                 onPress={() => submitChange('Default card changed.')}
               />
             )}
             <AppButton
               variant="outline"
               label="Remove card"
-              isDisabled={isPending}
+              isDisabled={isPending || !isOnline}
               onPress={() => setIsConfirmingRemoval(true)}
             />
           </>

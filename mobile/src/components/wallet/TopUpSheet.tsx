@@ -7,6 +7,7 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { PaymentMethodCard } from '@/components/payment/PaymentMethodCard';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePaymentMethods } from '@/hooks/usePaymentMethods';
 import { useTopUp, useUnconfirmedTopUp } from '@/hooks/useWallet';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
@@ -33,6 +34,7 @@ export function TopUpSheet({
   onClose,
 }: TopUpSheetProps): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
+  const isOnline = useIsOnline();
   const cardsQuery = usePaymentMethods();
   const card = cardsQuery.data?.find(({ isDefault }) => isDefault);
   const amount = formatCents(amountCents);
@@ -76,6 +78,7 @@ export function TopUpSheet({
           <AppButton
             label={isRetry ? 'Retry' : `Pay ${amount}`}
             isLoading={topUp.isPending}
+            isDisabled={!isOnline}
             onPress={submitTopUp}
           />
         ) : (

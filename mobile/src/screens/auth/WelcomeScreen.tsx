@@ -8,6 +8,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { AuthLayout } from '@/components/layout/AuthLayout';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useZipAvailability } from '@/hooks/useZipAvailability';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
 import { inviteAtom } from '@/store/invite';
@@ -26,6 +27,7 @@ export function WelcomeScreen({
   navigation,
 }: AuthScreenProps<'Welcome'>): ReactElement {
   const isInvited = useAtomValue(inviteAtom) !== null;
+  const isOnline = useIsOnline();
   const isHeroVisible = useWindowDimensions().height >= MIN_HERO_WINDOW_HEIGHT;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(welcomeSchema),
@@ -107,6 +109,7 @@ export function WelcomeScreen({
         <AppButton
           label={availability ? 'Create account' : 'Check availability'}
           isLoading={!availability && isFetching}
+          isDisabled={!availability && !isOnline}
           onPress={submitForm}
         />
       )}

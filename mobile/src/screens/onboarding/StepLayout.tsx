@@ -60,7 +60,7 @@ export function StepLayout({
         </>
       }
       footer={footer}
-      offlineMessage="You're offline. Reconnect to continue.">
+      offlineMessage="You're offline. Reconnect to finish setup.">
       <View style={styles.intro}>
         <AppText role="heading" variant="title">
           {title}
