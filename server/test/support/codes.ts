@@ -7,10 +7,12 @@ import { generateEmail } from './users';
 
 export const TEST_PHONE = '+12125550142';
 
-/** Sends the queued messages and returns the code in the last one. */
+/** Sends the queued messages and returns the last code among them. */
 export async function readLatestCode(server: TestServer) {
   await runJobs(server);
-  return (await listMessages(server)).at(-1).text.match(/^\d{6}\b/)[0];
+  return (await listMessages(server))
+    .findLast(({ kind }) => kind.endsWith('_code'))
+    .text.match(/^\d{6}\b/)[0];
 }
 
 export async function requestPhoneCode(server: TestServer, phone = TEST_PHONE) {

@@ -10,7 +10,7 @@ import { lockOrdersFromDate } from '../orders/orderRepository';
 import { isOrderOpen } from '../orders/orderStates';
 import { applyOrderChanges } from '../orders/orderWrites';
 import { endReferralsOfDeletedUser } from '../rewards/referrals';
-import { getUser, updateUser } from '../users/userRepository';
+import { getUser, markUserDeleted } from '../users/userRepository';
 import { insertDeletion } from './deletionRepository';
 import { getProfile } from './getProfile';
 
@@ -41,7 +41,7 @@ export function requestAccountDeletion(
         shiftDate(toLocalDate(context.clock.now(), timezone), -1),
       );
       const now = context.clock.now();
-      await updateUser(transaction, userId, { deletedAt: now });
+      await markUserDeleted(transaction, userId, now);
       await deleteUserTokens(transaction, userId);
       await deleteSchedule(transaction, userId);
       await endReferralsOfDeletedUser(transaction, userId);

@@ -18,7 +18,13 @@ export async function eraseNotificationData(
     .selectFrom('outboxMessages')
     .select('id')
     .where(builder =>
-      builder('userId', '=', id).or('recipient', 'in', [email, phone ?? email]),
+      builder('userId', '=', id).or(
+        // A newer account can have the same email or phone.
+        builder('userId', 'is', null).and('recipient', 'in', [
+          email,
+          phone ?? email,
+        ]),
+      ),
     )
     .execute();
   await deleteOutboxMessages(

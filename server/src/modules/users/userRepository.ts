@@ -83,6 +83,15 @@ export async function updateUser(
     .execute();
 }
 
+/** Another account can use the email and phone from now on. The row keeps both for a meal in progress. */
+export function markUserDeleted(
+  database: Database,
+  userId: string,
+  deletedAt: Date,
+): Promise<void> {
+  return updateUser(database, userId, { deletedAt, deletionId: userId });
+}
+
 export function getUserIncludingDeleted(
   database: Database,
   userId: string,
