@@ -15,6 +15,8 @@ import type { Coordinates } from '../utils/geo';
 export type {
   AdminAction,
   CoinSource,
+  DeliveryProblem,
+  DispatchReply,
   FailReason,
   NotificationKind,
   OrderState,
@@ -54,6 +56,7 @@ export type MessageKind =
   | NotificationKind
   | 'receipt'
   | 'account_deleted'
+  | 'security_notice'
   | 'schedule_terms'
   | 'phone_code'
   | 'reauthentication_code'

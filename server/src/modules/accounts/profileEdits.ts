@@ -3,12 +3,15 @@ import type {
   PhoneChangeRequest,
   PhoneRemovalRequest,
   ProfileRequest,
+  Reauthentication,
   User,
 } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../errors';
 import { normalizeLine } from '../../utils/text';
 import { hashPassword } from '../auth/passwords';
+import { enforceRateLimit } from '../auth/rateLimits';
 import { type Requester, runReauthenticated } from '../auth/reauthentication';
 import { deleteUserTokens } from '../auth/tokenRepository';
 import { verifyCode } from '../auth/verificationCodes';
@@ -18,7 +21,40 @@ import {
   rethrowUserWriteError,
 } from '../users/contactDetails';
 import { getUser, updateUser } from '../users/userRepository';
+import {
+  type CredentialChange,
+  enqueueSecurityNotice,
+} from './enqueueSecurityNotice';
 import { getProfile } from './getProfile';
+
+/** Emails are unverified, so the rate limit bounds the notices that anyone can send to an address. */
+function runCredentialChange(
+  context: AppContext,
+  requester: Requester,
+  credentials: Reauthentication,
+  change: CredentialChange,
+  applyChange: (transaction: Transaction) => Promise<void>,
+): Promise<User> {
+  return runReauthenticated(
+    context,
+    requester,
+    credentials,
+    async (transaction, user) => {
+      await enforceRateLimit(context, transaction, [
+        'credentialChangesPerEmail',
+        user.email,
+      ]);
+      await applyChange(transaction);
+      await enqueueSecurityNotice(
+        transaction,
+        user,
+        change,
+        context.clock.now(),
+      );
+      return getProfile(transaction, user.id);
+    },
+  ).catch(rethrowUserWriteError);
+}
 
 export async function updateProfile(
   context: AppContext,
@@ -28,13 +64,15 @@ export async function updateProfile(
   const user = await getUser(context.database, requester.userId);
   const name = normalizeLine(request.name);
   const email = parseEmail(request.email);
-  if (email === user.email) {
-    await updateUser(context.database, user.id, { name });
-  } else {
-    await runReauthenticated(context, requester, request, transaction =>
-      updateUser(transaction, user.id, { name, email }),
-    ).catch(rethrowUserWriteError);
-  }
+  if (email !== user.email)
+    return runCredentialChange(
+      context,
+      requester,
+      request,
+      'email_changed',
+      transaction => updateUser(transaction, user.id, { name, email }),
+    );
+  await updateUser(context.database, user.id, { name });
   return getProfile(context.database, user.id);
 }
 
@@ -46,11 +84,16 @@ export async function changePassword(
   currentTokenHash: Buffer,
 ): Promise<User> {
   const passwordHash = await hashPassword(request.newPassword);
-  return runReauthenticated(context, requester, request, async transaction => {
-    await updateUser(transaction, requester.userId, { passwordHash });
-    await deleteUserTokens(transaction, requester.userId, currentTokenHash);
-    return getProfile(transaction, requester.userId);
-  });
+  return runCredentialChange(
+    context,
+    requester,
+    request,
+    'password_changed',
+    async transaction => {
+      await updateUser(transaction, requester.userId, { passwordHash });
+      await deleteUserTokens(transaction, requester.userId, currentTokenHash);
+    },
+  );
 }
 
 /** Needs reauthentication, because a phone is a credential: a token alone must not be able to add one. */
@@ -67,11 +110,16 @@ export async function changePhone(
     code: request.phoneCode,
     field: 'phoneCode',
   });
-  return runReauthenticated(context, requester, request, async transaction => {
-    await consumeCode(transaction);
-    await updateUser(transaction, requester.userId, { phone });
-    return getProfile(transaction, requester.userId);
-  }).catch(rethrowUserWriteError);
+  return runCredentialChange(
+    context,
+    requester,
+    request,
+    'phone_changed',
+    async transaction => {
+      await consumeCode(transaction);
+      await updateUser(transaction, requester.userId, { phone });
+    },
+  );
 }
 
 /** Accepts only the password, which proves that the user can still sign in afterward. */
@@ -86,13 +134,11 @@ export async function removePhone(
       'last_sign_in_method',
       'phone cannot be removed from an account without a password',
     );
-  return runReauthenticated(
+  return runCredentialChange(
     context,
     requester,
     { password },
-    async transaction => {
-      await updateUser(transaction, user.id, { phone: null });
-      return getProfile(transaction, user.id);
-    },
+    'phone_removed',
+    transaction => updateUser(transaction, user.id, { phone: null }),
   );
 }

@@ -10,6 +10,7 @@ import { verifyCode } from '../auth/verificationCodes';
 import { parseEmail } from '../users/contactDetails';
 import { findUserBy, updateUser } from '../users/userRepository';
 import { createSession } from './createSession';
+import { enqueueSecurityNotice } from './enqueueSecurityNotice';
 
 /** Revokes every token of the user, and signs the caller in. */
 export async function resetPassword(
@@ -38,6 +39,8 @@ export async function resetPassword(
     await consumeCode(transaction);
     await updateUser(transaction, user.id, { passwordHash });
     await deleteUserTokens(transaction, user.id);
-    return createSession(transaction, user.id, context.clock.now());
+    const now = context.clock.now();
+    await enqueueSecurityNotice(transaction, user, 'password_reset', now);
+    return createSession(transaction, user.id, now);
   });
 }

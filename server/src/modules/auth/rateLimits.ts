@@ -1,7 +1,7 @@
 import { addMinutes, differenceInSeconds } from 'date-fns';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { runTransaction } from '../../database/transaction';
+import { runTransaction, type Transaction } from '../../database/transaction';
 import { RateLimitError } from '../../errors';
 import { computeKeyedHash } from './keyedHash';
 import {
@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   failuresPerAddress: { maxCount: 300, windowMinutes: 15 },
   messagesPerRecipient: { maxCount: 5, windowMinutes: 60 },
   messagesPerAddress: { maxCount: 1000, windowMinutes: 60 },
+  credentialChangesPerEmail: { maxCount: 10, windowMinutes: 60 },
   signUpsPerAddress: { maxCount: 1000, windowMinutes: 5 },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;
@@ -44,25 +45,34 @@ async function assertBelowLimit(
     );
 }
 
-/** Throws when any limit is reached. Otherwise counts one hit for every key, unless `isCounted` is false. */
+/** Throws when the limit is reached. Otherwise counts one hit, unless `isCounted` is false. A rollback removes the hit. */
+export async function enforceRateLimit(
+  context: AppContext,
+  transaction: Transaction,
+  key: RateLimitKey,
+  isCounted = true,
+): Promise<void> {
+  const now = context.clock.now();
+  const keyHash = computeKeyedHash(context, ...key);
+  await lockCounter(
+    transaction,
+    keyHash,
+    now,
+    addMinutes(now, RATE_LIMITS[key[0]].windowMinutes),
+  );
+  await assertBelowLimit(context, transaction, key);
+  if (isCounted) await incrementCounter(transaction, keyHash);
+}
+
+/** Has its own transaction, so that the hits stay counted when the request is refused. */
 export function enforceRateLimits(
   context: AppContext,
   keys: RateLimitKey[],
   isCounted = true,
 ): Promise<void> {
   return runTransaction(context.database, async transaction => {
-    const now = context.clock.now();
-    for (const key of keys) {
-      const keyHash = computeKeyedHash(context, ...key);
-      await lockCounter(
-        transaction,
-        keyHash,
-        now,
-        addMinutes(now, RATE_LIMITS[key[0]].windowMinutes),
-      );
-      await assertBelowLimit(context, transaction, key);
-      if (isCounted) await incrementCounter(transaction, keyHash);
-    }
+    for (const key of keys)
+      await enforceRateLimit(context, transaction, key, isCounted);
   });
 }
 

@@ -52,7 +52,7 @@ export async function runReauthenticated<T>(
   context: AppContext,
   { userId, clientAddress }: Requester,
   { password, code }: Reauthentication,
-  operation: (transaction: Transaction) => Promise<T>,
+  operation: (transaction: Transaction, user: UserRecord) => Promise<T>,
 ): Promise<T> {
   const user = await getUser(context.database, userId);
   let consumeCode: ConsumeCode | undefined;
@@ -82,6 +82,6 @@ export async function runReauthenticated<T>(
   return runTransaction(context.database, async transaction => {
     await lockVerifiedUser(transaction, user);
     await consumeCode?.(transaction);
-    return operation(transaction);
+    return operation(transaction, user);
   });
 }
