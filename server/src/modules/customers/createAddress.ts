@@ -24,7 +24,7 @@ export function createAddress(
     if (addressCount >= LIMITS.addressCount) {
       throw new ApiError(
         'limit_reached',
-        `a customer can have at most ${String(LIMITS.addressCount)} addresses`,
+        `a customer can have at most ${LIMITS.addressCount} addresses`,
       );
     }
     const isDefault = addressCount === 0;

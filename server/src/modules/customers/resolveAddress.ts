@@ -35,7 +35,7 @@ function validateWindow(
     throw createFieldError(
       'windowEnd',
       'window_too_short',
-      `must be at least ${String(LIMITS.windowMinutes.min)} minutes after ${windowStart}, received ${windowEnd}`,
+      `must be at least ${LIMITS.windowMinutes.min} minutes after ${windowStart}, received ${windowEnd}`,
     );
   }
 }

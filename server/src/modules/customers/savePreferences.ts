@@ -23,7 +23,7 @@ function normalizeFoodTerms(field: string, entries: string[]): string[] {
     throw createFieldError(
       field,
       'too_many',
-      `must have at most ${String(LIMITS.foodTermCount)} terms, received ${String(uniqueTerms.length)}`,
+      `must have at most ${LIMITS.foodTermCount} terms, received ${uniqueTerms.length}`,
     );
   }
   return uniqueTerms;
@@ -41,7 +41,7 @@ export async function savePreferences(
   if (request.version !== undefined && request.version !== currentVersion) {
     throw new ApiError(
       'stale_version',
-      `version must be ${String(currentVersion)}, received ${String(request.version)}`,
+      `version must be ${currentVersion}, received ${request.version}`,
     );
   }
   const preferences: PreferenceRecord = {

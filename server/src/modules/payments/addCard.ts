@@ -56,7 +56,7 @@ export async function addCard(
       if (cards.length >= LIMITS.cardCount)
         throw new ApiError(
           'limit_reached',
-          `a customer can have at most ${String(LIMITS.cardCount)} cards`,
+          `a customer can have at most ${LIMITS.cardCount} cards`,
         );
       const card = {
         userId: customer.id,

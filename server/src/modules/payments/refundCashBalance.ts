@@ -6,7 +6,7 @@ import {
   type NewCardRefund,
 } from './refundRepository';
 
-/** Empties the cash balance into refunds of earlier charges, newest first. Returns the cents that they cannot take. */
+/** Refunds the cash balance against earlier charges, newest first. Returns the cents that exceed those charges. */
 export async function refundCashBalance(
   transaction: Transaction,
   userId: string,

@@ -28,7 +28,7 @@ export async function countLoyaltyOrders(
   ).length;
 }
 
-/** Counts newly delivered orders. A reward uses up its orders, so each counts toward one reward only. */
+/** Counts newly delivered orders. A reward deletes its `loyalty_orders` rows, so each counts toward one reward only. */
 export async function creditLoyaltyOrders(
   transaction: Transaction,
   orders: OrderRecord[],

@@ -66,7 +66,7 @@ export function lockWallets(
     .execute();
 }
 
-/** The lot starts empty; its `coin_earn` entry fills it. */
+/** `remaining` is 0 until the `coin_earn` entry increments it. */
 export function insertCoinLot(
   transaction: Transaction,
   lot: Omit<Insertable<CoinLots>, 'remaining'>,
