@@ -1,5 +1,5 @@
 import { addMinutes, max } from 'date-fns';
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { groupToMap } from '../../utils/collections';
 import type { Coordinates } from '../../utils/geo';
 import type { DispatchCourier, DispatchOrder } from './dispatchRepository';
@@ -18,7 +18,7 @@ import {
 
 export const RELOAD_MINUTES = 5;
 
-/** A courier's existing assignments, divided after the last trip that has left the kitchen. */
+/** A courier's existing assignments. Only the trips after the last departed one are open to changes. */
 export interface DispatchRun {
   courier: DispatchCourier;
   /** The last order of the departed trips. The numbering of `openTrips` continues from it. */
@@ -28,18 +28,28 @@ export interface DispatchRun {
   readyAt: Date;
 }
 
+/** Returns the orders of one run's departed trips. A trip departs when any of its orders starts. */
+export function filterDepartedOrders(
+  runOrders: DispatchOrder[],
+): DispatchOrder[] {
+  const tripNumbers = new Set(
+    runOrders.filter(order => order.departedAt).map(order => order.tripNumber),
+  );
+  return runOrders.filter(order => tripNumbers.has(order.tripNumber));
+}
+
 function isFinished(stop: Stop): boolean {
   return stop.every(({ state }) => state === 'delivered' || state === 'failed');
 }
 
 function estimateReadyTime(
-  departedStops: Stop[],
+  closedStops: Stop[],
   kitchen: Coordinates,
   now: Date,
 ): Date {
-  if (departedStops.length === 0) return now;
-  const remainingStops = departedStops.filter(stop => !isFinished(stop));
-  const lastStop = departedStops.findLast(isFinished);
+  if (closedStops.length === 0) return now;
+  const remainingStops = closedStops.filter(stop => !isFinished(stop));
+  const lastStop = closedStops.findLast(isFinished);
   let position = lastStop ? getStopPosition(lastStop) : kitchen;
   let time =
     remainingStops.length > 0 ? now : (lastStop?.[0].deliveredAt ?? now);
@@ -61,30 +71,35 @@ function estimateReadyTime(
   ]);
 }
 
+function groupIntoTrips(orders: DispatchOrder[]): Stop[][] {
+  return [
+    ...groupToMap(orders, order => String(order.tripNumber)).values(),
+  ].map(tripOrders => [
+    ...groupToMap(tripOrders, order => String(order.stopNumber)).values(),
+  ]);
+}
+
 export function buildDispatchRun(
   courier: DispatchCourier,
   orders: DispatchOrder[],
   kitchen: Coordinates,
   now: Date,
 ): DispatchRun {
-  const trips = [
-    ...groupToMap(sortBy(orders, ['tripNumber', 'stopNumber']), order =>
-      String(order.tripNumber),
-    ).values(),
-  ].map(tripOrders => [
-    ...groupToMap(tripOrders, order => String(order.stopNumber)).values(),
-  ]);
-  const departedCount =
-    1 +
-    trips.findLastIndex(trip =>
-      trip.flat().some(order => order.departedAt !== null),
-    );
-  const departedStops = trips.slice(0, departedCount).flat();
+  const sortedOrders = sortBy(orders, ['tripNumber', 'stopNumber']);
+  const lastDepartedOrder = filterDepartedOrders(sortedOrders).at(-1);
+  const [openOrders, closedOrders] = partition(
+    sortedOrders,
+    order => Number(order.tripNumber) > (lastDepartedOrder?.tripNumber ?? 0),
+  );
   return {
     courier,
-    lastDepartedOrder: departedStops.at(-1)?.[0],
-    openTrips: trips.slice(departedCount),
-    readyAt: estimateReadyTime(departedStops, kitchen, now),
+    lastDepartedOrder,
+    openTrips: groupIntoTrips(openOrders),
+    readyAt: estimateReadyTime(
+      groupIntoTrips(closedOrders).flat(),
+      kitchen,
+      now,
+    ),
   };
 }
 

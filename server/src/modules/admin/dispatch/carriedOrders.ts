@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/connection';
 import { toLocalDate } from '../../../utils/time';
 import { listAssignedOrders } from '../../deliveries/dispatchRepository';
+import { filterDepartedOrders } from '../../deliveries/dispatchRuns';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 import {
   listOrderViews,
@@ -17,7 +18,7 @@ export function canReassignOrder(order: OrderView, now: Date): boolean {
   );
 }
 
-/** Lists the reassignable orders of the courier's departed trips. A trip departs when any of its orders starts. */
+/** Lists the reassignable orders of the courier's departed trips. */
 export async function listCarriedOrders(
   database: Database,
   courier: { id: string; metroId: string; timezone: string },
@@ -27,14 +28,9 @@ export async function listCarriedOrders(
     metroId: courier.metroId,
     date: toLocalDate(now, courier.timezone),
   });
-  const departedTripNumbers = new Set(
-    runOrders.filter(order => order.departedAt).map(order => order.tripNumber),
-  );
   const orders = await listOrderViews(
     database,
-    runOrders
-      .filter(order => departedTripNumbers.has(order.tripNumber))
-      .map(order => order.id),
+    filterDepartedOrders(runOrders).map(order => order.id),
   );
   return orders.filter(order => canReassignOrder(order, now));
 }
