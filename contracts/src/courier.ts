@@ -42,6 +42,8 @@ export type CourierOrder = Static<typeof CourierOrder>;
 export const CourierRun = Type.Object({
   date: LocalDate,
   serverTime: Instant,
+  /** The next local midnight, at which `date` changes. */
+  dayEndsAt: Instant,
   isOnDuty: Type.Boolean(),
   /** Location sharing ends at this instant at the latest. Null for an empty run. */
   sharingEndsAt: Nullable(Instant),

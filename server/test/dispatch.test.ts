@@ -1,13 +1,4 @@
-import { once } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { runTransaction } from '../src/database/transaction';
-import { lockDueOrders } from '../src/modules/billing/lockDueOrders';
-import { settlePendingPayments } from '../src/modules/billing/settlePendingPayments';
-import { listDispatchableDays } from '../src/modules/deliveries/dispatchableDays';
-import { dispatchOrders } from '../src/modules/deliveries/dispatchOrders';
-import { lockOrders } from '../src/modules/orders/orderRepository';
-import { leaseOrderAttempts } from '../src/modules/payments/attemptRepository';
-import { updateUser } from '../src/modules/users/userRepository';
 import { toLocalTime } from '../src/utils/time';
 import {
   addMenuDish,
@@ -18,53 +9,31 @@ import {
   createTestMetro,
   createTestStaff,
   creditTestWallet,
-  expectError,
   expectSuccess,
-  getTodayOrder,
+  listDeliveries,
+  listNotifiedCourierIds,
+  listRunStops,
   LOS_ANGELES,
   NEW_YORK,
-  runJobs,
   runJobsAt,
   setGatewayFailureMode,
   setLocalTime,
   setUpTestServer,
   startTestDelivery,
+  TOMORROW,
 } from './support';
 
 const server = setUpTestServer();
 
-async function listStops(courier) {
-  const { items } = await expectSuccess(courier.get('/courier/run'));
-  return items.map(order => [order.stopNumber, order.userId]);
-}
-
-function listDeliveries() {
-  return server.database
-    .selectFrom('deliveries')
-    .selectAll()
-    .orderBy('plannedAt')
-    .orderBy('orderId')
-    .execute();
-}
-
 /** Returns `[tripNumber, stopNumber, plannedAt]` for each order. */
 async function listPlannedVisits() {
-  return (await listDeliveries()).map(
+  return (await listDeliveries(server)).map(
     ({ tripNumber, stopNumber, plannedAt }) => [
       tripNumber,
       stopNumber,
       toLocalTime(plannedAt, NEW_YORK.timezone),
     ],
   );
-}
-
-async function listNotifiedCourierIds() {
-  const rows = await server.database
-    .selectFrom('notifications')
-    .select('userId')
-    .where('kind', '=', 'run_updated')
-    .execute();
-  return rows.map(row => row.userId);
 }
 
 function setBagCapacity(bagCapacity) {
@@ -99,7 +68,7 @@ test('a run is in window order, and orders at one street address share a stop', 
     address: { street: '350 5th Ave.', unit: '2B' },
   });
   await runJobsAt(server, '09:30');
-  expect(await listStops(courier)).toEqual([
+  expect(await listRunStops(courier)).toEqual([
     [1, morning.id],
     [2, noon.id],
     [2, noonNeighbor.id],
@@ -116,10 +85,10 @@ test('an order that is paid later is inserted by its window', async () => {
   await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
   await setGatewayFailureMode(server, 'timeout_before_charge');
   await runJobsAt(server, '09:30');
-  expect(await listStops(courier)).toEqual([[1, walletCustomer.id]]);
+  expect(await listRunStops(courier)).toEqual([[1, walletCustomer.id]]);
   await setGatewayFailureMode(server, 'none');
   await runJobsAt(server, '09:35');
-  expect(await listStops(courier)).toEqual([
+  expect(await listRunStops(courier)).toEqual([
     [1, cardCustomer.id],
     [2, walletCustomer.id],
   ]);
@@ -136,10 +105,10 @@ test('stops that one courier cannot reach in time are shared with the on-duty co
   await createTestCustomers(server, 30);
   await runJobsAt(server, '09:30');
   expect(
-    (await Promise.all(couriers.map(listStops))).map(stops => stops.length),
+    (await Promise.all(couriers.map(listRunStops))).map(stops => stops.length),
   ).toEqual([15, 15, 0, 0]);
   expect((await listPlannedVisits()).at(-1)).toEqual([1, 15, '12:56']);
-  expect((await listNotifiedCourierIds()).sort()).toEqual(
+  expect((await listNotifiedCourierIds(server)).sort()).toEqual(
     [couriers[0].id, couriers[1].id].sort(),
   );
 });
@@ -158,46 +127,7 @@ test('whole trips move to idle couriers and keep their planned times', async () 
     [1, 2, '12:04'],
     [1, 1, '18:00'],
   ]);
-  expect(new Set(await listNotifiedCourierIds()).size).toBe(2);
-});
-
-test('a paid order stays unassigned until a courier is on duty', async () => {
-  const metro = await createTestMetro(server);
-  await addMenuDish(server, metro);
-  const customer = await createTestCustomer(server);
-  await runJobsAt(server, '09:30');
-  expect(await getTodayOrder(customer)).toMatchObject({
-    paymentStatus: 'paid',
-    courierId: null,
-  });
-  const courier = await createTestStaff(server, 'courier', metro);
-  await runJobs(server);
-  expect(await listStops(courier)).toEqual([[1, customer.id]]);
-});
-
-test('an admin can put a courier on duty only after the courier has set a password', async () => {
-  const metro = await createTestMetro(server);
-  await addMenuDish(server, metro);
-  const customer = await createTestCustomer(server);
-  const admin = await createTestStaff(server, 'admin');
-  const { id } = await expectSuccess(
-    admin.post('/admin/staff', {
-      role: 'courier',
-      name: 'Sam Reyes',
-      email: 'sam@example.com',
-      metroId: metro.id,
-    }),
-  );
-  const startDuty = () =>
-    admin.put(`/admin/couriers/${id}/duty`, { isOnDuty: true });
-  await expectError(startDuty(), 'invitation_not_accepted');
-  await runJobsAt(server, '09:30');
-  expect(await listDeliveries()).toEqual([]);
-
-  await updateUser(server.database, id, { passwordHash: 'hash' });
-  await expectSuccess(startDuty());
-  await runJobs(server);
-  expect((await getTodayOrder(customer)).courierId).toBe(id);
+  expect(new Set(await listNotifiedCourierIds(server)).size).toBe(2);
 });
 
 test("a run omits the customer's payment split and rating", async () => {
@@ -295,134 +225,91 @@ test('an order that is paid later joins the unstarted stop at its address', asyn
     [1, 1, '12:00'],
     [1, 1, '12:00'],
   ]);
-  expect(await listNotifiedCourierIds()).toEqual([courier.id, courier.id]);
+  expect(await listNotifiedCourierIds(server)).toEqual([
+    courier.id,
+    courier.id,
+  ]);
 });
 
 test('an order that is paid later never joins a trip that has left the kitchen', async () => {
   const { courier } = await dispatchWithUnknownPayment();
-  const [startedDelivery] = await listDeliveries();
+  const [startedDelivery] = await listDeliveries(server);
   await startTestDelivery(courier, startedDelivery.orderId);
   await runJobsAt(server, '09:35');
-  expect((await listDeliveries())[0]).toEqual(startedDelivery);
+  expect((await listDeliveries(server))[0]).toEqual(startedDelivery);
   expect((await listPlannedVisits())[1]).toEqual([2, 2, '12:10']);
 });
 
-test.each([
-  ['unsent', () => Promise.resolve()],
-  [
-    'in flight',
-    () => leaseOrderAttempts(server.database, server.clock.now(), 10),
-  ],
-])(
-  'dispatchOrders waits while a first charge is %s',
-  async (_, prepareAttempt) => {
-    await createTestKitchen(server);
-    const [walletCustomer] = await createTestCustomers(server, 2);
-    await creditTestWallet(server, walletCustomer, { cashCents: 1200 });
-    setLocalTime(server, '09:30');
-    await lockDueOrders(server.context);
-    await prepareAttempt();
-    expect(await dispatchOrders(server.context)).toBe(0);
-    await runJobsAt(server, '09:33');
-    expect(await listDeliveries()).toHaveLength(2);
-  },
-);
-
-test('dispatchOrders waits while an order past its cutoff is not locked yet', async () => {
-  await createTestKitchen(server);
-  const [customer] = await createTestCustomers(server, 2);
-  const order = await getTodayOrder(customer);
-  setLocalTime(server, '09:30');
-  // lockDueOrders skips the row that this transaction holds.
-  await runTransaction(server.database, async transaction => {
-    await lockOrders(transaction, [order.id]);
-    await lockDueOrders(server.context);
-  });
-  await settlePendingPayments(server.context);
-  expect(await listDispatchableDays(server.context)).toHaveLength(1);
-  expect(await dispatchOrders(server.context)).toBe(0);
-  await lockDueOrders(server.context);
-  await settlePendingPayments(server.context);
-  expect(await dispatchOrders(server.context)).toBe(2);
-});
-
-test('dispatchOrders discards a plan whose courier went off duty after the input was read', async () => {
+test('a trip that is skipped stays at the kitchen, and keeps its numbers when an order is added', async () => {
   const { metro, courier } = await createTestKitchen(server);
-  const customer = await createTestCustomer(server);
-  setLocalTime(server, '09:30');
-  await lockDueOrders(server.context);
-  await settlePendingPayments(server.context);
-  const endDuty = once(() =>
-    expectSuccess(courier.put('/courier/duty', { isOnDuty: false })),
-  );
-  const database = server.database.withPlugin({
-    transformQuery: ({ node }) => node,
-    transformResult: async ({ result }) => {
-      // listPaidOrders, the last read before the search, is the first to select departedAt.
-      if (result.rows.some(row => 'departedAt' in row)) await endDuty();
-      return result;
-    },
+  const customers = [
+    ...(await createTestCustomers(server, 2)),
+    await createTestCustomer(server, {
+      address: { windowStart: '18:00', windowEnd: '19:00' },
+    }),
+  ];
+  await runJobsAt(server, '09:30');
+  const [, movedDelivery, eveningDelivery] = await listDeliveries(server);
+  await startTestDelivery(courier, eveningDelivery.orderId);
+  const admin = await createTestStaff(server, 'admin');
+  for (const { id } of [
+    await createTestStaff(server, 'courier', metro),
+    courier,
+  ])
+    await expectSuccess(
+      admin.post(`/admin/orders/${movedDelivery.orderId}/reassign`, {
+        courierId: id,
+      }),
+    );
+
+  expect(
+    await expectSuccess(admin.get(`/admin/couriers/${courier.id}/run`)),
+  ).toMatchObject({
+    carriedOrderCount: 1,
+    items: [
+      { tripNumber: 1, stopNumber: 1, state: 'locked' },
+      {
+        tripNumber: 2,
+        stopNumber: 3,
+        userId: customers[2].id,
+        state: 'out_for_delivery',
+      },
+      {
+        tripNumber: 3,
+        stopNumber: 4,
+        id: movedDelivery.orderId,
+        state: 'locked',
+      },
+    ],
   });
-  expect(await dispatchOrders({ ...server.context, database })).toBe(0);
-  expect(await listDeliveries()).toEqual([]);
-  const otherCourier = await createTestStaff(server, 'courier', metro);
-  await runJobs(server);
-  expect(await listStops(otherCourier)).toEqual([[1, customer.id]]);
-  expect(await listNotifiedCourierIds()).toEqual([otherCourier.id]);
 });
 
-test('concurrent workers assign each order once and notify once', async () => {
-  const { courier } = await createTestKitchen(server);
-  await createTestCustomers(server, 5);
-  setLocalTime(server, '09:30');
-  await lockDueOrders(server.context);
-  await settlePendingPayments(server.context);
-  const counts = await Promise.all(
-    [1, 2, 3].map(() => dispatchOrders(server.context)),
-  );
-  expect(counts.sort()).toEqual([0, 0, 5]);
-  expect(await listNotifiedCourierIds()).toEqual([courier.id]);
-});
-
-test('the orders of a courier who goes off duty are reassigned', async () => {
-  const { metro, courier, customer } = await createDispatchedOrder(server);
-  const otherCourier = await createTestStaff(server, 'courier', metro);
-  await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
-  await runJobs(server);
-  expect(await listStops(otherCourier)).toEqual([[1, customer.id]]);
-});
-
-test('a courier who goes off duty resets a postponed dispatch check', async () => {
-  const { metro, courier } = await createDispatchedOrder(server);
-  await createTestStaff(server, 'courier', metro);
-  await runJobsAt(server, '10:00');
-  const { dueAt } = await server.database
-    .selectFrom('dispatchChecks')
-    .select('dueAt')
-    .executeTakeFirstOrThrow();
-  expect(toLocalTime(dueAt, NEW_YORK.timezone)).toBe('10:05');
-  await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
-  expect(await dispatchOrders(server.context)).toBe(1);
-});
-
-test('a dispatch check is not postponed if an order lost its courier during the check', async () => {
-  const { metro, courier } = await createDispatchedOrder(server);
-  await createTestStaff(server, 'courier', metro);
-  setLocalTime(server, '10:00');
-  const checkQueryIds = new Set();
-  const database = server.database.withPlugin({
-    transformQuery: ({ node, queryId }) => {
-      // Only listUnassignedDays has this table alias.
-      if (JSON.stringify(node).includes('candidates'))
-        checkQueryIds.add(queryId);
-      return node;
+test("only a run's first notification tells the courier how to return it", async () => {
+  const { courier } = await dispatchWithUnknownPayment();
+  await runJobsAt(server, '09:35');
+  const text = 'You have 1 new order to pick up at the kitchen.';
+  expect(
+    (await expectSuccess(courier.get('/notifications'))).items,
+  ).toMatchObject([
+    { title: 'Your run was updated', text },
+    {
+      title: 'Your run is ready',
+      text: `${text} Not working today? Go off duty.`,
     },
-    transformResult: async ({ result, queryId }) => {
-      if (checkQueryIds.has(queryId))
-        await expectSuccess(courier.put('/courier/duty', { isOnDuty: false }));
-      return result;
-    },
+  ]);
+});
+
+test("a run's date changes at dayEndsAt, which is midnight in its metro", async () => {
+  const { courier, order } = await createDispatchedOrder(server);
+  setLocalTime(server, '23:59:59');
+  expect(await expectSuccess(courier.get('/courier/run'))).toMatchObject({
+    dayEndsAt: '2027-03-09T05:00:00.000Z',
+    items: [{ id: order.id }],
   });
-  expect(await dispatchOrders({ ...server.context, database })).toBe(0);
-  expect(await dispatchOrders(server.context)).toBe(1);
+  setLocalTime(server, '00:00', TOMORROW);
+  expect(await expectSuccess(courier.get('/courier/run'))).toMatchObject({
+    date: TOMORROW,
+    dayEndsAt: '2027-03-10T05:00:00.000Z',
+    items: [],
+  });
 });

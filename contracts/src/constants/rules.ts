@@ -1,5 +1,7 @@
 /** Local time at the delivery address at which an order closes. */
 export const CUTOFF_LOCAL_TIME = '09:30';
+/** Local time on the following day at which an undelivered order fails. */
+export const OVERDUE_LOCAL_TIME = '06:00';
 /** The morning reminder precedes the cutoff by this duration. */
 export const REMINDER_LEAD_TIME_MS = 3_600_000;
 export const PLANNING_DAY_COUNT = 7;

@@ -38,6 +38,31 @@ export async function deliverTestOrder(courier: ApiClient, orderId: string) {
   return expectSuccess(courier.post(`/courier/orders/${orderId}/deliver`));
 }
 
+/** Returns `[stopNumber, userId]` for each order of the courier's run. */
+export async function listRunStops(courier: ApiClient) {
+  const { items } = await expectSuccess(courier.get('/courier/run'));
+  return items.map(order => [order.stopNumber, order.userId]);
+}
+
+export function listDeliveries({ database }: TestServer) {
+  return database
+    .selectFrom('deliveries')
+    .selectAll()
+    .orderBy('plannedAt')
+    .orderBy('orderId')
+    .execute();
+}
+
+/** Returns the recipient of each `run_updated` notification. */
+export async function listNotifiedCourierIds({ database }: TestServer) {
+  const rows = await database
+    .selectFrom('notifications')
+    .select('userId')
+    .where('kind', '=', 'run_updated')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
 /** Creates a kitchen and a customer whose $12 order is paid by card and assigned. Leaves the clock at 09:30. */
 export async function createDispatchedOrder(server: TestServer) {
   const kitchen = await createTestKitchen(server);

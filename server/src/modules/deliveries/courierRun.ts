@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
-import { toLocalDate, toLocalTime } from '../../utils/time';
+import { getNextOccurrence, toLocalDate, toLocalTime } from '../../utils/time';
 import { getMetro, type MetroRecord } from '../metros/metroRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { type OrderView, listOrderViews } from '../orders/orderViewRepository';
@@ -86,7 +86,8 @@ export async function getCourierRun(
   courier: Pick<Actor, 'id' | 'metroId' | 'timezone'>,
 ): Promise<CourierRun> {
   const { database, clock } = context;
-  const date = toLocalDate(clock.now(), courier.timezone);
+  const now = clock.now();
+  const date = toLocalDate(now, courier.timezone);
   const [assignedViews, isOnDuty] = await Promise.all([
     listRunOrders(database, courier.id, date),
     isCourierOnDuty(database, courier.id),
@@ -96,6 +97,7 @@ export async function getCourierRun(
   return {
     date,
     serverTime: clock.now().toISOString(),
+    dayEndsAt: getNextOccurrence(now, '00:00', courier.timezone).toISOString(),
     isOnDuty,
     sharingEndsAt:
       views.length > 0 ? computeSharingEnd(views).toISOString() : null,

@@ -106,12 +106,16 @@ function buildRunNotification({
   const addedCount = assignments.filter(
     ({ order }) => order.courierId === null,
   ).length;
+  const text = `You have ${pluralize('new order', addedCount, true)} to pick up at the kitchen.`;
+  // Duty lasts overnight, so a run's first plan can reach a courier on a day off.
+  const isFirstPlan =
+    addedCount === assignments.length && assignments[0]?.stopNumber === 1;
   return {
     userId: courier.userId,
     kind: 'run_updated',
     orderId: null,
-    title: 'Your run was updated',
-    text: `You have ${pluralize('new order', addedCount, true)} to pick up at the kitchen.`,
+    title: isFirstPlan ? 'Your run is ready' : 'Your run was updated',
+    text: isFirstPlan ? `${text} Not working today? Go off duty.` : text,
   };
 }
 

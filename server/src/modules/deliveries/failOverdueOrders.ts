@@ -1,3 +1,4 @@
+import { OVERDUE_LOCAL_TIME } from '@noonplate/contracts';
 import { subHours } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
@@ -8,7 +9,6 @@ import { lockOrders } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOverdueOrderIds } from './deliveryRepository';
 
-const OVERDUE_LOCAL_TIME = '06:00';
 // Less than the shortest time from a cutoff to the next OVERDUE_LOCAL_TIME, across zones and daylight saving.
 const MIN_OVERDUE_HOURS = 18;
 const BATCH_SIZE = 500;
