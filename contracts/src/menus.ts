@@ -18,6 +18,8 @@ export const MenuRequest = Type.Object({
   ),
   /** The version that `items` is based on. A preview ignores it. */
   version: Type.Optional(MenuVersion),
+  /** The caps that `items` lowers apply to this date only, and keep their `usualPortionCap`. */
+  isShortage: Type.Optional(Type.Boolean()),
 });
 export type MenuRequest = Static<typeof MenuRequest>;
 
@@ -29,6 +31,8 @@ export const Menu = Type.Object({
     Type.Object({
       dishId: Id,
       portionCap: Type.Integer(),
+      /** The cap that a copy of the menu gets. It exceeds `portionCap` during a shortage. */
+      usualPortionCap: Type.Integer(),
       portionsTaken: Type.Integer(),
       dish: Dish,
     }),
@@ -64,7 +68,7 @@ export const MenuPreview = Type.Object({
 });
 export type MenuPreview = Static<typeof MenuPreview>;
 
-/** Copies the active dishes and caps of `dayCount` consecutive dates, to those target dates that are unpublished. */
+/** Copies the active dishes and usual caps of `dayCount` consecutive dates, to those target dates that are unpublished. */
 export const MenuCopyRequest = Type.Object({
   sourceDate: LocalDate,
   targetDate: LocalDate,

@@ -147,6 +147,62 @@ test('copying a week fills only the unpublished dates', async () => {
   expect(days.filter(day => day.dishCount === 1)).toHaveLength(14);
 });
 
+test('a copy gets the cap from before a shortage, and a cap that was lowered without one', async () => {
+  const { metro, dishes } = await createTestKitchen(server, {
+    portionCap: 150,
+  });
+  await createTestCustomer(server, { preferences: { mealsPerDay: 6 } });
+  await expectSuccess(
+    metro.chef.put(`/chef/menus/${TODAY}`, {
+      ...buildMenu(dishes, 5),
+      isShortage: true,
+    }),
+  );
+  await expectSuccess(metro.chef.put(PATH, buildMenu(dishes, 100)));
+
+  const { publishedDates } = await expectSuccess(
+    metro.chef.post('/chef/menu-copies', {
+      sourceDate: TODAY,
+      targetDate: shiftDate(TODAY, 14),
+      dayCount: 2,
+    }),
+  );
+
+  expect(
+    await Promise.all(
+      publishedDates.map(date =>
+        expectSuccess(metro.chef.get(`/chef/menus/${date}`)),
+      ),
+    ),
+  ).toMatchObject([
+    { items: [{ portionCap: 150 }] },
+    { items: [{ portionCap: 100 }] },
+  ]);
+});
+
+test('usualPortionCap lasts until a cap reaches it or is lowered without isShortage', async () => {
+  const { metro, dishes } = await createTestKitchen(server, {
+    portionCap: 150,
+  });
+  for (const [portionCap, isShortage, expectedUsualCap] of [
+    [60, true, 150],
+    [40, true, 150],
+    [40, false, 150],
+    [90, false, 150],
+    [200, false, 200],
+    [0, true, 200],
+    [80, true, 200],
+    [70, false, 70],
+  ] as const) {
+    const { items } = await expectSuccess(
+      metro.chef.put(PATH, { ...buildMenu(dishes, portionCap), isShortage }),
+    );
+    expect(items).toMatchObject([
+      { portionCap, usualPortionCap: expectedUsualCap },
+    ]);
+  }
+});
+
 test('a menu refuses a past date, a repeated dish and an inactive dish', async () => {
   const { metro, dishes } = await createTestKitchen(server);
   await expectError(

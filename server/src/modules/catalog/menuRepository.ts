@@ -1,5 +1,6 @@
 import { type Selectable, sql, type SqlBool, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
+import { forceIndex } from '../../database/forceIndex';
 import { toIdList } from '../../database/idList';
 import { precompileQuery } from '../../database/precompiledQuery';
 import type { MenuDays } from '../../database/tables';
@@ -36,6 +37,22 @@ export function listMenuEntries(
     .execute();
 }
 
+/** Includes removed dishes, so the result has the dish of each of the date's orders. */
+export async function listMenuDishIds(
+  database: Database,
+  metroId: string,
+  date: string,
+): Promise<string[]> {
+  // MySQL 8.4 can omit a concurrently updated row that it reads through a secondary index.
+  const rows = await database
+    .selectFrom(forceIndex('menuDays', 'PRIMARY'))
+    .select('dishId')
+    .where('date', '=', date)
+    .where('metroId', '=', metroId)
+    .execute();
+  return rows.map(row => row.dishId);
+}
+
 /** Includes removed dishes. Waits for the reservations in progress, so later reads see their orders. */
 export function lockMenuEntries(
   transaction: Transaction,
@@ -56,7 +73,10 @@ export async function replaceMenuEntries(
   transaction: Transaction,
   metroId: string,
   date: string,
-  entries: Pick<MenuEntry, 'dishId' | 'dishRevisionId' | 'portionCap'>[],
+  entries: Pick<
+    MenuEntry,
+    'dishId' | 'dishRevisionId' | 'portionCap' | 'usualPortionCap'
+  >[],
 ): Promise<void> {
   await transaction
     .updateTable('menuDays')
@@ -71,6 +91,7 @@ export async function replaceMenuEntries(
     .onDuplicateKeyUpdate({
       isOffered: true,
       portionCap: sql`VALUES(portion_cap)`,
+      usualPortionCap: sql`VALUES(usual_portion_cap)`,
       dishRevisionId: sql`VALUES(dish_revision_id)`,
     })
     .execute();

@@ -12,6 +12,7 @@ import { type Actor, getStaffMetroId } from '../../users/types';
 import { runKitchenEdit } from '../runKitchenEdit';
 import { resolveDraftItems } from './menuDraft';
 import { replaceMenu } from './publishMenu';
+import { getUsualCap } from './usualCaps';
 
 const MAX_SOURCE_AGE_DAYS = 365;
 
@@ -59,11 +60,13 @@ export async function copyMenus(
         date,
         items: resolveDraftItems(
           dishes,
-          sourceEntries.filter(
-            entry =>
-              entry.date === shiftDate(sourceDate, dayIndex) &&
-              dishes.some(dish => dish.id === entry.dishId),
-          ),
+          sourceEntries
+            .filter(
+              entry =>
+                entry.date === shiftDate(sourceDate, dayIndex) &&
+                dishes.some(dish => dish.id === entry.dishId),
+            )
+            .map(entry => ({ ...entry, portionCap: getUsualCap(entry) })),
         ),
       }))
       .filter(

@@ -7,7 +7,7 @@ import { isOrderOpen } from '../../orders/orderStates';
 import { listDishOrders } from '../editRepository';
 
 /** A menu to publish or preview. */
-export interface MenuDraft {
+export interface MenuDraft extends Pick<MenuRequest, 'isShortage'> {
   metroId: string;
   date: string;
   items: { dish: DishRecord; portionCap: number }[];

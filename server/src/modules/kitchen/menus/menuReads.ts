@@ -8,6 +8,7 @@ import { listMenuEntries, type MenuEntry } from '../../catalog/menuRepository';
 import { toDish } from '../../catalog/toDish';
 import { type Actor, getStaffMetroId } from '../../users/types';
 import { isBeforeCutoff } from '../production/getKitchenDay';
+import { getUsualCap } from './usualCaps';
 
 /** A digest of the offered dishes and their caps, so a dish's deactivation changes it too. */
 export function computeMenuVersion(entries: MenuEntry[]): string {
@@ -37,6 +38,7 @@ export async function getMenu(
   );
   const items = entries.map(entry => ({
     ...entry,
+    usualPortionCap: getUsualCap(entry),
     dish: toDish(settings, getRequired(dishesById, entry.dishId)),
   }));
   return {

@@ -32,27 +32,7 @@ import {
   resolveDraftItems,
 } from './menuDraft';
 import { computeMenuVersion, getMenu } from './menuReads';
-
-/** Stores no cap below the portions that `minimumEntries` have taken. */
-function storeDraft(
-  transaction: Transaction,
-  { metroId, date, items }: MenuDraft,
-  minimumEntries: MenuEntry[] = [],
-): Promise<void> {
-  return replaceMenuEntries(
-    transaction,
-    metroId,
-    date,
-    items.map(({ dish, portionCap }) => ({
-      dishId: dish.id,
-      dishRevisionId: dish.revisionId,
-      portionCap: Math.max(
-        portionCap,
-        getPortionsTaken(minimumEntries, dish.id),
-      ),
-    })),
-  );
-}
+import { computeUsualCap } from './usualCaps';
 
 export async function replaceMenu(
   transaction: Transaction,
@@ -64,8 +44,29 @@ export async function replaceMenu(
   const entries = await lockMenuEntries(transaction, metroId, date);
   const excessOrders = await listExcessOrders(transaction, draft, entries, now);
   assertCapsReachable(draft, entries, excessOrders);
+  const nextEntries = draft.items.map(({ dish, portionCap }) => ({
+    dishId: dish.id,
+    dishRevisionId: dish.revisionId,
+    portionCap,
+    usualPortionCap: computeUsualCap(
+      entries.find(entry => entry.dishId === dish.id),
+      portionCap,
+      draft.isShortage,
+    ),
+  }));
   // The substitutes need the new dishes, while `portions_within_cap` allows a lowered cap only after them.
-  await storeDraft(transaction, draft, entries);
+  await replaceMenuEntries(
+    transaction,
+    metroId,
+    date,
+    nextEntries.map(entry => ({
+      ...entry,
+      portionCap: Math.max(
+        entry.portionCap,
+        getPortionsTaken(entries, entry.dishId),
+      ),
+    })),
+  );
   const appliedChanges = await replaceExcessOrders(
     transaction,
     draft,
@@ -73,7 +74,8 @@ export async function replaceMenu(
     chef.id,
     now,
   );
-  if (excessOrders.length > 0) await storeDraft(transaction, draft);
+  if (excessOrders.length > 0)
+    await replaceMenuEntries(transaction, metroId, date, nextEntries);
 
   const today = toLocalDate(now, chef.timezone);
   if (date > today && date <= shiftDate(today, PLANNING_DAY_COUNT))
@@ -94,7 +96,7 @@ export async function publishMenu(
   context: AppContext,
   chef: Actor,
   date: string,
-  { items, version }: MenuRequest,
+  { items, version, isShortage }: MenuRequest,
 ): Promise<SavedMenu> {
   const metroId = getStaffMetroId(chef);
   const changes = await runKitchenEdit(
@@ -102,7 +104,12 @@ export async function publishMenu(
     chef,
     async (transaction, now) => {
       const dishes = await listDishesBy(transaction, 'metroId', [metroId]);
-      const draft = { metroId, date, items: resolveDraftItems(dishes, items) };
+      const draft = {
+        metroId,
+        date,
+        isShortage,
+        items: resolveDraftItems(dishes, items),
+      };
       const today = toLocalDate(now, chef.timezone);
       const lastDate = shiftDate(today, LIMITS.menuHorizonDays);
       assertDateInRange('date', date, today, lastDate);
