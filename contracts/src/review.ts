@@ -32,7 +32,9 @@ export const ReviewItem = Type.Object({
   customerName: Type.String(),
   dishId: Nullable(Id),
   dishName: Nullable(Type.String()),
-  /** The order is open and the customer has not confirmed it. */
+  /** The cutoff has not passed. */
+  isOpen: Type.Boolean(),
+  /** The order is open and `recommended`. */
   canOverride: Type.Boolean(),
 });
 export type ReviewItem = Static<typeof ReviewItem>;

@@ -9,8 +9,10 @@ import {
   getTodayOrder,
   listWeekOrders,
   runJobs,
+  runJobsAt,
   setLocalTime,
   setUpTestServer,
+  TODAY,
   TOMORROW,
 } from './support';
 
@@ -90,6 +92,37 @@ test('an override hides and refuses a conflict, a confirmed order and a passed c
     'cutoff_passed',
   );
 });
+
+test.each([
+  ['no_safe_meal', { dishes: [{ allergens: ['soy'] }] }],
+  ['sold_out', { portionCap: 0 }],
+])(
+  'an override of a %s day is refused, and the day is not charged',
+  async (skipReason, kitchenOptions) => {
+    const { metro } = await createTestKitchen(server, kitchenOptions);
+    const customer = await createTestCustomer(server, {
+      preferences: { allergens: ['soy'] },
+    });
+    const safeDish = await addMenuDish(server, metro);
+    const listReviewItems = async () =>
+      (await expectSuccess(metro.chef.get(`/chef/review/${TODAY}`))).items;
+
+    expect(await listReviewItems()).toMatchObject([
+      { skipReason, isOpen: true, canOverride: false },
+    ]);
+    await expectError(
+      overrideOrder(metro.chef, await getTodayOrder(customer), safeDish),
+      'invalid_state',
+    );
+
+    await runJobsAt(server, '09:30');
+    expect(await getTodayOrder(customer)).toMatchObject({
+      state: 'skipped',
+      paymentStatus: null,
+    });
+    expect(await listReviewItems()).toMatchObject([{ isOpen: false }]);
+  },
+);
 
 test('two evening jobs at once, and a re-plan, keep a skip, a swap and an override', async () => {
   const { metro, dishes } = await createTestKitchen(server);

@@ -13,11 +13,7 @@ import { splitWords } from '../../utils/text';
 import { type DishRecord, listDishesBy } from '../catalog/dishRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
 import type { OrderRecord } from '../orders/orderRepository';
-import {
-  getVisibleState,
-  isMenuSkipReason,
-  isOrderOpen,
-} from '../orders/orderStates';
+import { getVisibleState, isOrderOpen } from '../orders/orderStates';
 import { findOrderView } from '../orders/orderViewRepository';
 import { changeOpenOrder } from '../planning/changeOpenOrder';
 import { requireOrderableDish } from '../planning/dishChecks';
@@ -31,12 +27,9 @@ import {
   type ReviewRow,
 } from './reviewRepository';
 
-/** The customer has not confirmed, skipped or cancelled the order, and it is not a day off. */
-function isOverridable({
-  state,
-  skipReason,
-}: Pick<OrderRecord, 'state' | 'skipReason'>): boolean {
-  return state === 'recommended' || isMenuSkipReason(skipReason);
+/** A skipped day, `no_safe_meal` and `sold_out` included, is charged only after the customer orders it. */
+function isOverridable({ state }: Pick<OrderRecord, 'state'>): boolean {
+  return state === 'recommended';
 }
 
 function toReviewItem(
@@ -48,6 +41,7 @@ function toReviewItem(
     ...row,
     state: getVisibleState(row, now),
     dishName: dishes.find(dish => dish.id === row.dishId)?.content.name ?? null,
+    isOpen: isOrderOpen(row, now),
     canOverride: isOverridable(row) && isOrderOpen(row, now),
   };
 }
@@ -119,16 +113,13 @@ export async function overrideOrder(
       if (!isOverridable(order))
         throw new ApiError(
           'invalid_state',
-          `order ${orderId} is ${order.state} by the customer's choice or schedule`,
+          `state of order ${orderId} must be recommended, received ${order.state}`,
         );
       const { checkedRevisionId, priceCents } = await requireOrderableDish(
         openOrder,
         dishId,
       );
-      const unitPriceCents =
-        order.dishId === null
-          ? priceCents
-          : Math.min(priceCents, order.unitPriceCents);
+      const unitPriceCents = Math.min(priceCents, order.unitPriceCents);
       if (dishId !== order.dishId) {
         const text = `On ${formatDate(order.date)} you get ${dish.content.name} for ${formatMoney(unitPriceCents * order.quantity)}, unless you change or skip it.`;
         await enqueueNotifications(
@@ -147,9 +138,6 @@ export async function overrideOrder(
       }
       return {
         patch: {
-          state: 'recommended',
-          skipReason: null,
-          hasAvailableDish: false,
           dishId,
           unitPriceCents,
           reason: 'chef_choice',
