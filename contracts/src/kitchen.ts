@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { Id, LocalDate, LocalTime, Nullable } from './common';
+import { Id, Instant, LocalDate, LocalTime, Nullable } from './common';
 import { LIMITS } from './constants';
 
 export const KitchenQuery = Type.Object({ date: Type.Optional(LocalDate) });
@@ -25,6 +25,9 @@ export type KitchenDish = Static<typeof KitchenDish>;
 
 export const KitchenDay = Type.Object({
   date: LocalDate,
+  /** The midnight that ends `date` in the metro's time zone. */
+  dayEndsAt: Instant,
+  serverTime: Instant,
   /** True until the cutoff of `date`. */
   isForecast: Type.Boolean(),
   portionCount: Type.Integer(),

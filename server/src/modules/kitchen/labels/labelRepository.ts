@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/connection';
-import { selectMetroOrders } from '../../metros/metroOrderRepository';
+import { listMenuDishIds } from '../../catalog/menuRepository';
+import { selectDishOrders } from '../../orders/dishOrderRepository';
 
 export interface LabelFilter {
   metroId: string;
@@ -12,7 +13,10 @@ export async function listLabelOrderIds(
   database: Database,
   { metroId, date, dishId }: LabelFilter,
 ): Promise<string[]> {
-  const query = selectMetroOrders(database, metroId, [date])
+  const dishIds = dishId
+    ? [dishId]
+    : await listMenuDishIds(database, metroId, date);
+  const rows = await selectDishOrders(database, metroId, dishIds, [date])
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
     .select('orders.id')
     .where('orders.paymentStatus', '=', 'paid')
@@ -22,9 +26,7 @@ export async function listLabelOrderIds(
     .orderBy('deliveries.tripNumber')
     .orderBy('deliveries.courierId')
     .orderBy('deliveries.stopNumber')
-    .orderBy('orders.id');
-  const rows = await (
-    dishId ? query.where('orders.dishId', '=', dishId) : query
-  ).execute();
+    .orderBy('orders.id')
+    .execute();
   return rows.map(row => row.id);
 }

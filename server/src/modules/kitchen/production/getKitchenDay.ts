@@ -1,7 +1,14 @@
 import type { FailReason, KitchenDay, KitchenDish } from '@noonplate/contracts';
-import { orderBy, partition, sumBy, uniq } from 'es-toolkit';
+import {
+  compact,
+  difference,
+  orderBy,
+  partition,
+  sumBy,
+  uniq,
+} from 'es-toolkit';
 import type { AppContext } from '../../../context';
-import { toLocalDate } from '../../../utils/time';
+import { shiftDate, toInstant, toLocalDate } from '../../../utils/time';
 import { type DishRecord, listDishesBy } from '../../catalog/dishRepository';
 import { toDish } from '../../catalog/toDish';
 import { getOrderCode } from '../../orders/orderCodes';
@@ -10,7 +17,6 @@ import { type Actor, getStaffMetroId } from '../../users/types';
 import {
   findFirstWindowStart,
   listOrderTotals,
-  listWithdrawnOrders,
   type OrderTotals,
 } from './productionRepository';
 
@@ -44,27 +50,27 @@ export async function getProductionTotals(
   chef: Actor,
   date: string,
 ): Promise<Omit<KitchenDay, 'firstWindowStart'>> {
-  const { database, settings } = context;
+  const { database, clock, settings } = context;
   const metroId = getStaffMetroId(chef);
   const isForecast = isBeforeCutoff(context, chef, date);
-  const [allTotals, withdrawnOrders] = await Promise.all([
-    listOrderTotals(database, metroId, date),
-    listWithdrawnOrders(database, metroId, date),
-  ]);
+  const rows = await listOrderTotals(database, metroId, date);
   const [totals, pendingTotals] = partition(
-    allTotals,
+    rows.filter(row => row.state !== 'failed'),
     row => isForecast || row.paymentStatus === 'paid',
   );
   const dishes = await listDishesBy(
     database,
     'id',
-    uniq([...totals, ...withdrawnOrders].map(row => row.dishId)),
+    uniq(difference(rows, pendingTotals).map(row => row.dishId)),
   );
 
   function listOrderCodes(dishId: string, reason: FailReason): string[] {
-    return withdrawnOrders
-      .filter(order => order.dishId === dishId && order.failReason === reason)
-      .map(order => getOrderCode(order.id))
+    return compact(
+      rows
+        .filter(row => row.dishId === dishId && row.failReason === reason)
+        .map(row => row.failedOrderId),
+    )
+      .map(getOrderCode)
       .sort();
   }
 
@@ -91,6 +97,12 @@ export async function getProductionTotals(
 
   return {
     date,
+    dayEndsAt: toInstant(
+      shiftDate(date, 1),
+      '00:00',
+      chef.timezone,
+    ).toISOString(),
+    serverTime: clock.now().toISOString(),
     isForecast,
     portionCount: sumPortions(totals),
     orderCount: sumBy(totals, row => row.orderCount),

@@ -1,9 +1,8 @@
 import type { FailReason, OrderState } from '@noonplate/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
-import { forceIndex } from '../../../database/forceIndex';
 import type { DB } from '../../../database/tables';
-import { shiftDate } from '../../../utils/time';
+import { listMenuDishIds } from '../../catalog/menuRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
 import { selectDishOrders } from '../../orders/dishOrderRepository';
 import type { OrderRecord } from '../../orders/orderRepository';
@@ -16,9 +15,10 @@ export interface DishDay {
 
 export interface OrderTotals extends Pick<
   OrderRecord,
-  'state' | 'paymentStatus'
+  'state' | 'paymentStatus' | 'failReason'
 > {
   dishId: string;
+  failedOrderId: string | null;
   orderCount: number;
   portionCount: number;
 }
@@ -68,46 +68,39 @@ export async function findFirstWindowStart(
   return firstWindowStart;
 }
 
-/** Aggregates the active orders by dish, state and payment status. */
-export function listOrderTotals(
+/**
+ * Aggregates the active orders by dish, state and payment status. Each paid order that a recall or a
+ * shortage failed has its own row, since its labels may already be printed.
+ */
+export async function listOrderTotals(
   database: Database,
   metroId: string,
   date: string,
 ): Promise<OrderTotals[]> {
+  const dishIds = await listMenuDishIds(database, metroId, date);
   const groupColumns = [
-    'orders.dishId',
-    'orders.state',
-    'orders.paymentStatus',
+    'dishId',
+    'state',
+    'paymentStatus',
+    'failReason',
   ] as const;
-  return selectMetroOrders(database, metroId, [date])
-    .where('orders.state', 'not in', INACTIVE_STATES)
+  return selectDishOrders(database, metroId, dishIds, [date])
+    .where(builder =>
+      builder('state', 'not in', INACTIVE_STATES).or(
+        builder('failReason', 'in', KITCHEN_FAIL_REASONS).and(
+          'paymentStatus',
+          '=',
+          'paid',
+        ),
+      ),
+    )
     .select(groupColumns)
     .select([
+      sql<string | null>`IF(state = 'failed', id, NULL)`.as('failedOrderId'),
       sql<number>`COUNT(*)`.as('orderCount'),
-      sql<number>`CAST(SUM(orders.quantity) AS SIGNED)`.as('portionCount'),
+      sql<number>`CAST(SUM(quantity) AS SIGNED)`.as('portionCount'),
     ])
-    .groupBy(groupColumns)
-    .$narrowType<{ dishId: string }>()
-    .execute();
-}
-
-/** Returns the paid orders that a recall or a shortage failed. Their labels may already be printed. */
-export function listWithdrawnOrders(
-  database: Database,
-  metroId: string,
-  date: string,
-): Promise<{ id: string; dishId: string; failReason: FailReason | null }[]> {
-  // Failed orders are few, so this index range is much smaller than the metro's day.
-  return database
-    .selectFrom(forceIndex('orders', 'state_cutoff'))
-    .where('state', '=', 'failed')
-    .where('cutoffAt', '>=', new Date(shiftDate(date, -1)))
-    .where('cutoffAt', '<', new Date(shiftDate(date, 1)))
-    .where('metroId', '=', metroId)
-    .where('date', '=', date)
-    .select(['id', 'dishId', 'failReason'])
-    .where('paymentStatus', '=', 'paid')
-    .where('failReason', 'in', KITCHEN_FAIL_REASONS)
+    .groupBy([...groupColumns, 'failedOrderId'])
     .$narrowType<{ dishId: string }>()
     .execute();
 }
