@@ -26,6 +26,8 @@ export const Order = Type.Object({
   failReason: Nullable(Type.Enum(FAIL_REASONS)),
   /** True once the customer was told not to eat the meal. A delivered order keeps its `state`. */
   isRecalled: Type.Boolean(),
+  /** The customer's current allergies that a recalled meal conflicts with, such as "tree nuts". Never sent to a courier. */
+  recallAllergyNames: Type.Optional(Type.Array(Type.String())),
   cutoffAt: Instant,
   /** Abbreviation of the address's zone, such as "ET". */
   timezoneLabel: Type.String(),
@@ -65,7 +67,7 @@ export type Day = Static<typeof Day>;
 export const Today = Type.Object({
   ...Day.properties,
   serverTime: Instant,
-  /** The next local midnight, at which `date` changes. */
+  /** When `date` changes: midnight at the order's address, or without an order at the default address. */
   dayEndsAt: Instant,
 });
 export type Today = Static<typeof Today>;

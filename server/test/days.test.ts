@@ -1,13 +1,16 @@
 import { expect, test } from 'vitest';
 import { listDates } from '../src/utils/time';
 import {
+  addTestAddress,
   createTestCustomer,
   createTestKitchen,
   createTestMetro,
   expectError,
   expectSuccess,
+  getTodayOrder,
   listWeekOrders,
   LOS_ANGELES,
+  NEW_YORK,
   publishTestMenu,
   runJobsAt,
   setLocalTime,
@@ -31,6 +34,49 @@ test('GET /today is March 10 in Los Angeles at 2027-03-11T02:00Z', async () => {
   expect((await customer.get('/week')).body.days.map(day => day.date)).toEqual(
     listDates('2027-03-11', 7),
   );
+});
+
+/** Creates a customer whose order of `TODAY` goes to `destination`. */
+async function createTraveler(home, destination) {
+  await createTestKitchen(server, { location: home });
+  await createTestKitchen(server, { location: destination });
+  const customer = await createTestCustomer(server, { zip: home.zip });
+  await expectSuccess(
+    customer.post(`/orders/${(await getTodayOrder(customer)).id}/address`, {
+      addressId: await addTestAddress(customer, { zip: destination.zip }),
+    }),
+  );
+  return customer;
+}
+
+test.each([
+  ['2027-03-09T08:00:00.000Z', NEW_YORK, LOS_ANGELES],
+  ['2027-03-09T05:00:00.000Z', LOS_ANGELES, NEW_YORK],
+])(
+  "a traveler's date changes at %s, midnight at the order's address",
+  async (dayEndsAt, home, destination) => {
+    const customer = await createTraveler(home, destination);
+    const getFirstWeekDate = async () =>
+      (await customer.get('/week')).body.days[0].date;
+
+    setLocalTime(server, '23:59:59', TODAY, destination.timezone);
+    expect((await customer.get('/today')).body).toMatchObject({
+      date: TODAY,
+      dayEndsAt,
+    });
+    expect(await getFirstWeekDate()).toBe(TOMORROW);
+
+    server.clock.setTime(dayEndsAt);
+    expect((await customer.get('/today')).body.date).toBe(TOMORROW);
+    expect(await getFirstWeekDate()).toBe('2027-03-10');
+    await expectSuccess(customer.post('/days/2027-03-16/skip'));
+  },
+);
+
+test("a traveler's pause can start on the current date after midnight at the default address", async () => {
+  const customer = await createTraveler(NEW_YORK, LOS_ANGELES);
+  setLocalTime(server, '22:00', TODAY, LOS_ANGELES.timezone);
+  await expectSuccess(customer.post('/schedule/pause', { startDate: TODAY }));
 });
 
 test('New York cutoffs are 14:30Z before and 13:30Z after the start of daylight saving time', async () => {

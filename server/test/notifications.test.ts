@@ -8,6 +8,8 @@ import {
 } from '../src/modules/notifications/enqueue';
 import {
   advanceClock,
+  createDispatchedOrder,
+  deliverTestOrder,
   expectSuccess,
   insertTestUser,
   listMessages,
@@ -33,6 +35,24 @@ const listSentKinds = async filter =>
   (await listMessages(server, filter)).map(({ kind }) => kind).sort();
 const getUnreadCount = async user =>
   (await expectSuccess(user.get('/notifications/unread-count'))).unreadCount;
+
+test("an order's notifications contain no relative date", async () => {
+  const { customer, courier, metro, order } =
+    await createDispatchedOrder(server);
+  await expectSuccess(
+    metro.chef.post(`/chef/kitchen/${order.date}/dishes/${order.dishId}/start`),
+  );
+  await deliverTestOrder(courier, order.id);
+
+  const { items } = await expectSuccess(customer.get('/notifications'));
+  expect(items).toMatchObject([
+    { kind: 'delivered' },
+    { kind: 'out_for_delivery' },
+    { kind: 'preparing' },
+    { title: "Monday's meal is locked in" },
+  ]);
+  expect(JSON.stringify(items)).not.toMatch(/today|tomorrow/i);
+});
 
 test("GET /notifications pages the caller's notifications, newest first", async () => {
   const chef = await insertTestUser(server, 'chef');

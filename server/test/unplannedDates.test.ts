@@ -109,7 +109,7 @@ async function createMovingCustomer(preferences = {}) {
   return { kitchen, westKitchen, customer, addressId, moveSchedule };
 }
 
-const emptyTomorrowMenu = ({ metro }) =>
+const clearTomorrowMenu = ({ metro }) =>
   expectSuccess(metro.chef.put(`/chef/menus/${TOMORROW}`, { items: [] }));
 
 test('a recommended order that moves to a metro without a menu is unplanned until that menu is published', async () => {
@@ -152,7 +152,7 @@ test('emptying a menu skips its orders as sold_out', async () => {
   const kitchen = await createTestKitchen(server);
   const customer = await createTestCustomer(server);
 
-  await emptyTomorrowMenu(kitchen);
+  await clearTomorrowMenu(kitchen);
 
   expect((await getTomorrowOrder(customer)).skipReason).toBe('sold_out');
 });
@@ -164,7 +164,7 @@ test("deleting an order clears its notifications' orderId", async () => {
       item => item.orderId,
     );
   const { id } = await getTomorrowOrder(customer);
-  await emptyTomorrowMenu(kitchen);
+  await clearTomorrowMenu(kitchen);
   await publishTomorrowMenu(kitchen);
   await expectSuccess(
     customer.post(`/orders/${id}/swap`, { dishId: kitchen.dishes[0].id }),

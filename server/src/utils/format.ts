@@ -9,6 +9,10 @@ const dateFormat = new Intl.DateTimeFormat('en-US', {
   day: 'numeric',
   timeZone: 'UTC',
 });
+const weekdayFormat = new Intl.DateTimeFormat('en-US', {
+  weekday: 'long',
+  timeZone: 'UTC',
+});
 const timeFormat = new Intl.DateTimeFormat('en-US', {
   timeStyle: 'short',
   timeZone: 'UTC',
@@ -21,6 +25,10 @@ export function formatMoney(cents: number): string {
 
 export function formatDate(date: string): string {
   return dateFormat.format(new Date(date));
+}
+
+export function formatWeekday(date: string): string {
+  return weekdayFormat.format(new Date(date));
 }
 
 export function formatLocalTime(localTime: string): string {

@@ -7,13 +7,14 @@ import {
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
 import { assertDateInRange } from '../../errors';
-import { shiftDate, toLocalDate } from '../../utils/time';
+import { shiftDate } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import {
   updatePauses,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
 import { getSchedule, validateScheduleDays } from '../customers/schedules';
+import { getCurrentDay } from '../orders/currentDay';
 import { loadPlanChanges } from '../planning/loadPlanChanges';
 import { loadScheduleOwner, replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
@@ -64,7 +65,11 @@ export async function pauseSchedule(
   customer: Actor,
   request: PauseRequest,
 ): Promise<SavedSchedule> {
-  const today = toLocalDate(context.clock.now(), customer.timezone);
+  const { date: today } = await getCurrentDay(
+    context.database,
+    customer,
+    context.clock.now(),
+  );
   const { startDate = today, endDate = null } = request;
   const lastDate = shiftDate(today, LIMITS.pauseHorizonDays);
   assertDateInRange('startDate', startDate, today, lastDate);

@@ -1,5 +1,6 @@
 import { type FailReason, isPaymentFailure } from '@noonplate/contracts';
-import { formatDate, formatMoney } from '../../utils/format';
+import { compact } from 'es-toolkit';
+import { formatDate, formatMoney, formatWeekday } from '../../utils/format';
 import type { NewNotification } from '../notifications/enqueue';
 import { getSubtotalCents, type OrderRecord } from '../orders/orderRepository';
 
@@ -29,15 +30,19 @@ const FAIL_SENTENCES: Record<FailReason, string> = {
   not_delivered: "Your meal didn't reach you.",
   kitchen_shortage: "The kitchen ran out of your dish. We're sorry.",
   allergen_conflict:
-    "It contains something you're allergic to, so we stopped the delivery. If it still reaches you, don't eat it.",
+    "We stopped the delivery because of your allergy. If it still reaches you, don't eat it.",
 };
+
+export function formatRefundSentence(amountCents: number): string {
+  return `We put ${formatMoney(amountCents)} back in your wallet.`;
+}
 
 export function buildPaidNotification(order: OrderRecord): NewNotification {
   return {
     userId: order.userId,
     orderId: order.id,
     kind: 'order_paid',
-    title: "Today's meal is locked in",
+    title: `${formatWeekday(order.date)}'s meal is locked in`,
     text: `You paid ${formatMoney(getSubtotalCents(order))}. We'll tell you when it's on the way.`,
   };
 }
@@ -63,7 +68,7 @@ export function buildDoNotEatNotification(
     userId: order.userId,
     orderId: order.id,
     kind: 'allergen_alert',
-    title: "Do not eat today's meal",
+    title: `Do not eat ${formatWeekday(order.date)}'s meal`,
     text,
   };
 }
@@ -71,6 +76,7 @@ export function buildDoNotEatNotification(
 export function buildFailureNotification(
   order: OrderRecord,
   reason: FailReason,
+  causeSentence?: string,
 ): NewNotification {
   const recipient = { userId: order.userId, orderId: order.id };
   if (isPaymentFailure(reason)) {
@@ -83,9 +89,13 @@ export function buildFailureNotification(
   }
   const refundSentence =
     order.paymentStatus === 'paid'
-      ? `We put ${formatMoney(getSubtotalCents(order))} back in your wallet.`
+      ? formatRefundSentence(getSubtotalCents(order))
       : "You weren't charged.";
-  const text = `${FAIL_SENTENCES[reason]} ${refundSentence}`;
+  const text = compact([
+    causeSentence,
+    FAIL_SENTENCES[reason],
+    refundSentence,
+  ]).join(' ');
   return reason === 'allergen_conflict'
     ? buildDoNotEatNotification(order, text)
     : {

@@ -20,6 +20,8 @@ export interface OrderFailure {
   /** The row as read under its lock. */
   order: OrderRecord;
   reason: FailReason;
+  /** Opens the customer's notification of a failed delivery. */
+  causeSentence?: string;
 }
 
 function buildFailurePatch({ order, reason }: OrderFailure): OrderPatch {
@@ -109,8 +111,8 @@ export async function failOrders(
   await requestPausesAfterDeclines(transaction, failures);
   await enqueueNotifications(
     transaction,
-    failures.map(({ order, reason }) =>
-      buildFailureNotification(order, reason),
+    failures.map(({ order, reason, causeSentence }) =>
+      buildFailureNotification(order, reason, causeSentence),
     ),
     now,
   );

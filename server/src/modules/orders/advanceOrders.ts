@@ -6,7 +6,7 @@ import { applyOrderChanges } from './orderWrites';
 const NOTIFICATIONS_BY_STATE = {
   preparing: {
     title: 'Your meal is being cooked',
-    text: "The chef has started on today's meal.",
+    text: 'The chef has started on your dish.',
   },
   out_for_delivery: {
     title: 'Your meal is on the way',

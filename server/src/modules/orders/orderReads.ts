@@ -8,8 +8,14 @@ import {
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../errors';
-import { listDates, shiftDate, toInstant, toLocalDate } from '../../utils/time';
+import { indexBy } from '../../utils/collections';
+import { listDates, shiftDate } from '../../utils/time';
 import type { Actor } from '../users/types';
+import {
+  getCurrentDay,
+  getEarliestLocalDate,
+  resolveCurrentDay,
+} from './currentDay';
 import {
   type OrderView,
   findOrderViewByDate,
@@ -41,13 +47,21 @@ export async function getCustomerOrder(
   );
 }
 
+function toDay(
+  context: AppContext,
+  date: string,
+  view: OrderView | undefined,
+): Day {
+  return { date, order: view ? toCustomerOrder(context, view) : null };
+}
+
 export async function getDay(
   context: AppContext,
   userId: string,
   date: string,
 ): Promise<Day> {
   const view = await findOrderViewByDate(context.database, userId, date);
-  return { date, order: view ? toCustomerOrder(context, view) : null };
+  return toDay(context, date, view);
 }
 
 export async function getToday(
@@ -55,17 +69,15 @@ export async function getToday(
   customer: Actor,
 ): Promise<Today> {
   const now = context.clock.now();
-  const date = toLocalDate(now, customer.timezone);
-  const { order } = await getDay(context, customer.id, date);
+  const { date, view, endsAt } = await getCurrentDay(
+    context.database,
+    customer,
+    now,
+  );
   return {
-    date,
-    order,
+    ...toDay(context, date, view),
     serverTime: now.toISOString(),
-    dayEndsAt: toInstant(
-      shiftDate(date, 1),
-      '00:00',
-      customer.timezone,
-    ).toISOString(),
+    dayEndsAt: endsAt.toISOString(),
   };
 }
 
@@ -73,15 +85,22 @@ export async function getWeek(
   context: AppContext,
   customer: Actor,
 ): Promise<Week> {
-  const today = toLocalDate(context.clock.now(), customer.timezone);
-  const views = await selectOrderViewsAfterDate(context.database, {
-    userId: customer.id,
-    date: today,
-  });
-  return {
-    days: listDates(shiftDate(today, 1), PLANNING_DAY_COUNT).map(date => {
-      const view = views.find(candidate => candidate.date === date);
-      return { date, order: view ? toCustomerOrder(context, view) : null };
+  const now = context.clock.now();
+  const viewsByDate = indexBy(
+    await selectOrderViewsAfterDate(context.database, {
+      userId: customer.id,
+      date: shiftDate(getEarliestLocalDate(now), -1),
     }),
+    view => view.date,
+  );
+  const today = await resolveCurrentDay(
+    date => viewsByDate.get(date),
+    customer.timezone,
+    now,
+  );
+  return {
+    days: listDates(shiftDate(today.date, 1), PLANNING_DAY_COUNT).map(date =>
+      toDay(context, date, viewsByDate.get(date)),
+    ),
   };
 }

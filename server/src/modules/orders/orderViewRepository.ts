@@ -1,4 +1,8 @@
-import type { DeliveryAddress, RatingTag } from '@noonplate/contracts';
+import type {
+  Allergen,
+  DeliveryAddress,
+  RatingTag,
+} from '@noonplate/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { defineBatchedLookup } from '../../database/batchedLookup';
 import type { DishContent } from '../../database/columnTypes';
@@ -28,6 +32,9 @@ export interface OrderView extends OrderRecord {
   ratingTags: RatingTag[] | null;
   ratingComment: string | null;
   ratedAt: Date | null;
+  /** The customer's allergies. Null unless the order is recalled. */
+  allergens: Allergen[] | null;
+  otherAllergies: string[] | null;
 }
 
 /** An order shows the current address and dish until the cutoff pins their revisions. */
@@ -50,6 +57,14 @@ export function selectOrderViews(
     )
     .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
     .leftJoin('ratings', 'ratings.orderId', 'orders.id')
+    .leftJoin('preferences', join =>
+      // A NULL key skips the index lookup.
+      join.on(
+        'preferences.userId',
+        '=',
+        sql<string>`IF(orders.is_recalled, orders.user_id, NULL)`,
+      ),
+    )
     .selectAll('orders')
     .select([
       'addressRevisions.content as address',
@@ -69,6 +84,8 @@ export function selectOrderViews(
       'ratings.tags as ratingTags',
       'ratings.comment as ratingComment',
       'ratings.createdAt as ratedAt',
+      'preferences.allergens',
+      'preferences.otherAllergies',
     ]);
 }
 

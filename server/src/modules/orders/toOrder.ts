@@ -3,6 +3,7 @@ import type { AppContext, Settings } from '../../context';
 import { getTimezoneLabel, toLocalTime } from '../../utils/time';
 import { toDish } from '../catalog/toDish';
 import { getProofPhotoUrl } from '../photos/photoUrls';
+import { listAllergyConflicts } from './listAllergyConflicts';
 import { getOrderCode } from './orderCodes';
 import { getSubtotalCents } from './orderRepository';
 import { getVisibleState, isOrderOpen } from './orderStates';
@@ -92,10 +93,16 @@ export function toOrder(context: AppContext, view: OrderView): Order {
   };
 }
 
-/** The customer sees the photo once the order is delivered; until then the courier can retake it. */
 export function toCustomerOrder(context: AppContext, view: OrderView): Order {
   const order = toOrder(context, view);
+  // Until the order is delivered, the courier can retake the photo.
   if (order.state !== 'delivered')
     order.proofPhotoUrl = order.proofThumbnailUrl = null;
+  const { dishContent, allergens, otherAllergies } = view;
+  if (dishContent && allergens && otherAllergies)
+    order.recallAllergyNames = listAllergyConflicts(dishContent, {
+      allergens,
+      otherAllergies,
+    });
   return order;
 }

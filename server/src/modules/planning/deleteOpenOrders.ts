@@ -1,18 +1,13 @@
 import type { DateOverride } from '../../database/columnTypes';
 import type { Transaction } from '../../database/transaction';
 import { getRequired, groupToMap } from '../../utils/collections';
-import { shiftDate, toLocalDate } from '../../utils/time';
 import {
   listSchedules,
   updateDateOverrides,
 } from '../customers/scheduleRepository';
 import { unlinkOrderNotifications } from '../notifications/notificationRepository';
+import { getEarliestLocalDate } from '../orders/currentDay';
 import { deleteOrderRow, type OrderRecord } from '../orders/orderRepository';
-
-/** Yesterday in UTC, which is never later than today in a US zone. */
-export function getEarliestLocalDate(now: Date): string {
-  return shiftDate(toLocalDate(now, 'UTC'), -1);
-}
 
 function buildDateOverride(order: OrderRecord): DateOverride {
   return {

@@ -1,117 +1,125 @@
-import { partition } from 'es-toolkit';
+import { difference, intersection, partition } from 'es-toolkit';
+import type { DishContent } from '../../database/columnTypes';
 import type { Transaction } from '../../database/transaction';
-import { getRequired } from '../../utils/collections';
-import { formatList } from '../../utils/format';
+import { getRequired, indexBy } from '../../utils/collections';
 import { toLocalDate } from '../../utils/time';
-import { buildDoNotEatNotification } from '../billing/billingNotifications';
+import { creditOrders, getCreditableCents } from '../billing/creditOrders';
 import { failOrders } from '../billing/failOrders';
-import { findDishConflicts } from '../catalog/findDishConflicts';
-import {
-  enqueueNotifications,
-  type NewNotification,
-} from '../notifications/enqueue';
-import { getOrderCode } from '../orders/orderCodes';
+import type { FoodRestrictions } from '../catalog/findDishConflicts';
+import { enqueueNotifications } from '../notifications/enqueue';
+import { listAllergyConflicts } from '../orders/listAllergyConflicts';
 import type { OrderRecord } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
 import { applyOrderChanges } from '../orders/orderWrites';
-import { listAlertedStaff } from './allergenAlertRepository';
 import { extendDishSnapshots } from './extendDishSnapshots';
 import type { PlanningCustomer } from './planningData';
 import type { PlanChange } from './planNotifications';
+import {
+  buildDeliveredRecallNotification,
+  buildStaffAlerts,
+  describeConflict,
+  type Recall,
+} from './recallNotifications';
 
-interface AllergenConflict {
-  order: OrderView;
-  dishName: string;
-  allergenNames: string;
-}
-
-function findAllergenConflict(
-  order: OrderView,
-  { preferences }: PlanningCustomer,
-): AllergenConflict[] {
-  if (!order.dishContent) return [];
-  const allergens = findDishConflicts(order.dishContent, preferences).filter(
-    conflict => conflict.kind === 'allergen',
-  );
-  if (allergens.length === 0) return [];
-  return [
-    {
-      order,
-      dishName: order.dishContent.name,
-      allergenNames: formatList(
-        allergens.map(({ value }) => value.replace('_', ' ')),
-      ),
-    },
-  ];
-}
-
-async function buildStaffAlerts(
+/** Returns the views of those `orders` that are in fulfillment or were delivered today. */
+async function listRecallableOrders(
   transaction: Transaction,
-  conflicts: AllergenConflict[],
-): Promise<NewNotification[]> {
-  const staff = await listAlertedStaff(
+  orders: OrderRecord[],
+  now: Date,
+): Promise<OrderView[]> {
+  const views = await listOrderViews(
     transaction,
-    conflicts.map(({ order }) => order.metroId),
-  );
-  return conflicts.flatMap(({ order, dishName, allergenNames }) => {
-    const isDelivered = order.state === 'delivered';
-    const userIds = staff
+    orders
       .filter(
-        ({ role, metroId }) => role === 'admin' || metroId === order.metroId,
+        ({ state }) =>
+          state === 'delivered' || FULFILLMENT_STATES.includes(state),
       )
-      .map(({ id }) => id);
-    if (order.courierId && !isDelivered) userIds.push(order.courierId);
-    return userIds.map(userId => ({
-      userId,
-      orderId: order.id,
-      kind: 'allergen_alert',
-      title: `${isDelivered ? 'Allergy alert for delivered' : 'Do not deliver'} order ${getOrderCode(order.id)}`,
-      text: `${dishName} contains ${allergenNames}, which the customer is allergic to. We told them not to eat it.`,
-    }));
-  });
+      .map(order => order.id),
+  );
+  return views.filter(
+    order =>
+      order.state !== 'delivered' ||
+      order.date === toLocalDate(now, order.address.timezone),
+  );
 }
 
 /**
- * Handles allergen conflicts that appear after the cutoff: an undelivered order fails and is refunded, and the
- * customer is told not to eat the meal, also when it was delivered today. `orders` are locked by the caller.
+ * The kitchen caused a conflict if the snapshot has just gained an allergy that the customer already had.
+ * The actor cannot decide this: a customer's request can run before the revalidation that a dish edit queued.
+ */
+function findRecall(
+  order: OrderView,
+  previousSnapshot: DishContent | null,
+  restrictions: FoodRestrictions,
+  previousRestrictions = restrictions,
+): Recall[] {
+  const snapshot = order.dishContent;
+  if (!snapshot || !previousSnapshot) return [];
+  const allergyNames = listAllergyConflicts(snapshot, restrictions);
+  if (allergyNames.length === 0) return [];
+  const isCausedByKitchen =
+    intersection(
+      difference(
+        allergyNames,
+        listAllergyConflicts(previousSnapshot, restrictions),
+      ),
+      listAllergyConflicts(snapshot, previousRestrictions),
+    ).length > 0;
+  if (order.isRecalled && !isCausedByKitchen) return [];
+  const creditCents =
+    isCausedByKitchen && order.state === 'delivered'
+      ? getCreditableCents(order)
+      : 0;
+  return [{ order, dishName: snapshot.name, allergyNames, creditCents }];
+}
+
+/**
+ * Handles allergen conflicts that appear after the cutoff, and tells the customer not to eat the meal. An undelivered
+ * order fails and is refunded. One delivered today is credited if the kitchen caused the conflict.
+ * The caller has locked `orders`, and passes `previousRestrictions` during a preference edit.
  */
 export async function recallConflictingOrders(
   transaction: Transaction,
   orders: OrderRecord[],
   customersById: Map<string, PlanningCustomer>,
+  previousRestrictions: FoodRestrictions | undefined,
   actorId: string | null,
   now: Date,
 ): Promise<PlanChange[]> {
-  const candidates = orders.filter(
-    ({ state }) => state === 'delivered' || FULFILLMENT_STATES.includes(state),
-  );
-  if (candidates.length === 0) return [];
-  const views = (
-    await listOrderViews(
-      transaction,
-      candidates.map(order => order.id),
-    )
-  ).filter(
+  const views = await listRecallableOrders(transaction, orders, now);
+  if (views.length === 0) return [];
+  const previousViewsById = indexBy(views, view => view.id);
+  const recalls = (await extendDishSnapshots(transaction, views, now)).flatMap(
     order =>
-      order.state !== 'delivered' ||
-      order.date === toLocalDate(now, order.address.timezone),
+      findRecall(
+        order,
+        getRequired(previousViewsById, order.id).dishContent,
+        getRequired(customersById, order.userId).preferences,
+        previousRestrictions,
+      ),
   );
-  const conflicts = (await extendDishSnapshots(transaction, views, now))
-    .filter(order => !order.isRecalled)
-    .flatMap(order =>
-      findAllergenConflict(order, getRequired(customersById, order.userId)),
-    );
-  if (conflicts.length === 0) return [];
+  if (recalls.length === 0) return [];
 
   const [delivered, undelivered] = partition(
-    conflicts,
+    recalls,
     ({ order }) => order.state === 'delivered',
   );
   await failOrders(
     transaction,
-    undelivered.map(({ order }) => ({ order, reason: 'allergen_conflict' })),
+    undelivered.map(recall => ({
+      order: recall.order,
+      reason: 'allergen_conflict',
+      causeSentence: `${describeConflict(recall)}.`,
+    })),
     actorId,
+    now,
+  );
+  await creditOrders(
+    transaction,
+    delivered
+      .filter(recall => recall.creditCents > 0)
+      .map(({ order, creditCents }) => ({ order, amountCents: creditCents })),
     now,
   );
   await applyOrderChanges(
@@ -123,17 +131,12 @@ export async function recallConflictingOrders(
   await enqueueNotifications(
     transaction,
     [
-      ...delivered.map(({ order, dishName, allergenNames }) =>
-        buildDoNotEatNotification(
-          order,
-          `${dishName} contains ${allergenNames}. If you ate it and have signs of a serious reaction, call 911.`,
-        ),
-      ),
-      ...(await buildStaffAlerts(transaction, conflicts)),
+      ...delivered.map(buildDeliveredRecallNotification),
+      ...(await buildStaffAlerts(transaction, recalls)),
     ],
     now,
   );
-  return conflicts.map(({ order, dishName }) => ({
+  return recalls.map(({ order, dishName }) => ({
     order,
     kind: 'do_not_eat',
     dishName,

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { shiftDate, toLocalDate } from '../../utils/time';
+import { shiftDate } from '../../utils/time';
+import { getCurrentDay } from '../orders/currentDay';
 import { listUsers } from '../users/userRepository';
 import { revalidateOrders } from './revalidateOrders';
 
@@ -13,7 +14,8 @@ export async function getReplanDate(
   now: Date,
 ): Promise<string | undefined> {
   const [user] = await listUsers(transaction, [userId]);
-  return user && shiftDate(toLocalDate(now, user.timezone), REPLAN_OFFSET_DAYS);
+  const today = user && (await getCurrentDay(transaction, user, now));
+  return today && shiftDate(today.date, REPLAN_OFFSET_DAYS);
 }
 
 /** Picks the customer's recommended orders again after a change of their ratings or favorites. */

@@ -1,9 +1,10 @@
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts';
 import { isEqual, sortBy } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction';
-import { shiftDate, toLocalDate } from '../../utils/time';
+import { shiftDate } from '../../utils/time';
 import { listAddresses } from '../customers/addressRepository';
 import { listSchedules } from '../customers/scheduleRepository';
+import { getCurrentDay } from '../orders/currentDay';
 import { holdsPortions } from '../orders/orderStates';
 import { findOrderViewByDate } from '../orders/orderViewRepository';
 import { getUser } from '../users/userRepository';
@@ -53,8 +54,11 @@ export async function replanWeek(
     userId,
     now,
   );
-  const { timezone } = await getUser(transaction, userId);
-  const today = toLocalDate(now, timezone);
+  const { date: today } = await getCurrentDay(
+    transaction,
+    await getUser(transaction, userId),
+    now,
+  );
   const lastDate = shiftDate(today, PLANNING_DAY_COUNT);
   const owner = await loadScheduleOwner(transaction, userId);
   const creations = await planOrders(

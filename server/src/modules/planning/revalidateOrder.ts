@@ -65,19 +65,19 @@ function revalidatePlannedDish(
     option => option.dishId === order.dishId,
   );
   if (current && !isDueForReplanning(order, options)) {
-    const hasEnough = hasPortions(current, quantity);
+    const hasRequiredPortions = hasPortions(current, quantity);
     // A confirmed dish stays, at its old quantity if the new one does not fit. That quantity is then fixed,
     // so that a later revalidation cannot raise the charge unannounced.
     if (
-      hasEnough ||
+      hasRequiredPortions ||
       (order.state === 'confirmed' && hasPortions(current, order.quantity))
     ) {
-      const keptQuantity = hasEnough ? quantity : order.quantity;
+      const keptQuantity = hasRequiredPortions ? quantity : order.quantity;
       current.portionsTaken += keptQuantity;
       return {
         patch: {
           quantity: keptQuantity,
-          hasCustomQuantity: order.hasCustomQuantity || !hasEnough,
+          hasCustomQuantity: order.hasCustomQuantity || !hasRequiredPortions,
         },
       };
     }

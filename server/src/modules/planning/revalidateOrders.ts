@@ -1,9 +1,10 @@
 import { isEqual, pickBy, sortBy } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction';
 import { getRequired } from '../../utils/collections';
-import { toDayNumber } from '../../utils/time';
+import { shiftDate, toDayNumber } from '../../utils/time';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { enqueueNotifications } from '../notifications/enqueue';
+import { getEarliestLocalDate } from '../orders/currentDay';
 import {
   lockOrdersFromDate,
   type OrderPatch,
@@ -11,7 +12,7 @@ import {
 } from '../orders/orderRepository';
 import { isOrderOpen } from '../orders/orderStates';
 import { applyOrderChanges, buildSkipPatch } from '../orders/orderWrites';
-import { deleteOpenOrders, getEarliestLocalDate } from './deleteOpenOrders';
+import { deleteOpenOrders } from './deleteOpenOrders';
 import { findConflictingDueOrders } from './findConflictingDueOrders';
 import { listPlanChanges, type OrderRevalidation } from './listPlanChanges';
 import { listEligibleOptions } from './pickDish';
@@ -24,7 +25,7 @@ import {
   type RevalidationOptions,
 } from './revalidateOrder';
 
-function decideChanges(
+function computeOrderChanges(
   openOrders: OrderRecord[],
   data: PlanningData,
   options: RevalidationOptions,
@@ -72,7 +73,8 @@ export async function revalidateOrders(
   const orders = await lockOrdersFromDate(
     transaction,
     preferencesList.map(preferences => preferences.userId),
-    getEarliestLocalDate(now),
+    // An undelivered order of the previous date can still be recalled.
+    shiftDate(getEarliestLocalDate(now), -1),
   );
   const dates = orders.map(order => order.date).sort();
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
@@ -88,10 +90,11 @@ export async function revalidateOrders(
     transaction,
     orders,
     data.customersById,
+    options.previousRestrictions,
     actorId,
     now,
   );
-  const changes = decideChanges(
+  const changes = computeOrderChanges(
     orders.filter(order => isOrderOpen(order, now)),
     data,
     options,

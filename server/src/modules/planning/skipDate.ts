@@ -2,13 +2,12 @@ import { type Day, PLANNING_DAY_COUNT } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, createFieldError, requireFound } from '../../errors';
-import { shiftDate, toLocalDate } from '../../utils/time';
-import { listAddresses } from '../customers/addressRepository';
+import { shiftDate } from '../../utils/time';
 import {
   lockPreferences,
   requirePreferences,
 } from '../customers/preferenceRepository';
-import { listSchedules } from '../customers/scheduleRepository';
+import { getCurrentDay } from '../orders/currentDay';
 import { getDay } from '../orders/orderReads';
 import { lockCustomerOrderBy } from '../orders/orderRepository';
 import { assertOrderOpen } from '../orders/orderStates';
@@ -20,6 +19,7 @@ import {
 import type { Actor } from '../users/types';
 import { deleteOpenOrders } from './deleteOpenOrders';
 import { planOrders } from './planOrders';
+import { loadScheduleOwner } from './replanWeek';
 import {
   buildNewOrder,
   resolveQuantity,
@@ -29,13 +29,16 @@ import {
 /** Skips a date whether or not it is planned yet. */
 export async function skipDate(
   context: AppContext,
-  { id: userId, timezone }: Actor,
+  customer: Actor,
   date: string,
 ): Promise<Day> {
-  const lastDate = shiftDate(
-    toLocalDate(context.clock.now(), timezone),
-    PLANNING_DAY_COUNT,
+  const userId = customer.id;
+  const today = await getCurrentDay(
+    context.database,
+    customer,
+    context.clock.now(),
   );
+  const lastDate = shiftDate(today.date, PLANNING_DAY_COUNT);
   if (date > lastDate)
     throw createFieldError(
       'date',
@@ -59,9 +62,8 @@ export async function skipDate(
       );
       return;
     }
-    const [schedule] = await listSchedules(transaction, [userId]);
     const day = resolveUnplannedDay(
-      { schedule, addresses: await listAddresses(transaction, [userId]) },
+      await loadScheduleOwner(transaction, userId),
       date,
     );
     if (!day)
