@@ -1,6 +1,6 @@
 import type { Clock } from '@noonplate/server/providers/types';
 
-/** Stands still until it is set. */
+/** Returns a constant time, which only `setTime` changes. */
 export class FakeClock implements Clock {
   #timeMs: number;
 

@@ -25,7 +25,7 @@ export async function startOffsetClock(
 
   async function pollOffset(): Promise<void> {
     while (!controller.signal.aborted) {
-      // The last offset stays in force while the database is unreachable.
+      // The last offset applies while the database is unreachable.
       await delay(POLL_INTERVAL_MS, undefined, controller)
         .then(readOffset)
         .catch(noop);

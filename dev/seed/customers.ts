@@ -9,7 +9,7 @@ import { generateCardNumber, tokenizeCard } from '../fakes/fakeCardTokens';
 import { SEED_PASSWORD } from './accounts';
 import type { SeedCustomer } from './data/types';
 
-/** Takes a customer through sign-up and onboarding, and returns the user id. */
+/** Runs a customer's sign-up and onboarding, and returns the user id. */
 export async function seedCustomer(
   context: AppContext,
   customer: SeedCustomer,

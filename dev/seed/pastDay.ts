@@ -1,4 +1,3 @@
-import type { AppContext } from '@noonplate/server/context';
 import { runTransaction } from '@noonplate/server/database/transaction';
 import { lockDueOrders } from '@noonplate/server/modules/billing/lockDueOrders';
 import { settlePendingPayments } from '@noonplate/server/modules/billing/settlePendingPayments';
@@ -17,13 +16,7 @@ import { rateOrder } from '@noonplate/server/modules/ratings/rateOrder';
 import { getRequired, groupToMap } from '@noonplate/server/utils/collections';
 import { toDayNumber, toInstant } from '@noonplate/server/utils/time';
 import { addMinutes, subMinutes } from 'date-fns';
-import type { FakeClock } from '../fakes/fakeClock';
-
-export interface SeedContext extends AppContext {
-  clock: FakeClock;
-}
-
-export const SEED_TIMEZONE = 'America/New_York';
+import { SEED_TIMEZONE, type SeedContext } from './seedContext';
 
 const RATED_ORDER_INTERVAL = 3;
 const COMMENTS_BY_STARS: Record<number, string> = {
@@ -71,7 +64,7 @@ async function deliverOrders(
   });
 }
 
-async function rateSomeOrders(
+async function seedRatings(
   context: SeedContext,
   views: OrderView[],
 ): Promise<void> {
@@ -89,8 +82,8 @@ async function rateSomeOrders(
   }
 }
 
-/** Plays one past day through the real jobs: cutoff, payment, dispatch, delivery and ratings. */
-export async function playPastDay(
+/** Runs one past day through the real jobs: cutoff, payment, dispatch, delivery and ratings. */
+export async function seedPastDay(
   context: SeedContext,
   date: string,
   proofKeysByUserId: Map<string, string>,
@@ -104,5 +97,5 @@ export async function playPastDay(
     .execute();
   await deliverOrders(context, views, proofKeysByUserId);
   context.clock.setTime(toInstant(date, '16:00', SEED_TIMEZONE));
-  await rateSomeOrders(context, views);
+  await seedRatings(context, views);
 }

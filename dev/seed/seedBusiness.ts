@@ -22,7 +22,8 @@ import { seedCustomer } from './customers';
 import { SEED_CUSTOMERS } from './data/customers';
 import { readSeedPicture, seedKitchens } from './kitchens';
 import { publishSeedMenus } from './menus';
-import { playPastDay, SEED_TIMEZONE, type SeedContext } from './pastDay';
+import { seedPastDay } from './pastDay';
+import { SEED_TIMEZONE, type SeedContext } from './seedContext';
 import { seedSupportThreads } from './supportThreads';
 
 const HISTORY_DAY_COUNT = 30;
@@ -37,7 +38,7 @@ function getAccountAgeDays(customerIndex: number): number {
     : 1 + (customerIndex % SIGN_UP_PERIOD_DAYS);
 }
 
-async function seedMainCustomerExtras(
+async function seedFavoritesAndWallet(
   context: SeedContext,
   userId: string,
 ): Promise<void> {
@@ -100,12 +101,12 @@ export async function seedBusiness(
         clock.now(),
       ),
     );
-    if (ageDays > 0) await playPastDay(context, date, proofKeysByUserId);
+    if (ageDays > 0) await seedPastDay(context, date, proofKeysByUserId);
   }
 
   const [mainCustomerId] = proofKeysByUserId.keys();
   if (mainCustomerId) {
-    await seedMainCustomerExtras(context, mainCustomerId);
+    await seedFavoritesAndWallet(context, mainCustomerId);
     await seedSupportThreads(context, shiftDate(today, -1), mainCustomerId);
   }
   clock.setTime(startTime);

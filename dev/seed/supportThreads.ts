@@ -9,7 +9,7 @@ import {
 import type { Actor } from '@noonplate/server/modules/users/types';
 import { getUser } from '@noonplate/server/modules/users/userRepository';
 import { toInstant } from '@noonplate/server/utils/time';
-import { SEED_TIMEZONE, type SeedContext } from './pastDay';
+import { SEED_TIMEZONE, type SeedContext } from './seedContext';
 
 const WAITING_THREADS = [
   {

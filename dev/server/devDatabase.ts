@@ -103,6 +103,20 @@ export async function openDevDatabase(databaseUrl: string): Promise<Database> {
   return database;
 }
 
+export function runWithoutForeignKeys(
+  database: Database,
+  write: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await sql`SET foreign_key_checks = 0`.execute(transaction);
+    try {
+      await write(transaction);
+    } finally {
+      await sql`SET foreign_key_checks = 1`.execute(transaction);
+    }
+  });
+}
+
 /** Deletes every row and photo, and keeps the schema and the dev settings. */
 export async function clearDevDatabase(
   database: Database,
@@ -111,14 +125,9 @@ export async function clearDevDatabase(
   const tableNames = (await listTableNames(database)).filter(
     name => !/^(kysely_|dev_settings)/.test(name),
   );
-  await database.transaction().execute(async transaction => {
-    await sql`SET foreign_key_checks = 0`.execute(transaction);
-    try {
-      for (const name of tableNames)
-        await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
-    } finally {
-      await sql`SET foreign_key_checks = 1`.execute(transaction);
-    }
+  await runWithoutForeignKeys(database, async transaction => {
+    for (const name of tableNames)
+      await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
   });
   await rm(getPhotoDirectory(databaseUrl), { recursive: true, force: true });
 }

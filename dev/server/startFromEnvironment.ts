@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@noonplate/server/errors';
 import { DevSetupError, getDevDatabaseUrl } from './devDatabase';
-import { type DevServer, startDevServer } from './startDevServer';
+import { startDevServer } from './startDevServer';
 
 function parseStartTime(value: string | undefined): Date | undefined {
   if (!value) return undefined;
@@ -12,7 +12,7 @@ function parseStartTime(value: string | undefined): Date | undefined {
 }
 
 /** Starts the dev API, or prints what the developer must fix and exits. */
-export async function startFromEnvironment(): Promise<DevServer> {
+export async function startFromEnvironment(): Promise<void> {
   const {
     PORT = '4000',
     DEV_START_TIME,
@@ -28,7 +28,6 @@ export async function startFromEnvironment(): Promise<DevServer> {
       seed: DEV_SEED === 'none' ? 'none' : 'full',
     });
     console.log(`Noonplate API: ${server.url}`);
-    return server;
   } catch (error) {
     if (error instanceof DevSetupError) console.error(error.message);
     else if (hasErrorCode(error, 'EADDRINUSE'))

@@ -5,7 +5,7 @@ import { App } from '@/App';
 import { apiClient } from '@/services/apiClient';
 import { startSession } from '@/store/session';
 import { readDeviceSettings } from './deviceSettings';
-import { takeLaunchSession } from './launchSession';
+import { consumeLaunchSession } from './launchSession';
 import { browserPlatform } from './platform/browserPlatform';
 import { REFETCH_EVENT } from './refetchEvent';
 
@@ -21,7 +21,7 @@ window.addEventListener(REFETCH_EVENT, () => {
   focusManager.setFocused(true);
 });
 
-const launchSession = takeLaunchSession();
+const launchSession = consumeLaunchSession();
 if (launchSession) {
   await startSession(browserPlatform, launchSession);
 }

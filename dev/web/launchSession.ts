@@ -7,7 +7,7 @@ export function writeLaunchSession(session: Session): void {
 }
 
 /** Reads and removes the launch session. */
-export function takeLaunchSession(): Session | null {
+export function consumeLaunchSession(): Session | null {
   const json = sessionStorage.getItem(LAUNCH_SESSION_KEY);
   sessionStorage.removeItem(LAUNCH_SESSION_KEY);
   return json ? (JSON.parse(json) as Session) : null;
