@@ -59,6 +59,7 @@ async function runWithDatabase(
 }
 
 async function runMigrations(database: Database): Promise<void> {
+  parseOptions([]);
   const migrationNames = await migrateDatabase(database);
   process.stdout.write(
     `applied migrations: ${migrationNames.join(', ') || 'none'}\n`,

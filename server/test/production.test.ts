@@ -242,6 +242,10 @@ test('each startup failure prints one line and exits with 1', async () => {
     `throw new Error('${SECRET}');`,
   );
   await Promise.all([
+    expect(runCommand('cli migrate --dry-run').result).resolves.toEqual({
+      exitCode: 1,
+      output: 'usage: migrate\n',
+    }),
     expectFailure(
       { URL_SIGNING_SECRET: 'short', SMTP_URL: '' },
       'invalid configuration: SMTP_URL is required; URL_SIGNING_SECRET must be at least 32 characters long',
