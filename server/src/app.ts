@@ -4,6 +4,7 @@ import { LIMITS } from '@noonplate/contracts';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { AppContext } from './context';
 import { registerAuthentication } from './http/authentication';
+import { registerBodyParsing } from './http/bodyParsing';
 import {
   registerConnectionDraining,
   TIMEOUT_OPTIONS,
@@ -38,6 +39,7 @@ export async function createApp(context: AppContext): Promise<App> {
   await app.register(multipart);
   registerConnectionDraining(app);
   registerErrorHandling(app);
+  registerBodyParsing(app);
   registerValidation(app);
   registerAuthentication(app, context);
   registerRoutes(app, context);

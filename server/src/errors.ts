@@ -20,6 +20,12 @@ export class RateLimitError extends ApiError {
   }
 }
 
+export class DatabaseUnavailableError extends ApiError {
+  constructor() {
+    super('service_unavailable', 'the database is unreachable');
+  }
+}
+
 export function createFieldError(
   field: string,
   fieldCode: FieldErrorCode,

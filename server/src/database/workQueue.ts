@@ -6,7 +6,7 @@ import { toIdList } from './idList';
 import type { DB } from './tables';
 import { runTransaction } from './transaction';
 
-/** Tables whose rows each stand for one call to an external provider. */
+/** Tables whose rows each represent one call to an external provider. */
 type QueueTable = 'paymentAttempts' | 'cardRefunds' | 'outboxMessages';
 
 const LEASE_DURATION_MS = 120_000;
@@ -14,7 +14,7 @@ const MIN_RETRY_DELAY_MS = 10_000;
 
 /**
  * Claims due rows by moving `dueAt` past a lease, and commits, so that the provider is called
- * outside any transaction. The rows of a worker that dies become due again when the lease ends.
+ * outside any transaction. The rows of a terminated worker become due again when the lease ends.
  */
 export function leaseDueRows<Table extends QueueTable>(
   database: Database,

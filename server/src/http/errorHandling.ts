@@ -6,12 +6,11 @@ import type {
   FastifyRequest,
 } from 'fastify';
 import { isConnectionError } from '../database/connection';
-import { ApiError, RateLimitError } from '../errors';
+import { ApiError, DatabaseUnavailableError, RateLimitError } from '../errors';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
-  if (isConnectionError(error))
-    return new ApiError('service_unavailable', 'the database does not answer');
+  if (isConnectionError(error)) return new DatabaseUnavailableError();
   if (error.statusCode === 413)
     return new ApiError('payload_too_large', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500)

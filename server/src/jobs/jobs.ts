@@ -2,6 +2,7 @@ import type { AppContext } from '../context';
 import { completeAccountDeletion } from '../modules/accounts/completeAccountDeletion';
 import { addRefundToRemainder } from '../modules/accounts/deletionRepository';
 import { refreshDailyTotals } from '../modules/admin/overview/dailyTotals';
+import { failPendingPayments } from '../modules/billing/failPendingPayments';
 import { lockDueOrders } from '../modules/billing/lockDueOrders';
 import { settlePendingPayments } from '../modules/billing/settlePendingPayments';
 import { dispatchOrders } from '../modules/deliveries/dispatchOrders';
@@ -24,7 +25,6 @@ import { trainDueModel } from '../modules/planning/prediction/trainDueModel';
 import { applyQueuedStatusChanges } from '../modules/planning/serviceChanges';
 import { expireDueCoins } from '../modules/wallet/coinExpiry';
 import { deleteExpiredRows } from './deleteExpiredRows';
-import { failPendingPayments } from './failPendingPayments';
 
 export interface Job {
   name: string;

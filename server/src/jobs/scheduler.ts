@@ -12,7 +12,7 @@ export interface Scheduler {
   stop: () => Promise<void>;
 }
 
-/** Runs batches until none is due or `shouldContinue` declines, and returns the number of items processed. */
+/** Runs batches until none is due or `shouldContinue` returns false, and returns the number of items processed. */
 async function drainJob(
   context: AppContext,
   job: Job,
@@ -59,14 +59,17 @@ function createPollRecorder(
 async function pollJob(
   context: AppContext,
   job: Job,
-  busyJobs: Set<Job>,
+  activePriorityJobs: Set<Job>,
   signal: AbortSignal,
 ): Promise<void> {
   const recordPoll = createPollRecorder(context, job);
   const shouldContinue = async (): Promise<boolean> => {
-    if (job.priority === 'high') busyJobs.add(job);
+    if (job.priority === 'high') activePriorityJobs.add(job);
     await recordPoll();
-    return !signal.aborted && (job.priority !== 'low' || busyJobs.size === 0);
+    return (
+      !signal.aborted &&
+      (job.priority !== 'low' || activePriorityJobs.size === 0)
+    );
   };
   while (!signal.aborted) {
     try {
@@ -75,7 +78,7 @@ async function pollJob(
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, 'job failed');
     }
-    busyJobs.delete(job);
+    activePriorityJobs.delete(job);
     await delay(job.intervalSeconds * 1000, undefined, { signal }).catch(noop);
   }
 }
@@ -87,9 +90,9 @@ export function startScheduler(context: AppContext, jobs = JOBS): Scheduler {
     Array.from({ length: job.concurrency ?? 1 }, () => ({ ...job })),
   );
   setMaxListeners(jobInstances.length, controller.signal);
-  const busyJobs = new Set<Job>();
+  const activePriorityJobs = new Set<Job>();
   const loops = jobInstances.map(job =>
-    pollJob(context, job, busyJobs, controller.signal),
+    pollJob(context, job, activePriorityJobs, controller.signal),
   );
   return {
     async stop(): Promise<void> {

@@ -26,7 +26,10 @@ export async function collectDatabaseGauges(
       registers: [registry],
     });
 
-  const databaseUp = createGauge('database_up', '1 if the database answers.');
+  const databaseUp = createGauge(
+    'database_up',
+    '1 if the database is reachable.',
+  );
   try {
     await pingDatabase(database);
   } catch (error) {

@@ -30,12 +30,14 @@ export function registerAdminOverviewRoutes(
   app: App,
   context: AppContext,
 ): void {
-  const config = ADMIN;
   const { database, clock } = context;
 
   app.get(
     '/admin/metros/:id/overview',
-    { config, schema: { params: IdParams, response: { 200: Overview } } },
+    {
+      config: ADMIN,
+      schema: { params: IdParams, response: { 200: Overview } },
+    },
     async ({ params }) =>
       getOverview(context, params.id, await listJobLags(context)),
   );
@@ -43,7 +45,7 @@ export function registerAdminOverviewRoutes(
   app.get(
     '/admin/unknown-payments',
     {
-      config,
+      config: ADMIN,
       schema: {
         querystring: PageQuery,
         response: { 200: Page(UnknownPayment) },
@@ -60,7 +62,7 @@ export function registerAdminOverviewRoutes(
   app.get(
     '/admin/undeliverable-messages',
     {
-      config,
+      config: ADMIN,
       schema: {
         querystring: PageQuery,
         response: { 200: Page(UndeliverableMessage) },
@@ -73,19 +75,19 @@ export function registerAdminOverviewRoutes(
   app.post(
     '/admin/undeliverable-messages/resolve',
     {
-      config,
+      config: ADMIN,
       schema: { body: ResolveMessagesRequest, response: { 204: NoContent } },
     },
     async ({ actor, body }, reply) => {
       await resolveMessages(context, actor.id, body);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
   app.get(
     '/admin/manual-refunds',
     {
-      config,
+      config: ADMIN,
       schema: { querystring: PageQuery, response: { 200: Page(ManualRefund) } },
     },
     ({ query }) => readOffsetPage(selectManualRefunds(database), query),
@@ -93,10 +95,13 @@ export function registerAdminOverviewRoutes(
 
   app.post(
     '/admin/manual-refunds/payouts',
-    { config, schema: { body: PayoutRequest, response: { 204: NoContent } } },
+    {
+      config: ADMIN,
+      schema: { body: PayoutRequest, response: { 204: NoContent } },
+    },
     async ({ actor, body }, reply) => {
       await markRefundPaid(context, actor.id, body);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 }

@@ -32,30 +32,31 @@ import {
 import { previewDishEdit, updateDish } from '../modules/kitchen/updateDish';
 
 export function registerChefDishRoutes(app: App, context: AppContext): void {
-  const config = CHEF;
-
   app.get(
     '/chef/dishes',
-    { config, schema: { response: { 200: Page(ChefDish) } } },
+    { config: CHEF, schema: { response: { 200: Page(ChefDish) } } },
     async ({ actor }) => toSinglePage(await listChefDishes(context, actor)),
   );
 
   app.post(
     '/chef/dishes',
-    { config, schema: { body: DishRequest, response: { 200: ChefDish } } },
+    {
+      config: CHEF,
+      schema: { body: DishRequest, response: { 200: ChefDish } },
+    },
     ({ actor, body }) => createDish(context, actor, body),
   );
 
   app.get(
     '/chef/dishes/:id',
-    { config, schema: { params: IdParams, response: { 200: ChefDish } } },
+    { config: CHEF, schema: { params: IdParams, response: { 200: ChefDish } } },
     ({ actor, params }) => getChefDish(context, actor, params.id),
   );
 
   app.patch(
     '/chef/dishes/:id',
     {
-      config,
+      config: CHEF,
       schema: {
         params: IdParams,
         body: DishPatchRequest,
@@ -68,7 +69,7 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/dishes/:id/impact',
     {
-      config,
+      config: CHEF,
       schema: {
         params: IdParams,
         body: DishPatchRequest,
@@ -82,7 +83,7 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
   app.get(
     '/chef/dishes/:id/rating-summary',
     {
-      config,
+      config: CHEF,
       schema: { params: IdParams, response: { 200: DishRatingSummary } },
     },
     ({ actor, params }) =>
@@ -92,7 +93,7 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
   app.get(
     '/chef/dishes/:id/comments',
     {
-      config,
+      config: CHEF,
       schema: {
         params: IdParams,
         querystring: PageQuery,
@@ -106,7 +107,7 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/dish-photos',
     {
-      config: { ...config, hasPhotoUpload: true },
+      config: { ...CHEF, hasPhotoUpload: true },
       schema: { response: { 200: DishPhotoUpload } },
     },
     async request => uploadDishPhoto(context, await readPhotoUpload(request)),
@@ -115,7 +116,7 @@ export function registerChefDishRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/allergen-checks',
     {
-      config,
+      config: CHEF,
       schema: {
         body: AllergenCheckRequest,
         response: { 200: Page(AllergenCheck) },

@@ -47,7 +47,6 @@ function getAction({
 }
 
 export function registerCourierRoutes(app: App, context: AppContext): void {
-  const config = COURIER;
   const schema = {
     params: IdParams,
     headers: OptionalIdempotencyHeaders,
@@ -56,31 +55,34 @@ export function registerCourierRoutes(app: App, context: AppContext): void {
 
   app.get(
     '/courier/run',
-    { config, schema: { response: { 200: CourierRun } } },
+    { config: COURIER, schema: { response: { 200: CourierRun } } },
     ({ actor }) => getCourierRun(context, actor),
   );
 
   app.put(
     '/courier/duty',
-    { config, schema: { body: DutyRequest, response: { 200: CourierRun } } },
+    {
+      config: COURIER,
+      schema: { body: DutyRequest, response: { 200: CourierRun } },
+    },
     ({ actor, body }) => changeOwnDuty(context, actor, body.isOnDuty),
   );
 
   app.post(
     '/courier/orders/:id/start',
-    { config, schema: { ...schema, body: CourierActionRequest } },
+    { config: COURIER, schema: { ...schema, body: CourierActionRequest } },
     request => startDelivery(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/orders/:id/arrive',
-    { config, schema: { ...schema, body: CourierActionRequest } },
+    { config: COURIER, schema: { ...schema, body: CourierActionRequest } },
     request => announceArrival(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/orders/:id/photo',
-    { config: { ...config, hasPhotoUpload: true }, schema },
+    { config: { ...COURIER, hasPhotoUpload: true }, schema },
     async request =>
       saveProofPhoto(
         context,
@@ -91,25 +93,28 @@ export function registerCourierRoutes(app: App, context: AppContext): void {
 
   app.post(
     '/courier/orders/:id/deliver',
-    { config, schema: { ...schema, body: DeliverRequest } },
+    { config: COURIER, schema: { ...schema, body: DeliverRequest } },
     request => completeDelivery(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/orders/:id/fail',
-    { config, schema: { ...schema, body: FailDeliveryRequest } },
+    { config: COURIER, schema: { ...schema, body: FailDeliveryRequest } },
     request => failDelivery(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/orders/:id/report',
-    { config, schema: { ...schema, body: ProblemReportRequest } },
+    { config: COURIER, schema: { ...schema, body: ProblemReportRequest } },
     request => reportProblem(context, getAction(request), request.body),
   );
 
   app.post(
     '/courier/pings',
-    { config, schema: { body: PingRequest, response: { 204: NoContent } } },
+    {
+      config: COURIER,
+      schema: { body: PingRequest, response: { 204: NoContent } },
+    },
     async ({ actor, body }, reply) => {
       await recordPing(context, actor, body);
       return reply.status(204).send(null);

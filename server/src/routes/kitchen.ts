@@ -28,12 +28,10 @@ import { startDish } from '../modules/kitchen/production/startDish';
 const DISH_PATH = '/chef/kitchen/:date/dishes/:dishId';
 
 export function registerKitchenRoutes(app: App, context: AppContext): void {
-  const config = CHEF;
-
   app.get(
     '/chef/kitchen',
     {
-      config,
+      config: CHEF,
       schema: { querystring: KitchenQuery, response: { 200: KitchenDay } },
     },
     ({ actor, query }) => getKitchenDay(context, actor, query.date),
@@ -42,7 +40,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
   app.post(
     `${DISH_PATH}/start`,
     {
-      config,
+      config: CHEF,
       schema: { params: KitchenDishParams, response: { 200: KitchenDay } },
     },
     ({ actor, params }) => startDish(context, actor, params),
@@ -51,7 +49,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
   app.get(
     `${DISH_PATH}/shortage-preview`,
     {
-      config,
+      config: CHEF,
       schema: {
         params: KitchenDishParams,
         querystring: ShortageQuery,
@@ -65,7 +63,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
   app.post(
     `${DISH_PATH}/shortages`,
     {
-      config,
+      config: CHEF,
       schema: {
         params: KitchenDishParams,
         headers: IdempotencyHeaders,
@@ -80,7 +78,7 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/kitchen/:date/label-urls',
     {
-      config,
+      config: CHEF,
       schema: {
         params: DateParams,
         body: LabelUrlRequest,
@@ -108,7 +106,6 @@ export function registerKitchenRoutes(app: App, context: AppContext): void {
           'Content-Disposition',
           `inline; filename="labels-${params.date}.pdf"`,
         )
-        .header('Cache-Control', 'no-store')
         .send(pdf);
     },
   );

@@ -17,24 +17,22 @@ import { previewMenu } from '../modules/kitchen/menus/previewMenu';
 import { publishMenu } from '../modules/kitchen/menus/publishMenu';
 
 export function registerMenuRoutes(app: App, context: AppContext): void {
-  const config = CHEF;
-
   app.get(
     '/chef/menus',
-    { config, schema: { response: { 200: MenuCalendar } } },
+    { config: CHEF, schema: { response: { 200: MenuCalendar } } },
     ({ actor }) => getMenuCalendar(context, actor),
   );
 
   app.get(
     '/chef/menus/:date',
-    { config, schema: { params: DateParams, response: { 200: Menu } } },
+    { config: CHEF, schema: { params: DateParams, response: { 200: Menu } } },
     ({ actor, params }) => getMenu(context, actor, params.date),
   );
 
   app.put(
     '/chef/menus/:date',
     {
-      config,
+      config: CHEF,
       schema: {
         params: DateParams,
         body: MenuRequest,
@@ -47,7 +45,7 @@ export function registerMenuRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/menus/:date/preview',
     {
-      config,
+      config: CHEF,
       schema: {
         params: DateParams,
         body: MenuRequest,
@@ -59,7 +57,10 @@ export function registerMenuRoutes(app: App, context: AppContext): void {
 
   app.post(
     '/chef/menu-copies',
-    { config, schema: { body: MenuCopyRequest, response: { 200: MenuCopy } } },
+    {
+      config: CHEF,
+      schema: { body: MenuCopyRequest, response: { 200: MenuCopy } },
+    },
     ({ actor, body }) => copyMenus(context, actor, body),
   );
 }

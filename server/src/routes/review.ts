@@ -19,12 +19,10 @@ import {
 } from '../modules/kitchen/review';
 
 export function registerReviewRoutes(app: App, context: AppContext): void {
-  const config = CHEF;
-
   app.get(
     '/chef/review/:date',
     {
-      config,
+      config: CHEF,
       schema: {
         params: DateParams,
         querystring: ReviewQuery,
@@ -37,7 +35,7 @@ export function registerReviewRoutes(app: App, context: AppContext): void {
   app.get(
     '/chef/orders/:id/options',
     {
-      config,
+      config: CHEF,
       schema: { params: IdParams, response: { 200: Page(OverrideOption) } },
     },
     async ({ actor, params }) =>
@@ -47,7 +45,7 @@ export function registerReviewRoutes(app: App, context: AppContext): void {
   app.post(
     '/chef/orders/:id/override',
     {
-      config,
+      config: CHEF,
       schema: {
         params: IdParams,
         body: SwapRequest,

@@ -124,7 +124,7 @@ export function registerSupportInboxRoutes(
         { admin: actor, requestKey: headers['idempotency-key'] },
         { orderId: params.id, amountCents: body.amountCents },
       );
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 

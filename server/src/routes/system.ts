@@ -3,7 +3,7 @@ import type { AppContext } from '../context';
 import { PUBLIC } from '../http/access';
 import type { App } from '../http/types';
 import { pingDatabase } from '../database/connection';
-import { ApiError } from '../errors';
+import { DatabaseUnavailableError } from '../errors';
 
 export function registerSystemRoutes(app: App, context: AppContext): void {
   app.get(
@@ -11,10 +11,7 @@ export function registerSystemRoutes(app: App, context: AppContext): void {
     { config: PUBLIC, schema: { response: { 200: Health } } },
     async () => {
       await pingDatabase(context.database).catch(() => {
-        throw new ApiError(
-          'service_unavailable',
-          'the database does not answer',
-        );
+        throw new DatabaseUnavailableError();
       });
       return { status: 'ok' } as const;
     },

@@ -1,10 +1,9 @@
 import { TZDate, tzName, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 // Every zone changes its offset on a quarter hour.
-const OFFSET_PERIOD_MS = 15 * MINUTE_MS;
+const OFFSET_PERIOD_MS = 15 * millisecondsInMinute;
 
 // Zone lookups and date parsing would dominate a batch, so their results are cached.
 const zoneNumberCache = new LRUCache<string, number>({ max: 10_000 });
@@ -21,7 +20,9 @@ function toLocalIsoString(instant: Date, timezone: string): string {
   const offsetMinutes = getCachedNumber(`${timezone} ${period}`, () =>
     tzOffset(timezone, instant),
   );
-  return new Date(instant.getTime() + offsetMinutes * MINUTE_MS).toISOString();
+  return new Date(
+    instant.getTime() + offsetMinutes * millisecondsInMinute,
+  ).toISOString();
 }
 
 /** Returns YYYY-MM-DD. */
@@ -79,7 +80,7 @@ export function getTimezoneLabel(timezone: string, instant: Date): string {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS)
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay)
     .toISOString()
     .slice(0, 10);
 }
@@ -92,12 +93,12 @@ export function listDates(firstDate: string, dayCount: number): string[] {
 
 /** Returns the number of days since 1970-01-01. */
 export function toDayNumber(date: string): number {
-  return getCachedNumber(date, () => Date.parse(date) / DAY_MS);
+  return getCachedNumber(date, () => Date.parse(date) / millisecondsInDay);
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return new Date(toDayNumber(date) * DAY_MS).getUTCDay() || 7;
+  return new Date(toDayNumber(date) * millisecondsInDay).getUTCDay() || 7;
 }
 
 export function toMinuteOfDay(localTime: string): number {

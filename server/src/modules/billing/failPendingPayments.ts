@@ -1,8 +1,8 @@
-import type { AppContext } from '../context';
-import { runTransaction } from '../database/transaction';
-import { failOrders } from '../modules/billing/failOrders';
-import { lockOrders } from '../modules/orders/orderRepository';
-import { leaseOrderAttempts } from '../modules/payments/attemptRepository';
+import type { AppContext } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { lockOrders } from '../orders/orderRepository';
+import { leaseOrderAttempts } from '../payments/attemptRepository';
+import { failOrders } from './failOrders';
 
 const BATCH_SIZE = 500;
 
