@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 export const isDeviceOnlineAtom = atom(true);
-/** `unknown` follows a timeout, until a health check tells a slow route from a lost connection. */
+/** `unknown` follows a timeout, until a health check distinguishes a slow route from a lost connection. */
 export const serverStatusAtom = atom<'reachable' | 'unknown' | 'unreachable'>(
   'reachable',
 );

@@ -83,19 +83,15 @@ export async function endSession(
   }
   appStore.set(sessionEndReasonAtom, reason);
   appStore.set(sessionAtom, null);
+  const userId = session.user.id;
+  const cacheKeys = [
+    USER_STORAGE_KEY,
+    getQueryCacheKey(userId),
+    ...DRAFT_NAMES.map(name => getDraftKey(name, userId)),
+    ...(reason === 'account_deleted' ? [getUnconfirmedTopUpKey(userId)] : []),
+  ];
   await Promise.all([
     storage.tokenStorage.removeToken(),
-    storage.cacheStorage.removeItem(USER_STORAGE_KEY),
-    storage.cacheStorage.removeItem(getQueryCacheKey(session.user.id)),
-    ...DRAFT_NAMES.map(name =>
-      storage.cacheStorage.removeItem(getDraftKey(name, session.user.id)),
-    ),
-    ...(reason === 'account_deleted'
-      ? [
-          storage.cacheStorage.removeItem(
-            getUnconfirmedTopUpKey(session.user.id),
-          ),
-        ]
-      : []),
+    ...cacheKeys.map(key => storage.cacheStorage.removeItem(key)),
   ]);
 }

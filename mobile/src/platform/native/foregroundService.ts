@@ -41,7 +41,7 @@ export function registerLocationService(
   let lastOperation = Promise.resolve();
   let finishTask: (() => void) | undefined;
 
-  // Operations run serially, so a stop cannot overtake its start.
+  // Operations run serially, so a stop cannot precede its start.
   function enqueueOperation(operation: () => Promise<void>): void {
     lastOperation = lastOperation
       .then(operation)
