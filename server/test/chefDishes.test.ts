@@ -151,7 +151,7 @@ test('before the cutoff, an added allergen is previewed, then replaces the dish 
   });
 });
 
-test('after the cutoff, an added allergen recalls the order, and a snapshot gains but never loses', async () => {
+test('after the cutoff, an added allergen recalls the order, and an edit adds allergens to a snapshot and removes none', async () => {
   const { metro, dishes } = await createTestKitchen(server, { dates: [TODAY] });
   const [allergicCustomer, otherCustomer] = [
     await createTestCustomer(server, PEANUT_ALLERGY),

@@ -20,7 +20,10 @@ import { selectMetroOrders } from '../metros/metroOrderRepository';
 import type { OrderRecord } from '../orders/orderRepository';
 import { MENU_SKIP_REASONS } from '../orders/orderStates';
 
-export type ReviewRow = Omit<ReviewItem, 'dishName' | 'canOverride'> &
+export type ReviewRow = Omit<
+  ReviewItem,
+  'dishName' | 'isOpen' | 'canOverride'
+> &
   Pick<OrderRecord, 'cutoffAt' | 'paymentStatus'>;
 type ScopeQueryBuilder = SelectQueryBuilder<
   DB,

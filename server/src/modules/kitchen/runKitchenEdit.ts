@@ -26,7 +26,7 @@ export interface EditEffect extends EditImpact {
 }
 
 const BATCH_SIZE = 200;
-// The job repeats the request's own revalidation after this time, in case its process died.
+// The job repeats the request's own revalidation after this time, in case its process exited.
 const REQUEST_LEASE_SECONDS = 30;
 
 /**

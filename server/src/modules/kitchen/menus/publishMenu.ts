@@ -12,7 +12,6 @@ import { listDishesBy } from '../../catalog/dishRepository';
 import {
   listMenuEntries,
   lockMenuEntries,
-  type MenuEntry,
   replaceMenuEntries,
 } from '../../catalog/menuRepository';
 import { lockPreferences } from '../../customers/preferenceRepository';
