@@ -1,12 +1,22 @@
 import Type, { type Static } from 'typebox';
 import { Id, LocalDate, LocalTime, Nullable, PageQuery } from './common';
-import { COURIER_FAIL_REASONS, LIMITS, ORDER_STATES } from './constants';
+import {
+  ADMIN_ORDER_FILTERS,
+  COURIER_FAIL_REASONS,
+  DELIVERY_PROBLEMS,
+  DISPATCH_REPLIES,
+  LIMITS,
+  ORDER_STATES,
+} from './constants';
 import { CourierRun } from './courier';
 import { Order } from './orders';
 
 export const CourierProgress = Type.Object({
   id: Id,
   name: Type.String(),
+  phone: Nullable(Type.String()),
+  /** True until the courier accepts the invitation, which going on duty requires. */
+  isInvited: Type.Boolean(),
   isOnDuty: Type.Boolean(),
   orderCount: Type.Integer(),
   /** Delivered or failed. */
@@ -33,15 +43,27 @@ export type AdminRun = Static<typeof AdminRun>;
 
 export const AdminOrderQuery = Type.Object({
   ...PageQuery.properties,
-  filter: Type.Optional(Type.Enum(['unassigned', 'late'])),
-  /** An order code, or part of a customer's name or email. It replaces `filter` and the limit to today. */
+  /** Defaults to the metro's current date. */
+  date: Type.Optional(LocalDate),
+  /** `complaint` matches a rating of 1 or 2 stars, and an order that its customer attached to a support message. */
+  filter: Type.Optional(Type.Enum(ADMIN_ORDER_FILTERS)),
+  /** An order code, or part of a customer's name or email. It replaces `date` and `filter`. */
   search: Type.Optional(Type.String({ maxLength: LIMITS.searchLength })),
 });
 export type AdminOrderQuery = Static<typeof AdminOrderQuery>;
 
 export const AdminOrderSummary = Type.Object({
-  ...Type.Pick(Order, ['id', 'code', 'date', 'state', 'address']).properties,
+  ...Type.Pick(Order, [
+    'id',
+    'code',
+    'date',
+    'state',
+    'address',
+    'failReason',
+    'refundedCents',
+  ]).properties,
   customerName: Type.String(),
+  courierName: Nullable(Type.String()),
   isLate: Type.Boolean(),
 });
 export type AdminOrderSummary = Static<typeof AdminOrderSummary>;
@@ -54,10 +76,25 @@ export const AdminOrder = Type.Object({
   customerEmail: Nullable(Type.String()),
   customerPhone: Nullable(Type.String()),
   courierName: Nullable(Type.String()),
+  courierPhone: Nullable(Type.String()),
+  /** The latest support thread in which the customer attached the order. */
+  threadId: Nullable(Id),
   plannedLocalTime: Nullable(LocalTime),
   isLate: Type.Boolean(),
   canReassign: Type.Boolean(),
   canFail: Type.Boolean(),
+  /** True while the order is unfinished and assigned to the courier of its latest report. */
+  canReply: Type.Boolean(),
+  /** Oldest first. */
+  reports: Type.Array(
+    Type.Object({
+      id: Id,
+      courierName: Type.String(),
+      problem: Type.Enum(DELIVERY_PROBLEMS),
+      localTime: LocalTime,
+      reply: Nullable(Type.Enum(DISPATCH_REPLIES)),
+    }),
+  ),
   /** Oldest first. `actorName` is null for a job. */
   timeline: Type.Array(
     Type.Object({
@@ -72,5 +109,8 @@ export type AdminOrder = Static<typeof AdminOrder>;
 
 export const FailOrderRequest = Type.Object({
   reason: Type.Enum(COURIER_FAIL_REASONS),
+});
+export const DispatchReplyRequest = Type.Object({
+  reply: Type.Enum(DISPATCH_REPLIES),
 });
 export const ReassignRequest = Type.Object({ courierId: Id });

@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 import { Id, LocalDate, Nullable } from './common';
-import { ORDER_STATES } from './constants';
+import { DELIVERY_PROBLEMS, ORDER_STATES } from './constants';
 
 export const DailyTotal = Type.Object({
   date: LocalDate,
@@ -8,6 +8,10 @@ export const DailyTotal = Type.Object({
   orderCount: Type.Integer(),
   /** Subtotals of the paid orders, less their refunds and credits. */
   revenueCents: Type.Integer(),
+  /** Refunds and credits of the paid orders. */
+  refundedCents: Type.Integer(),
+  /** Includes the orders whose payment failed. */
+  failedCount: Type.Integer(),
   deliveredCount: Type.Integer(),
   onTimeCount: Type.Integer(),
   ratingCount: Type.Integer(),
@@ -22,29 +26,51 @@ export const JobLag = Type.Object({
 });
 export type JobLag = Static<typeof JobLag>;
 
-/** Threads, jobs, payments, messages and refunds cover all metros. */
+const MetroAttention = Type.Object({
+  unassignedCount: Type.Integer(),
+  lateCount: Type.Integer(),
+  missingMenuDates: Type.Array(LocalDate),
+  /** No courier is on duty, and an order's cutoff is at most an hour ahead. */
+  needsCourier: Type.Boolean(),
+});
+export type MetroAttention = Static<typeof MetroAttention>;
+
+/** Every field outside `MetroAttention` covers all metros. */
 export const Attention = Type.Object({
+  ...MetroAttention.properties,
+  /** The 10 newest unanswered reports whose courier still has to deliver the order. */
+  openReports: Type.Array(
+    Type.Object({
+      id: Id,
+      orderId: Id,
+      orderCode: Type.String(),
+      courierName: Type.String(),
+      problem: Type.Enum(DELIVERY_PROBLEMS),
+    }),
+  ),
   /** Waiting support threads that are urgent, and those that are not. */
   urgentThreadCount: Type.Integer(),
   nonUrgentThreadCount: Type.Integer(),
   lateJobs: Type.Array(JobLag),
   unknownPaymentCount: Type.Integer(),
-  unassignedCount: Type.Integer(),
-  lateCount: Type.Integer(),
-  missingMenuDates: Type.Array(LocalDate),
   undeliverableMessageCount: Type.Integer(),
   manualRefundCount: Type.Integer(),
 });
 export type Attention = Static<typeof Attention>;
 
 export const Overview = Type.Object({
-  /** 14 dates, ending today. */
+  /** The metro's current date. */
+  date: LocalDate,
+  /** 14 dates, ending with `date`. */
   days: Type.Array(DailyTotal),
   /** Today's states that have an order. */
   stateCounts: Type.Array(
     Type.Object({ state: Type.Enum(ORDER_STATES), orderCount: Type.Integer() }),
   ),
   attention: Attention,
+  otherMetros: Type.Array(
+    Type.Object({ id: Id, name: Type.String(), ...MetroAttention.properties }),
+  ),
   chefs: Type.Array(Type.Object({ name: Type.String(), email: Type.String() })),
 });
 export type Overview = Static<typeof Overview>;

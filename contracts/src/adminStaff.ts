@@ -7,6 +7,7 @@ export const StaffMember = Type.Object({
   role: Type.Enum(STAFF_ROLES),
   name: Type.String(),
   email: Type.String(),
+  phone: Nullable(Type.String()),
   metroId: Nullable(Id),
   metroName: Nullable(Type.String()),
   status: Type.Enum(['active', 'invited', 'invitation_expired', 'deactivated']),

@@ -32,6 +32,8 @@ const COLUMN_TYPES: Record<string, string> = {
   'preferences.diets': 'DietsColumn',
   'preferences.dislikes': 'StringsColumn',
   'preferences.other_allergies': 'StringsColumn',
+  'problem_reports.problem': 'DeliveryProblem',
+  'problem_reports.reply': 'DispatchReply | null',
   'ratings.tags': 'RatingTagsColumn',
   'referrals.end_reason': 'ReferralEndReason | null',
   'referrals.state': 'ReferralState',

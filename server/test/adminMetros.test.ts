@@ -154,6 +154,25 @@ test('creation, added ZIPs and reactivation each mail a waiting person once', as
   expect((await expectSuccess(admin.get('/admin/waitlist'))).items).toEqual([]);
 });
 
+test('a waitlisted ZIP names the nearest active metro that could serve it', async () => {
+  for (const zip of ['02860', '59718']) await joinWaitlist('ana', zip);
+  const listNearestMetros = async () =>
+    (await expectSuccess(admin.get('/admin/waitlist'))).items.map(
+      item => item.nearestMetro,
+    );
+  await createMetroPath();
+  const path = await createMetroPath({
+    name: 'Providence',
+    kitchenZip: '02903',
+  });
+  expect(await listNearestMetros()).toMatchObject([
+    { name: 'Providence', distanceMiles: 4 },
+    null,
+  ]);
+  await expectSuccess(admin.post(`${path}/deactivate`));
+  expect(await listNearestMetros()).toMatchObject([{ name: 'Boston' }, null]);
+});
+
 test('hours must follow the cutoff and contain every saved window', async () => {
   const { metro } = await createTestKitchen(server);
   await createTestCustomer(server);

@@ -10,6 +10,7 @@ import {
   createTestCustomer,
   createTestCustomers,
   createTestKitchen,
+  createTestMetro,
   createTestStaff,
   creditTestWallet,
   deliverTestOrder,
@@ -17,6 +18,7 @@ import {
   expectSuccess,
   getTodayOrder,
   listMessages,
+  LOS_ANGELES,
   runJobs,
   runJobsAt,
   setGatewayFailureMode,
@@ -53,6 +55,8 @@ test('totals exclude refunds, count on-time deliveries and gain later ratings', 
     date: TODAY,
     orderCount: 3,
     revenueCents: 2400,
+    refundedCents: 1200,
+    failedCount: 1,
     deliveredCount: 2,
     onTimeCount: 1,
   };
@@ -76,6 +80,47 @@ test('totals exclude refunds, count on-time deliveries and gain later ratings', 
   const { days, attention } = await getOverview(admin, metro);
   expect(days.at(-2)).toEqual({ ...expectedTotal, ratingCount: 1, starSum: 4 });
   expect(attention.missingMenuDates).toEqual(['2027-03-16']);
+});
+
+test("the overview reports another metro's missing courier from 08:30, then its unassigned and late orders", async () => {
+  const { metro, courier } = await createTestKitchen(server);
+  const otherMetro = await createTestMetro(server, LOS_ANGELES);
+  const admin = await createTestStaff(server, 'admin');
+  await createTestCustomer(server);
+  const setDuty = isOnDuty =>
+    expectSuccess(courier.put('/courier/duty', { isOnDuty }));
+  const expectAttention = async attention => {
+    expect((await getOverview(admin, metro)).attention).toMatchObject(
+      attention,
+    );
+    expect((await getOverview(admin, otherMetro)).otherMetros).toMatchObject([
+      { id: metro.id, name: metro.name, ...attention },
+    ]);
+  };
+  await setDuty(false);
+  setLocalTime(server, '08:29');
+  await expectAttention({ needsCourier: false });
+  setLocalTime(server, '08:30');
+  await expectAttention({ needsCourier: true, unassignedCount: 0 });
+  await runJobsAt(server, '09:30');
+  await expectAttention({
+    needsCourier: true,
+    unassignedCount: 1,
+    lateCount: 0,
+  });
+  await setDuty(true);
+  await runJobsAt(server, '13:01');
+  await expectAttention({
+    needsCourier: false,
+    unassignedCount: 0,
+    lateCount: 1,
+  });
+  expect((await getOverview(admin, metro)).otherMetros).toMatchObject([
+    {
+      needsCourier: false,
+      missingMenuDates: expect.arrayContaining([TOMORROW]),
+    },
+  ]);
 });
 
 test('a job is late while no worker polls it', async () => {

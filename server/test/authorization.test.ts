@@ -91,6 +91,7 @@ test('every route refuses no token, each wrong role, another customer and other 
       stars: 1,
       reason: 'other',
       problem: 'running_late',
+      reply: 'wait',
       text: 'Hello',
       lastMessageId: '1',
     },

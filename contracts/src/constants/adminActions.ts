@@ -14,6 +14,7 @@ export const ADMIN_ACTIONS = [
   'order_reassigned',
   'order_failed',
   'order_credited',
+  'report_answered',
   'thread_answered',
   'thread_closed',
   'refund_paid',

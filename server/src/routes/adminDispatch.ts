@@ -3,6 +3,7 @@ import {
   AdminOrderQuery,
   AdminOrderSummary,
   AdminRun,
+  DispatchReplyRequest,
   DispatchSummary,
   DutyRequest,
   FailOrderRequest,
@@ -28,6 +29,7 @@ import {
   handOverRun,
   reassignOrder,
 } from '../modules/admin/dispatch/reassignOrders';
+import { replyToReport } from '../modules/admin/dispatch/replyToReport';
 import { stopDeliveries } from '../modules/admin/dispatch/stopDeliveries';
 
 export function registerAdminDispatchRoutes(
@@ -123,6 +125,22 @@ export function registerAdminDispatchRoutes(
     },
     ({ actor, params, body }) =>
       reassignOrder(context, actor.id, params.id, body.courierId),
+  );
+
+  app.post(
+    '/admin/orders/:id/reply',
+    {
+      config,
+      schema: {
+        params: IdParams,
+        body: DispatchReplyRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ actor, params, body }, reply) => {
+      await replyToReport(context, actor.id, params.id, body.reply);
+      return reply.code(204).send(null);
+    },
   );
 
   app.post(

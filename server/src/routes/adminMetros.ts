@@ -8,7 +8,7 @@ import {
   PageQuery,
   ServiceArea,
   ServiceAreaPreview,
-  WaitlistDemand,
+  WaitlistedZip,
   ZipChangeRequest,
   ZipListPreview,
   ZipListRequest,
@@ -25,11 +25,11 @@ import {
 import { listMetros } from '../modules/admin/metros/metroReadRepository';
 import {
   getMetroDetail,
+  listWaitlistedZips,
   previewServiceArea,
   previewZipList,
 } from '../modules/admin/metros/metroReads';
 import { addZips, removeZips } from '../modules/admin/metros/zipEdits';
-import { listWaitlistDemand } from '../modules/waitlist/waitlistRepository';
 
 const metroSchema = { params: IdParams, response: { 200: MetroDetail } };
 
@@ -122,9 +122,9 @@ export function registerAdminMetroRoutes(app: App, context: AppContext): void {
       config: ADMIN,
       schema: {
         querystring: PageQuery,
-        response: { 200: Page(WaitlistDemand) },
+        response: { 200: Page(WaitlistedZip) },
       },
     },
-    ({ query }) => listWaitlistDemand(database, query),
+    ({ query }) => listWaitlistedZips(database, query),
   );
 }

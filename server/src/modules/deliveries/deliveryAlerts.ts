@@ -9,6 +9,7 @@ import { notifyAdmins } from '../notifications/notifyAdmins';
 import { getOrderCode } from '../orders/orderCodes';
 import { getUser } from '../users/userRepository';
 import type { AssignedOrderView } from './deliveryRepository';
+import { insertProblemReport } from './problemReportRepository';
 
 // A push that says the courier is at the door misleads when it is older than this.
 const ARRIVAL_NOTICE_MINUTES = 5;
@@ -59,7 +60,7 @@ export function notifyCustomerOfArrival(
   );
 }
 
-/** Notifies the admins, and the customer of a started order if they can solve the problem. */
+/** Stores the report. Notifies the admins, and the customer of a started order if they can solve the problem. */
 export async function notifyOfProblem(
   transaction: Transaction,
   order: AssignedOrderView,
@@ -68,6 +69,12 @@ export async function notifyOfProblem(
 ): Promise<void> {
   const { adminText, customerText } = PROBLEM_TEXTS[problem];
   const courier = await getUser(transaction, order.courierId);
+  await insertProblemReport(transaction, {
+    orderId: order.id,
+    courierId: courier.id,
+    problem,
+    reportedAt: capturedAt,
+  });
   await notifyAdmins(
     transaction,
     {

@@ -137,6 +137,10 @@ export async function deactivateServiceZips(
     .execute();
 }
 
+export function listMetroRecords(database: Database): Promise<MetroRecord[]> {
+  return database.selectFrom('metros').selectAll().orderBy('id').execute();
+}
+
 export function listMetroTimezones(
   database: Database,
 ): Promise<Pick<MetroRecord, 'id' | 'timezone'>[]> {

@@ -57,6 +57,11 @@ export async function createRouteExamples(server: TestServer) {
   await startTestDelivery(courier, startedOrder.id);
   await expectSuccess(uploadProofPhoto(courier, startedOrder.id));
   await expectSuccess(
+    courier.post(`/courier/orders/${assignedOrder.id}/report`, {
+      problem: 'running_late',
+    }),
+  );
+  await expectSuccess(
     customer.post('/ratings', { orderId: ratedOrder.id, stars: 4 }),
   );
   const thread = await expectSuccess(

@@ -1,4 +1,5 @@
 import type { CourierProgress } from '@noonplate/contracts';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { requireFound } from '../../../errors';
 
@@ -38,11 +39,19 @@ export async function getActiveCourier(
 export function listMetroCouriers(
   database: Database,
   metroId: string,
-): Promise<Pick<CourierProgress, 'id' | 'name' | 'isOnDuty'>[]> {
+): Promise<
+  Pick<CourierProgress, 'id' | 'name' | 'phone' | 'isInvited' | 'isOnDuty'>[]
+> {
   return database
     .selectFrom('couriers')
     .innerJoin('users', 'users.id', 'couriers.userId')
-    .select(['id', 'name', 'isOnDuty'])
+    .select([
+      'id',
+      'name',
+      'phone',
+      'isOnDuty',
+      sql<boolean>`password_hash IS NULL`.as('isInvited'),
+    ])
     .where('couriers.metroId', '=', metroId)
     .where('role', '=', 'courier')
     .where('deactivatedAt', 'is', null)

@@ -16,6 +16,7 @@ import {
   buildLateCondition,
   buildStoppableCondition,
   buildWindowJoinCondition,
+  HAS_COMPLAINT,
   IS_UNASSIGNED,
   IS_UNFINISHED,
 } from './orderConditions';
@@ -104,17 +105,37 @@ export function filterStoppableOrders(
     .execute();
 }
 
+export async function findOrderThreadId(
+  database: Database,
+  orderId: string,
+): Promise<string | null> {
+  const message = await database
+    .selectFrom('supportMessages')
+    .select('threadId')
+    .where('orderId', '=', orderId)
+    .where('fromRole', '=', 'customer')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return message?.threadId ?? null;
+}
+
 function filterOrderIds(
   database: Database,
-  { metroId, date }: MetroDate,
-  { filter, ...pageQuery }: AdminOrderQuery,
+  today: MetroDate,
+  { date = today.date, filter, ...pageQuery }: AdminOrderQuery,
   now: Date,
 ): Promise<Page<{ id: string }>> {
   return readOffsetPage(
-    selectMetroOrders(database, metroId, [date])
+    selectMetroOrders(database, today.metroId, [date])
       .leftJoin('deliveries', 'deliveries.orderId', 'orders.id')
       .select('orders.id')
       .$if(filter === 'unassigned', query => query.where(IS_UNASSIGNED))
+      .$if(filter === 'failed', query =>
+        query.where('orders.state', '=', 'failed'),
+      )
+      .$if(filter === 'refunded', query => query.where('refundedCents', '>', 0))
+      .$if(filter === 'complaint', query => query.where(HAS_COMPLAINT))
       .$if(filter === 'late', query =>
         query
           .leftJoin('addressRevisions', join =>
@@ -133,14 +154,17 @@ export async function readOrderPage(
   today: MetroDate,
   { search, ...query }: AdminOrderQuery,
   now: Date,
-): Promise<Page<OrderView & { customerName: string }>> {
+): Promise<
+  Page<OrderView & { customerName: string; courierName: string | null }>
+> {
   const { items, nextCursor } = await (search?.trim()
     ? searchOrderIds(database, today, search.trim(), query)
     : filterOrderIds(database, today, query, now));
   return {
     items: await selectOrderViews(database)
       .innerJoin('users', 'users.id', 'orders.userId')
-      .select('users.name as customerName')
+      .leftJoin('users as courier', 'courier.id', 'deliveries.courierId')
+      .select(['users.name as customerName', 'courier.name as courierName'])
       .where('orders.id', 'in', toIdList(items.map(({ id }) => id)))
       .orderBy('orders.date', 'desc')
       .orderBy('orders.id')

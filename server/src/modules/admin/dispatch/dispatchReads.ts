@@ -14,6 +14,10 @@ import { requireFound } from '../../../errors';
 import { getRequired, indexBy } from '../../../utils/collections';
 import { toLocalDate, toLocalTime } from '../../../utils/time';
 import { getCourierRun, isOrderLate } from '../../deliveries/courierRun';
+import {
+  listOrderReports,
+  type ProblemReport,
+} from '../../deliveries/problemReportRepository';
 import { listOrderEvents } from '../../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 import {
@@ -25,11 +29,12 @@ import { listUsers } from '../../users/userRepository';
 import { getActiveCourier, listMetroCouriers } from './adminCourierRepository';
 import {
   countOrdersByCourier,
+  findOrderThreadId,
   readOrderPage,
   sumDelayedCounts,
 } from './adminOrderRepository';
 import { canReassignOrder, listCarriedOrders } from './carriedOrders';
-import { getMetroToday } from './metroDayRepository';
+import { getMetroToday } from './metroToday';
 
 export async function getOrderView(
   database: Database,
@@ -37,6 +42,18 @@ export async function getOrderView(
 ): Promise<OrderView> {
   const view = await findOrderView(database, orderId);
   return requireFound(view, `order ${orderId}`);
+}
+
+/** Returns the last of `reports` if its courier still has to deliver `order`. */
+export function findAnswerableReport(
+  order: OrderView,
+  reports: ProblemReport[],
+): ProblemReport | undefined {
+  const report = reports.at(-1);
+  return report?.courierId === order.courierId &&
+    FULFILLMENT_STATES.includes(order.state)
+    ? report
+    : undefined;
 }
 
 function isPaidOrderLate(order: OrderView, now: Date): boolean {
@@ -100,6 +117,7 @@ export async function listAdminOrders(
     view => ({
       ...toOrder(context, view),
       customerName: view.customerName,
+      courierName: view.courierName,
       isLate: isPaidOrderLate(view, now),
     }),
   );
@@ -111,7 +129,11 @@ export async function getAdminOrder(
 ): Promise<AdminOrder> {
   const { database, clock } = context;
   const view = await getOrderView(database, orderId);
-  const events = await listOrderEvents(database, orderId);
+  const [events, reports, threadId] = await Promise.all([
+    listOrderEvents(database, orderId),
+    listOrderReports(database, orderId),
+    findOrderThreadId(database, orderId),
+  ]);
   const usersById = indexBy(
     await listUsers(
       database,
@@ -126,6 +148,9 @@ export async function getAdminOrder(
     user => user.id,
   );
   const customer = getRequired(usersById, view.userId);
+  const courier = view.courierId
+    ? getRequired(usersById, view.courierId)
+    : null;
   const { timezone } = view.address;
   return {
     ...toOrder(context, view),
@@ -133,11 +158,18 @@ export async function getAdminOrder(
     customerName: customer.name,
     customerEmail: customer.deletedAt ? null : customer.email,
     customerPhone: customer.deletedAt ? null : customer.phone,
-    courierName: view.courierId && getRequired(usersById, view.courierId).name,
+    courierName: courier?.name ?? null,
+    courierPhone: courier?.phone ?? null,
+    threadId: customer.deletedAt ? null : threadId,
     plannedLocalTime: view.plannedAt && toLocalTime(view.plannedAt, timezone),
     isLate: isPaidOrderLate(view, clock.now()),
     canReassign: canReassignOrder(view, clock.now()),
     canFail: FULFILLMENT_STATES.includes(view.state),
+    canReply: findAnswerableReport(view, reports) !== undefined,
+    reports: reports.map(report => ({
+      ...report,
+      localTime: toLocalTime(report.reportedAt, timezone),
+    })),
     timeline: events.map(({ state, occurredAt, actorId }) => ({
       state,
       date: toLocalDate(occurredAt, timezone),

@@ -1,4 +1,8 @@
-import { CUTOFF_LOCAL_TIME, PLANNED_STATES } from '@noonplate/contracts';
+import {
+  COMPLAINT_MAX_STARS,
+  CUTOFF_LOCAL_TIME,
+  PLANNED_STATES,
+} from '@noonplate/contracts';
 import { type RawBuilder, sql } from 'kysely';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 
@@ -21,6 +25,10 @@ export function buildWindowJoinCondition(
 export const IS_UNFINISHED = sql<boolean>`(orders.state IN (${FULFILLMENT_STATES}) AND orders.payment_status = 'paid')`;
 
 export const IS_UNASSIGNED = sql<boolean>`(deliveries.order_id IS NULL AND ${IS_UNFINISHED})`;
+
+export const HAS_COMPLAINT = sql<boolean>`(
+  EXISTS (SELECT 1 FROM ratings WHERE ratings.order_id = orders.id AND stars <= ${COMPLAINT_MAX_STARS})
+  OR EXISTS (SELECT 1 FROM support_messages WHERE support_messages.order_id = orders.id AND from_role = 'customer'))`;
 
 /** Matches the unfinished orders past their cutoff, except those with a proof photo, which are at their address. */
 export function buildStoppableCondition(now: Date): RawBuilder<boolean> {

@@ -6,6 +6,7 @@ import {
   runTransaction,
   type Transaction,
 } from '../../../database/transaction';
+import { formatDate } from '../../../utils/format';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
 import { buildCutoffSkipNotification } from '../../billing/billingNotifications';
 import { failOrders } from '../../billing/failOrders';
@@ -17,7 +18,7 @@ import {
   filterStoppableOrders,
   listStoppableOrderIds,
 } from './adminOrderRepository';
-import { getMetroToday } from './metroDayRepository';
+import { getMetroToday } from './metroToday';
 import { notifyCouriers } from './notifyCouriers';
 
 const BATCH_SIZE = 500;
@@ -93,7 +94,7 @@ export async function stopDeliveries(
       await notifyCouriers(
         transaction,
         courierIds,
-        "Today's deliveries are stopped. Your remaining orders were refunded, so don't deliver them.",
+        `Deliveries for ${formatDate(today.date)} are stopped. Your remaining orders were refunded, so don't deliver them.`,
         now,
       );
       if (!isLogged)

@@ -1,23 +1,36 @@
 import {
   LIMITS,
   type MetroDetail,
+  type Page,
+  type PageQuery,
   type PreviewedZip,
   type ServiceArea,
   type ServiceAreaPreview,
+  type WaitlistedZip,
   type ZipListPreview,
   type ZipListRequest,
 } from '@noonplate/contracts';
+import { minBy } from 'es-toolkit';
 import type { Database } from '../../../database/connection';
-import { computeDistanceMeters, METERS_PER_MILE } from '../../../utils/geo';
+import { mapPage } from '../../../database/pagination';
+import {
+  computeDistanceMeters,
+  type Coordinates,
+  METERS_PER_MILE,
+} from '../../../utils/geo';
 import { resolveServiceArea } from '../../metros/createMetro';
 import {
   getMetro,
   getMetrosByZip,
+  listMetroRecords,
   listServiceZips,
   type MetroRecord,
 } from '../../metros/metroRepository';
 import { findZipLocation, toNamedZip } from '../../metros/zipTable';
-import { countWaitingPeople } from '../../waitlist/waitlistRepository';
+import {
+  countWaitingPeople,
+  listWaitlistDemand,
+} from '../../waitlist/waitlistRepository';
 import { type AddressTotals, getAddressTotals } from './metroReadRepository';
 import { parseZipList } from './parseZipList';
 
@@ -68,6 +81,41 @@ export async function previewServiceArea(
   };
 }
 
+function computeKitchenMiles(
+  { kitchenLat: lat, kitchenLng: lng }: MetroRecord,
+  location: Coordinates,
+): number {
+  return computeDistanceMeters(location, { lat, lng }) / METERS_PER_MILE;
+}
+
+function findNearestMetro(
+  metros: MetroRecord[],
+  zip: string,
+): WaitlistedZip['nearestMetro'] {
+  const location = findZipLocation(zip);
+  const metro =
+    location &&
+    minBy(metros, candidate => computeKitchenMiles(candidate, location));
+  if (!metro) return null;
+  const distanceMiles = Math.ceil(computeKitchenMiles(metro, location));
+  return distanceMiles > LIMITS.radiusMiles.max
+    ? null
+    : { id: metro.id, name: metro.name, distanceMiles };
+}
+
+export async function listWaitlistedZips(
+  database: Database,
+  query: PageQuery,
+): Promise<Page<WaitlistedZip>> {
+  const metros = (await listMetroRecords(database)).filter(
+    metro => metro.isActive,
+  );
+  return mapPage(await listWaitlistDemand(database, query), demand => ({
+    ...demand,
+    nearestMetro: findNearestMetro(metros, demand.zip),
+  }));
+}
+
 function getZipStatus(
   metro: MetroRecord,
   zip: string,
@@ -76,11 +124,7 @@ function getZipStatus(
   if (ownerId) return ownerId === metro.id ? 'served' : 'other_metro';
   const location = findZipLocation(zip);
   if (!location) return 'unknown';
-  const distanceMeters = computeDistanceMeters(location, {
-    lat: metro.kitchenLat,
-    lng: metro.kitchenLng,
-  });
-  return distanceMeters > LIMITS.radiusMiles.max * METERS_PER_MILE
+  return computeKitchenMiles(metro, location) > LIMITS.radiusMiles.max
     ? 'too_far'
     : 'available';
 }

@@ -1,29 +1,41 @@
-import {
-  type JobLag,
-  ORDER_STATES,
-  type Overview,
-  PLANNING_DAY_COUNT,
-} from '@noonplate/contracts';
+import { type JobLag, ORDER_STATES, type Overview } from '@noonplate/contracts';
 import { sumBy } from 'es-toolkit';
 import type { AppContext } from '../../../context';
-import { listDates } from '../../../utils/time';
-import { computeCutoffTime, getVisibleState } from '../../orders/orderStates';
-import { sumDelayedCounts } from '../dispatch/adminOrderRepository';
-import { getMetroToday } from '../dispatch/metroDayRepository';
+import type { Database } from '../../../database/connection';
+import { listMetroRecords } from '../../metros/metroRepository';
+import { getVisibleState } from '../../orders/orderStates';
+import { getMetroToday, toMetroToday } from '../dispatch/metroToday';
 import {
   countRows,
   countThreadsByUrgency,
   listChefContacts,
-  listMissingMenuDates,
+  listOpenReports,
   selectUndeliverableMessages,
   selectUnknownPayments,
 } from './attentionRepository';
 import { listDailyTotals } from './dailyTotals';
+import { getMetroStatus } from './getMetroStatus';
 import { selectManualRefunds } from './payoutRepository';
-import { countOrdersByState } from './totalsRepository';
 
 // Longer than a batch in which every provider call times out.
 const MAX_JOB_LAG_SECONDS = 180;
+
+async function listOtherMetros(
+  database: Database,
+  metroId: string,
+  now: Date,
+): Promise<Overview['otherMetros']> {
+  const metros = await listMetroRecords(database);
+  return Promise.all(
+    metros
+      .filter(({ id }) => id !== metroId)
+      .map(async metro => {
+        const today = toMetroToday(metro, now);
+        const { attention } = await getMetroStatus(database, today, now);
+        return { id: metro.id, name: metro.name, ...attention };
+      }),
+  );
+}
 
 export async function getOverview(
   context: AppContext,
@@ -33,31 +45,32 @@ export async function getOverview(
   const { database, clock } = context;
   const now = clock.now();
   const today = await getMetroToday(database, metroId, now);
-  const openDates = listDates(today.date, PLANNING_DAY_COUNT + 1).filter(
-    date => computeCutoffTime(date, today.timezone) > now,
-  );
   const [
     days,
-    stateGroups,
-    missingMenuDates,
+    { stateGroups, attention },
+    otherMetros,
     chefs,
+    openReports,
     threadCounts,
     unknownPaymentCount,
     undeliverableMessageCount,
     manualRefundCount,
   ] = await Promise.all([
     listDailyTotals(context, today),
-    countOrdersByState(database, today, now),
-    today.isActive ? listMissingMenuDates(database, metroId, openDates) : [],
+    getMetroStatus(database, today, now),
+    listOtherMetros(database, metroId, now),
     listChefContacts(database, metroId),
+    listOpenReports(database, now),
     countThreadsByUrgency(database),
     countRows(database, selectUnknownPayments(database, now)),
     countRows(database, selectUndeliverableMessages(database, now)),
     countRows(database, selectManualRefunds(database)),
   ]);
   return {
+    date: today.date,
     days,
     chefs,
+    otherMetros,
     stateCounts: ORDER_STATES.map(state => ({
       state,
       orderCount: sumBy(stateGroups, group =>
@@ -65,13 +78,13 @@ export async function getOverview(
       ),
     })).filter(({ orderCount }) => orderCount > 0),
     attention: {
+      ...attention,
       ...threadCounts,
-      ...sumDelayedCounts(stateGroups),
+      openReports,
       lateJobs: jobLags.filter(
         ({ lagSeconds }) =>
           lagSeconds === null || lagSeconds > MAX_JOB_LAG_SECONDS,
       ),
-      missingMenuDates,
       unknownPaymentCount,
       undeliverableMessageCount,
       manualRefundCount,

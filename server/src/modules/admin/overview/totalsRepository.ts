@@ -13,6 +13,7 @@ import {
   WINDOW_END,
 } from '../dispatch/orderConditions';
 
+const IS_PAID = sql<boolean>`orders.payment_status = 'paid'`;
 const IS_DELIVERED = sql<boolean>`orders.state = 'delivered'`;
 // A NULL key skips the lookup for an undelivered order.
 const DELIVERED_ORDER_ID = sql<string>`IF(${IS_DELIVERED}, orders.id, NULL)`;
@@ -20,6 +21,8 @@ const DELIVERED_ORDER_ID = sql<string>`IF(${IS_DELIVERED}, orders.id, NULL)`;
 const ZERO_TOTALS = {
   orderCount: 0,
   revenueCents: 0,
+  refundedCents: 0,
+  failedCount: 0,
   deliveredCount: 0,
   onTimeCount: 0,
   ratingCount: 0,
@@ -45,10 +48,12 @@ export async function computeDailyTotals(
     )
     .select([
       'orders.date',
-      sql<number>`COUNT(*)`.as('orderCount'),
-      sql<number>`COALESCE(SUM(quantity * unit_price_cents - refunded_cents), 0)`.as(
+      sql<number>`SUM(${IS_PAID})`.as('orderCount'),
+      sql<number>`SUM(IF(${IS_PAID}, quantity * unit_price_cents - refunded_cents, 0))`.as(
         'revenueCents',
       ),
+      sql<number>`SUM(refunded_cents)`.as('refundedCents'),
+      sql<number>`SUM(orders.state = 'failed')`.as('failedCount'),
       sql<number>`COUNT(delivered_at)`.as('deliveredCount'),
       sql<number>`COALESCE(SUM(delivered_at <= ${WINDOW_END}), 0)`.as(
         'onTimeCount',
@@ -56,7 +61,7 @@ export async function computeDailyTotals(
       sql<number>`COUNT(stars)`.as('ratingCount'),
       sql<number>`COALESCE(SUM(stars), 0)`.as('starSum'),
     ])
-    .where('paymentStatus', '=', 'paid')
+    .where('paymentStatus', 'is not', null)
     .groupBy('orders.date')
     .execute();
   return dates.map(
@@ -65,11 +70,13 @@ export async function computeDailyTotals(
   );
 }
 
+export type StateGroup = OrderCounts & { state: OrderState; cutoffAt: Date };
+
 export function countOrdersByState(
   database: Database,
   today: MetroDate,
   now: Date,
-): Promise<(OrderCounts & { state: OrderState; cutoffAt: Date })[]> {
+): Promise<StateGroup[]> {
   return selectOrderCounts(database, today, now)
     .select(['state', 'cutoffAt'])
     .groupBy(['state', 'cutoffAt'])

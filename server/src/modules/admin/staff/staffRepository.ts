@@ -23,6 +23,7 @@ export function listStaff(
       'users.name',
       'role',
       'email',
+      'phone',
       'users.metroId',
       'metros.name as metroName',
       'bagCapacity',
