@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import {
   advanceClock,
   type ApiClient,
+  buildPreferencesRequest,
   collectStatuses,
   createDispatchedOrder,
   createTestStaff,
@@ -86,6 +87,20 @@ test("automatic replies state today's order status, ETA and refund, each once", 
   );
   expect((await sendMessage(customer, url)).messages.at(-1).text).toContain(
     'We returned $12.00',
+  );
+});
+
+test('the automatic reply warns against eating a recalled meal', async () => {
+  const { customer, courier, order } = await createDispatchedOrder(server);
+  await deliverTestOrder(courier, order.id);
+  await expectSuccess(
+    customer.put(
+      '/preferences',
+      buildPreferencesRequest({ otherAllergies: ['rice'] }),
+    ),
+  );
+  expect((await createThread(customer)).messages[1].text).toContain(
+    'Do not eat it: it contains rice.',
   );
 });
 

@@ -4,7 +4,12 @@ import {
   type Tracking,
 } from '@noonplate/contracts';
 import { subMinutes } from 'date-fns';
-import { formatDate, formatLocalTime, formatMoney } from '../../utils/format';
+import {
+  formatDate,
+  formatList,
+  formatLocalTime,
+  formatMoney,
+} from '../../utils/format';
 import { splitWords } from '../../utils/text';
 import type { MessageRecord } from './supportRepository';
 
@@ -61,11 +66,14 @@ function describeState(
 }
 
 export function describeOrder(order: Order, tracking: Tracking): string {
+  const recall = order.isRecalled
+    ? ` Do not eat it: it contains ${formatList(order.recallAllergyNames ?? []) || 'an allergen'}.`
+    : '';
   const refund =
     order.refundedCents > 0
       ? ` We returned ${formatMoney(order.refundedCents)} to your wallet.`
       : '';
-  return `Your order ${order.dish ? `of ${order.dish.name} ` : ''}for ${formatDate(order.date)} ${describeState(order, tracking)}${refund}`;
+  return `Your order ${order.dish ? `of ${order.dish.name} ` : ''}for ${formatDate(order.date)} ${describeState(order, tracking)}${recall}${refund}`;
 }
 
 /** Returns null for a reply that would repeat a recent one or, emergency advice aside, interrupt an agent. */

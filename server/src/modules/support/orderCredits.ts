@@ -1,19 +1,15 @@
 import type { SupportCreditRequest, SupportThread } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
-import { ApiError, requireFound } from '../../errors';
+import { requireFound } from '../../errors';
 import { formatMoney } from '../../utils/format';
 import { recordAdminAction } from '../adminLog/adminLogRepository';
+import { creditOrders } from '../billing/creditOrders';
 import { claimIdempotencyKey } from '../idempotency/idempotencyRepository';
 import { getOrderCode } from '../orders/orderCodes';
-import {
-  getSubtotalCents,
-  lockCustomerOrderBy,
-  updateOrderRows,
-} from '../orders/orderRepository';
+import { lockCustomerOrderBy } from '../orders/orderRepository';
 import { findOrderView } from '../orders/orderViewRepository';
 import { lockActiveUser } from '../users/userRepository';
-import { creditCash } from '../wallet/credits';
 import {
   type AgentRequest,
   appendAgentMessage,
@@ -33,25 +29,7 @@ async function applyCredit(
     await lockCustomerOrderBy(transaction, userId, 'id', orderId),
     `order ${orderId}`,
   );
-  if (order.state !== 'delivered')
-    throw new ApiError(
-      'invalid_state',
-      `order state must be delivered, found ${order.state}`,
-    );
-  const remainingCents = getSubtotalCents(order) - order.refundedCents;
-  if (amountCents > remainingCents)
-    throw new ApiError(
-      'credit_exceeds_subtotal',
-      `amountCents must be at most ${remainingCents}, received ${amountCents}`,
-    );
-  await updateOrderRows(transaction, [
-    [orderId, { refundedCents: order.refundedCents + amountCents }],
-  ]);
-  await creditCash(
-    transaction,
-    [{ userId, type: 'refund', amountCents, orderId }],
-    now,
-  );
+  await creditOrders(transaction, [{ order, amountCents }], now);
   const amount = formatMoney(amountCents);
   await appendAgentMessage(
     transaction,
