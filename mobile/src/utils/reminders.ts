@@ -1,6 +1,7 @@
 import type { Order } from '@noonplate/contracts';
 import {
   CUTOFF_LOCAL_TIME,
+  formatReminder,
   PLANNED_STATES,
   REMINDER_LEAD_TIME_MS,
 } from '@noonplate/contracts/constants';
@@ -18,12 +19,15 @@ export function buildReminders(
     if (!order?.dish || !PLANNED_STATES.includes(order.state)) {
       return [];
     }
-    const { dish, quantity } = order;
-    const meal = quantity > 1 ? `${quantity} × ${dish.name}` : dish.name;
     return {
       orderId: order.id,
-      title: `${formatLocalDate(order.date, 'weekday')}'s meal`,
-      text: `${meal}, ${formatCents(order.subtotalCents)}. Swap or skip until ${formatLocalTime(CUTOFF_LOCAL_TIME)}.`,
+      ...formatReminder({
+        weekday: formatLocalDate(order.date, 'weekday'),
+        dishName: order.dish.name,
+        quantity: order.quantity,
+        subtotal: formatCents(order.subtotalCents),
+        cutoffTime: formatLocalTime(CUTOFF_LOCAL_TIME),
+      }),
       deviceTimeMs:
         Date.parse(order.cutoffAt) - REMINDER_LEAD_TIME_MS - clockOffsetMs,
     };

@@ -1,9 +1,17 @@
-import { CUTOFF_LOCAL_TIME, REMINDER_LEAD_TIME_MS } from '@noonplate/contracts';
-import { addMinutes, format, parseISO, subHours } from 'date-fns';
+import {
+  CUTOFF_LOCAL_TIME,
+  formatReminder,
+  REMINDER_LEAD_TIME_MS,
+} from '@noonplate/contracts';
+import { addMinutes, subHours } from 'date-fns';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { getRequired } from '../../utils/collections';
-import { formatLocalTime, formatMoney } from '../../utils/format';
+import {
+  formatLocalTime,
+  formatMoney,
+  formatWeekday,
+} from '../../utils/format';
 import { enqueueNotifications, type NewNotification } from './enqueue';
 import {
   claimDueScan,
@@ -28,14 +36,17 @@ function buildReminder(
   dishName: string,
   cutoffAt: Date,
 ): NewNotification {
-  const meal =
-    order.quantity > 1 ? `${order.quantity} × ${dishName}` : dishName;
   return {
     userId: order.userId,
     orderId: order.id,
     kind: 'meal_reminder',
-    title: `${format(parseISO(order.date), 'EEEE')}'s meal`,
-    text: `${meal}, ${formatMoney(order.quantity * order.unitPriceCents)}. Swap or skip until ${formatLocalTime(CUTOFF_LOCAL_TIME)}.`,
+    ...formatReminder({
+      weekday: formatWeekday(order.date),
+      dishName,
+      quantity: order.quantity,
+      subtotal: formatMoney(order.quantity * order.unitPriceCents),
+      cutoffTime: formatLocalTime(CUTOFF_LOCAL_TIME),
+    }),
     expiresAt: cutoffAt,
   };
 }
