@@ -200,11 +200,13 @@ test('a delivered order shows its time and photo, then its rating and its recall
   await expect(page.getByRole('button', { name: 'Rate meal' })).toBeEnabled();
 
   await customer.post('/ratings', { orderId: order.id, stars: 4 });
-  await addPeanuts(accounts, order.dish);
   await page.reload();
   await expect(
     page.getByLabel('You rated this meal 4 of 5 stars'),
   ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Rate meal' })).toBeHidden();
+
+  await addPeanuts(accounts, order.dish);
+  await page.reload();
   await expect(page.getByText('Do not eat this meal')).toBeVisible();
 });

@@ -18,6 +18,8 @@ test('History, a credited order, its rating and Favorites', async ({
   await getButton(page, 'Favorites').click();
   await expect(page.getByText('No favorites yet')).toBeVisible();
   await saveScreenshot(page, 'favorites-empty');
+  await getButton(page, 'See your week').click();
+  await expect(getButton(page, 'Pause meals')).toBeVisible();
 
   const { id: orderId, dish } = await deliverTodayOrder(
     accounts,

@@ -38,7 +38,7 @@ test('a week of a household of four with a peanut allergy', async ({
   // Every status must reach a customer who denies notifications.
   await openApp(page, customer, { notifications: 'denied' });
 
-  async function advanceTo(localTime: string, dayOffset = 0) {
+  async function advanceDay(localTime: string, dayOffset = 0) {
     await clock.advanceTo(localTime, dayOffset);
     await refetchApp(page);
   }
@@ -60,6 +60,7 @@ test('a week of a household of four with a peanut allergy', async ({
       expect(order.dish.allergens).not.toContain('peanuts');
       await refetchApp(page);
       await expect(getButton(page, 'Rate meal')).toBeVisible();
+      await expect(getButton(page, /^Wed 3/)).toBeVisible();
       await saveScreenshot(page, 'today-delivered');
       await getButton(page, 'Rate meal').click();
       await page.getByRole('radio', { name: '5 stars' }).click();
@@ -71,13 +72,15 @@ test('a week of a household of four with a peanut allergy', async ({
 
   const recalledOrder =
     await test.step('Wednesday: a recall stops the order and refunds it', async () => {
-      await advanceTo('09:31', 1);
+      await advanceDay('09:31', 1);
       const order = await getTodayOrder(customer);
       await addPeanuts(accounts, order.dish);
       await refetchApp(page);
-      await expect(recallNotice).toContainText('back in your wallet');
+      await expect(recallNotice).toContainText(
+        /It contains peanuts, so we stopped.*back in your wallet/,
+      );
       await saveScreenshot(page, 'today-recalled');
-      await getButton(page, /Order \w+ Failed/).click();
+      await getButton(page, /Order \w+ Recalled/).click();
       await expect(page.getByText('Returned to your wallet')).toBeVisible();
       await expect(getButton(page, 'Reorder as favorite')).toBeHidden();
       await saveScreenshot(page, 'order-detail-recalled');
@@ -97,7 +100,7 @@ test('a week of a household of four with a peanut allergy', async ({
       await chef.put(menuPath, { items: [{ dishId, portionCap: 0 }] });
       await devApi.runJobs();
       await chef.put(menuPath, { items: [{ dishId, portionCap: 3 }] });
-      await advanceTo('08:00', 1);
+      await advanceDay('08:00', 1);
       await expect(
         page.getByRole('heading', { name: 'Sold out' }),
       ).toBeVisible();
@@ -117,8 +120,20 @@ test('a week of a household of four with a peanut allergy', async ({
       const order = await deliverTodayOrder(accounts, clock, customer);
       await addPeanuts(accounts, order.dish);
       await page.reload();
-      await expect(recallNotice).toContainText(/allergic to\..*call 911/);
+      await expect(recallNotice).toContainText(
+        /It contains peanuts\..*call 911.*back in your wallet/,
+      );
       await saveScreenshot(page, 'today-recalled-after-delivery');
+      await getButton(page, /Order \w+ Recalled/).click();
+      await expect(getButton(page, /^Delivered at/)).toBeVisible();
+      await expect(getButton(page, /^Rate meal|^Reorder/)).toHaveCount(0);
+      await saveScreenshot(page, 'order-detail-recalled-after-delivery');
+      await getButton(page, /^Delivered at/).click();
+      await expect(page.getByRole('list', { name: 'Timeline' })).toBeVisible();
+      await expect(recallNotice).toBeInViewport();
+      await expect(getButton(page, 'Rate meal')).toBeHidden();
+      await saveScreenshot(page, 'tracking-recalled');
+      await page.reload();
       return order;
     });
 
@@ -145,13 +160,13 @@ test('a week of a household of four with a peanut allergy', async ({
   });
 
   await test.step("Saturday: the wallet pays, and Tuesday's dish is reordered", async () => {
-    await advanceTo('09:31', 1);
+    await advanceDay('09:31', 1);
     await openTab(page, 'History');
     await expect(getButton(page, /^\w{3}, Mar \d/)).toHaveText([
       /Locked/,
       /FailedNo charge/,
-      /3 meals.*Delivered/,
-      /FailedRefunded/,
+      /3 meals.*RecalledRefunded/,
+      /4 meals.*RecalledRefunded/,
       /5 meals.*Delivered/,
     ]);
     await saveScreenshot(page, 'history-household');
@@ -186,7 +201,8 @@ test('a week of a household of four with a peanut allergy', async ({
     ].filter(amountCents => amountCents > 0),
   );
   expect((await customer.get('/wallet')).cashCents).toBe(
-    recalledOrder.subtotalCents -
+    recalledOrder.subtotalCents +
+      reducedOrder.subtotalCents -
       reducedOrder.walletCents +
       10_000 -
       (await getTodayOrder(customer)).subtotalCents,

@@ -28,11 +28,11 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
     "A problem on our end kept this meal from being made in time. We're sorry.",
 };
 
-export const PAUSE_REASON_MESSAGES: Record<PauseReason, string> = {
-  customer: 'You paused your meals.',
-  payment_failed: 'We paused your meals after two declined payments.',
+export const PAUSE_REASON_TITLES: Record<PauseReason, string> = {
+  customer: 'You paused your meals',
+  payment_failed: 'We paused your meals after two declined payments',
   metro_inactive:
-    'We paused your meals when we stopped delivering to your area.',
+    'We paused your meals when we stopped delivering to your area',
 };
 
 /** Addressed to the customer. */
@@ -47,11 +47,7 @@ export const FAIL_REASON_MESSAGES: Record<FailReason, string> = {
   payment_timeout: "We couldn't confirm your payment in time.",
   payments_unavailable:
     "We couldn't take card payments, and your wallet didn't cover this meal.",
-  allergen_conflict:
-    "Don't eat this meal. It contains something you're allergic to, so we stopped the order.",
+  allergen_conflict: 'This meal was recalled.',
   kitchen_shortage: "The kitchen ran out of this dish. We're sorry.",
   not_delivered: "This meal wasn't delivered.",
 };
-
-export const RECALL_ADVICE =
-  "It contains something you're allergic to. If you ate it and feel unwell, call 911.";

@@ -1,7 +1,6 @@
 import type {
   Address,
   AddressRequest,
-  Day,
   PlanChanges,
   SavedAddress,
 } from '@noonplate/contracts';
@@ -19,9 +18,7 @@ import {
   setDefaultAddress,
   updateAddress,
 } from '@/services/addressService';
-import { changeOrder } from '@/services/orderService';
 import { isSameAddress } from '@/utils/addressForm';
-import { useDayMutation } from './useOrders';
 import { invalidatePlan } from './useSchedule';
 
 const ADDRESSES_QUERY_KEY = ['addresses'] as const;
@@ -118,15 +115,5 @@ export function useDeleteAddress(): UseMutationResult<
       deleteAddress(addressId, replacementId),
     (addresses, _result, { addressId }) =>
       addresses.filter(address => address.id !== addressId),
-  );
-}
-
-export function useChangeOrderAddress(
-  orderId: string,
-  onSuccess: (day: Day) => void,
-): UseMutationResult<Day, Error, string> {
-  return useDayMutation(
-    (addressId: string) => changeOrder(orderId, { type: 'address', addressId }),
-    onSuccess,
   );
 }

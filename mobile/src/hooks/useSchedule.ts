@@ -22,11 +22,11 @@ import {
   saveScheduleDays,
   startSchedule,
 } from '@/services/scheduleService';
-import { useShowPlanChanges } from './useShowPlanChanges';
 import { showToast } from '@/store/toasts';
 import { formatSchedule } from '@/utils/schedule';
 import { CURRENT_USER_QUERY_KEY } from './useCurrentUser';
 import { invalidateOrders } from './useOrders';
+import { useShowPlanChanges } from './useShowPlanChanges';
 
 const SCHEDULE_QUERY_KEY = ['schedule'] as const;
 const TERMS_QUERY_KEY = ['scheduleTerms'] as const;

@@ -9,9 +9,10 @@ export function formatStreetLine({
   return unit ? `${street}, ${unit}` : street;
 }
 
-/** "Office · 12:00–1:00 PM". */
+/** "Office · 12:00–1:00 PM". No-break spaces keep each time on one line. */
 export function formatAddressTitle(address: DeliveryAddress): string {
-  return `${ADDRESS_LABEL_NAMES[address.label]} · ${formatTimeWindow(address.windowStart, address.windowEnd)}`;
+  const timeWindow = formatTimeWindow(address.windowStart, address.windowEnd);
+  return `${ADDRESS_LABEL_NAMES[address.label]} · ${timeWindow.replace(/ /g, '\u00A0')}`;
 }
 
 /** Served addresses come first: a home for a home or an office for an office, then the default, then the newest. */

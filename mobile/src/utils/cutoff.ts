@@ -25,6 +25,20 @@ export function formatRemainingTime(remainingMs: number): string {
   return minutes > 0 ? `${minutes} min` : `${seconds} sec`;
 }
 
+function parseLocalTimeMs(localTime: string): number {
+  const [hours, minutes] = localTime.split(':').map(Number);
+  return milliseconds({ hours, minutes });
+}
+
+/** The epoch milliseconds at which the order's delivery window ends. */
+export function computeWindowEndMs({ cutoffAt, address }: Order): number {
+  return (
+    Date.parse(cutoffAt) -
+    parseLocalTimeMs(CUTOFF_LOCAL_TIME) +
+    parseLocalTimeMs(address.windowEnd)
+  );
+}
+
 /**
  * The epoch milliseconds of `localTime` (HH:mm) on the day that ends at `dayEndsAt`.
  * `localTime` must be 03:00 or later, after any daylight saving transition.
@@ -33,10 +47,9 @@ export function computeTimeOfDayMs(
   dayEndsAt: string,
   localTime: string,
 ): number {
-  const [hours, minutes] = localTime.split(':').map(Number);
   return (
     Date.parse(dayEndsAt) -
     milliseconds({ days: 1 }) +
-    milliseconds({ hours, minutes })
+    parseLocalTimeMs(localTime)
   );
 }

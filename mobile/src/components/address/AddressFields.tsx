@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { FieldError } from '@/components/forms/FieldError';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { FIELD_ERROR_MESSAGES } from '@/constants/errorMessages';
 import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
@@ -62,7 +63,7 @@ export function AddressFields({
         autoCorrect={false}
         onNext={() => form.setFocus('unit')}
       />
-      <View style={styles.row}>
+      <FieldGrid>
         <FormTextField
           control={control}
           name="unit"
@@ -71,9 +72,8 @@ export function AddressFields({
           autoComplete="address-line2"
           autoCapitalize="words"
           onNext={() => form.setFocus('zip')}
-          style={styles.column}
         />
-        <View style={styles.column}>
+        <View style={styles.zip}>
           <FormTextField
             control={control}
             name="zip"
@@ -92,7 +92,7 @@ export function AddressFields({
               <FieldError message={FIELD_ERROR_MESSAGES.not_served} />
             ))}
         </View>
-      </View>
+      </FieldGrid>
       <DeliveryWindowField
         control={control}
         deliveryHours={availability?.deliveryHours ?? null}
@@ -110,6 +110,5 @@ export function AddressFields({
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.gutter },
-  column: { flex: 1, gap: spacing.xs },
+  zip: { gap: spacing.xs },
 });

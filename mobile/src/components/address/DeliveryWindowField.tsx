@@ -5,6 +5,7 @@ import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { FieldError } from '@/components/forms/FieldError';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { TimeField } from '@/components/forms/TimeField';
 import { spacing } from '@/theme';
 import type { AddressValues } from '@/utils/addressForm';
@@ -43,7 +44,7 @@ export function DeliveryWindowField({
 
   return (
     <View role="group" aria-label="Delivery window" style={styles.field}>
-      <View style={styles.row}>
+      <FieldGrid>
         <TimeField
           label="Deliver from"
           value={start.field.value}
@@ -56,7 +57,7 @@ export function DeliveryWindowField({
           isInvalid={!!errorMessage}
           onChange={end.field.onChange}
         />
-      </View>
+      </FieldGrid>
       <FieldError message={errorMessage} />
       {!errorMessage && deliveryHours && (
         <AppText variant="caption" color="textSecondary">
@@ -69,5 +70,4 @@ export function DeliveryWindowField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.gutter },
 });

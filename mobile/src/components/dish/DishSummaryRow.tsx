@@ -10,6 +10,8 @@ interface DishSummaryRowProps {
   thumbnailUrl: string | null;
   placeholderIcon?: IconName;
   title: string;
+  /** Shown above the subtitle, truncated to one line. */
+  caption?: string;
   subtitle?: string;
   /** Shown under the subtitle. */
   badge?: ReactNode;
@@ -22,6 +24,7 @@ export function DishSummaryRow({
   thumbnailUrl,
   placeholderIcon,
   title,
+  caption,
   subtitle,
   badge,
   leading,
@@ -38,6 +41,11 @@ export function DishSummaryRow({
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
+        {!!caption && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </AppText>
+        )}
         {!!subtitle && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}

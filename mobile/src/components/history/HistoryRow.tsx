@@ -39,8 +39,8 @@ export function HistoryRow({ order, onPress }: HistoryRowProps): ReactElement {
           </AppText>
         </View>
         <View style={styles.summary}>
-          <OrderStateBadge state={order.state} />
-          {order.state === 'delivered' && (
+          <OrderStateBadge state={order.state} isRecalled={order.isRecalled} />
+          {order.state === 'delivered' && !order.isRecalled && (
             <View
               role="img"
               aria-label={

@@ -7,15 +7,15 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { getNoMealMessage } from '@/components/order/noMealLabels';
 import { OrderStatus } from '@/components/order/OrderStatus';
-import { DeliveredRecallNotice } from '@/components/order/RecallNotice';
+import { RecallNotice } from '@/components/order/RecallNotice';
 import { RatingRow } from '@/components/rating/RatingRow';
 import { ProofPhoto } from '@/components/tracking/ProofPhoto';
 import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { spacing } from '@/theme';
-import { formatDeliveredTitle } from '@/utils/deliveredTitle';
 import { formatCents } from '@/utils/money';
-import { isSkippedOrCancelled } from '@/utils/orderState';
+import { formatDeliveredTitle } from '@/utils/orderOutcome';
+import { isRatingOffered, isSkippedOrCancelled } from '@/utils/orderState';
 
 /** The delivery, failure or cancellation of an order in any state. */
 export function OrderOutcome({ order }: { order: Order }): ReactElement {
@@ -45,7 +45,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactElement {
   }
   return (
     <>
-      <DeliveredRecallNotice order={order} />
+      {order.isRecalled && <RecallNotice order={order} />}
       <Card padding="none">
         {!!order.proofPhotoUrl && (
           <ProofPhoto url={order.proofPhotoUrl} style={styles.photo} />
@@ -57,14 +57,16 @@ export function OrderOutcome({ order }: { order: Order }): ReactElement {
             subtitle="See the timeline"
             onPress={() => navigation.navigate('Tracking', params)}
           />
-          <RatingRow
-            rating={order.rating}
-            buttonVariant="outline"
-            onPress={() => navigation.navigate('RateMeal', params)}
-          />
+          {isRatingOffered(order) && (
+            <RatingRow
+              rating={order.rating}
+              buttonVariant="outline"
+              onPress={() => navigation.navigate('RateMeal', params)}
+            />
+          )}
         </View>
       </Card>
-      {order.refundedCents > 0 && (
+      {order.refundedCents > 0 && !order.isRecalled && (
         <Notice
           tone="success"
           message={`We credited ${formatCents(order.refundedCents)} to your wallet for this order.`}

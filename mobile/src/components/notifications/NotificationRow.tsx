@@ -1,4 +1,5 @@
 import type { Notification } from '@noonplate/contracts';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +10,13 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { colors, radii, spacing } from '@/theme';
 import { getKindConfig } from '@/utils/notificationKinds';
 
-const MINUTE_MS = 60_000;
-
 interface NotificationRowProps {
   notification: Notification;
   onPress: () => void;
 }
 
 function formatAge(sentAtMs: number, nowMs: number): string {
-  return nowMs - sentAtMs < MINUTE_MS
+  return nowMs - sentAtMs < millisecondsInMinute
     ? 'Just now'
     : formatDistanceStrict(sentAtMs, nowMs, {
         addSuffix: true,
@@ -30,7 +29,7 @@ export function NotificationRow({
   onPress,
 }: NotificationRowProps): ReactElement {
   const { icon, tone } = getKindConfig(kind);
-  const nowMs = useServerNow(MINUTE_MS);
+  const nowMs = useServerNow(millisecondsInMinute);
   return (
     <Card padding="compact" onPress={onPress} style={styles.row}>
       <IconCircle icon={icon} color={tone} backgroundColor={`${tone}Tint`} />

@@ -7,7 +7,6 @@ interface AddressRowProps {
   address: DeliveryAddress;
   trailing?: ReactNode;
   onPress?: () => void;
-  isDisabled?: boolean;
 }
 
 export function AddressRow({

@@ -2,8 +2,8 @@ import type { Order } from '@noonplate/contracts';
 import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { AddressPickerSheet } from '@/components/address/AddressPickerSheet';
-import { useChangeOrderAddress } from '@/hooks/useAddresses';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useChangeOrder } from '@/hooks/useOrders';
 import { showToast } from '@/store/toasts';
 import { ApiError, type ApiErrorCode } from '@/types/ApiError';
 import { formatStreetLine } from '@/utils/address';
@@ -46,16 +46,14 @@ export function AddressSheet({
   order,
   onClose,
 }: AddressSheetProps): ReactElement {
-  const changeAddress = useChangeOrderAddress(order.id, day => {
+  const changeOrder = useChangeOrder(order.id, changedOrder => {
     onClose();
-    if (day.order) {
-      showToast({
-        tone: 'success',
-        message: formatConfirmation(order, day.order),
-      });
-    }
+    showToast({
+      tone: 'success',
+      message: formatConfirmation(order, changedOrder),
+    });
   });
-  const isDisabled = !useIsOnline() || changeAddress.isPending;
+  const isDisabled = !useIsOnline() || changeOrder.isPending;
 
   return (
     <AddressPickerSheet
@@ -64,7 +62,10 @@ export function AddressSheet({
       selectedAddressId={order.addressId}
       isDisabled={isDisabled}
       onSelect={addressId =>
-        changeAddress.mutate(addressId, { onError: showDestinationError })
+        changeOrder.mutate(
+          { type: 'address', addressId },
+          { onError: showDestinationError },
+        )
       }
       onClose={onClose}
     />

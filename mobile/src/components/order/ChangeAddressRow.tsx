@@ -11,8 +11,7 @@ export function ChangeAddressRow({ order }: { order: Order }): ReactElement {
     <>
       <AddressRow
         address={order.address}
-        isDisabled={!isOnline}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={isOnline ? () => setIsSheetVisible(true) : undefined}
       />
       {isSheetVisible && (
         <AddressSheet order={order} onClose={() => setIsSheetVisible(false)} />

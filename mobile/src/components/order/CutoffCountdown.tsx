@@ -1,4 +1,5 @@
 import type { Order } from '@noonplate/contracts';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { useHasTimePassed, useServerNow } from '@/hooks/useServerNow';
@@ -10,7 +11,7 @@ function CountdownBadge({ order }: { order: Order }): ReactElement {
   return (
     <Badge
       shape="pill"
-      tone="warning"
+      tone={remainingMs < millisecondsInDay ? 'warning' : 'neutral'}
       icon="clock"
       label={`${formatRemainingTime(remainingMs)} to ${isSkippedOrCancelled(order) ? 'order' : 'change'}`}
     />

@@ -12,18 +12,34 @@ import { getNoMealLabel, UNPLANNED_LABEL } from './noMealLabels';
 
 type SummaryProps = ComponentProps<typeof DishSummaryRow>;
 
+/** A street or a quantity leaves no room for the address on the price's line. */
+function formatOrderDetails({
+  address,
+  quantity,
+  subtotalCents,
+}: Order): Pick<SummaryProps, 'caption' | 'subtitle'> {
+  const price = formatCents(subtotalCents);
+  const addressName =
+    address.label === 'other'
+      ? address.street
+      : ADDRESS_LABEL_NAMES[address.label];
+  if (quantity > 1) {
+    return {
+      caption: addressName,
+      subtitle: `${formatCount(quantity, 'meal')} · ${price}`,
+    };
+  }
+  return address.label === 'other'
+    ? { caption: addressName, subtitle: price }
+    : { subtitle: `${addressName} · ${price}` };
+}
+
 function getSummaryProps(order: Order | null): SummaryProps {
   if (order?.dish && !isSkippedOrCancelled(order)) {
     return {
       thumbnailUrl: order.dish.thumbnailUrl,
       title: order.dish.name,
-      subtitle: [
-        order.address.label === 'other'
-          ? order.address.street
-          : ADDRESS_LABEL_NAMES[order.address.label],
-        ...(order.quantity > 1 ? [formatCount(order.quantity, 'meal')] : []),
-        formatCents(order.subtotalCents),
-      ].join(' · '),
+      ...formatOrderDetails(order),
     };
   }
   const { icon, title } = order ? getNoMealLabel(order) : UNPLANNED_LABEL;

@@ -8,7 +8,7 @@ import { Icon } from '@/components/base/Icon';
 import { DishPhoto } from '@/components/dish/DishPhoto';
 import { RatingRow } from '@/components/rating/RatingRow';
 import { radii, spacing } from '@/theme';
-import { formatDeliveredTitle } from '@/utils/deliveredTitle';
+import { formatDeliveredTitle } from '@/utils/orderOutcome';
 
 interface DeliveredCardProps {
   order: Order;
@@ -37,11 +37,7 @@ export function DeliveredCard({
         </View>
         <Icon name="chevron-right" color="textSecondary" />
       </AppPressable>
-      <RatingRow
-        buttonVariant={order.isRecalled ? 'outline' : 'filled'}
-        rating={order.rating}
-        onPress={onRate}
-      />
+      <RatingRow rating={order.rating} onPress={onRate} />
     </Card>
   );
 }
@@ -49,6 +45,6 @@ export function DeliveredCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.gutter },
   delivery: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
-  photo: { width: 72, height: 72, borderRadius: radii.tile },
+  photo: { width: 48, height: 48, borderRadius: radii.tile },
   text: { flex: 1 },
 });

@@ -94,8 +94,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.gutter,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  // The price moves under a name that needs the full width.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   note: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.gutter,

@@ -72,6 +72,7 @@ export function OrderActionTiles({
         message={`You won't be charged, and your other days stay as they are. You can order it again until ${formatCutoffTime(order)} ${dayName}.`}
         confirmLabel="Cancel meal"
         cancelLabel="Keep meal"
+        requiresConnection
         isLoading={changeOrder.isPending}
         onConfirm={() => changeOrder.mutate({ type: 'cancel' })}
         onClose={closeSheet}

@@ -19,9 +19,15 @@ const STATE_TONES: Record<OrderState, Tone> = {
 export function OrderStateBadge({
   state,
   label = ORDER_STATE_LABELS[state],
+  isRecalled = false,
 }: {
   state: OrderState;
   label?: string;
+  isRecalled?: boolean;
 }): ReactElement {
-  return <Badge label={label} tone={STATE_TONES[state]} />;
+  return isRecalled ? (
+    <Badge label="Recalled" tone="error" />
+  ) : (
+    <Badge label={label} tone={STATE_TONES[state]} />
+  );
 }

@@ -5,17 +5,14 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FAIL_REASON_MESSAGES } from '@/constants/orderLabels';
+import { useHasTimePassed } from '@/hooks/useServerNow';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
+import { computeWindowEndMs } from '@/utils/cutoff';
 import { formatTimeWindow } from '@/utils/localTime';
 import { formatCents } from '@/utils/money';
+import { formatRefundMessage } from '@/utils/orderOutcome';
 import { DeliveredCard } from './DeliveredCard';
-import { DeliveredRecallNotice, RecallNotice } from './RecallNotice';
-
-function formatRefundMessage({ refundedCents }: Order): string {
-  return refundedCents > 0
-    ? `We put ${formatCents(refundedCents)} back in your wallet.`
-    : "You weren't charged, and you keep your coins and wallet cash.";
-}
+import { RecallNotice } from './RecallNotice';
 
 /** The progress of an order after its cutoff, with its next action. */
 export function OrderStatus({ order }: { order: Order }): ReactElement {
@@ -23,15 +20,17 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const openTracking = (): void =>
     navigation.navigate('Tracking', { orderId: order.id });
   const isPaid = order.paymentStatus === 'paid';
-  const arrivalMessage = `Delivery window: ${formatTimeWindow(order.address.windowStart, order.address.windowEnd)}`;
+  const isLate = useHasTimePassed(computeWindowEndMs(order));
+  const timeWindow = formatTimeWindow(
+    order.address.windowStart,
+    order.address.windowEnd,
+  );
+  const arrivalMessage = isLate
+    ? `Sorry, we're running late. It was due ${timeWindow}. If it doesn't arrive, we'll refund you.`
+    : `Arrives ${timeWindow}`;
 
-  if (order.failReason === 'allergen_conflict') {
-    return (
-      <RecallNotice
-        orderId={order.id}
-        message={`It contains something you're allergic to, so we stopped the order. ${formatRefundMessage(order)}`}
-      />
-    );
+  if (order.isRecalled) {
+    return <RecallNotice order={order} />;
   }
   if (order.state === 'failed') {
     const cardAction =
@@ -52,20 +51,18 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   }
   if (order.state === 'delivered') {
     return (
-      <>
-        <DeliveredRecallNotice order={order} />
-        <DeliveredCard
-          order={order}
-          onOpenTracking={openTracking}
-          onRate={() => navigation.navigate('RateMeal', { orderId: order.id })}
-        />
-      </>
+      <DeliveredCard
+        order={order}
+        onOpenTracking={openTracking}
+        onRate={() => navigation.navigate('RateMeal', { orderId: order.id })}
+      />
     );
   }
   if (order.state === 'out_for_delivery') {
     return (
       <>
         <Notice
+          tone={isLate ? 'warning' : 'info'}
           icon="truck"
           title="Your courier is heading over"
           message={arrivalMessage}
@@ -89,7 +86,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   }
   return (
     <Notice
-      tone="success"
+      tone={isLate ? 'warning' : 'success'}
       title={
         order.state === 'preparing'
           ? 'The chef is making your meal'

@@ -12,8 +12,8 @@ import { useIsOrderOpen } from '@/hooks/useOrderDeadline';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { spacing } from '@/theme';
 import { formatCutoffTime } from '@/utils/cutoff';
-import { formatCents } from '@/utils/money';
 import { isInProgress } from '@/utils/deliveryStates';
+import { formatCents } from '@/utils/money';
 import { AddressRow } from './AddressRow';
 import { MealCard } from './MealCard';
 import { NextMeal } from './NextMeal';
@@ -48,7 +48,7 @@ export function PlannedDay({
   const chargeTime =
     dayName === 'today' ? `at ${cutoffTime}` : `on ${dayName} at ${cutoffTime}`;
 
-  if (order.state === 'failed') {
+  if (order.state === 'failed' || order.isRecalled) {
     return (
       <>
         <OrderStatus order={order} />
@@ -56,7 +56,12 @@ export function PlannedDay({
           thumbnailUrl={dish.thumbnailUrl}
           title={dish.name}
           subtitle={`Order ${order.code}`}
-          badge={<OrderStateBadge state={order.state} />}
+          badge={
+            <OrderStateBadge
+              state={order.state}
+              isRecalled={order.isRecalled}
+            />
+          }
           trailing={<Icon name="chevron-right" color="textSecondary" />}
           onPress={() =>
             navigation.navigate('OrderDetail', { orderId: order.id })
@@ -103,6 +108,7 @@ export function PlannedDay({
       {order.paymentStatus === 'paid' && (
         <PaymentSplit title="How you paid" split={order} />
       )}
+      {order.state === 'delivered' && <NextMeal />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { formatCutoffTime } from '@/utils/cutoff';
 import { ChangeAddressRow } from './ChangeAddressRow';
 import { getNoMealLabel, getNoMealMessage } from './noMealLabels';
 import { NextMeal } from './NextMeal';
-import { ReorderActions } from './ReorderActions';
+import { SkippedDayActions } from './SkippedDayActions';
 
 interface SkippedDayProps {
   order: Order;
@@ -37,7 +37,7 @@ export function SkippedDay({ order, dayName }: SkippedDayProps): ReactElement {
       {isOpen ? (
         <>
           {isAddressEditable && <ChangeAddressRow order={order} />}
-          <ReorderActions order={order} dayName={dayName} />
+          <SkippedDayActions order={order} dayName={dayName} />
         </>
       ) : (
         <>

@@ -5,13 +5,14 @@ import { FavoriteButton } from '@/components/dish/FavoriteButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ModalSheet } from '@/components/modals/ModalSheet';
-import { ALLERGEN_LABELS } from '@/constants/labels';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAlternatives, useChangeOrder } from '@/hooks/useOrders';
 import { usePreferences } from '@/hooks/usePreferences';
 import { showToast } from '@/store/toasts';
+import { listAllergyNames } from '@/utils/allergies';
 import { isSkippedOrCancelled } from '@/utils/orderState';
 import { formatPickReason } from '@/utils/pickReason';
+import { formatList } from '@/utils/text';
 
 interface SwapSheetProps {
   order: Order;
@@ -23,18 +24,8 @@ function formatSubtitle(
   preferences: Preferences | null | undefined,
   instruction: string,
 ): string {
-  const allergyNames = preferences
-    ? [
-        ...preferences.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
-        ...preferences.otherAllergies,
-      ]
-    : [];
-  const allergyList = [
-    allergyNames.slice(0, -1).join(', '),
-    allergyNames.at(-1),
-  ]
-    .filter(Boolean)
-    .join(' or ');
+  const allergyList =
+    preferences && formatList(listAllergyNames(preferences), 'or');
   return allergyList
     ? `None of these lists ${allergyList.toLowerCase()}. ${instruction}`
     : instruction;

@@ -10,7 +10,7 @@ import { formatCents } from '@/utils/money';
 interface ChangeLabel {
   label: string;
   tone: Tone;
-  /** Replaces the row's default subtitle. */
+  /** Replaces the row's default caption and subtitle. */
   formatDetail?: (order: ChangedOrder) => string;
 }
 
@@ -58,7 +58,10 @@ export function ChangedOrderRow({
   return (
     <DaySummaryRow
       day={{ date: order.date, order }}
-      {...(formatDetail && { subtitle: formatDetail(order) })}
+      {...(formatDetail && {
+        caption: undefined,
+        subtitle: formatDetail(order),
+      })}
       badge={<Badge label={label} tone={tone} />}
     />
   );

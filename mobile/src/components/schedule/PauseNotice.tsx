@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
-import { PAUSE_REASON_MESSAGES } from '@/constants/orderLabels';
+import { PAUSE_REASON_TITLES } from '@/constants/orderLabels';
 import { useToday } from '@/hooks/useDays';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useResumeSchedule, useSchedule } from '@/hooks/useSchedule';
@@ -33,8 +33,8 @@ export function PauseNotice({ reason }: { reason?: PauseReason }): ReactNode {
           icon="pause-circle"
           title={
             isUpcoming
-              ? 'Your meals will pause.'
-              : PAUSE_REASON_MESSAGES[pause.reason]
+              ? 'Your meals will pause'
+              : PAUSE_REASON_TITLES[pause.reason]
           }
           message={formatPauseDates(pause.startDate, pause.endDate)}
           action={{

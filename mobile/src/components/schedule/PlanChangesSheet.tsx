@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
-import { DaySummaryRow } from '@/components/order/DaySummaryRow';
-import { RECALL_ADVICE } from '@/constants/orderLabels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { dismissPlanChanges, planChangesAtom } from '@/store/planChanges';
-import { formatCount } from '@/utils/text';
+import { formatRecallMessage } from '@/utils/allergies';
+import { formatLocalDate } from '@/utils/localDate';
+import { formatCount, formatList } from '@/utils/text';
 import { ChangedOrderRow } from './ChangedOrderRow';
 
 /** Renders `showPlanChanges`. With a `do_not_eat` change, only its button closes it. */
@@ -43,17 +43,21 @@ export function PlanChangesSheet(): ReactNode {
           tone="error"
           icon="alert-octagon"
           title={`Do not eat the ${order.dish?.name ?? 'meal'}`}
-          message={RECALL_ADVICE}
+          message={formatRecallMessage(order)}
         />
       ))}
+      {unplannedDates.length > 0 && (
+        <Notice
+          icon="calendar"
+          title="Not planned yet"
+          message={`The kitchen for your new address has no menu yet for ${formatList(
+            unplannedDates.map(date => formatLocalDate(date, 'monthDay')),
+            'and',
+          )}. We'll pick your meals once it does.`}
+        />
+      )}
       {changedOrders.map(order => (
         <ChangedOrderRow key={order.id} order={order} />
-      ))}
-      {unplannedDates.length > 0 && (
-        <Notice message="The kitchen for your new address has no menu for these days yet." />
-      )}
-      {unplannedDates.map(date => (
-        <DaySummaryRow key={date} day={{ date, order: null }} />
       ))}
     </ModalSheet>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { AddressRow } from '@/components/order/AddressRow';
-import { ALLERGEN_LABELS } from '@/constants/labels';
+import { listAllergyNames } from '@/utils/allergies';
 import { formatCents } from '@/utils/money';
 
 interface PlanSummaryProps {
@@ -26,10 +26,6 @@ export function PlanSummary({
   address,
   preferences,
 }: PlanSummaryProps): ReactElement {
-  const allergyNames = [
-    ...preferences.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
-    ...preferences.otherAllergies,
-  ];
   return (
     <Card padding="compact">
       {priceRange && (
@@ -47,7 +43,7 @@ export function PlanSummary({
       <SettingsRow
         icon="shield"
         title="Allergies"
-        subtitle={allergyNames.join(', ') || 'None listed'}
+        subtitle={listAllergyNames(preferences).join(', ') || 'None listed'}
       />
     </Card>
   );

@@ -100,7 +100,10 @@ export function DeliveryStatus({
               tone={isLive ? 'success' : 'warning'}
             />
           ) : (
-            <OrderStateBadge state={tracking.state} />
+            <OrderStateBadge
+              state={tracking.state}
+              isRecalled={order.isRecalled}
+            />
           )}
         </View>
         <AppText role="heading" variant="title">
@@ -113,7 +116,7 @@ export function DeliveryStatus({
           </AppText>
         )}
       </View>
-      {order.refundedCents > 0 && (
+      {order.refundedCents > 0 && !order.isRecalled && (
         <Notice
           tone="success"
           icon="rotate-ccw"

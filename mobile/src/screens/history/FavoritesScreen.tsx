@@ -7,9 +7,12 @@ import { ReorderSheet } from '@/components/history/ReorderSheet';
 import { PagedList } from '@/components/layout/PagedList';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useFavorites, useSetFavorite } from '@/hooks/useFavorites';
+import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { showErrorToast, showToast } from '@/store/toasts';
 
-export function FavoritesScreen(): ReactElement {
+export function FavoritesScreen({
+  navigation,
+}: CustomerScreenProps<'Favorites'>): ReactElement {
   const favoritesQuery = useFavorites();
   const setFavorite = useSetFavorite();
   const [selectedDishId, setSelectedDishId] = useState<string | null>(null);
@@ -54,6 +57,10 @@ export function FavoritesScreen(): ReactElement {
             icon="heart"
             title="No favorites yet"
             message="Tap the heart on a dish you love, and we'll pick it for you more often."
+            action={{
+              label: 'See your week',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Week' }),
+            }}
           />
         }
       />

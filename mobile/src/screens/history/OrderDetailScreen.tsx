@@ -57,7 +57,12 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
             thumbnailUrl={dish.thumbnailUrl}
             title={dish.name}
             subtitle={formatLocalDate(order.date, 'shortWithYear')}
-            badge={<OrderStateBadge state={order.state} />}
+            badge={
+              <OrderStateBadge
+                state={order.state}
+                isRecalled={order.isRecalled}
+              />
+            }
             trailing={<Icon name="chevron-right" color="textSecondary" />}
             onPress={() => setIsDishSheetVisible(true)}
           />
@@ -104,9 +109,7 @@ export function OrderDetailScreen({
       }
       footer={
         order?.dish &&
-        order.failReason !== 'allergen_conflict' && (
-          <ReorderButton dishId={order.dish.id} />
-        )
+        !order.isRecalled && <ReorderButton dishId={order.dish.id} />
       }
       onRefresh={refetch}>
       <QueryView query={{ data: order, error, refetch }}>

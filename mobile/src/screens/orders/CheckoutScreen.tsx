@@ -1,15 +1,14 @@
 import type { Order } from '@noonplate/contracts';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { AddressRow } from '@/components/order/AddressRow';
-import { AddressSheet } from '@/components/order/AddressSheet';
+import { ChangeAddressRow } from '@/components/order/ChangeAddressRow';
 import { PaymentSplit } from '@/components/order/PaymentSplit';
 import { PaymentWarningNotice } from '@/components/order/PaymentWarningNotice';
 import { PriceBreakdown } from '@/components/order/PriceBreakdown';
@@ -56,7 +55,6 @@ interface OrderCheckoutProps {
 }
 
 function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
-  const [isAddressSheetVisible, setIsAddressSheetVisible] = useState(false);
   const isOnline = useIsOnline();
   const isOpen = useIsOrderOpen(order);
   const { data: today } = useToday();
@@ -72,13 +70,8 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
     : formatLocalDate(order.date);
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={canConfirm ? 'Confirm your meal' : 'Your meal'}
-          onBack={onBack}
-        />
-      }
+    <StackScreenLayout
+      title={canConfirm ? 'Confirm your meal' : 'Your meal'}
       contentStyle={styles.content}
       footer={
         <>
@@ -112,21 +105,14 @@ function OrderCheckout({ order, onBack }: OrderCheckoutProps): ReactElement {
           subtitle={`${dateLabel} · ${formatCount(order.quantity, 'meal')}`}
         />
       )}
-      <AddressRow
-        address={order.address}
-        onPress={
-          isOpen && isOnline ? () => setIsAddressSheetVisible(true) : undefined
-        }
-      />
+      {isOpen ? (
+        <ChangeAddressRow order={order} />
+      ) : (
+        <AddressRow address={order.address} />
+      )}
       <PriceBreakdown order={order} />
       {isOpen && <QuotedPayment order={order} isToday={isToday} />}
-      {isOpen && isAddressSheetVisible && (
-        <AddressSheet
-          order={order}
-          onClose={() => setIsAddressSheetVisible(false)}
-        />
-      )}
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 
@@ -135,13 +121,12 @@ export function CheckoutScreen({
   route,
 }: CustomerScreenProps<'Checkout'>): ReactElement {
   const orderQuery = useOrder(route.params.orderId);
-  const goBack = (): void => navigation.goBack();
   return orderQuery.data ? (
-    <OrderCheckout order={orderQuery.data} onBack={goBack} />
+    <OrderCheckout order={orderQuery.data} onBack={() => navigation.goBack()} />
   ) : (
-    <ScreenLayout header={<ScreenHeader title="Your meal" onBack={goBack} />}>
+    <StackScreenLayout title="Your meal">
       <QueryView query={orderQuery}>{() => null}</QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }
 

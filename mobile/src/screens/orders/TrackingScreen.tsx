@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
 import { DishSummaryRow } from '@/components/dish/DishSummaryRow';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { RecallNotice } from '@/components/order/RecallNotice';
 import { DeliveryStatus } from '@/components/tracking/DeliveryStatus';
 import { DeliveryTimeline } from '@/components/tracking/DeliveryTimeline';
 import { TrackingHero } from '@/components/tracking/TrackingHero';
@@ -13,6 +15,7 @@ import { ADDRESS_LABEL_NAMES } from '@/constants/labels';
 import { useTrackedOrder } from '@/hooks/useTracking';
 import type { CustomerScreenProps } from '@/navigation/customerRoutes';
 import { colors, radii, spacing } from '@/theme';
+import { isRatingOffered } from '@/utils/orderState';
 import { formatCount } from '@/utils/text';
 
 export function TrackingScreen({
@@ -44,7 +47,8 @@ export function TrackingScreen({
         />
       }
       footer={
-        query.data?.order.state === 'delivered' && (
+        query.data &&
+        isRatingOffered(query.data.order) && (
           <AppButton
             variant={isRated ? 'outline' : 'filled'}
             label={isRated ? 'See your rating' : 'Rate meal'}
@@ -58,6 +62,11 @@ export function TrackingScreen({
       <QueryView query={query}>
         {({ order, tracking }) => (
           <View>
+            {order.isRecalled && (
+              <View style={styles.recall}>
+                <RecallNotice order={order} />
+              </View>
+            )}
             <TrackingHero tracking={tracking} />
             <View style={styles.details}>
               <DeliveryStatus
@@ -70,7 +79,9 @@ export function TrackingScreen({
                 <DishSummaryRow
                   thumbnailUrl={order.dish.thumbnailUrl}
                   title={order.dish.name}
-                  subtitle={`Order ${order.code} · ${formatCount(order.quantity, 'meal')} · ${ADDRESS_LABEL_NAMES[order.address.label]}`}
+                  subtitle={`Order ${order.code} · ${formatCount(order.quantity, 'meal')}`}
+                  caption={ADDRESS_LABEL_NAMES[order.address.label]}
+                  trailing={<Icon name="chevron-right" color="textSecondary" />}
                   onPress={() =>
                     navigation.navigate(
                       'OrderDetail',
@@ -90,6 +101,7 @@ export function TrackingScreen({
 
 const styles = StyleSheet.create({
   content: { padding: 0, paddingTop: 0 },
+  recall: { padding: spacing.md, paddingTop: spacing.sm },
   details: {
     gap: spacing.md,
     marginTop: -radii.card,

@@ -43,6 +43,7 @@ function EditAddressForm({ address }: { address: Address }): ReactElement {
 }
 
 export function EditAddressScreen({
+  navigation,
   route,
 }: CustomerScreenProps<'EditAddress'>): ReactElement {
   const addressesQuery = useAddresses();
@@ -59,7 +60,11 @@ export function EditAddressScreen({
           <EmptyView
             icon="map-pin"
             title="This address was deleted"
-            message="Go back to see your other addresses."
+            message="Its meals now go to another of your addresses."
+            action={{
+              label: 'See your addresses',
+              onPress: () => navigation.goBack(),
+            }}
           />
         )}
       </QueryView>

@@ -15,16 +15,16 @@ import { formatCount } from '@/utils/text';
 import { QuantityRow } from './QuantityRow';
 import { SwapSheet } from './SwapSheet';
 
-interface ReorderActionsProps {
+interface SkippedDayActionsProps {
   order: Order;
   dayName: string;
 }
 
 /** The ways to get a meal on a skipped or cancelled day that is still open. */
-export function ReorderActions({
+export function SkippedDayActions({
   order,
   dayName,
-}: ReorderActionsProps): ReactNode {
+}: SkippedDayActionsProps): ReactNode {
   const navigation = useNavigation<CustomerNavigation>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const changeOrder = useChangeOrder(order.id, dismissToast);
