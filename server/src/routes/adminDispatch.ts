@@ -36,12 +36,10 @@ export function registerAdminDispatchRoutes(
   app: App,
   context: AppContext,
 ): void {
-  const config = ADMIN;
-
   app.get(
     '/admin/metros/:id/dispatch',
     {
-      config,
+      config: ADMIN,
       schema: { params: IdParams, response: { 200: DispatchSummary } },
     },
     ({ params }) => getDispatchSummary(context, params.id),
@@ -50,7 +48,7 @@ export function registerAdminDispatchRoutes(
   app.get(
     '/admin/metros/:id/orders',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         querystring: AdminOrderQuery,
@@ -62,23 +60,29 @@ export function registerAdminDispatchRoutes(
 
   app.post(
     '/admin/metros/:id/stop-deliveries',
-    { config, schema: { params: IdParams, response: { 204: NoContent } } },
+    {
+      config: ADMIN,
+      schema: { params: IdParams, response: { 204: NoContent } },
+    },
     async ({ actor, params }, reply) => {
       await stopDeliveries(context, actor.id, params.id);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
   app.get(
     '/admin/couriers/:id/run',
-    { config, schema: { params: IdParams, response: { 200: AdminRun } } },
+    {
+      config: ADMIN,
+      schema: { params: IdParams, response: { 200: AdminRun } },
+    },
     ({ params }) => getAdminRun(context, params.id),
   );
 
   app.put(
     '/admin/couriers/:id/duty',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         body: DutyRequest,
@@ -87,14 +91,14 @@ export function registerAdminDispatchRoutes(
     },
     async ({ actor, params, body }, reply) => {
       await changeCourierDuty(context, actor.id, params.id, body.isOnDuty);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
   app.post(
     '/admin/couriers/:id/handover',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         body: ReassignRequest,
@@ -103,20 +107,23 @@ export function registerAdminDispatchRoutes(
     },
     async ({ actor, params, body }, reply) => {
       await handOverRun(context, actor.id, params.id, body.courierId);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
   app.get(
     '/admin/orders/:id',
-    { config, schema: { params: IdParams, response: { 200: AdminOrder } } },
+    {
+      config: ADMIN,
+      schema: { params: IdParams, response: { 200: AdminOrder } },
+    },
     ({ params }) => getAdminOrder(context, params.id),
   );
 
   app.post(
     '/admin/orders/:id/reassign',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         body: ReassignRequest,
@@ -130,7 +137,7 @@ export function registerAdminDispatchRoutes(
   app.post(
     '/admin/orders/:id/reply',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         body: DispatchReplyRequest,
@@ -139,14 +146,14 @@ export function registerAdminDispatchRoutes(
     },
     async ({ actor, params, body }, reply) => {
       await replyToReport(context, actor.id, params.id, body.reply);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
   app.post(
     '/admin/orders/:id/fail',
     {
-      config,
+      config: ADMIN,
       schema: {
         params: IdParams,
         body: FailOrderRequest,
