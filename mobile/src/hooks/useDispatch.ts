@@ -5,6 +5,7 @@ import type {
   AdminRun,
   CourierFailReason,
   CourierOrder,
+  DispatchReply,
   DispatchSummary,
 } from '@noonplate/contracts';
 import { useIsFocused } from '@react-navigation/native';
@@ -17,6 +18,7 @@ import {
   getDispatchSummary,
   handOverRun,
   reassignOrder,
+  replyToReport,
   stopDeliveries,
   updateCourierDuty,
 } from '@/services/dispatchService';
@@ -85,6 +87,12 @@ export function useFailOrder(
   orderId: string,
 ): AdminMutation<CourierFailReason> {
   return useAdminMutation(reason => failOrder(orderId, reason));
+}
+
+export function useReplyToReport(
+  orderId: string,
+): AdminMutation<DispatchReply> {
+  return useAdminMutation(reply => replyToReport(orderId, reply));
 }
 
 export function useHandOverRun(sourceId: string): AdminMutation<string> {

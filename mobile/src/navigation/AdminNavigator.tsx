@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/base/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
 import { AccountScreen } from '@/screens/account/AccountScreen';
+import { AdminDayScreen } from '@/screens/admin/AdminDayScreen';
 import { AdminOrderScreen } from '@/screens/admin/AdminOrderScreen';
 import { AdminThreadScreen } from '@/screens/admin/AdminThreadScreen';
 import { AdminRunScreen } from '@/screens/admin/AdminRunScreen';
@@ -49,6 +50,7 @@ export function AdminNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={AdminTabs} />
+      <Stack.Screen name="AdminDay" component={AdminDayScreen} />
       <Stack.Screen name="AdminOrder" component={AdminOrderScreen} />
       <Stack.Screen name="AdminRun" component={AdminRunScreen} />
       <Stack.Screen name="ManualRefunds" component={ManualRefundsScreen} />

@@ -21,6 +21,7 @@ export type AdminStackParams = {
   Settings: undefined;
   Notifications: undefined;
   AdminThread: { threadId: string };
+  AdminDay: { metroId: string; date: string };
   AdminOrder: { orderId: string };
   AdminRun: { metroId: string; courier: { id: string; name: string } };
   UnknownPayments: undefined;

@@ -7,10 +7,10 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ZipChange } from '@/services/metroService';
 
 export type ManageStackParams = {
-  NewMetro: undefined;
+  NewMetro: { kitchenZip: string } | undefined;
   Metro: { metroId: string };
   EditMetro: { metro: MetroDetail };
-  ZipList: { metroId: string; change: ZipChange };
+  ZipList: { metroId: string; change: ZipChange; initialText?: string };
   Staff: undefined;
   StaffMember: { userId: string };
   StaffRole: { member: StaffMember };

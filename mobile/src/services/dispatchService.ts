@@ -4,6 +4,7 @@ import type {
   AdminOrderSummary,
   AdminRun,
   CourierFailReason,
+  DispatchReply,
   DispatchSummary,
   Page,
 } from '@noonplate/contracts';
@@ -58,6 +59,13 @@ export async function failOrder(
   reason: CourierFailReason,
 ): Promise<void> {
   await apiClient.post(`/admin/orders/${orderId}/fail`, { reason });
+}
+
+export async function replyToReport(
+  orderId: string,
+  reply: DispatchReply,
+): Promise<void> {
+  await apiClient.post(`/admin/orders/${orderId}/reply`, { reply });
 }
 
 export async function handOverRun(

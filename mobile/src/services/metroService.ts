@@ -6,7 +6,7 @@ import type {
   Page,
   ServiceArea,
   ServiceAreaPreview,
-  WaitlistDemand,
+  WaitlistedZip,
   ZipListPreview,
   ZipListRequest,
 } from '@noonplate/contracts';
@@ -72,9 +72,9 @@ export async function changeZips(
 export async function listWaitlistDemand(
   cursor: string | undefined,
   signal: AbortSignal,
-): Promise<Page<WaitlistDemand>> {
+): Promise<Page<WaitlistedZip>> {
   return (
-    await apiClient.get<Page<WaitlistDemand>>('/admin/waitlist', {
+    await apiClient.get<Page<WaitlistedZip>>('/admin/waitlist', {
       params: { cursor },
       signal,
     })

@@ -11,6 +11,7 @@ import { useUpdateCourierDuty } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast } from '@/store/toasts';
 import { spacing } from '@/theme';
+import { startPhoneCall } from '@/utils/phoneCalls';
 import { EndDutySheet } from './EndDutySheet';
 
 interface CourierCardProps {
@@ -24,10 +25,19 @@ export function CourierCard({
   courier,
   onOpenRun,
 }: CourierCardProps): ReactElement {
-  const { name, isOnDuty, orderCount, finishedCount, lateCount } = courier;
+  const {
+    name,
+    phone,
+    isInvited,
+    isOnDuty,
+    orderCount,
+    finishedCount,
+    lateCount,
+  } = courier;
   const isOnline = useIsOnline();
   const updateDuty = useUpdateCourierDuty(courier.id);
   const [isConfirming, setIsConfirming] = useState(false);
+  const dutyLabel = isOnDuty ? 'On duty' : 'Off duty';
 
   function toggleDuty(): void {
     if (isOnDuty && finishedCount < orderCount) {
@@ -43,33 +53,37 @@ export function CourierCard({
         <SwitchRow
           icon="truck"
           title={name}
-          subtitle={
-            (isOnDuty ? 'On duty' : 'Off duty') +
-            (orderCount === 0 ? ' · No orders' : '')
-          }
+          subtitle={isInvited ? "Hasn't accepted the invitation" : dutyLabel}
           value={isOnDuty}
-          isDisabled={!isOnline || updateDuty.isPending}
+          isDisabled={!isOnline || isInvited || updateDuty.isPending}
           onChange={toggleDuty}
         />
         {orderCount > 0 && (
-          <>
-            <ProgressBar
-              label={`Progress of ${name}`}
-              value={finishedCount}
-              max={orderCount}
-            />
-            <View style={styles.row}>
-              <View style={[styles.row, styles.progress]}>
-                <AppText color="textSecondary">
-                  {finishedCount} of {orderCount} done
-                </AppText>
-                {lateCount > 0 && (
-                  <Badge tone="error" label={`${lateCount} late`} />
-                )}
-              </View>
-              <TextAction label="View run" onPress={onOpenRun} />
+          <ProgressBar
+            label={`Progress of ${name}`}
+            value={finishedCount}
+            max={orderCount}
+          />
+        )}
+        {(orderCount > 0 || phone !== null) && (
+          <View style={styles.footer}>
+            <View style={styles.progress}>
+              <AppText color="textSecondary">
+                {orderCount > 0
+                  ? `${finishedCount} of ${orderCount} done`
+                  : 'No orders'}
+              </AppText>
+              {lateCount > 0 && (
+                <Badge tone="error" label={`${lateCount} late`} />
+              )}
             </View>
-          </>
+            {phone && (
+              <TextAction label="Call" onPress={() => startPhoneCall(phone)} />
+            )}
+            {orderCount > 0 && (
+              <TextAction label="View run" onPress={onOpenRun} />
+            )}
+          </View>
         )}
       </View>
       {isConfirming && (
@@ -85,6 +99,12 @@ export function CourierCard({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  progress: { flex: 1, flexWrap: 'wrap' },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progress: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

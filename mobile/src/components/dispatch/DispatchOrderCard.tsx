@@ -1,27 +1,33 @@
-import type { AdminOrderSummary } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
+import type { AdminOrderSummary, CourierOrder } from '@noonplate/contracts';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { OrderStateBadge } from '@/components/order/OrderStateBadge';
-import { ADMIN_STATE_LABELS } from '@/constants/dispatchLabels';
+import {
+  ADMIN_FAIL_REASON_LABELS,
+  ADMIN_STATE_LABELS,
+} from '@/constants/dispatchLabels';
 import { spacing } from '@/theme';
 import { formatStreetLine } from '@/utils/address';
 import { formatTimeWindow } from '@/utils/localTime';
+import { formatCents } from '@/utils/money';
 
 interface DispatchOrderCardProps {
-  order: AdminOrderSummary;
+  order: AdminOrderSummary | CourierOrder;
   /** Precedes the delivery window. */
-  caption: string;
+  caption: string | null;
   onPress: () => void;
 }
 
 export function DispatchBadges({
   order,
+  children,
 }: {
-  order: AdminOrderSummary;
+  order: Pick<AdminOrderSummary, 'state' | 'isLate'>;
+  children?: ReactNode;
 }): ReactElement {
   return (
     <View style={styles.badges}>
@@ -30,6 +36,7 @@ export function DispatchBadges({
         label={ADMIN_STATE_LABELS[order.state]}
       />
       {order.isLate && <Badge tone="error" icon="clock" label="Late" />}
+      {children}
     </View>
   );
 }
@@ -39,7 +46,7 @@ export function DispatchOrderCard({
   caption,
   onPress,
 }: DispatchOrderCardProps): ReactElement {
-  const { address } = order;
+  const { address, failReason } = order;
   return (
     <Card padding="compact" onPress={onPress} style={styles.card}>
       <View style={styles.text}>
@@ -50,9 +57,22 @@ export function DispatchOrderCard({
           {formatStreetLine(address)} · {address.zip}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {caption} · {formatTimeWindow(address.windowStart, address.windowEnd)}
+          {caption && `${caption} · `}
+          {formatTimeWindow(address.windowStart, address.windowEnd)}
         </AppText>
-        <DispatchBadges order={order} />
+        {failReason && (
+          <AppText variant="captionStrong">
+            {ADMIN_FAIL_REASON_LABELS[failReason]}
+          </AppText>
+        )}
+        <DispatchBadges order={order}>
+          {'refundedCents' in order && order.refundedCents > 0 && (
+            <Badge
+              tone="neutral"
+              label={`${formatCents(order.refundedCents)} refunded`}
+            />
+          )}
+        </DispatchBadges>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </Card>
@@ -62,5 +82,10 @@ export function DispatchOrderCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
-  badges: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xxs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
 });

@@ -1,4 +1,5 @@
 import type { AdminOrderQuery } from '@noonplate/contracts';
+import { COMPLAINT_MAX_STARS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
@@ -7,6 +8,11 @@ import { formatLocalDate } from '@/utils/localDate';
 import { DispatchOrderCard } from './DispatchOrderCard';
 
 const EMPTY_STATES = {
+  all: {
+    icon: 'calendar',
+    title: 'No orders on this day',
+    message: 'Go back and choose another day.',
+  },
   unassigned: {
     icon: 'check-circle',
     title: 'Every order has a courier',
@@ -16,6 +22,21 @@ const EMPTY_STATES = {
     icon: 'check-circle',
     title: 'Nothing is late',
     message: "Orders appear here when they won't make their window.",
+  },
+  failed: {
+    icon: 'check-circle',
+    title: 'No failed orders',
+    message: 'Orders appear here when their payment or delivery fails.',
+  },
+  refunded: {
+    icon: 'check-circle',
+    title: 'No refunds',
+    message: 'Orders appear here after a refund or a credit.',
+  },
+  complaint: {
+    icon: 'check-circle',
+    title: 'No complaints',
+    message: `Orders appear here when a customer writes to Support about them, or rates them ${COMPLAINT_MAX_STARS} stars or less.`,
   },
   search: {
     icon: 'search',
@@ -46,11 +67,19 @@ export function DispatchOrderList({
       renderItem={order => (
         <DispatchOrderCard
           order={order}
-          caption={formatLocalDate(order.date, 'short')}
+          caption={
+            query.search
+              ? formatLocalDate(order.date, 'short')
+              : order.courierName
+          }
           onPress={() => onOpenOrder(order.id)}
         />
       )}
-      emptyView={<EmptyView {...EMPTY_STATES[query.filter ?? 'search']} />}
+      emptyView={
+        <EmptyView
+          {...EMPTY_STATES[query.search ? 'search' : (query.filter ?? 'all')]}
+        />
+      }
     />
   );
 }

@@ -36,6 +36,7 @@ export function StopDeliveriesButton({
         />
       )}
       <ConfirmSheet
+        requiresConnection
         isVisible={isConfirming}
         title={`Stop today's deliveries in ${metro.name}?`}
         message="For a storm or a closed kitchen. Every undelivered order fails and is refunded in full, and we tell the customers and couriers. Later days stay as planned. This can't be undone."

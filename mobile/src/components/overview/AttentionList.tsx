@@ -1,105 +1,35 @@
-import type { Overview } from '@noonplate/contracts';
+import type { Metro, Overview } from '@noonplate/contracts';
+import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { TitledSection } from '@/components/layout/TitledSection';
-import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
+import { selectedMetroIdAtom } from '@/store/selectedMetro';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
+import { type AttentionActions, buildAttentionRows } from './attentionRows';
 import { LateJobsSheet, MissingMenusSheet } from './AttentionSheets';
 
 interface AttentionListProps {
-  metroId: string;
+  metro: Metro;
   overview: Overview;
-  navigation: AdminTabScreenProps<'Overview'>['navigation'];
+  navigation: AttentionActions['navigation'];
 }
 
 export function AttentionList({
-  metroId,
+  metro,
   overview,
   navigation,
 }: AttentionListProps): ReactElement {
-  const { attention, chefs } = overview;
   const [sheetName, setSheetName] = useState<'jobs' | 'menus'>();
-  const openInbox = (): void =>
-    navigation.navigate('Support', { status: 'waiting' });
-  const rows = (
-    [
-      {
-        count: attention.urgentThreadCount,
-        noun: 'urgent conversation',
-        icon: 'alert-triangle',
-        subtitle: 'Possible allergic reaction',
-        onPress: openInbox,
-      },
-      {
-        count: attention.lateJobs.length,
-        noun: 'late background job',
-        icon: 'activity',
-        subtitle: 'Charges, runs or messages may be waiting',
-        onPress: () => setSheetName('jobs'),
-      },
-      {
-        count: attention.unassignedCount,
-        noun: 'unassigned order',
-        icon: 'package',
-        subtitle: 'Put a courier on duty',
-        onPress: () =>
-          navigation.navigate('Dispatch', { filter: 'unassigned' }),
-      },
-      {
-        count: attention.lateCount,
-        noun: 'late order',
-        icon: 'clock',
-        subtitle: 'Reassign or refund',
-        onPress: () => navigation.navigate('Dispatch', { filter: 'late' }),
-      },
-      {
-        count: attention.unknownPaymentCount,
-        noun: 'unconfirmed payment',
-        icon: 'credit-card',
-        subtitle: "The card processor hasn't answered",
-        onPress: () => navigation.navigate('UnknownPayments'),
-      },
-      {
-        count: attention.nonUrgentThreadCount,
-        noun: 'waiting conversation',
-        icon: 'message-circle',
-        subtitle: 'Reply in Support',
-        onPress: openInbox,
-      },
-      {
-        count: attention.missingMenuDates.length,
-        noun: 'missing menu',
-        icon: 'calendar',
-        subtitle:
-          chefs.length > 0 ? 'Remind a chef to publish' : 'Invite a chef first',
-        onPress: () =>
-          chefs.length > 0
-            ? setSheetName('menus')
-            : navigation.navigate('ManageStack', {
-                screen: 'InviteStaff',
-                params: { role: 'chef', metroId },
-              }),
-      },
-      {
-        count: attention.undeliverableMessageCount,
-        noun: 'unsent message',
-        icon: 'mail',
-        subtitle: 'Retry or discard',
-        onPress: () => navigation.navigate('UndeliverableMessages'),
-      },
-      {
-        count: attention.manualRefundCount,
-        noun: 'unpaid refund',
-        icon: 'dollar-sign',
-        subtitle: 'Pay by hand, then mark as paid',
-        onPress: () => navigation.navigate('ManualRefunds'),
-      },
-    ] as const
-  ).filter(row => row.count > 0);
+  const selectMetro = useSetAtom(selectedMetroIdAtom);
+  const rows = buildAttentionRows(metro, overview, {
+    navigation,
+    selectMetro,
+    openLateJobs: () => setSheetName('jobs'),
+    openMissingMenus: () => setSheetName('menus'),
+  });
   const sheetProps = { overview, onClose: () => setSheetName(undefined) };
 
   return (
@@ -110,12 +40,8 @@ export function AttentionList({
         <TitledSection title="Needs attention">
           <Card variant="highlighted" padding="none">
             <View style={styles.rows}>
-              {rows.map(({ count, noun, ...rowProps }) => (
-                <SettingsRow
-                  key={noun}
-                  title={formatCount(count, noun)}
-                  {...rowProps}
-                />
+              {rows.map(({ key, ...rowProps }) => (
+                <SettingsRow key={key} {...rowProps} />
               ))}
             </View>
           </Card>

@@ -1,13 +1,14 @@
 import type { Overview } from '@noonplate/contracts';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { spacing } from '@/theme';
 import { openExternalUrl } from '@/utils/externalUrls';
 import { formatLocalDate } from '@/utils/localDate';
-import { formatCount } from '@/utils/text';
 
 interface AttentionSheetProps {
   overview: Overview;
@@ -16,7 +17,10 @@ interface AttentionSheetProps {
 
 /** "lock-orders" becomes "Lock orders". */
 function formatJobName(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1).replace(/-/g, ' ');
+  return (
+    name.charAt(0).toUpperCase() +
+    name.slice(1).replace(/-/g, ' ').replace('sms', 'texts')
+  );
 }
 
 export function LateJobsSheet({
@@ -30,12 +34,12 @@ export function LateJobsSheet({
         message="Ask whoever runs the server to check the worker's log and restart it. Jobs then catch up by themselves."
       />
       {overview.attention.lateJobs.map(({ name, lagSeconds }) => (
-        <View key={name}>
+        <View key={name} style={styles.job}>
           <AppText variant="label">{formatJobName(name)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {lagSeconds === null
               ? "Hasn't run yet"
-              : `${formatCount(Math.round(lagSeconds / 60), 'minute')} late`}
+              : `${formatDistanceStrict(lagSeconds * 1000, 0)} late`}
           </AppText>
         </View>
       ))}
@@ -75,3 +79,13 @@ export function MissingMenusSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  job: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { IconButton } from '@/components/base/IconButton';
+import { TextAction } from '@/components/base/TextAction';
 import { colors, radii, spacing } from '@/theme';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatCents } from '@/utils/money';
@@ -13,11 +15,22 @@ import { formatCount } from '@/utils/text';
 const CHART_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 2;
 
-/** Paid orders per date. The arrows select a date too, because a bar is narrower than a touch target. */
-export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
+/** `orderCount` omits failed payments, and the sum omits unfinished orders. */
+function getBarCount(day: DailyTotal): number {
+  return Math.max(day.orderCount, day.deliveredCount + day.failedCount);
+}
+
+/** Orders per date, with the failed ones darker. The arrows select a date too, because a bar is narrower than a touch target. */
+export function OrderChart({
+  days,
+  onOpenDate,
+}: {
+  days: DailyTotal[];
+  onOpenDate: (date: string) => void;
+}): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(days.length - 2);
   const selectedDay = days[selectedIndex];
-  const maxCount = Math.max(1, ...days.map(day => day.orderCount));
+  const maxCount = Math.max(1, ...days.map(getBarCount));
   return (
     selectedDay && (
       <Card padding="compact" style={styles.card}>
@@ -45,10 +58,11 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
           />
         </View>
         <View aria-hidden style={styles.row}>
-          {days.map(({ date, orderCount }, index) => {
+          {days.map((day, index) => {
+            const { date, failedCount } = day;
             const height = Math.max(
               MIN_BAR_HEIGHT,
-              (CHART_HEIGHT * orderCount) / maxCount,
+              (CHART_HEIGHT * getBarCount(day)) / maxCount,
             );
             const isSelected = index === selectedIndex;
             return (
@@ -66,6 +80,13 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
                       fill={colors.brand}
                       fillOpacity={isSelected ? 1 : 0.35}
                     />
+                    <Rect
+                      width="100%"
+                      height={(CHART_HEIGHT * failedCount) / maxCount}
+                      rx={radii.badge}
+                      fill={colors.text}
+                      fillOpacity={isSelected ? 0.85 : 0.45}
+                    />
                   </Svg>
                 </View>
                 <AppText
@@ -79,6 +100,20 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
             );
           })}
         </View>
+        <View style={[styles.row, styles.footer]}>
+          <View>
+            {selectedDay.failedCount > 0 && (
+              <Badge
+                tone="error"
+                label={`${selectedDay.failedCount.toLocaleString('en-US')} failed`}
+              />
+            )}
+          </View>
+          <TextAction
+            label="View orders"
+            onPress={() => onOpenDate(selectedDay.date)}
+          />
+        </View>
       </Card>
     )
   );
@@ -87,6 +122,7 @@ export function OrderChart({ days }: { days: DailyTotal[] }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.gutter },
   row: { flexDirection: 'row', alignItems: 'center' },
+  footer: { justifyContent: 'space-between', marginVertical: -spacing.sm },
   bar: {
     height: CHART_HEIGHT,
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { formatCents } from '@/utils/money';
 
 export function TotalTiles({ days }: { days: DailyTotal[] }): ReactElement {
   const orderCount = sumTotals(days, 'orderCount');
+  const failedCount = sumTotals(days, 'failedCount');
   const tiles = [
     {
       value: orderCount.toLocaleString('en-US'),
@@ -19,6 +20,11 @@ export function TotalTiles({ days }: { days: DailyTotal[] }): ReactElement {
       value: formatCents(sumTotals(days, 'revenueCents')),
       label: 'net revenue',
     },
+    {
+      value: failedCount.toLocaleString('en-US'),
+      label: failedCount === 1 ? 'failed order' : 'failed orders',
+    },
+    { value: formatCents(sumTotals(days, 'refundedCents')), label: 'refunded' },
     { value: formatOnTimeShare(days), label: 'on time' },
     { value: formatAverageRating(days), label: 'average rating' },
   ];

@@ -7,12 +7,12 @@ import { TextAction } from '@/components/base/TextAction';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { OrderStateBadge } from '@/components/order/OrderStateBadge';
 import { ADMIN_STATE_LABELS } from '@/constants/dispatchLabels';
-import { ALLERGEN_LABELS } from '@/constants/labels';
 import { TOPIC_LABELS } from '@/constants/supportLabels';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCloseThread, useThreadCustomer } from '@/hooks/useSupport';
 import { showErrorToast } from '@/store/toasts';
 import { colors, spacing } from '@/theme';
+import { listAllergyNames } from '@/utils/allergies';
 import { getCreditableCents } from '@/utils/credits';
 import { formatCents } from '@/utils/money';
 import { formatPhone } from '@/utils/phone';
@@ -32,10 +32,7 @@ function AllergyLine({
   customer: SupportCustomer;
   numberOfLines?: number;
 }): ReactElement {
-  const names = [
-    ...customer.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
-    ...customer.otherAllergies,
-  ];
+  const names = listAllergyNames(customer);
   return names.length > 0 ? (
     <AppText variant="label" color="error" numberOfLines={numberOfLines}>
       Allergies: {names.join(', ')}
@@ -65,6 +62,7 @@ export function AgentPanel({
         {order && (
           <OrderStateBadge
             state={order.state}
+            isRecalled={order.isRecalled}
             label={ADMIN_STATE_LABELS[order.state]}
           />
         )}

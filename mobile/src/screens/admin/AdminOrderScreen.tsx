@@ -68,15 +68,7 @@ export function AdminOrderScreen({
       onRefresh={orderQuery.refetch}>
       <QueryView query={orderQuery}>
         {loadedOrder => (
-          <AdminOrderDetail
-            order={loadedOrder}
-            onOpenRun={courier =>
-              navigation.navigate('AdminRun', {
-                metroId: loadedOrder.metroId,
-                courier,
-              })
-            }
-          />
+          <AdminOrderDetail order={loadedOrder} navigation={navigation} />
         )}
       </QueryView>
       {order && sheetName === 'reassign' && (

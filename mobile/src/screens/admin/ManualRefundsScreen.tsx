@@ -10,12 +10,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useMarkRefundPaid } from '@/hooks/useOverview';
 import { formatCents } from '@/utils/money';
 
-const SOURCE_MESSAGES: Record<ManualRefund['source'], string> = {
-  account_deletion:
-    "This part of a deleted account's balance couldn't go back to a card.",
-  late_charge:
-    'The card was charged after we gave up, and the processor rejected the refund.',
-};
+function describeRefund({ source, customerId }: ManualRefund): string {
+  return source === 'account_deletion'
+    ? `This part of their balance couldn't go back to a card. We asked them to reply to our last email with reference ${customerId}.`
+    : 'The card was charged after we gave up, and the processor rejected the refund.';
+}
 
 export function ManualRefundsScreen(): ReactElement {
   const refundsQuery = useAttentionList('manual-refunds');
@@ -36,7 +35,7 @@ export function ManualRefundsScreen(): ReactElement {
         renderItem={refund => (
           <AttentionCard
             title={`${formatCents(refund.amountCents)} · ${refund.customerName}`}
-            message={SOURCE_MESSAGES[refund.source]}
+            message={describeRefund(refund)}
             caption={
               refund.chargeId
                 ? `Processor reference: ${refund.chargeId}`
@@ -59,6 +58,7 @@ export function ManualRefundsScreen(): ReactElement {
       />
       {selectedRefund && (
         <ConfirmSheet
+          requiresConnection
           isVisible
           title={`Have you paid ${formatCents(selectedRefund.amountCents)}?`}
           message="This records your payment and sends no money. It can't be undone."

@@ -1,3 +1,4 @@
+import type { Metro } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TitledSection } from '@/components/layout/TitledSection';
@@ -9,6 +10,7 @@ import { MetroLayout } from '@/components/overview/MetroLayout';
 import { OrderChart } from '@/components/overview/OrderChart';
 import { QueryScrollView } from '@/components/overview/QueryScrollView';
 import { TotalTiles } from '@/components/overview/TotalTiles';
+import { WeekTotals } from '@/components/overview/WeekTotals';
 import { ADMIN_STATE_LABELS } from '@/constants/dispatchLabels';
 import { useOverview } from '@/hooks/useOverview';
 import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
@@ -17,23 +19,23 @@ import { spacing } from '@/theme';
 type Navigation = AdminTabScreenProps<'Overview'>['navigation'];
 
 function MetroOverview({
-  metroId,
+  metro,
   navigation,
 }: {
-  metroId: string;
+  metro: Metro;
   navigation: Navigation;
 }): ReactElement {
-  const overviewQuery = useOverview(metroId);
+  const overviewQuery = useOverview(metro.id);
   return (
     <QueryScrollView query={overviewQuery}>
       {overview => (
         <>
           <AttentionList
-            metroId={metroId}
+            metro={metro}
             overview={overview}
             navigation={navigation}
           />
-          <TitledSection title="Today" gap={spacing.gutter}>
+          <TitledSection title={`Today in ${metro.name}`} gap={spacing.gutter}>
             <TotalTiles days={overview.days.slice(-1)} />
             <View style={styles.states}>
               {overview.stateCounts.map(({ state, orderCount }) => (
@@ -45,12 +47,15 @@ function MetroOverview({
               ))}
             </View>
           </TitledSection>
-          <TitledSection
-            title={`Last ${overview.days.length} days`}
-            gap={spacing.sm}>
-            <OrderChart days={overview.days} />
-            <TotalTiles days={overview.days} />
+          <TitledSection title="Orders by day">
+            <OrderChart
+              days={overview.days}
+              onOpenDate={date =>
+                navigation.navigate('AdminDay', { metroId: metro.id, date })
+              }
+            />
           </TitledSection>
+          <WeekTotals days={overview.days} />
         </>
       )}
     </QueryScrollView>
@@ -75,7 +80,7 @@ export function OverviewScreen({
       onCreateMetro={() =>
         navigation.navigate('ManageStack', { screen: 'NewMetro' })
       }>
-      {metro => <MetroOverview metroId={metro.id} navigation={navigation} />}
+      {metro => <MetroOverview metro={metro} navigation={navigation} />}
     </MetroLayout>
   );
 }

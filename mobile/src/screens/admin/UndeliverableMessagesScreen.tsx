@@ -96,6 +96,7 @@ export function UndeliverableMessagesScreen(): ReactElement {
       />
       {discardRange && (
         <ConfirmSheet
+          requiresConnection
           isVisible
           title={
             discardRange.minId

@@ -25,6 +25,7 @@ const ACTION_ICONS: Record<AdminAction, IconName> = {
   order_reassigned: 'repeat',
   order_failed: 'x-circle',
   order_credited: 'dollar-sign',
+  report_answered: 'corner-up-left',
   thread_answered: 'message-circle',
   thread_closed: 'check-circle',
   refund_paid: 'dollar-sign',

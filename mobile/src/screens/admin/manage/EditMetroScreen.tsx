@@ -2,16 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/forms/FieldError';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { FormLayout } from '@/components/layout/FormLayout';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateMetro } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
-import { spacing } from '@/theme';
 import { formatLocalTime, formatTimeWindow } from '@/utils/localTime';
 import { METRO_NAME_MESSAGES, metroSchema } from '@/utils/manageForms';
 
@@ -63,7 +62,7 @@ export function EditMetroScreen({
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <View style={styles.hours}>
+      <FieldGrid>
         <TimeField
           label="Deliver from"
           value={start.field.value}
@@ -76,7 +75,7 @@ export function EditMetroScreen({
           isInvalid={end.fieldState.invalid}
           onChange={end.field.onChange}
         />
-      </View>
+      </FieldGrid>
       <FieldError
         message={(start.fieldState.error ?? end.fieldState.error)?.message}
       />
@@ -90,7 +89,3 @@ export function EditMetroScreen({
     </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  hours: { flexDirection: 'row', gap: spacing.gutter },
-});

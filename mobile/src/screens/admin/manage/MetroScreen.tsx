@@ -9,6 +9,7 @@ import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ZipGroups } from '@/components/manage/ZipGroups';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMetro, useSetMetroActive } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatTimeWindow } from '@/utils/localTime';
@@ -17,6 +18,7 @@ import { formatCount } from '@/utils/text';
 
 function ActivationRow({ metro }: { metro: MetroDetail }): ReactElement {
   const setActive = useSetMetroActive(metro.id);
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const verb = metro.isActive ? 'Deactivate' : 'Reactivate';
 
@@ -31,9 +33,11 @@ function ActivationRow({ metro }: { metro: MetroDetail }): ReactElement {
         icon="power"
         title={`${verb} metro`}
         subtitle={`${metro.isActive ? 'Stop' : 'Restart'} sign-ups and deliveries`}
+        isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
+        requiresConnection
         isVisible={isConfirming}
         title={`${verb} ${metro.name}?`}
         message={

@@ -8,6 +8,7 @@ import { FormLayout } from '@/components/layout/FormLayout';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useCreateMetro, usePreviewServiceArea } from '@/hooks/useMetros';
+import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { applyApiError } from '@/utils/applyApiError';
 import { METRO_NAME_MESSAGES, newMetroSchema } from '@/utils/manageForms';
 import { describeOpening } from '@/utils/serviceEffects';
@@ -28,12 +29,18 @@ function describeArea(area: ServiceAreaPreview): string {
   return `Sign-up opens right away in ${formatCount(area.zipCount, 'ZIP code')} around ${area.locationName ?? 'the kitchen'}. ${describeOpening(area.waitingCount)}${takenText}`;
 }
 
-export function NewMetroScreen(): ReactElement {
+export function NewMetroScreen({
+  route,
+}: ManageScreenProps<'NewMetro'>): ReactElement {
   const preview = usePreviewServiceArea();
   const createMetro = useCreateMetro();
   const form = useForm({
     resolver: yupResolver(newMetroSchema),
-    defaultValues: { name: '', kitchenZip: '', radiusMiles: '5' },
+    defaultValues: {
+      name: '',
+      kitchenZip: route.params?.kitchenZip ?? '',
+      radiusMiles: '5',
+    },
   });
   const submitForm = useFormSubmit(
     form,
@@ -91,6 +98,7 @@ export function NewMetroScreen(): ReactElement {
       />
       {preview.isSuccess && (
         <ConfirmSheet
+          requiresConnection
           isVisible
           title={`Open ${preview.variables.name}?`}
           message={describeArea(preview.data)}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { CallRow } from '@/components/dispatch/CallRow';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ProfileHeader } from '@/components/layout/ProfileHeader';
@@ -11,6 +12,7 @@ import { BagCapacitySheet } from '@/components/manage/BagCapacitySheet';
 import { StaffBadge } from '@/components/manage/StaffBadge';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStaff, useStaffAction } from '@/hooks/useStaff';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import type { StaffAction } from '@/services/staffService';
@@ -18,26 +20,44 @@ import { showErrorToast, showToast } from '@/store/toasts';
 import { formatStaffRole } from '@/utils/staffRole';
 import { formatCount } from '@/utils/text';
 
-function describeDeactivation({ status, role }: StaffMember): string {
+function describeDeactivation(
+  { id, status, role, metroId, metroName }: StaffMember,
+  staff: StaffMember[],
+): string {
   if (status !== 'active') {
     return 'Their invitation stops working.';
   }
-  const message =
-    "They're signed out everywhere and can't sign in until you reactivate them.";
-  return role === 'courier'
-    ? `${message} Their orders at the kitchen go to other couriers. If they're carrying meals, hand those over in Dispatch first.`
-    : message;
+  const hasReplacement = staff.some(
+    other =>
+      other.id !== id &&
+      other.status === 'active' &&
+      other.role === role &&
+      other.metroId === metroId,
+  );
+  return [
+    metroName &&
+      !hasReplacement &&
+      `This leaves ${metroName} without a ${role}.`,
+    "They're signed out everywhere and can't sign in until you reactivate them.",
+    role === 'courier' &&
+      "Their orders at the kitchen go to other couriers. If they're carrying meals, hand those over in Dispatch first.",
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function MemberActions({
   member,
+  staff,
   onEditRole,
 }: {
   member: StaffMember;
+  staff: StaffMember[];
   onEditRole: () => void;
 }): ReactElement {
   const isCurrentUser = useCurrentUser().data.id === member.id;
   const { mutate, isPending } = useStaffAction(member.id);
+  const isDisabled = !useIsOnline() || isPending;
   const [openSheet, setOpenSheet] = useState<
     'bagCapacity' | 'deactivation' | null
   >(null);
@@ -59,6 +79,7 @@ function MemberActions({
   }
   return (
     <View>
+      <CallRow phone={member.phone} />
       <SettingsRow
         icon="briefcase"
         title="Role and metro"
@@ -78,7 +99,7 @@ function MemberActions({
           icon="send"
           title="Resend invitation"
           subtitle="The earlier code stops working"
-          isDisabled={isPending}
+          isDisabled={isDisabled}
           onPress={() => runAction('resend-invitation', 'New invitation sent.')}
         />
       )}
@@ -87,7 +108,7 @@ function MemberActions({
           icon="user-check"
           title="Reactivate account"
           subtitle="Give them access again"
-          isDisabled={isPending}
+          isDisabled={isDisabled}
           onPress={() => runAction('reactivate', 'Account reactivated.')}
         />
       ) : (
@@ -95,6 +116,7 @@ function MemberActions({
           icon="user-x"
           title="Deactivate account"
           subtitle="End their access to Noonplate"
+          isDisabled={isDisabled}
           onPress={() => setOpenSheet('deactivation')}
         />
       )}
@@ -102,9 +124,10 @@ function MemberActions({
         <BagCapacitySheet courier={member} onClose={closeSheet} />
       )}
       <ConfirmSheet
+        requiresConnection
         isVisible={openSheet === 'deactivation' && !isDeactivated}
         title={`Deactivate ${member.name}?`}
-        message={describeDeactivation(member)}
+        message={describeDeactivation(member, staff)}
         confirmLabel="Deactivate"
         cancelLabel="Not now"
         isLoading={isPending}
@@ -119,8 +142,8 @@ export function StaffMemberScreen({
   navigation,
   route,
 }: ManageScreenProps<'StaffMember'>): ReactElement {
-  const { data: members, error, refetch } = useStaff();
-  const data = members?.find(({ id }) => id === route.params.userId);
+  const { data: staff = [], error, refetch } = useStaff();
+  const data = staff.find(({ id }) => id === route.params.userId);
   return (
     <StackScreenLayout title="Team member" onRefresh={refetch}>
       <QueryView query={{ data, error, refetch }}>
@@ -136,6 +159,7 @@ export function StaffMemberScreen({
             </ProfileHeader>
             <MemberActions
               member={member}
+              staff={staff}
               onEditRole={() => navigation.navigate('StaffRole', { member })}
             />
           </>

@@ -1,38 +1,50 @@
-import type { WaitlistDemand } from '@noonplate/contracts';
-import type { ReactElement } from 'react';
+import type { WaitlistedZip } from '@noonplate/contracts';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { PagedList } from '@/components/layout/PagedList';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
+import { WaitlistedZipSheet } from '@/components/manage/WaitlistedZipSheet';
 import { useWaitlistDemand } from '@/hooks/useMetros';
+import type { ManageScreenProps } from '@/navigation/manageRoutes';
+import { spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 
-export function WaitlistDemandScreen(): ReactElement {
+function describeDemand({ waitingCount, nearestMetro }: WaitlistedZip): string {
+  const peopleText = formatCount(waitingCount, 'person', 'people');
+  return nearestMetro
+    ? `${peopleText} · ${formatCount(nearestMetro.distanceMiles, 'mile')} from ${nearestMetro.name}`
+    : peopleText;
+}
+
+export function WaitlistDemandScreen({
+  navigation,
+}: ManageScreenProps<'WaitlistDemand'>): ReactElement {
   const query = useWaitlistDemand();
+  const [selectedDemand, setSelectedDemand] = useState<WaitlistedZip>();
   return (
     <StackScreenLayout isScrollable={false} title="Waitlist">
-      <PagedList<WaitlistDemand>
+      <PagedList<WaitlistedZip>
         query={query}
         gap={0}
         getItemKey={demand => demand.zip}
         header={
           query.data?.length ? (
-            <AppText color="textSecondary">
-              Add a ZIP code to a metro, and everyone waiting there gets one
-              email.
+            <AppText color="textSecondary" style={styles.header}>
+              Choose a ZIP code to start delivering there. Everyone waiting gets
+              one email.
             </AppText>
           ) : undefined
         }
-        renderItem={({ zip, locationName, waitingCount }) => (
+        renderItem={demand => (
           <SettingsRow
             icon="map-pin"
-            title={zip}
-            subtitle={locationName ?? 'Not a US ZIP code'}
-            trailing={
-              <AppText variant="bodyStrong">
-                {formatCount(waitingCount, 'person', 'people')}
-              </AppText>
+            title={`${demand.zip} · ${demand.locationName ?? 'Not a US ZIP code'}`}
+            subtitle={describeDemand(demand)}
+            onPress={
+              demand.locationName ? () => setSelectedDemand(demand) : undefined
             }
           />
         )}
@@ -44,6 +56,15 @@ export function WaitlistDemandScreen(): ReactElement {
           />
         }
       />
+      {selectedDemand && (
+        <WaitlistedZipSheet
+          demand={selectedDemand}
+          navigation={navigation}
+          onClose={() => setSelectedDemand(undefined)}
+        />
+      )}
     </StackScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { FormLayout } from '@/components/layout/FormLayout';
 import { ZipPreviewSheet } from '@/components/manage/ZipPreviewSheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { usePreviewZipList } from '@/hooks/useMetros';
+import { useMetros, usePreviewZipList } from '@/hooks/useMetros';
 import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { zipListSchema } from '@/utils/manageForms';
 
@@ -21,13 +21,14 @@ const FIELD_MESSAGES = {
 export function ZipListScreen({
   route,
 }: ManageScreenProps<'ZipList'>): ReactElement {
-  const { metroId, change } = route.params;
+  const { metroId, change, initialText = '' } = route.params;
+  const metro = useMetros().data?.find(({ id }) => id === metroId);
   const previewList = usePreviewZipList(metroId);
   const [preview, setPreview] = useState<ZipListPreview | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: yupResolver(zipListSchema),
-    defaultValues: { text: '' },
+    defaultValues: { text: initialText },
   });
   const submitForm = useFormSubmit(
     form,
@@ -50,7 +51,7 @@ export function ZipListScreen({
       <FormTextField
         control={form.control}
         name="text"
-        label="ZIP codes"
+        label={metro ? `ZIP codes for ${metro.name}` : 'ZIP codes'}
         multiline
         numberOfLines={10}
         autoCapitalize="none"
