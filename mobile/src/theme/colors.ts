@@ -17,6 +17,8 @@ export const colors = {
   backdrop: 'rgba(0, 0, 0, 0.5)',
   /** Darkens a pressed fill, which keeps the contrast of its white label. */
   pressedOverlay: 'rgba(0, 0, 0, 0.2)',
+  /** Tints a pressed button that has no fill. */
+  brandOverlay: 'rgba(194, 59, 53, 0.12)',
 
   success: '#166534',
   successTint: '#DCFCE7',

@@ -23,4 +23,10 @@ export const typography = {
   captionStrong: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
+/** Limits on the system's font scale. `control` is for buttons, fields and pinned headers. */
+export const maxFontScales = { text: 2, control: 1.5 } as const;
+
+/** Above this size, a price or a long word exceeds the narrowest screen. */
+export const MAX_FONT_SIZE = 40;
+
 export type TextVariant = keyof typeof typography;

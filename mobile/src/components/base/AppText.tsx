@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { type ColorName, colors, type TextVariant, typography } from '@/theme';
+import {
+  type ColorName,
+  colors,
+  MAX_FONT_SIZE,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,7 +24,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScales.text,
+        MAX_FONT_SIZE / typography[variant].fontSize,
+      )}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

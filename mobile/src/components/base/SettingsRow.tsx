@@ -1,14 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { TextRow } from './TextRow';
+
+/** Above this scale, long words need the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 interface SettingsRowProps {
   icon: IconName;
   title: string;
+  maxTitleLines?: number;
   subtitle?: string;
   /** Defaults to a chevron when the row has `onPress`; null removes it. */
   trailing?: ReactNode;
@@ -19,23 +25,26 @@ interface SettingsRowProps {
 export function SettingsRow({
   icon,
   title,
+  maxTitleLines,
   subtitle,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
   isDisabled,
 }: SettingsRowProps): ReactElement {
+  const isIconVisible = useFontScale() <= MAX_ICON_FONT_SCALE;
   const row = (
     <View style={styles.row}>
-      <IconCircle icon={icon} />
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
+      {isIconVisible && <IconCircle icon={icon} />}
+      <TextRow trailing={trailing}>
+        <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
+          {title}
+        </AppText>
         {!!subtitle && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         )}
-      </View>
-      {trailing}
+      </TextRow>
     </View>
   );
   return onPress ? (
@@ -54,5 +63,4 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
 });

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { TextAction } from '@/components/base/TextAction';
-import { colors, radii, spacing } from '@/theme';
+import { TextRow } from '@/components/base/TextRow';
+import { useFontScale } from '@/hooks/useFontScale';
+import { colors, radii, sizes, spacing, typography } from '@/theme';
 import type { LabeledAction } from '@/types/actions';
 
+const SHORT_MESSAGE_LENGTH = 60;
 const TONE_ICONS = {
   info: 'info',
   success: 'check-circle',
@@ -28,13 +31,24 @@ export function Notice({
   icon = TONE_ICONS[tone],
   action,
 }: NoticeProps): ReactElement {
+  // Offsets the part of the touch target that exceeds the label.
+  const actionMargin =
+    (typography.bodyStrong.lineHeight * useFontScale() - sizes.touchTarget) / 2;
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
-      <View style={styles.text}>
+      <TextRow
+        minTextWidth={message.length > SHORT_MESSAGE_LENGTH ? 180 : undefined}
+        trailing={
+          action && (
+            <View style={{ marginVertical: actionMargin }}>
+              <TextAction {...action} color={tone} />
+            </View>
+          )
+        }>
         {!!title && (
           <AppText variant="bodyStrong" color={tone}>
             {title}
@@ -43,8 +57,7 @@ export function Notice({
         <AppText variant={title ? 'caption' : 'body'} color={tone}>
           {message}
         </AppText>
-      </View>
-      {action && <TextAction {...action} color={tone} />}
+      </TextRow>
     </View>
   );
 }
@@ -54,8 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gutter,
-    paddingHorizontal: spacing.gutter,
+    padding: spacing.gutter,
     borderRadius: radii.tile,
   },
-  text: { flex: 1, paddingVertical: spacing.gutter },
 });

@@ -1,26 +1,29 @@
 import { type ReactElement, useRef } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
-import { colors, radii, sizes, typography } from '@/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
 
-const PAPER_MODES = {
-  filled: 'contained',
-  outline: 'outlined',
-  text: 'text',
+const ICON_SIZE = 18;
+const VARIANTS = {
+  filled: { textColor: 'white', rippleColor: colors.pressedOverlay },
+  outline: { textColor: 'brandText', rippleColor: colors.brandOverlay },
+  text: { textColor: 'brandText', rippleColor: colors.brandOverlay },
 } as const;
 
 interface AppButtonProps {
   label: string;
   /** Further presses are ignored until a returned promise settles. */
   onPress: () => unknown;
-  variant?: keyof typeof PAPER_MODES;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
+/** Not Paper's `Button`, which truncates its label to one line. */
 export function AppButton({
   label,
   onPress,
@@ -32,7 +35,8 @@ export function AppButton({
 }: AppButtonProps): ReactElement {
   // Covers the interval between a press and the render that sets isLoading.
   const isPressPendingRef = useRef(false);
-  const labelColor = variant === 'filled' ? 'white' : 'brandText';
+  const { textColor, rippleColor } = VARIANTS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : textColor;
 
   async function handlePress(): Promise<void> {
     if (isLoading || isPressPendingRef.current) {
@@ -47,41 +51,65 @@ export function AppButton({
   }
 
   return (
-    <Button
-      mode={PAPER_MODES[variant]}
-      accessibilityLabel={label}
-      loading={isLoading}
-      disabled={isDisabled}
-      onPress={() => void handlePress()}
-      icon={
-        icon &&
-        (() => (
-          <Icon
-            name={icon}
-            size={18}
-            color={isDisabled ? 'textSecondary' : labelColor}
-          />
-        ))
-      }
-      textColor={colors[labelColor]}
-      rippleColor={variant === 'filled' ? colors.pressedOverlay : undefined}
-      maxFontSizeMultiplier={1.5}
+    <View
       style={[
         styles.button,
-        variant === 'outline' && !isDisabled && styles.outline,
+        (isDisabled ? disabledStyles : styles)[variant],
         style,
-      ]}
-      contentStyle={styles.content}
-      labelStyle={styles.label}>
-      {label}
-    </Button>
+      ]}>
+      <TouchableRipple
+        role="button"
+        aria-label={label}
+        disabled={isDisabled}
+        rippleColor={rippleColor}
+        underlayColor={rippleColor}
+        onPress={() => void handlePress()}
+        style={styles.target}>
+        <View style={styles.content}>
+          {isLoading ? (
+            <ActivityIndicator size={ICON_SIZE} color={colors[labelColor]} />
+          ) : (
+            icon && <Icon name={icon} size={ICON_SIZE} color={labelColor} />
+          )}
+          <AppText
+            variant="bodyStrong"
+            color={labelColor}
+            align="center"
+            selectable={false}
+            maxFontSizeMultiplier={maxFontScales.control}
+            style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.control },
-  outline: { borderColor: colors.primary },
-  content: { minHeight: sizes.control },
-  // An explicit weight makes iOS select another face of the family.
-  label: { ...typography.bodyStrong, fontWeight: undefined },
+  button: { overflow: 'hidden', borderRadius: radii.control },
+  filled: { backgroundColor: colors.primary },
+  outline: { borderWidth: 1, borderColor: colors.primary },
+  text: {},
+  target: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: sizes.control * 2,
+    minHeight: sizes.control,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+});
+
+const disabledStyles = StyleSheet.create({
+  filled: { backgroundColor: colors.border },
+  outline: { borderWidth: 1, borderColor: colors.border },
+  text: {},
 });

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.full,

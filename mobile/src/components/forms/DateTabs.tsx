@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
 import { formatLocalDate } from '@/utils/localDate';
 
 const TAB_GAP = spacing.xs + spacing.xxs;
@@ -52,7 +52,7 @@ export function DateTabs({
         const marker = getMarker?.(date);
         const textProps = {
           color: isSelected ? 'white' : 'text',
-          maxFontSizeMultiplier: 1.5,
+          maxFontSizeMultiplier: maxFontScales.control,
         } as const;
         return (
           <AppPressable

@@ -4,7 +4,14 @@ import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { usePlatform } from '@/platform/PlatformContext';
-import { colors, fontFamilies, radii, sizes, spacing } from '@/theme';
+import {
+  colors,
+  fontFamilies,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+} from '@/theme';
 import { formatLocalTime } from '@/utils/localTime';
 
 interface TimeFieldProps {
@@ -36,7 +43,10 @@ export function TimeField({
         }}
         style={[styles.control, isInvalid && styles.invalid]}>
         <Icon name="clock" color="textSecondary" />
-        <AppText variant="rowTitle" style={styles.value}>
+        <AppText
+          variant="rowTitle"
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.value}>
           {formatLocalTime(value)}
         </AppText>
       </AppPressable>
@@ -55,7 +65,7 @@ export function TimeField({
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, gap: spacing.xs },
+  field: { gap: spacing.xs },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

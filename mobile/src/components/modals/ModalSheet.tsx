@@ -13,7 +13,7 @@ import { IconButton } from '@/components/base/IconButton';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { FormScrollView } from '@/components/forms/FormScrollView';
 import { openSheetCountAtom } from '@/store/toasts';
-import { colors, radii, spacing } from '@/theme';
+import { colors, maxFontScales, radii, spacing } from '@/theme';
 import { useSheetAnimation } from './useSheetAnimation';
 
 interface OpenSheetProps {
@@ -86,7 +86,11 @@ function OpenSheet({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={styles.titles}>
-                <AppText role="heading" variant="heading" selectable={false}>
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  selectable={false}
+                  maxFontSizeMultiplier={maxFontScales.control}>
                   {title}
                 </AppText>
                 {!!subtitle && (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { Logo } from '@/components/base/Logo';
-import { sizes, spacing } from '@/theme';
+import { maxFontScales, sizes, spacing } from '@/theme';
 
 interface ScreenHeaderProps {
   /** The logo is shown when omitted. */
@@ -33,7 +33,8 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             align="center"
-            numberOfLines={2}>
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.control}>
             {title}
           </AppText>
         )}

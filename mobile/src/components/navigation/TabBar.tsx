@@ -57,6 +57,7 @@ export function TabBar({
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'brandText' : 'textSecondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}>
               {route.name}
             </AppText>

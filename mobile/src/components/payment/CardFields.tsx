@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { spacing } from '@/theme';
 import {
@@ -30,7 +31,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
         autoComplete="cc-number"
         onNext={() => form.setFocus('expiry')}
       />
-      <View style={styles.row}>
+      <FieldGrid>
         <FormTextField
           control={form.control}
           name="expiry"
@@ -41,7 +42,6 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
           inputMode="numeric"
           autoComplete="cc-exp"
           onNext={() => form.setFocus('cvc')}
-          style={styles.fill}
         />
         <FormTextField
           control={form.control}
@@ -53,13 +53,9 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
           autoComplete="cc-csc"
           enterKeyHint="done"
           onSubmitEditing={onSubmit}
-          style={styles.fill}
         />
-      </View>
-      <Card
-        variant="filled"
-        padding="compact"
-        style={[styles.row, styles.note]}>
+      </FieldGrid>
+      <Card variant="filled" padding="compact" style={styles.note}>
         <Icon name="shield" color="textSecondary" />
         <AppText variant="caption" color="textSecondary" style={styles.fill}>
           Your card goes straight to our payment processor. Noonplate never
@@ -71,7 +67,11 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gutter },
   fill: { flex: 1 },
-  note: { alignItems: 'center', marginTop: spacing.xs },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter,
+    marginTop: spacing.xs,
+  },
 });

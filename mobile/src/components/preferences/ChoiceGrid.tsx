@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChoiceTile } from '@/components/forms/ChoiceTile';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { spacing } from '@/theme';
 
 interface ChoiceGridProps {
@@ -11,15 +12,14 @@ interface ChoiceGridProps {
 
 export function ChoiceGrid({ label, choices }: ChoiceGridProps): ReactElement {
   return (
-    <View role="group" aria-label={label} style={styles.grid}>
+    <FieldGrid role="group" aria-label={label} gap={spacing.sm}>
       {choices.map(choice => (
         <ChoiceTile key={choice.label} {...choice} style={styles.tile} />
       ))}
-    </View>
+    </FieldGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1 },
 });

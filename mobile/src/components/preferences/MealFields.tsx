@@ -1,9 +1,10 @@
 import { LIMITS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { TextRow } from '@/components/base/TextRow';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Stepper } from '@/components/forms/Stepper';
 import { spacing } from '@/theme';
@@ -19,25 +20,27 @@ export function MealFields({
 }): ReactElement {
   return (
     <>
-      <Card style={styles.household}>
-        <View style={styles.householdText}>
+      <Card padding="compact" style={styles.household}>
+        <TextRow
+          trailing={
+            <Controller
+              control={control}
+              name="mealsPerDay"
+              render={({ field }) => (
+                <Stepper
+                  label="meals per day"
+                  value={field.value}
+                  onChange={field.onChange}
+                  {...LIMITS.quantity}
+                />
+              )}
+            />
+          }>
           <AppText variant="rowTitle">Meals per day</AppText>
           <AppText variant="caption" color="textSecondary">
             One for each person
           </AppText>
-        </View>
-        <Controller
-          control={control}
-          name="mealsPerDay"
-          render={({ field }) => (
-            <Stepper
-              label="meals per day"
-              value={field.value}
-              onChange={field.onChange}
-              {...LIMITS.quantity}
-            />
-          )}
-        />
+        </TextRow>
       </Card>
       <FormTextField
         control={control}
@@ -59,11 +62,5 @@ export function MealFields({
 }
 
 const styles = StyleSheet.create({
-  household: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginVertical: spacing.xs,
-  },
-  householdText: { flex: 1 },
+  household: { flexDirection: 'row', marginVertical: spacing.xs },
 });

@@ -1,7 +1,8 @@
 import type { ScheduleTerms } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChoiceTile } from '@/components/forms/ChoiceTile';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { spacing } from '@/theme';
 import { formatLocalDate, formatRelativeDate } from '@/utils/localDate';
 
@@ -17,7 +18,7 @@ export function StartDatePicker({
   onChange,
 }: StartDatePickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Start day" style={styles.row}>
+    <FieldGrid role="radiogroup" aria-label="Start day" gap={spacing.sm}>
       {terms.startDates.map(date => (
         <ChoiceTile
           key={date}
@@ -29,11 +30,10 @@ export function StartDatePicker({
           style={styles.tile}
         />
       ))}
-    </View>
+    </FieldGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1 },
+  tile: { flexGrow: 1 },
 });

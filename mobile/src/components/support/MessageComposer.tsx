@@ -5,7 +5,14 @@ import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
 import { FieldError } from '@/components/forms/FieldError';
 import { DiscardSheet } from '@/components/modals/DiscardSheet';
-import { colors, radii, sizes, spacing, typography } from '@/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '@/theme';
 import { formatCount } from '@/utils/text';
 
 const MAX_FIELD_HEIGHT = 124;
@@ -39,6 +46,7 @@ export function MessageComposer({
           <AppText aria-hidden style={styles.sizer}>{`${draft} `}</AppText>
           <TextInput
             multiline
+            maxFontSizeMultiplier={maxFontScales.text}
             aria-label="Message"
             placeholder="Write a message"
             placeholderTextColor={colors.textSecondary}

@@ -27,7 +27,7 @@ export function ThreadRow({
       <IconCircle icon={TOPIC_ICONS[thread.topic]} />
       <View style={styles.details}>
         <View>
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -15,7 +15,7 @@ import { WeekdayPicker } from '@/components/schedule/WeekdayPicker';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useScheduleTerms, useStartSchedule } from '@/hooks/useSchedule';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
-import { spacing } from '@/theme';
+import { maxFontScales, spacing } from '@/theme';
 import { formatLocalDate } from '@/utils/localDate';
 import { formatLocalTime } from '@/utils/localTime';
 import { computeFirstDeliveryDate, resolveStartDate } from '@/utils/schedule';
@@ -74,7 +74,10 @@ function ConsentForm({
               message={`The ${CUTOFF_TIME_TEXT} cutoff has passed, so your plan now starts tomorrow.`}
             />
           )}
-          <AppText variant="label" align="center">
+          <AppText
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.control}>
             {`You're charged at ${CUTOFF_TIME_TEXT} ${terms.timezoneLabel} each delivery day unless you skip.`}
           </AppText>
           <FormSubmit
