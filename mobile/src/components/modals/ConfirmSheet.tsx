@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/utils/errors';
 import { ModalSheet } from './ModalSheet';
 
@@ -14,6 +15,8 @@ interface ConfirmSheetProps {
   onConfirm: () => unknown;
   onClose: () => void;
   isLoading?: boolean;
+  /** Disables the confirm button while offline. */
+  requiresConnection?: boolean;
   error?: Error | null;
 }
 
@@ -26,8 +29,10 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
   isLoading = false,
+  requiresConnection = false,
   error,
 }: ConfirmSheetProps): ReactElement {
+  const isOnline = useIsOnline();
   return (
     <ModalSheet
       isVisible={isVisible}
@@ -39,6 +44,7 @@ export function ConfirmSheet({
           <AppButton
             label={confirmLabel}
             isLoading={isLoading}
+            isDisabled={requiresConnection && !isOnline}
             onPress={onConfirm}
           />
           <AppButton

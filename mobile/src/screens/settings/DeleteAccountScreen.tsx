@@ -63,6 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
         message="You'll be signed out everywhere, and your history and favorites will be gone. This can't be undone."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
+        requiresConnection
         isLoading={deleteAccount.isPending}
         onConfirm={submitForm}
         onClose={() => setIsConfirmVisible(false)}
