@@ -22,7 +22,7 @@ import {
 } from './deliveryAlerts';
 import { updateDeliveries } from './deliveryRepository';
 import { markDelivered, markOutForDelivery } from './deliveryTransitions';
-import { learnDropOff } from './learnDropOff';
+import { recordDropOffPoint } from './recordDropOffPoint';
 import {
   type CourierAction,
   resolveCaptureTime,
@@ -175,7 +175,7 @@ export async function completeDelivery(
         action.courierId,
         await resolveCaptureTime(transaction, order, at, now),
       );
-      if (position) await learnDropOff(transaction, order, position);
+      if (position) await recordDropOffPoint(transaction, order, position);
     },
   );
   if (courierOrder.state === 'failed') throw createStateError(courierOrder);

@@ -14,7 +14,7 @@ const MAX_ACCURACY_METERS = 50;
 const MAX_ZIP_CENTER_DISTANCE_METERS = 5000;
 
 /** Stores an accurate delivery position as the address's drop-off point, unless the address has moved since the cutoff. */
-export async function learnDropOff(
+export async function recordDropOffPoint(
   transaction: Transaction,
   order: OrderView,
   { lat, lng, accuracyMeters }: NonNullable<DeliverRequest['position']>,
