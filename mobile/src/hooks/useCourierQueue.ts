@@ -11,10 +11,13 @@ import { isDeviceOnlineAtom, isOnlineAtom } from '@/store/connectivity';
 import { pendingEntriesAtom, queueEntriesAtom } from '@/store/courierQueue';
 import { sessionAtom, sessionEndReasonAtom } from '@/store/session';
 import { showToast } from '@/store/toasts';
+import type { Run } from '@/types/courierQueue';
+import { isInProgress } from '@/utils/deliveryStates';
 import { reportUnexpectedError } from '@/utils/errors';
 import { formatEntryCounts } from '@/utils/queueEntries';
 import { cacheRunOrder, invalidateRun } from './useCourierRun';
 import { useCurrentUser } from './useCurrentUser';
+import { useIsOnline } from './useIsOnline';
 
 export const CourierQueueContext = createContext<CourierQueue | null>(null);
 
@@ -66,15 +69,16 @@ export function useOpenCourierQueue(): CourierQueue | null {
         });
       },
     });
-    const syncOnline = (): void => queue.setOnline(appStore.get(isOnlineAtom));
+    const updateOnlineStatus = (): void =>
+      queue.setOnline(appStore.get(isOnlineAtom));
     const subscriptions = [
-      appStore.sub(isOnlineAtom, syncOnline),
+      appStore.sub(isOnlineAtom, updateOnlineStatus),
       appStore.sub(isDeviceOnlineAtom, () => {
-        syncOnline();
+        updateOnlineStatus();
         queue.retryEntries();
       }),
     ];
-    syncOnline();
+    updateOnlineStatus();
     queue.restoreEntries().then(() => setRestoredQueue(queue), setRestoreError);
 
     return () => {
@@ -114,9 +118,26 @@ export function usePendingSummary(): string {
   return formatEntryCounts(useAtomValue(pendingEntriesAtom));
 }
 
-export function useCourierOfflineMessage(): string {
+/** Undefined when nothing is pending and `run` has no open order. */
+export function useCourierOfflineMessage(
+  run: Run | undefined,
+): string | undefined {
   const pendingSummary = usePendingSummary();
-  return pendingSummary
-    ? `Offline. ${pendingSummary} will be sent when you reconnect.`
-    : 'Offline. You can keep delivering.';
+  if (pendingSummary) {
+    return `Offline. ${pendingSummary} will be sent when you reconnect.`;
+  }
+  return run?.items.some(isInProgress)
+    ? 'Offline. You can keep delivering.'
+    : undefined;
+}
+
+/** Undefined while the courier can change their duty. */
+export function useDutyDisabledReason({ isOnDuty }: Run): string | undefined {
+  const isOnline = useIsOnline();
+  const pendingSummary = usePendingSummary();
+  if (!isOnline) {
+    return 'Reconnect to change this';
+  }
+  // The server would reassign a stop whose Start is still queued.
+  return isOnDuty && pendingSummary ? 'Sending your updates…' : undefined;
 }

@@ -8,27 +8,42 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { usePlatform } from '@/platform/PlatformContext';
 import { getCourierRun, updateDuty } from '@/services/courierService';
 import { pendingEntriesAtom } from '@/store/courierQueue';
 import type { Run } from '@/types/courierQueue';
 import { applyPendingEntries } from '@/utils/queueEntries';
+import { useServerTimeSelector } from './useServerNow';
 
 const RUN_QUERY_KEY = ['courierRun'] as const;
 const RUN_POLL_INTERVAL_MS = 30_000;
 
-/** The server's run with the queue's pending entries applied. */
-export function useCourierRun(): UseQueryResult<Run> {
+/** Today's run with the queue's pending entries applied. `data` is undefined while the cached run is from an earlier date. */
+export function useCourierRun(): UseQueryResult<Run | undefined> {
   const { photoStorage } = usePlatform();
+  const queryClient = useQueryClient();
   const pendingEntries = useAtomValue(pendingEntriesAtom);
+  const expiredDate = useServerTimeSelector(nowMs => {
+    const run = queryClient.getQueryData<CourierRun>(RUN_QUERY_KEY);
+    return run && nowMs >= Date.parse(run.dayEndsAt) ? run.date : '';
+  });
+
+  useEffect(() => {
+    if (expiredDate) {
+      invalidateRun(queryClient);
+    }
+  }, [expiredDate, queryClient]);
+
   return useQuery({
     queryKey: RUN_QUERY_KEY,
     queryFn: ({ signal }) => getCourierRun(signal),
     select: useCallback(
       (run: CourierRun) =>
-        applyPendingEntries(run, pendingEntries, photoStorage.getPhotoUri),
-      [pendingEntries, photoStorage],
+        run.date === expiredDate
+          ? undefined
+          : applyPendingEntries(run, pendingEntries, photoStorage.getPhotoUri),
+      [expiredDate, pendingEntries, photoStorage],
     ),
     refetchInterval: RUN_POLL_INTERVAL_MS,
     meta: { isPersisted: true },

@@ -166,7 +166,7 @@ test('a refused entry blocks nothing, is not resent, and persists until it is di
   expect(restarted.getEntries()).toMatchObject([
     { orderCode: 'K7M2', refusalCode: 'invalid_image' },
   ]);
-  await restarted.queue.dismissRefusals(FIRST_ORDER.id);
+  await restarted.queue.dismissRefusals([FIRST_ORDER.id]);
   expect([storedItems.size, storedPhotos.size]).toEqual([0, 0]);
 });
 

@@ -87,9 +87,9 @@ export class CourierQueue {
     await this.enqueueAction([order], { type: 'photo', fileName });
   }
 
-  dismissRefusals(orderId: string): Promise<void> {
+  dismissRefusals(orderIds: string[]): Promise<void> {
     return this.removeEntries(
-      entry => entry.orderId === orderId && !!entry.refusalCode,
+      entry => orderIds.includes(entry.orderId) && !!entry.refusalCode,
     );
   }
 

@@ -4,18 +4,19 @@ import type { CourierAction, QueueEntry } from '@/types/courierQueue';
 import { hasAllergenConflict } from './stops';
 
 interface Refusal {
-  orderId: string;
+  orderIds: string[];
   title: string;
   message: string;
 }
 
+/** Each follows "wasn't" or "weren't". */
 const OUTCOME_TEXTS: Record<CourierAction['type'], string> = {
-  start: "wasn't started",
-  arrive: "wasn't marked as arrived",
-  photo: "didn't get your photo",
-  deliver: "wasn't marked delivered",
-  fail: "wasn't marked as failed",
-  report: "wasn't reported to dispatch",
+  start: 'started',
+  arrive: 'marked as arrived',
+  photo: 'updated with your photo',
+  deliver: 'marked delivered',
+  fail: 'marked as failed',
+  report: 'reported to dispatch',
 };
 
 const PHOTO_ERROR_CODES: (ApiErrorCode | undefined)[] = [
@@ -24,30 +25,45 @@ const PHOTO_ERROR_CODES: (ApiErrorCode | undefined)[] = [
   'photo_required',
 ];
 
+/** `order` is undefined if it was reassigned or is from an earlier date. Each text suits one order or several. */
 function describeCause(entry: QueueEntry, order?: CourierOrder): string {
-  if (!order || entry.refusalCode === 'not_found') {
-    return 'Dispatch took it off your run. Check your notifications for what to do with the meal.';
+  if (entry.refusalCode === 'not_found') {
+    return 'Dispatch had changed your run. Check your notifications for what to do with the food.';
   }
   // The server alerts the admins when it refuses the delivery of a failed order.
   const advice =
     entry.action.type === 'deliver'
-      ? "We've told dispatch that you handed it over."
-      : 'If you have it, take it back to the kitchen.';
+      ? "We've told dispatch that you handed the food over."
+      : 'If you have the food, take it back to the kitchen.';
+  if (!order) {
+    return entry.action.type === 'deliver' &&
+      entry.refusalCode === 'invalid_state'
+      ? `Your update reached us after the refund. ${advice}`
+      : "That run has ended, so there's nothing more to do.";
+  }
   if (hasAllergenConflict(order)) {
-    return `It was recalled for an allergy, and must not be eaten. ${advice}`;
+    return `The dish was recalled for an allergy, and must not be eaten. ${advice}`;
   }
   if (order.state === 'failed') {
-    return `It had already been canceled and refunded. ${advice}`;
+    return `Already canceled and refunded. ${advice}`;
   }
   if (order.state === 'delivered') {
-    return "It's recorded as delivered, so there's nothing more to do.";
+    return "Already recorded as delivered, so there's nothing more to do.";
   }
   return PHOTO_ERROR_CODES.includes(entry.refusalCode)
     ? `We couldn't use the photo. Open ${order.address.street} and take another.`
     : `Open ${order.address.street} and try again.`;
 }
 
-/** Returns one refusal per order, for its latest refused entry. */
+function formatTitle(entries: [QueueEntry, ...QueueEntry[]]): string {
+  const codes = entries.map(entry => entry.orderCode).join(', ');
+  const outcome = OUTCOME_TEXTS[entries[0].action.type];
+  return entries.length > 1
+    ? `Orders ${codes} weren't ${outcome}`
+    : `Order ${codes} wasn't ${outcome}`;
+}
+
+/** Describes each order's latest refused entry. Orders with the same action and cause share a refusal. */
 export function describeRefusals(
   refusedEntries: QueueEntry[],
   runOrders: CourierOrder[],
@@ -55,12 +71,26 @@ export function describeRefusals(
   const latestEntries = new Map(
     refusedEntries.map(entry => [entry.orderId, entry]),
   );
-  return [...latestEntries].map(([orderId, entry]) => ({
-    orderId,
-    title: `Order ${entry.orderCode} ${OUTCOME_TEXTS[entry.action.type]}`,
-    message: describeCause(
+  const groups = new Map<
+    string,
+    { message: string; entries: [QueueEntry, ...QueueEntry[]] }
+  >();
+  for (const entry of latestEntries.values()) {
+    const message = describeCause(
       entry,
-      runOrders.find(({ id }) => id === orderId),
-    ),
+      runOrders.find(({ id }) => id === entry.orderId),
+    );
+    const key = entry.action.type + message;
+    const group = groups.get(key);
+    if (group) {
+      group.entries.push(entry);
+    } else {
+      groups.set(key, { message, entries: [entry] });
+    }
+  }
+  return [...groups.values()].map(({ message, entries }) => ({
+    orderIds: entries.map(entry => entry.orderId),
+    title: formatTitle(entries),
+    message,
   }));
 }

@@ -77,8 +77,14 @@ export function findNextStop(stops: Stop[]): Stop | undefined {
   );
 }
 
-/** Returns the first started stop after `stop`, or else one before it that was skipped. */
-export function findFollowingStop(stop: Stop, stops: Stop[]): Stop | undefined {
+/** Returns the first started stop after `stop`, or else one before it that was skipped. `stop` is undefined once it has left the run. */
+export function findFollowingStop(
+  stop: Stop | undefined,
+  stops: Stop[],
+): Stop | undefined {
+  if (!stop) {
+    return stops.find(isStopStarted);
+  }
   const index = stops.indexOf(stop);
   return [...stops.slice(index + 1), ...stops.slice(0, index)].find(
     isStopStarted,

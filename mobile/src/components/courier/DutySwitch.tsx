@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
-import { usePendingSummary } from '@/hooks/useCourierQueue';
+import { useDutyDisabledReason } from '@/hooks/useCourierQueue';
 import { useUpdateDuty } from '@/hooks/useCourierRun';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRunNotifications } from '@/hooks/useRunNotifications';
 import { showErrorToast } from '@/store/toasts';
 import type { Run } from '@/types/courierQueue';
 import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
@@ -16,7 +16,7 @@ function formatOffDutyEffects({ items }: Run): string {
   ).length;
   return [
     unstartedCount > 0 &&
-      `${formatCount(unstartedCount, 'stop')} you haven't started will go back to dispatch.`,
+      `${formatCount(unstartedCount, 'stop')} you haven't started will go back to dispatch. If you've packed those meals, return them to the kitchen.`,
     items.some(isOutForDelivery) &&
       "You'll still need to finish what's on the way, and customers won't see your location.",
   ]
@@ -25,21 +25,10 @@ function formatOffDutyEffects({ items }: Run): string {
 }
 
 export function DutySwitch({ run }: { run: Run }): ReactElement {
-  const isOnline = useIsOnline();
+  const disabledReason = useDutyDisabledReason(run);
   const updateDuty = useUpdateDuty();
+  const runChanges = useRunNotifications(run, 'run_updated');
   const [isConfirming, setIsConfirming] = useState(false);
-  // The server would reassign a stop whose Start is still queued.
-  const isAwaitingQueue = usePendingSummary() !== '' && run.isOnDuty;
-
-  function getSubtitle(): string {
-    if (!isOnline) {
-      return 'Reconnect to change this';
-    }
-    if (isAwaitingQueue) {
-      return 'Sending your updates…';
-    }
-    return run.isOnDuty ? 'You can get new stops' : "You won't get new stops";
-  }
 
   function handleChange(isOnDuty: boolean): void {
     if (!isOnDuty && run.items.some(isInProgress)) {
@@ -50,14 +39,22 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
     }
   }
 
+  function handleStopsReturned(): void {
+    setIsConfirming(false);
+    runChanges.markRead();
+  }
+
   return (
     <>
       <SwitchRow
         icon="truck"
         title={run.isOnDuty ? 'On duty' : 'Off duty'}
-        subtitle={getSubtitle()}
+        subtitle={
+          disabledReason ??
+          (run.isOnDuty ? 'You can get new stops' : "You won't get new stops")
+        }
         value={run.isOnDuty}
-        isDisabled={!isOnline || isAwaitingQueue || updateDuty.isPending}
+        isDisabled={!!disabledReason || updateDuty.isPending}
         onChange={handleChange}
       />
       <ConfirmSheet
@@ -66,10 +63,11 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
         message={formatOffDutyEffects(run)}
         confirmLabel="Go off duty"
         cancelLabel="Stay on duty"
+        requiresConnection
         isLoading={updateDuty.isPending}
         error={updateDuty.error}
         onConfirm={() =>
-          updateDuty.mutate(false, { onSuccess: () => setIsConfirming(false) })
+          updateDuty.mutate(false, { onSuccess: handleStopsReturned })
         }
         onClose={() => setIsConfirming(false)}
       />

@@ -1,25 +1,30 @@
 import type { CourierOrder } from '@noonplate/contracts';
+import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
+import { IconButton } from '@/components/base/IconButton';
 import { DishPhoto } from '@/components/dish/DishPhoto';
+import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { radii, spacing } from '@/theme';
 import { countMeals } from '@/utils/stops';
 import { formatCount } from '@/utils/text';
+import { toggleItem } from '@/utils/toggleItem';
 
 interface PackingListProps {
   orders: CourierOrder[];
   onOpenOrder: (orderId: string) => void;
 }
 
-/** Groups `orders` by dish, as the kitchen's labels are. */
+/** A checklist of `orders`, grouped by dish like the kitchen's labels. */
 export function PackingList({
   orders,
   onOpenOrder,
 }: PackingListProps): ReactNode {
+  const [packedOrderIds, setPackedOrderIds] = useAtom(packedOrderIdsAtom);
   const dishesById = new Map(orders.map(order => [order.dishId, order.dish]));
   return [...dishesById].map(([dishId, dish]) => {
     const dishOrders = orders.filter(order => order.dishId === dishId);
@@ -30,24 +35,46 @@ export function PackingList({
             url={dish?.thumbnailUrl ?? null}
             style={styles.thumbnail}
           />
-          <AppText role="heading" variant="subheading" style={styles.text}>
+          <AppText role="heading" variant="subheading" style={styles.fill}>
             {countMeals(dishOrders)} × {dish?.name}
           </AppText>
         </View>
-        {dishOrders.map(order => (
-          <AppPressable
-            key={order.id}
-            onPress={() => onOpenOrder(order.id)}
-            style={styles.row}>
-            <AppText variant="bodyStrong" style={styles.code}>
-              {order.code}
-            </AppText>
-            <AppText color="textSecondary" style={styles.text}>
-              Stop {order.stopNumber} · {formatCount(order.quantity, 'meal')}
-            </AppText>
-            <Icon name="chevron-right" color="textSecondary" />
-          </AppPressable>
-        ))}
+        {dishOrders.map(order => {
+          const isPacked = packedOrderIds.includes(order.id);
+          return (
+            <View key={order.id} style={styles.order}>
+              <AppPressable
+                role="checkbox"
+                aria-checked={isPacked}
+                onPress={() =>
+                  setPackedOrderIds(ids => toggleItem(ids, order.id))
+                }
+                style={[styles.row, styles.fill]}>
+                <Icon
+                  name={isPacked ? 'check-square' : 'square'}
+                  color={isPacked ? 'success' : 'controlBorder'}
+                />
+                <AppText variant="bodyStrong" style={styles.code}>
+                  {order.code}
+                </AppText>
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  style={styles.fill}>
+                  Stop {order.stopNumber} ·{' '}
+                  {formatCount(order.quantity, 'meal')}
+                </AppText>
+              </AppPressable>
+              <IconButton
+                icon="chevron-right"
+                label={`Open order ${order.code}`}
+                color="textSecondary"
+                size={20}
+                onPress={() => onOpenOrder(order.id)}
+              />
+            </View>
+          );
+        })}
       </Card>
     );
   });
@@ -57,5 +84,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   thumbnail: { width: 48, height: 48, borderRadius: radii.tile },
   code: { minWidth: 48 },
-  text: { flex: 1 },
+  order: { flexDirection: 'row' },
+  fill: { flex: 1 },
 });

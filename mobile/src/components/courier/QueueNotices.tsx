@@ -21,15 +21,15 @@ export function QueueNotices({
   return (
     <>
       {describeRefusals(refusedEntries, runOrders).map(
-        ({ orderId, title, message }) => (
+        ({ orderIds, title, message }) => (
           <Notice
-            key={orderId}
+            key={orderIds[0]}
             tone="error"
             title={title}
             message={message}
             action={{
               label: 'Dismiss',
-              onPress: () => void queue.dismissRefusals(orderId),
+              onPress: () => void queue.dismissRefusals(orderIds),
             }}
           />
         ),

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { TextRow } from '@/components/base/TextRow';
 import { colors, radii, spacing } from '@/theme';
 import { formatLocalTime, formatTimeWindow } from '@/utils/localTime';
 import { getStopStatus, type Stop } from '@/utils/stops';
-import { formatCount } from '@/utils/text';
 import { LateFlag } from './LateFlag';
 import { StopBadge } from './StopBadge';
 
@@ -20,14 +20,14 @@ function formatSubtitle({ address, orders }: Stop): string {
     .flatMap(order => order.deliveredLocalTime ?? [])
     .sort()
     .pop();
+  if (lastDeliveryTime && getStopStatus(orders) === 'delivered') {
+    return `Delivered ${formatLocalTime(lastDeliveryTime)}`;
+  }
+  const windowText = formatTimeWindow(address.windowStart, address.windowEnd);
   // A no-break space keeps the count and its noun on one line.
-  const orderCountText = formatCount(orders.length, 'order').replace(
-    ' ',
-    '\u00A0',
-  );
-  return lastDeliveryTime && getStopStatus(orders) === 'delivered'
-    ? `Delivered ${formatLocalTime(lastDeliveryTime)}`
-    : `${formatTimeWindow(address.windowStart, address.windowEnd)} · ${orderCountText}`;
+  return orders.length > 1
+    ? `${windowText} · ${orders.length}\u00A0orders`
+    : windowText;
 }
 
 export function StopCard({
@@ -46,14 +46,15 @@ export function StopCard({
           {stop.stopNumber}
         </AppText>
       </View>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{stop.address.street}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatSubtitle(stop)}
-        </AppText>
-        <LateFlag stop={stop} />
-      </View>
-      <StopBadge orders={stop.orders} />
+      <TextRow trailing={<StopBadge orders={stop.orders} />}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{stop.address.street}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatSubtitle(stop)}
+          </AppText>
+          <LateFlag stop={stop} />
+        </View>
+      </TextRow>
     </Card>
   );
 }
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.brandTint,
   },
-  text: { flex: 1, gap: spacing.xxs },
+  text: { gap: spacing.xxs },
 });

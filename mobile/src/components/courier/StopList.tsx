@@ -1,11 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
-import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { spacing } from '@/theme';
-import type { RunOrder } from '@/types/courierQueue';
+import type { Run } from '@/types/courierQueue';
 import { isInProgress } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
 import {
@@ -14,18 +13,19 @@ import {
   groupStops,
   requiresPickup,
 } from '@/utils/stops';
+import { FinishedRunNotice } from './FinishedRunNotice';
 import { StopCard } from './StopCard';
 import { TripDivider } from './TripDivider';
 
 interface StopListProps {
-  orders: RunOrder[];
+  run: Run;
   /** Receives the id of one of the stop's orders. */
   onOpenStop: (orderId: string) => void;
   onOpenTrip: (tripNumber: number) => void;
 }
 
 export function StopList({
-  orders,
+  run: { items: orders, isOnDuty },
   onOpenStop,
   onOpenTrip,
 }: StopListProps): ReactElement {
@@ -62,13 +62,7 @@ export function StopList({
           max={orders.length}
         />
       </View>
-      {openStops.length === 0 && (
-        <Notice
-          tone="success"
-          title="That's every stop"
-          message="Your location is no longer shared."
-        />
-      )}
+      {openStops.length === 0 && <FinishedRunNotice isOnDuty={isOnDuty} />}
       {sections.map(section => (
         <TitledSection
           key={section.title}

@@ -48,7 +48,7 @@ export function StopOrderList({
   return (
     <>
       {!!selectedPhotoUrl && (
-        <ProofPhoto url={selectedPhotoUrl} style={styles.photo} />
+        <ProofPhoto url={selectedPhotoUrl} style={styles.preview} />
       )}
       {isSelectable ? (
         <TitledSection title={`${openOrders.length} orders to deliver here`}>
@@ -66,4 +66,5 @@ export function StopOrderList({
 const styles = StyleSheet.create({
   orders: { gap: spacing.sm },
   photo: { aspectRatio: 1, borderRadius: radii.card },
+  preview: { aspectRatio: 3 / 2, borderRadius: radii.card },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DeliveryActions } from '@/components/courier/DeliveryActions';
+import { DispatchNotices } from '@/components/courier/DispatchNotices';
 import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
 import { QueueNotices } from '@/components/courier/QueueNotices';
 import { StopActionTiles } from '@/components/courier/StopActionTiles';
@@ -10,12 +11,14 @@ import { EmptyView } from '@/components/feedback/EmptyView';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
 import { useOrderSelection } from '@/hooks/useOrderSelection';
-import type { CourierScreenProps } from '@/navigation/courierRoutes';
+import type {
+  CourierScreenProps,
+  CourierStackParams,
+} from '@/navigation/courierRoutes';
 import { findFollowingStop, groupStops } from '@/utils/stops';
 
 export function DeliveryScreen({
@@ -23,44 +26,40 @@ export function DeliveryScreen({
   route: { params },
 }: CourierScreenProps<'Delivery'>): ReactElement {
   const runQuery = useCourierRun();
-  const offlineMessage = useCourierOfflineMessage();
+  const offlineMessage = useCourierOfflineMessage(runQuery.data);
   const stops = groupStops(runQuery.data?.items ?? []);
   const stop = stops.find(({ orders }) =>
     orders.some(({ id }) => id === params.orderId),
   );
   const selection = useOrderSelection(stop?.orders ?? [], params.orderId);
   const { openOrders, selectedOrder } = selection;
+  const followingStop = findFollowingStop(stop, stops);
 
-  function openRun(): void {
-    navigation.popTo('Tabs', { screen: 'Run' });
-  }
-
-  function handleFinished(outcome: 'delivered' | 'failed'): void {
-    if (!stop || openOrders.length > 1 || !navigation.isFocused()) {
-      return;
-    }
-    const followingStop = findFollowingStop(stop, stops);
+  function leaveStop(
+    previousStop?: CourierStackParams['Delivery']['previousStop'],
+  ): void {
     if (followingStop) {
       navigation.replace('Delivery', {
         orderId: followingStop.orders[0].id,
-        previousStop: { stopNumber: stop.stopNumber, outcome },
+        previousStop,
       });
     } else {
-      openRun();
+      navigation.popTo('Tabs', { screen: 'Run' });
+    }
+  }
+
+  function handleFinished(outcome: 'delivered' | 'failed'): void {
+    if (stop && openOrders.length === 1 && navigation.isFocused()) {
+      leaveStop({ stopNumber: stop.stopNumber, outcome });
     }
   }
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title={
-            stop
-              ? `Stop ${stop.stopNumber} of ${(stops.at(-1) ?? stop).stopNumber}`
-              : 'Stop'
-          }
-          onBack={() => navigation.goBack()}
-        />
+    <StackScreenLayout
+      title={
+        stop
+          ? `Stop ${stop.stopNumber} of ${(stops.at(-1) ?? stop).stopNumber}`
+          : 'Stop'
       }
       offlineMessage={offlineMessage}
       footer={
@@ -76,15 +75,25 @@ export function DeliveryScreen({
             onDelivered={() => handleFinished('delivered')}
           />
         ) : (
-          runQuery.data && <AppButton label="Back to run" onPress={openRun} />
+          runQuery.data && (
+            <AppButton
+              label={
+                followingStop
+                  ? `Open stop ${followingStop.stopNumber}`
+                  : 'Back to run'
+              }
+              onPress={() => leaveStop()}
+            />
+          )
         )
       }>
       <QueryView query={runQuery}>
-        {({ items }) =>
+        {run =>
           stop ? (
             <>
               <DoNotDeliverAlerts orders={stop.orders} />
-              <QueueNotices runOrders={items} />
+              <QueueNotices runOrders={run.items} />
+              <DispatchNotices run={run} />
               {selectedOrder && params.previousStop && (
                 <Notice
                   tone={
@@ -110,14 +119,17 @@ export function DeliveryScreen({
               )}
             </>
           ) : (
-            <EmptyView
-              icon="map-pin"
-              title="No longer on your run"
-              message="Dispatch moved this order. Your run shows what's left."
-            />
+            <>
+              <DispatchNotices run={run} />
+              <EmptyView
+                icon="map-pin"
+                title="No longer on your run"
+                message="Dispatch moved this order, or it was for an earlier day."
+              />
+            </>
           )
         }
       </QueryView>
-    </ScreenLayout>
+    </StackScreenLayout>
   );
 }

@@ -1,12 +1,15 @@
 import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { DispatchNotices } from '@/components/courier/DispatchNotices';
 import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
 import { DutySwitch } from '@/components/courier/DutySwitch';
+import { EndDutyButton } from '@/components/courier/EndDutyButton';
 import { LocationNotice } from '@/components/courier/LocationNotice';
 import { QueueNotices } from '@/components/courier/QueueNotices';
 import { StopList } from '@/components/courier/StopList';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
@@ -14,6 +17,7 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
 import type { CourierTabScreenProps } from '@/navigation/courierRoutes';
+import type { Run } from '@/types/courierQueue';
 import { isOutForDelivery } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
 import { findNextStop, groupStops, requiresPickup } from '@/utils/stops';
@@ -31,9 +35,7 @@ export function RunScreen({
   navigation,
 }: CourierTabScreenProps<'Run'>): ReactElement {
   const runQuery = useCourierRun();
-  const offlineMessage = useCourierOfflineMessage();
-  const stops = groupStops(runQuery.data?.items ?? []);
-  const nextStop = findNextStop(stops);
+  const offlineMessage = useCourierOfflineMessage(runQuery.data);
 
   function openStop(orderId: string): void {
     navigation.navigate('Delivery', { orderId });
@@ -41,6 +43,25 @@ export function RunScreen({
 
   function openTrip(tripNumber: number): void {
     navigation.navigate('Trip', { tripNumber });
+  }
+
+  function renderFooter(run: Run): ReactNode {
+    const stops = groupStops(run.items);
+    const nextStop = findNextStop(stops);
+    if (!nextStop) {
+      return stops.length > 0 && run.isOnDuty && <EndDutyButton run={run} />;
+    }
+    return requiresPickup(nextStop, stops) ? (
+      <AppButton
+        label={`Pack trip ${nextStop.tripNumber}`}
+        onPress={() => openTrip(nextStop.tripNumber)}
+      />
+    ) : (
+      <AppButton
+        label={`Open stop ${nextStop.stopNumber}`}
+        onPress={() => openStop(nextStop.orders[0].id)}
+      />
+    );
   }
 
   return (
@@ -57,33 +78,18 @@ export function RunScreen({
       }
       offlineMessage={offlineMessage}
       onRefresh={runQuery.refetch}
-      footer={
-        nextStop &&
-        (requiresPickup(nextStop, stops) ? (
-          <AppButton
-            label={`Pack trip ${nextStop.tripNumber}`}
-            onPress={() => openTrip(nextStop.tripNumber)}
-          />
-        ) : (
-          <AppButton
-            label={`Open stop ${nextStop.stopNumber}`}
-            onPress={() => openStop(nextStop.orders[0].id)}
-          />
-        ))
-      }>
+      footer={runQuery.data && renderFooter(runQuery.data)}>
       <QueryView query={runQuery}>
         {run => (
           <>
             <DoNotDeliverAlerts orders={run.items} />
             <QueueNotices runOrders={run.items} />
+            <DispatchNotices run={run} />
+            <StaleDataNotice query={runQuery} />
             {run.items.some(isOutForDelivery) && <LocationNotice />}
             <DutySwitch run={run} />
             {run.items.length > 0 ? (
-              <StopList
-                orders={run.items}
-                onOpenStop={openStop}
-                onOpenTrip={openTrip}
-              />
+              <StopList run={run} onOpenStop={openStop} onOpenTrip={openTrip} />
             ) : (
               <EmptyView
                 icon="map"
