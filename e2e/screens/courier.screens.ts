@@ -1,5 +1,12 @@
 import { LIMITS } from '@noonplate/contracts/constants';
-import { expect, openApp, refetchApp, saveScreenshot, test } from '../support';
+import {
+  expect,
+  openApp,
+  refetchApp,
+  saveScreenshot,
+  setDeviceSettings,
+  test,
+} from '../support';
 import {
   expectProofPhoto,
   openStop,
@@ -8,6 +15,8 @@ import {
 import { getButton } from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { repeatText } from './longTextCustomer';
+
+const VIEWFINDER_URL_PATTERN = '**/proof-photo*.jpg';
 
 const LONGEST_CUSTOMER = {
   name: repeatText('Alexandria Montgomery-Okafor', LIMITS.nameLength),
@@ -31,17 +40,23 @@ test('Run, Trip, Delivery, the camera and Tracking show every state with the lon
   clock,
 }) => {
   const customer = await accounts.createCustomer(LONGEST_CUSTOMER);
-  await openApp(page, await accounts.signInAs('courier'));
+  await openApp(page, await accounts.signInAs('courier'), {
+    notifications: 'denied',
+  });
   await expect(page.getByText('Orders close at 9:30 AM')).toBeVisible();
   await saveScreenshot(page, 'run-empty');
   await clock.advanceTo('09:30');
   await refetchApp(page);
 
+  await getButton(page, 'Got it').click();
+  await expect(getButton(page, 'Got it')).toBeHidden();
   await getButton(page, 'Pack trip 1').click();
   await expect(
     page.getByRole('heading', { name: /^Pack \d+ meal/ }),
   ).toBeVisible();
-  await captureScreen(page, 'trip');
+  await page.getByRole('checkbox').first().check();
+  await expect(page.getByText(/^\d of \d+ packed$/)).toBeVisible();
+  await captureQueryScreen(page, 'trip', () => refetchApp(page));
   await getButton(page, 'Start trip').click();
   await expect(page.getByText('Leaving early?')).toBeVisible();
   await saveScreenshot(page, 'trip-early');
@@ -83,7 +98,18 @@ test('Run, Trip, Delivery, the camera and Tracking show every state with the lon
   await getButton(page, "I'm here").click();
   await captureTracking('tracking-arrived', 'Your courier is here');
 
+  await setDeviceSettings(page, { camera: 'denied' });
   await getButton(page, 'Take photo').click();
+  await expect(page.getByText('Allow camera access')).toBeVisible();
+  await saveScreenshot(page, 'proof-camera-denied');
+  await setDeviceSettings(page, { camera: 'granted' });
+  await page.route(VIEWFINDER_URL_PATTERN, route => route.abort());
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText("The camera didn't work")).toBeVisible();
+  await expect(page.getByText('Allow camera access')).toBeHidden();
+  await saveScreenshot(page, 'proof-camera-error');
+  await page.unroute(VIEWFINDER_URL_PATTERN);
+  await getButton(page, 'Try again').click();
   await expect(getButton(page, 'Capture photo')).toBeVisible();
   await captureScreen(page, 'proof-camera');
   await getButton(page, 'Capture photo').click();
@@ -108,7 +134,7 @@ test('Trip and Delivery are empty after their orders return to dispatch', async 
   const courier = await accounts.signInAs('courier');
   const { items } = await courier.get('/courier/run');
   await getButton(await openApp(page, courier), 'Pack trip 1').click();
-  await getButton(page, new RegExp(`^${items[0].code}`)).click();
+  await getButton(page, `Open order ${items[0].code}`).click();
   await courier.put('/courier/duty', { isOnDuty: false });
   await refetchApp(page);
   await expect(page.getByText('No longer on your run')).toBeVisible();
