@@ -7,6 +7,7 @@ import {
   test,
 } from '../support';
 import {
+  captureLoadError,
   captureSubmitError,
   expectHeading,
   LONGEST_PROFILE,
@@ -14,7 +15,7 @@ import {
   submitDeletion,
 } from '../support/accountSteps';
 import { requestCode } from '../support/codeSteps';
-import { getButton, getField } from '../support/locators';
+import { getButton, getField, openTab } from '../support/locators';
 import { fillFields } from '../support/onboardingSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 
@@ -44,7 +45,10 @@ test('account, referrals and notifications', async ({
   );
   await expect(page.getByRole('switch', { checked: true })).toHaveCount(3);
 
-  await page.goto('/#noonplate://account');
+  await captureLoadError(page, 'account', '**/api/preferences', async () => {
+    await page.reload();
+    await openTab(page, 'Account');
+  });
   await expect(getButton(page, /^Favorites/)).toContainText('None yet');
   await captureScreen(page, 'account');
   await getButton(page, 'Sign out').click();
@@ -83,15 +87,21 @@ test('settings forms', async ({ page, accounts, devApi }) => {
   const customer = await accounts.createCustomer({
     name: LONGEST_PROFILE.name,
   });
-  await openApp(page, customer);
-  await openSettings(page);
-  await expect(getButton(page, /^Phone/)).toBeVisible();
-  await captureScreen(page, 'settings');
-
-  await getButton(page, /^About/).click();
+  await captureLoadError(page, 'about', '**/api/config', async () => {
+    await openApp(page, customer);
+    await openSettings(page);
+    await expect(
+      page.getByText("We couldn't load phone sign-in."),
+    ).toBeVisible();
+    await saveScreenshot(page, 'settings-error');
+    await getButton(page, /^About/).click();
+    await expectHeading(page, 'About');
+  });
   await expect(getButton(page, /^Privacy policy/)).toBeVisible();
   await captureScreen(page, 'about');
   await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Phone/)).toBeVisible();
+  await captureScreen(page, 'settings');
 
   await getButton(page, /^Profile/).click();
   await expect(getField(page, 'Name')).toHaveValue(LONGEST_PROFILE.name);
@@ -109,6 +119,8 @@ test('settings forms', async ({ page, accounts, devApi }) => {
   await getButton(page, /^Password/).click();
   await expectHeading(page, 'Password');
   await captureScreen(page, 'password');
+  await getField(page, 'New password').press('Enter');
+  await expect(getField(page, 'Current password')).toBeFocused();
   await captureSubmitError(page, 'password', 'Save password', [
     'Use at least 8 characters.',
     'Enter your password.',

@@ -1,4 +1,10 @@
-import { expect, openApp, saveScreenshot, test } from '../support';
+import {
+  expect,
+  openApp,
+  saveScreenshot,
+  setDeviceSettings,
+  test,
+} from '../support';
 import {
   captureSubmitError,
   expectHeading,
@@ -49,11 +55,19 @@ test('sign-in, password reset and staff invitation', async ({
   page,
   devApi,
 }) => {
+  await page.route('**/api/config', route => route.fulfill({ status: 500 }));
   await openApp(page);
   await getButton(page, 'Sign in').click();
+  await expect(page.getByText("We couldn't load phone sign-in.")).toBeVisible();
+  await page.unroute('**/api/config');
+  await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Use my phone')).toBeVisible();
   await captureScreen(page, 'sign-in');
   await fillFields(page, { Email: 'riley@example.com', Password: 'wrong' });
+  await setDeviceSettings(page, { isAirplaneMode: true });
+  await expect(getButton(page, 'Sign in')).toBeDisabled();
+  await setDeviceSettings(page, { isAirplaneMode: false });
+  await expect(getField(page, 'Password')).toHaveValue('wrong');
   await captureSubmitError(page, 'sign-in', 'Sign in', [/don't match/]);
 
   await getButton(page, 'Forgot your password?').click();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, saveScreenshot, test } from '../support';
+import { captureLoadError, expectHeading } from '../support/accountSteps';
 import { getButton, openTab } from '../support/locators';
 import { submitCard } from '../support/paymentSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
@@ -35,8 +36,16 @@ test('Wallet, its activity and the cards', async ({
   await captureQueryScreen(page, 'wallet', () => openTab(page, 'Wallet'));
   await expect(page.getByText('expire on March 29')).toBeVisible();
 
-  await getButton(page, 'See all').click();
-  await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+  await captureLoadError(
+    page,
+    'transactions',
+    '**/wallet/transactions',
+    async () => {
+      await getButton(page, 'See all').click();
+      await expectHeading(page, 'March 2027');
+    },
+  );
+  await expect(getButton(page, 'Retry')).toBeHidden();
   await captureScreen(page, 'transactions');
   await getButton(page, 'Back').click();
 
@@ -44,7 +53,7 @@ test('Wallet, its activity and the cards', async ({
   await expect(getButton(page, 'Pay $100.00')).toBeVisible();
   await saveScreenshot(page, 'top-up');
   await getButton(page, 'Change').click();
-  await expect(page.getByRole('heading', { name: 'Your cards' })).toBeVisible();
+  await expectHeading(page, 'Your cards');
 
   await getButton(page, 'Add card').click();
   await expect(getButton(page, 'Save card')).toBeVisible();
@@ -52,6 +61,15 @@ test('Wallet, its activity and the cards', async ({
   await submitCard(page, '4242 4242 4242 4241', '01/20');
   await expect(page.getByText('Check the card number')).toBeVisible();
   await saveScreenshot(page, 'add-card-error');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await getButton(page, /^Visa ending 4242/).click();
+  await getButton(page, 'Remove card').click();
+  await getButton(page, 'Remove').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('status')).toContainText('No card saved');
+  await saveScreenshot(page, 'cards-empty');
 });
 
 test('Today, Checkout and Wallet without card payments', async ({

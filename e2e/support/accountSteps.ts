@@ -37,3 +37,18 @@ export async function captureSubmitError(
   await expect(page.getByRole('alert')).toHaveText(expectedMessages);
   await saveScreenshot(page, `${name}-error`);
 }
+
+/** Unlike `captureQueryScreen`, fails only `urlPattern`, since `openScreen` depends on other reads. */
+export async function captureLoadError(
+  page: Page,
+  name: string,
+  urlPattern: string,
+  openScreen: () => Promise<unknown>,
+) {
+  await page.route(urlPattern, route => route.fulfill({ status: 500 }));
+  await openScreen();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await saveScreenshot(page, `${name}-error`);
+  await page.unroute(urlPattern);
+  await getButton(page, 'Retry').click();
+}

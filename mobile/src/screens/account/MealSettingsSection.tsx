@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { PartialErrorNotice } from '@/components/feedback/PartialErrorNotice';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useFavorites } from '@/hooks/useFavorites';
@@ -16,13 +17,25 @@ import { formatCount } from '@/utils/text';
 
 export function MealSettingsSection(): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
-  const { data: preferences } = usePreferences();
-  const { data: schedule } = useSchedule();
-  const { data: addresses } = useAddresses();
-  const { data: favorites } = useFavorites();
+  const queries = [
+    usePreferences(),
+    useSchedule(),
+    useAddresses(),
+    useFavorites(),
+  ] as const;
+  const [
+    { data: preferences },
+    { data: schedule },
+    { data: addresses },
+    { data: favorites },
+  ] = queries;
 
   return (
     <TitledSection title="Meals">
+      <PartialErrorNotice
+        queries={queries}
+        message="We couldn't load your meal settings."
+      />
       <SettingsRow
         icon="shield"
         title="Diet and allergies"

@@ -6,6 +6,7 @@ import {
   EMAIL_FIELD_PROPS,
   PASSWORD_FIELD_PROPS,
 } from '@/components/auth/fieldProps';
+import { PhoneOptionErrorNotice } from '@/components/auth/PhoneOptionErrorNotice';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FormSubmit } from '@/components/forms/FormSubmit';
@@ -66,6 +67,7 @@ export function SignInScreen({
         }
       />
       <FormSubmit control={form.control} label="Sign in" onPress={submitForm} />
+      <PhoneOptionErrorNotice />
       {isSmsAvailable && (
         <AppButton
           variant="outline"

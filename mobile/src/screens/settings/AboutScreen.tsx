@@ -4,6 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Logo } from '@/components/base/Logo';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { PartialErrorNotice } from '@/components/feedback/PartialErrorNotice';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { useLegalLinks, useServerConfig } from '@/hooks/useServerConfig';
@@ -62,15 +63,19 @@ function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
 }
 
 export function AboutScreen(): ReactElement {
-  const { refetch } = useServerConfig();
+  const configQuery = useServerConfig();
   const legalLinks = useLegalLinks();
 
   return (
-    <StackScreenLayout title="About" onRefresh={refetch}>
+    <StackScreenLayout title="About" onRefresh={configQuery.refetch}>
       <View style={styles.brand}>
         <Logo size="large" />
         <AppText color="textSecondary">Version {version}</AppText>
       </View>
+      <PartialErrorNotice
+        queries={[configQuery]}
+        message="We couldn't load the terms and privacy policy."
+      />
       {legalLinks.length > 0 && (
         <TitledSection title="Legal">
           {legalLinks.map(link => (

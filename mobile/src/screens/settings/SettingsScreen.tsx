@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PhoneOptionErrorNotice } from '@/components/auth/PhoneOptionErrorNotice';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { TitledSection } from '@/components/layout/TitledSection';
@@ -39,6 +40,7 @@ export function SettingsScreen({
             }
           />
         )}
+        <PhoneOptionErrorNotice />
       </TitledSection>
       {isCustomer && user.onboardingStep === null && (
         <TitledSection title="Your meals">

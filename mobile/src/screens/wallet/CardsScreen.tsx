@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { AppButton } from '@/components/forms/AppButton';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { CardList } from '@/components/payment/CardList';
@@ -29,6 +30,7 @@ export function CardsScreen({
           onPress={() => navigation.navigate('AddCard')}
         />
       }>
+      <StaleDataNotice query={cardsQuery} />
       <AppText color="textSecondary">
         Each meal uses your coins and wallet first, then your default card.
       </AppText>

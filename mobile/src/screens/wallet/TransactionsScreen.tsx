@@ -1,5 +1,6 @@
 import type { WalletTransaction } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { MonthHeading } from '@/components/layout/MonthHeading';
 import { PagedList } from '@/components/layout/PagedList';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
@@ -14,6 +15,7 @@ export function TransactionsScreen(): ReactElement {
       <PagedList<WalletTransaction>
         query={transactionsQuery}
         gap={0}
+        header={<StaleDataNotice query={transactionsQuery} />}
         getItemKey={transaction => transaction.id}
         renderItem={(transaction, previousTransaction) => (
           <>
