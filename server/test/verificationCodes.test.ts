@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 describe('input normalization', () => {
-  test('usual spellings are one phone number', async () => {
+  test('each US phone format is normalized to one E.164 number', async () => {
     for (const phone of [
       '212.555.0142',
       ' +1 (212) 555-0142 ',
@@ -95,7 +95,7 @@ describe('phone codes', () => {
     [4, 200],
     [5, 400],
   ])(
-    'the right code after %i concurrent wrong ones returns %i',
+    'a valid code after %i concurrent invalid codes returns %i',
     async (failureCount, expectedStatus) => {
       const code = await requestPhoneCode(server);
       await Promise.all(
@@ -107,7 +107,7 @@ describe('phone codes', () => {
     },
   );
 
-  test('a code works once under concurrent use', async () => {
+  test('a code is accepted once under concurrent use', async () => {
     await expectSuccess(
       postPhoneSignUp(server, await requestPhoneCode(server)),
     );
@@ -119,7 +119,7 @@ describe('phone codes', () => {
     ).toEqual([200, 401, 401]);
   });
 
-  test('a code is bound to its phone and survives a refused request', async () => {
+  test('a code is bound to its phone and stays valid after a refused request', async () => {
     const { email } = await signUpTestCustomer(server);
     const code = await requestPhoneCode(server);
     await expectInvalidCode(
@@ -139,7 +139,7 @@ describe('phone codes', () => {
     );
   });
 
-  test('a wrong code gets the same response with and without an account', async () => {
+  test('an invalid code gets the same response with and without an account', async () => {
     const code = await requestPhoneCode(server);
     const request = { phone: TEST_PHONE, code: getWrongCode(code) };
     const { body } = await postSignIn(request);

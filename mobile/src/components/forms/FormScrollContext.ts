@@ -2,7 +2,9 @@ import { createContext } from 'react';
 import type { View } from 'react-native';
 
 /** Keeps the bottom of `field` inside the viewport until the returned function is called. */
-export type RevealField = (field: View) => () => void;
+export type ScrollFieldIntoView = (field: View) => () => void;
 
 /** Null outside a `FormScrollView`. */
-export const FormScrollContext = createContext<RevealField | null>(null);
+export const FormScrollContext = createContext<ScrollFieldIntoView | null>(
+  null,
+);

@@ -1,7 +1,10 @@
 import { type ReactElement, useCallback, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { spacing } from '@/theme';
-import { FormScrollContext, type RevealField } from './FormScrollContext';
+import {
+  FormScrollContext,
+  type ScrollFieldIntoView,
+} from './FormScrollContext';
 
 /** React Native's default type declarations omit `getInnerViewRef`. */
 type ScrollViewInstance = ScrollView & { getInnerViewRef: () => View | null };
@@ -26,7 +29,7 @@ export function FormScrollView(
       });
     }
   }, []);
-  const revealField = useCallback<RevealField>(
+  const scrollFieldIntoView = useCallback<ScrollFieldIntoView>(
     field => {
       fieldRef.current = field;
       scrollToField();
@@ -40,7 +43,7 @@ export function FormScrollView(
   );
 
   return (
-    <FormScrollContext value={revealField}>
+    <FormScrollContext value={scrollFieldIntoView}>
       <ScrollView
         {...scrollProps}
         ref={scrollRef}

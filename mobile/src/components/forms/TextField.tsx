@@ -53,14 +53,14 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
-  const revealField = useContext(FormScrollContext);
+  const scrollFieldIntoView = useContext(FormScrollContext);
 
   useEffect(
     () =>
       isFocused && errorMessage && fieldRef.current
-        ? revealField?.(fieldRef.current)
+        ? scrollFieldIntoView?.(fieldRef.current)
         : undefined,
-    [isFocused, errorMessage, revealField],
+    [isFocused, errorMessage, scrollFieldIntoView],
   );
 
   return (

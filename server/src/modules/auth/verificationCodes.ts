@@ -108,7 +108,7 @@ export async function sendCode(
 }
 
 /** Has its own transaction, so that a failure stays counted when the request is refused. */
-function attemptCode(
+function checkCodeAttempt(
   { database, clock }: AppContext,
   { keyHash, codeHash }: CodeHashes,
 ): Promise<boolean> {
@@ -144,7 +144,7 @@ export async function verifyCode(
     context,
     `${target.purpose}:${target.recipient}`,
     target.clientAddress,
-    () => attemptCode(context, hashes),
+    () => checkCodeAttempt(context, hashes),
   );
   if (!isValid) throw error;
   return async transaction => {
