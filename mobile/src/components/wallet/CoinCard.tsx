@@ -35,11 +35,18 @@ function formatExpiringCoins(lots: Wallet['expiringCoins']): string {
   ).join('\n');
 }
 
+function formatLoyaltyProgress(orderCount: number): string {
+  const goal = `${LOYALTY_ORDER_COUNT} meals in ${LOYALTY_PERIOD_DAYS} days`;
+  const remainingCount = LOYALTY_ORDER_COUNT - orderCount;
+  return orderCount === 0
+    ? `${goal} earn ${LOYALTY_REWARD_COINS} coins.`
+    : `${orderCount} of ${goal}. ${remainingCount} more ${remainingCount === 1 ? 'earns' : 'earn'} ${LOYALTY_REWARD_COINS} coins.`;
+}
+
 export function CoinCard({
   wallet: { coins, expiringCoins, loyaltyOrderCount },
   onInvite,
 }: CoinCardProps): ReactElement {
-  const remainingOrderCount = LOYALTY_ORDER_COUNT - loyaltyOrderCount;
   return (
     <Card padding="none">
       <View style={styles.content}>
@@ -62,7 +69,7 @@ export function CoinCard({
           max={LOYALTY_ORDER_COUNT}
         />
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {`${loyaltyOrderCount} of ${LOYALTY_ORDER_COUNT} meals in ${LOYALTY_PERIOD_DAYS} days. ${remainingOrderCount} more ${remainingOrderCount === 1 ? 'earns' : 'earn'} ${LOYALTY_REWARD_COINS} coins.`}
+          {formatLoyaltyProgress(loyaltyOrderCount)}
         </AppText>
       </View>
     </Card>

@@ -30,6 +30,7 @@ export function TransactionRow({
       <SettingsRow
         icon={icon}
         title={title}
+        maxTitleLines={2}
         subtitle={detail ? `${date} · ${detail}` : date}
         onPress={
           orderId === null

@@ -86,6 +86,7 @@ export function AccountScreen(): ReactElement {
         <SettingsRow
           icon="log-out"
           title="Sign out"
+          trailing={null}
           onPress={() => setIsSignOutVisible(true)}
         />
       </TitledSection>

@@ -46,6 +46,7 @@ export function AccountMenu({
           icon="log-out"
           title={signOut.isPending ? 'Signing out…' : 'Sign out'}
           subtitle="Nothing is ordered or charged until you finish"
+          trailing={null}
           isDisabled={signOut.isPending}
           onPress={signOut.mutate}
         />

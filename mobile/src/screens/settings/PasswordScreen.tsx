@@ -42,6 +42,9 @@ export function PasswordScreen(): ReactElement {
         {...NEW_PASSWORD_FIELD_PROPS}
         control={form.control}
         name="newPassword"
+        onNext={() =>
+          form.setFocus('password' in form.getValues() ? 'password' : 'code')
+        }
       />
       <ReauthenticationFields onSubmitEditing={submitForm} />
     </FormLayout>
