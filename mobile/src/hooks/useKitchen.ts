@@ -8,7 +8,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import {
   createLabelUrl,
   getKitchenDay,
@@ -17,6 +16,7 @@ import {
   startDish,
 } from '@/services/kitchenService';
 import { showErrorToast } from '@/store/toasts';
+import { openExternalUrl } from '@/utils/externalUrls';
 import { createIdempotencyKey } from '@/utils/idempotencyKey';
 
 const KITCHEN_QUERY_KEY = ['kitchen'];
@@ -29,6 +29,7 @@ export function useKitchenDay(date?: string): UseQueryResult<KitchenDay> {
     queryFn: ({ signal }) => getKitchenDay(date, signal),
     subscribed: useIsFocused(),
     refetchInterval: KITCHEN_POLL_INTERVAL_MS,
+    meta: { isPersisted: true },
   });
 }
 
@@ -74,11 +75,10 @@ export function useReportShortage(
 export function useOpenLabels(
   date: string,
   dishId: string | undefined,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<string, Error, void> {
   return useMutation({
-    mutationFn: async () => {
-      await Linking.openURL(await createLabelUrl(date, dishId));
-    },
+    mutationFn: () => createLabelUrl(date, dishId),
+    onSuccess: url => openExternalUrl(url, "We couldn't open the labels."),
     onError: error => showErrorToast(error),
   });
 }

@@ -1,30 +1,25 @@
 import type { KitchenDay } from '@noonplate/contracts';
-import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
-import { Badge } from '@/components/base/Badge';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { Notice } from '@/components/feedback/Notice';
-import { spacing, type Tone } from '@/theme';
-import { formatLocalTime } from '@/utils/localTime';
+import { spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
+import { CountStatusBadge } from './CountStatusBadge';
 import { ProductionRow } from './ProductionRow';
 import { ProductionSheet } from './ProductionSheet';
 import { ProductionTotals } from './ProductionTotals';
 
-const CUTOFF_TEXT = formatLocalTime(CUTOFF_LOCAL_TIME);
-
-function getStatusBadge(day: KitchenDay): { label: string; tone: Tone } {
-  if (day.isForecast) {
-    return { label: `Forecast until ${CUTOFF_TEXT}`, tone: 'info' };
-  }
-  return day.pendingPortionCount > 0
-    ? { label: 'Confirming payments', tone: 'warning' }
-    : { label: `Final since ${CUTOFF_TEXT}`, tone: 'success' };
+interface ProductionListProps {
+  day: KitchenDay;
+  dataUpdatedAt: number;
 }
 
-export function ProductionList({ day }: { day: KitchenDay }): ReactElement {
+export function ProductionList({
+  day,
+  dataUpdatedAt,
+}: ProductionListProps): ReactElement {
   const [openDishId, setOpenDishId] = useState<string | null>(null);
   const openDish = day.items.find(dish => dish.dishId === openDishId);
 
@@ -48,7 +43,7 @@ export function ProductionList({ day }: { day: KitchenDay }): ReactElement {
         <AppText role="heading" variant="subheading">
           To cook
         </AppText>
-        <Badge {...getStatusBadge(day)} />
+        <CountStatusBadge day={day} dataUpdatedAt={dataUpdatedAt} />
       </View>
       {day.pendingPortionCount > 0 && (
         <Notice

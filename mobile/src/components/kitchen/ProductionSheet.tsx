@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePreviewShortage, useReportShortage } from '@/hooks/useKitchen';
 import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { formatCount } from '@/utils/text';
@@ -76,6 +77,7 @@ export function ProductionSheet({
   dish,
   onClose,
 }: ProductionSheetProps): ReactElement {
+  const isOnline = useIsOnline();
   const [isReportingShortage, setIsReportingShortage] = useState(false);
   const { dishId, portionCount, unsentPortionCount, shortageOrderCodes } = dish;
   return (
@@ -110,6 +112,7 @@ export function ProductionSheet({
               variant="outline"
               icon="alert-triangle"
               label="Report a shortage"
+              isDisabled={!isOnline}
               onPress={() => setIsReportingShortage(true)}
             />
           )}

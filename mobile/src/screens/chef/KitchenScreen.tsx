@@ -1,7 +1,9 @@
 import type { KitchenDay } from '@noonplate/contracts';
 import { PLANNING_DAY_COUNT } from '@noonplate/contracts/constants';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { AppButton } from '@/components/forms/AppButton';
 import { DateTabs } from '@/components/forms/DateTabs';
 import { PrintLabelsButton } from '@/components/kitchen/PrintLabelsButton';
@@ -11,6 +13,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { useKitchenDay } from '@/hooks/useKitchen';
+import { useHasTimePassed } from '@/hooks/useServerNow';
 import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
 import { formatLocalDate, shiftLocalDate } from '@/utils/localDate';
 
@@ -19,10 +22,15 @@ export function KitchenScreen({
 }: ChefTabScreenProps<'Kitchen'>): ReactElement {
   const [selectedDate, setSelectedDate] = useState('');
   // Also polled during a forecast, so that a recall is never hidden.
-  const { data: currentDay } = useKitchenDay();
+  const currentDayQuery = useKitchenDay();
+  const currentDay = currentDayQuery.data;
   const futureDate =
     currentDay && selectedDate > currentDay.date ? selectedDate : undefined;
   const dayQuery = useKitchenDay(futureDate);
+  const hasDayEnded = useHasTimePassed(
+    dayQuery.data ? Date.parse(dayQuery.data.dayEndsAt) : Infinity,
+  );
+  const titleDate = hasDayEnded ? dayQuery.data?.date : futureDate;
 
   function renderFooter({
     date,
@@ -48,8 +56,8 @@ export function KitchenScreen({
       header={
         <ScreenHeader
           title={
-            futureDate
-              ? `Kitchen on ${formatLocalDate(futureDate, 'short')}`
+            titleDate
+              ? `Kitchen on ${formatLocalDate(titleDate, 'short')}`
               : 'Kitchen today'
           }
           trailing={
@@ -59,7 +67,8 @@ export function KitchenScreen({
           }
         />
       }
-      footer={dayQuery.data && renderFooter(dayQuery.data)}
+      offlineMessage="You're offline. New recalls and counts won't show until you reconnect."
+      footer={dayQuery.data && !hasDayEnded && renderFooter(dayQuery.data)}
       onRefresh={dayQuery.refetch}>
       {currentDay && (
         <>
@@ -73,8 +82,24 @@ export function KitchenScreen({
           />
         </>
       )}
+      {hasDayEnded && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          message="This day is over. These aren't today's counts."
+        />
+      )}
+      <StaleDataNotice
+        query={currentDayQuery.error ? currentDayQuery : dayQuery}
+      />
       <QueryView query={dayQuery}>
-        {day => <ProductionList key={day.date} day={day} />}
+        {day => (
+          <ProductionList
+            key={day.date}
+            day={day}
+            dataUpdatedAt={dayQuery.dataUpdatedAt}
+          />
+        )}
       </QueryView>
     </ScreenLayout>
   );
