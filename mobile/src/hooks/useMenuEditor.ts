@@ -1,16 +1,21 @@
 import type { Dish, Menu } from '@noonplate/contracts';
 import { LIMITS } from '@noonplate/contracts/constants';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { showToast } from '@/store/toasts';
 import {
   addDraftItems,
+  copyMenuItems,
   createDraft,
   createDraftItem,
   type DraftItem,
   findItemError,
   isDraftChanged,
 } from '@/utils/menuDraft';
-import { applyMenuEdits, computeMenuEdits } from '@/utils/menuEdits';
+import {
+  applyMenuEdits,
+  computeMenuEdits,
+  type MenuEdits,
+} from '@/utils/menuEdits';
 import { useChefDishes } from './useChefDishes';
 import { useStoredMenuEdits } from './useStoredMenuEdits';
 
@@ -30,68 +35,96 @@ export interface MenuEditor {
   discardDraft: () => void;
 }
 
+function resolveDraft(menu: Menu, edits: MenuEdits | undefined): DraftItem[] {
+  return edits && !menu.isPastCutoff
+    ? applyMenuEdits(menu, edits)
+    : createDraft(menu);
+}
+
 /** Keeps one draft per date. `editor` edits that of `menu`, and is undefined while `menu` is. */
 export function useMenuEditor(
   menu: Menu | undefined,
   today: string,
-): {
-  editor?: MenuEditor;
-  hasDraft: (date: string) => boolean;
-} {
+): { editor?: MenuEditor; editedDates: string[] } {
   const { data: catalog = [] } = useChefDishes();
-  const [editsByDate, storeEdits] = useStoredMenuEdits(today);
-  const hasDraft = (date: string): boolean => editsByDate[date] !== undefined;
+  const [editsByDate, updateEdits] = useStoredMenuEdits(today);
+  const editedDates = Object.keys(editsByDate);
   const edits = menu && editsByDate[menu.date];
-  const draft =
-    menu && (edits ? applyMenuEdits(menu, edits) : createDraft(menu));
+  const draft = menu && resolveDraft(menu, edits);
   const isChanged = !!menu && !!draft && isDraftChanged(menu, draft);
-  // Edits end when they are reverted or published.
+  // Edits end when they are reverted or published, and at the cutoff.
   useEffect(() => {
     if (menu && edits && !isChanged) {
-      storeEdits(menu.date, undefined);
+      updateEdits(menu.date, () => undefined);
     }
-  }, [menu, edits, isChanged, storeEdits]);
+  }, [menu, edits, isChanged, updateEdits]);
+
+  // These callbacks do not depend on `draft`, so an edit renders only its own memoized row.
+  const updateDraft = useCallback(
+    (computeItems: (items: DraftItem[]) => DraftItem[]) => {
+      if (menu) {
+        updateEdits(menu.date, current =>
+          computeMenuEdits(
+            menu,
+            computeItems(resolveDraft(menu, current)),
+            current?.baseVersion,
+          ),
+        );
+      }
+    },
+    [menu, updateEdits],
+  );
+  const removeDish = useCallback<MenuEditor['removeDish']>(
+    dish =>
+      updateDraft(items => items.filter(item => item.dish.id !== dish.id)),
+    [updateDraft],
+  );
+  const setCap = useCallback<MenuEditor['setCap']>(
+    (dish, capText) =>
+      updateDraft(items =>
+        items.map(item =>
+          item.dish.id === dish.id ? { dish, capText } : item,
+        ),
+      ),
+    [updateDraft],
+  );
   if (!menu || !draft) {
-    return { hasDraft };
+    return { editedDates };
   }
-  const updateDraft = (items: DraftItem[]): void => {
+
+  const addItems = (newItems: DraftItem[]): void => {
+    const items = addDraftItems(draft, newItems);
     if (items.length > LIMITS.menuDishCount) {
       showToast({
         tone: 'error',
         message: `A menu holds at most ${LIMITS.menuDishCount} dishes.`,
       });
+    } else if (items.length === draft.length) {
+      showToast({ message: "That's already on this menu." });
     } else {
-      storeEdits(menu.date, computeMenuEdits(menu, items, edits?.baseVersion));
+      updateDraft(() => items);
     }
   };
 
   return {
-    hasDraft,
+    editedDates,
     editor: {
       menu,
       draft,
       isChanged,
       isMerged: isChanged && edits?.baseVersion !== menu.version,
-      getItemError: item => findItemError(item, menu, catalog),
-      addDish: dish =>
-        updateDraft(addDraftItems(draft, [createDraftItem(menu, dish)])),
-      removeDish: dish =>
-        updateDraft(draft.filter(item => item.dish.id !== dish.id)),
-      setCap: (dish, capText) =>
-        updateDraft(
-          draft.map(item =>
-            item.dish.id === dish.id ? { dish, capText } : item,
-          ),
-        ),
-      copyMenu: sourceMenu =>
-        updateDraft(addDraftItems(draft, createDraft(sourceMenu))),
+      getItemError: item => findItemError(item, catalog),
+      addDish: dish => addItems([createDraftItem(menu, dish)]),
+      removeDish,
+      setCap,
+      copyMenu: sourceMenu => addItems(copyMenuItems(sourceMenu)),
       discardDraft: () => {
-        storeEdits(menu.date, undefined);
+        updateEdits(menu.date, () => undefined);
         showToast({
           message: 'Changes discarded.',
           action: {
             label: 'Undo',
-            onPress: () => storeEdits(menu.date, edits),
+            onPress: () => updateEdits(menu.date, () => edits),
           },
         });
       },

@@ -3,26 +3,29 @@ import type { MenuEdits } from '@/utils/menuEdits';
 import { useStoredDraft } from './useStoredDraft';
 
 type EditsByDate = Partial<Record<string, MenuEdits>>;
+type EditsUpdater = (
+  date: string,
+  computeEdits: (edits: MenuEdits | undefined) => MenuEdits | undefined,
+) => void;
 
 /** Keeps unpublished edits in the user's menu draft. A write drops the dates before `today`. */
-export function useStoredMenuEdits(
-  today: string,
-): [EditsByDate, (date: string, edits: MenuEdits | undefined) => void] {
+export function useStoredMenuEdits(today: string): [EditsByDate, EditsUpdater] {
   const { draft = {}, updateDraft } = useStoredDraft<EditsByDate>('menu');
   const [currentEdits, setCurrentEdits] = useState<EditsByDate>();
-  const storeEdits = useCallback(
-    (date: string, edits: MenuEdits | undefined) => {
+  const updateEdits = useCallback<EditsUpdater>(
+    (date, computeEdits) => {
       setCurrentEdits(
         updateDraft(current =>
           Object.fromEntries(
-            Object.entries({ ...current, [date]: edits }).filter(
-              ([editedDate]) => editedDate >= today,
-            ),
+            Object.entries({
+              ...current,
+              [date]: computeEdits(current?.[date]),
+            }).filter(([editedDate, edits]) => edits && editedDate >= today),
           ),
         ),
       );
     },
     [updateDraft, today],
   );
-  return [currentEdits ?? draft, storeEdits];
+  return [currentEdits ?? draft, updateEdits];
 }

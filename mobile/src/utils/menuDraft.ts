@@ -7,7 +7,6 @@ import type {
 } from '@noonplate/contracts';
 import { LIMITS } from '@noonplate/contracts/constants';
 import { daysInWeek } from 'date-fns/constants';
-import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { shiftLocalDate } from './localDate';
 import { formatCount } from './text';
 
@@ -25,6 +24,14 @@ export function createDraft(menu: Menu): DraftItem[] {
   return menu.items.map(({ dish, portionCap }) => ({
     dish,
     capText: String(portionCap),
+  }));
+}
+
+/** The items of `menu` for another date, to which its shortages do not apply. */
+export function copyMenuItems(menu: Menu): DraftItem[] {
+  return menu.items.map(({ dish, usualPortionCap }) => ({
+    dish,
+    capText: String(usualPortionCap),
   }));
 }
 
@@ -78,25 +85,27 @@ export function isDraftChanged(menu: Menu, draft: DraftItem[]): boolean {
   );
 }
 
+export function hasLoweredCap(menu: Menu, draft: DraftItem[]): boolean {
+  return draft.some(
+    ({ dish, capText }) =>
+      parseCap(capText) < (findMenuItem(menu, dish.id)?.portionCap ?? 0),
+  );
+}
+
 /** `catalog` holds the current dishes: one can be deactivated after it enters a draft. */
 export function findItemError(
   { dish, capText }: DraftItem,
-  menu: Menu,
   catalog: Dish[],
 ): string | undefined {
   const cap = parseCap(capText);
-  const portionsTaken = findMenuItem(menu, dish.id)?.portionsTaken ?? 0;
   if (catalog.some(({ id, active }) => id === dish.id && !active)) {
     return 'This dish is no longer active. Remove it to publish.';
   }
   if (Number.isNaN(cap)) {
     return 'Enter a whole number of portions.';
   }
-  if (cap > LIMITS.portionCap.max) {
-    return `Allow at most ${formatCount(LIMITS.portionCap.max, 'portion')}.`;
-  }
-  return menu.isPastCutoff && cap < portionsTaken
-    ? ERROR_MESSAGES.cap_below_taken
+  return cap > LIMITS.portionCap.max
+    ? `Allow at most ${formatCount(LIMITS.portionCap.max, 'portion')}.`
     : undefined;
 }
 

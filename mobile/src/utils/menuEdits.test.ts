@@ -11,7 +11,7 @@ function buildMenu(capsByDishId) {
   };
 }
 
-test('edits applied to a later menu keep the changes of both, and win where both changed a dish', () => {
+test('edits applied to a later menu keep the changes of both, and take precedence where both changed a dish', () => {
   const edits = computeMenuEdits(
     buildMenu({ soup: 10, stew: 10, pie: 10, tacos: 10 }),
     createDraft(buildMenu({ curry: 5, soup: 20, stew: 10, tacos: 10 })),

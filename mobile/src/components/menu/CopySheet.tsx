@@ -2,6 +2,7 @@ import type { Menu, MenuCalendar } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { SettingsRow } from '@/components/base/SettingsRow';
+import { EmptyView } from '@/components/feedback/EmptyView';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { ModalSheet } from '@/components/modals/ModalSheet';
@@ -17,7 +18,8 @@ import { formatCount } from '@/utils/text';
 
 interface CopySheetProps {
   calendar: MenuCalendar;
-  date: string;
+  /** The selected date's menu. */
+  menu: Menu;
   onCopyDay: (sourceMenu: Menu) => void;
   onClose: () => void;
 }
@@ -30,7 +32,7 @@ function formatDateRange(firstDate: string, dayCount: number): string {
 
 export function CopySheet({
   calendar,
-  date,
+  menu: { date, isPastCutoff },
   onCopyDay,
   onClose,
 }: CopySheetProps): ReactElement {
@@ -40,7 +42,7 @@ export function CopySheet({
   const [weekRequest] = useState(() => createWeekCopyRequest(calendar, date));
   const [isConfirmingWeek, setIsConfirmingWeek] = useState(false);
   const sourceDays = calendar.days.filter(
-    day => day.dishCount > 0 && day.date !== date,
+    day => !isPastCutoff && day.dishCount > 0 && day.date !== date,
   );
 
   if (weekRequest && isConfirmingWeek) {
@@ -49,9 +51,10 @@ export function CopySheet({
       <ConfirmSheet
         isVisible
         title="Copy a whole week?"
-        message={`The menus of ${formatDateRange(sourceDate, dayCount)} will be published for ${formatDateRange(targetDate, dayCount)}. Days that already have a menu keep it.`}
+        message={`The menus of ${formatDateRange(sourceDate, dayCount)} will be published for ${formatDateRange(targetDate, dayCount)}, with their usual caps. Days that already have a menu keep it.`}
         confirmLabel="Copy and publish"
         cancelLabel="Not now"
+        requiresConnection
         isLoading={copyMenus.isPending}
         error={copyMenus.error}
         onConfirm={() =>
@@ -76,6 +79,13 @@ export function CopySheet({
 
   return (
     <ModalSheet isVisible title="Copy menus" onClose={onClose}>
+      {!weekRequest && sourceDays.length === 0 && (
+        <EmptyView
+          icon="check-circle"
+          title="Every day has a menu"
+          message="Pick a later day to add another day's dishes to it."
+        />
+      )}
       {weekRequest && (
         <SettingsRow
           icon="repeat"

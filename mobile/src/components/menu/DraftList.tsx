@@ -29,7 +29,7 @@ export function DraftList({
   return (
     <>
       {editor.isMerged && <MergeNotice />}
-      {menu.isPastCutoff && (
+      {!isEmpty && menu.isPastCutoff && (
         <Notice icon="lock" message={ERROR_MESSAGES.cap_below_taken} />
       )}
       {!isEmpty && !menu.isPastCutoff && (
@@ -55,18 +55,23 @@ export function DraftList({
         <EmptyView
           icon="calendar"
           title={`No dishes for ${formatLocalDate(menu.date, 'short')}`}
-          message="Add dishes, or start from another day's menu."
-          action={emptyAction}
+          message={
+            menu.isPastCutoff
+              ? "It's too late to order for today. Pick a later day."
+              : "Add dishes, or start from another day's menu."
+          }
+          action={menu.isPastCutoff ? undefined : emptyAction}
         />
       )}
       {draft.map(item => (
         <MenuItemRow
           key={item.dish.id}
-          item={item}
+          {...item}
           publishedItem={findMenuItem(menu, item.dish.id)}
           errorMessage={editor.getItemError(item)}
-          onChangeCap={capText => editor.setCap(item.dish, capText)}
-          onRemove={() => editor.removeDish(item.dish)}
+          isEditable={!menu.isPastCutoff}
+          onChangeCap={editor.setCap}
+          onRemove={editor.removeDish}
         />
       ))}
     </>

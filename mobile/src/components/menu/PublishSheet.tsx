@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
+import { SwitchRow } from '@/components/forms/SwitchRow';
 import { EditImpactNotices } from '@/components/kitchen/EditImpactNotices';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import type { MenuEditor } from '@/hooks/useMenuEditor';
@@ -9,7 +10,11 @@ import { useMenuPreview, usePublishMenu } from '@/hooks/useMenus';
 import { showToast } from '@/store/toasts';
 import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 import { formatLocalDate } from '@/utils/localDate';
-import { createMenuRequest, formatDraftSize } from '@/utils/menuDraft';
+import {
+  createMenuRequest,
+  formatDraftSize,
+  hasLoweredCap,
+} from '@/utils/menuDraft';
 import { formatCount } from '@/utils/text';
 import { MergeNotice } from './MergeNotice';
 
@@ -26,6 +31,7 @@ export function PublishSheet({
   const [{ menu, draft, isMerged }] = useState(editor);
   const { date } = menu;
   const request = createMenuRequest(menu, draft);
+  const [isShortage, setIsShortage] = useState(true);
   const previewQuery = useMenuPreview(date, request);
   const { mutate, isPending, error } = usePublishMenu(date);
   const [verb, outcome] =
@@ -33,25 +39,28 @@ export function PublishSheet({
   const dateLabel = formatLocalDate(date, 'short');
 
   function publishDraft(): void {
-    mutate(request, {
-      onSuccess: () => {
-        onClose();
-        showToast({
-          tone: 'success',
-          message: `The menu for ${dateLabel} is ${outcome}.`,
-        });
-      },
-      onError: publishError => {
-        if (hasErrorCode(publishError, 'stale_version')) {
+    mutate(
+      { ...request, isShortage },
+      {
+        onSuccess: () => {
           onClose();
           showToast({
-            tone: 'error',
-            message:
-              'Not published, because the menu just changed. Check your draft and publish again.',
+            tone: 'success',
+            message: `The menu for ${dateLabel} is ${outcome}.`,
           });
-        }
+        },
+        onError: publishError => {
+          if (hasErrorCode(publishError, 'stale_version')) {
+            onClose();
+            showToast({
+              tone: 'error',
+              message:
+                'Not published, because the menu just changed. Check your draft and publish again.',
+            });
+          }
+        },
       },
-    });
+    );
   }
 
   return (
@@ -92,6 +101,16 @@ export function PublishSheet({
           </>
         )}
       </QueryView>
+      {hasLoweredCap(menu, draft) && (
+        <SwitchRow
+          icon="calendar"
+          title="Lower for this day only"
+          subtitle={`Copies of this menu get the ${isShortage ? 'usual' : 'lower'} caps`}
+          value={isShortage}
+          isDisabled={isPending}
+          onChange={setIsShortage}
+        />
+      )}
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
     </ModalSheet>
   );

@@ -1,15 +1,15 @@
 import type { MenuCalendar } from '@noonplate/contracts';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/base/IconButton';
 import { QueryView } from '@/components/feedback/QueryView';
 import { AppButton } from '@/components/forms/AppButton';
-import { type DateMarker, DateTabs } from '@/components/forms/DateTabs';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { CalendarLoader } from '@/components/menu/CalendarLoader';
 import { CopySheet } from '@/components/menu/CopySheet';
 import { DishPickerSheet } from '@/components/menu/DishPickerSheet';
 import { DraftList } from '@/components/menu/DraftList';
+import { MenuDateTabs } from '@/components/menu/MenuDateTabs';
 import { PublishSheet } from '@/components/menu/PublishSheet';
 import { UnpublishedNotice } from '@/components/menu/UnpublishedNotice';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
@@ -38,28 +38,19 @@ function DailyMenu({
 }: ChefTabScreenProps<'Menu'> & { calendar: MenuCalendar }): ReactElement {
   const isOnline = useIsOnline();
   const date = useSelectedDate(calendar.today, route.params?.date);
-  const setDate = (nextDate: string): void =>
-    navigation.setParams({ date: nextDate });
+  const setDate = useCallback(
+    (nextDate: string) => navigation.setParams({ date: nextDate }),
+    [navigation],
+  );
   const menuQuery = useMenu(date);
   const refreshMenus = useRefreshMenus();
-  const { editor, hasDraft } = useMenuEditor(menuQuery.data, calendar.today);
+  const { editor, editedDates } = useMenuEditor(menuQuery.data, calendar.today);
   const [sheet, setSheet] = useState<'dishes' | 'copy' | 'publish'>();
   const closeSheet = (): void => setSheet(undefined);
   const copyAction = {
     isDisabled: !isOnline || !editor,
     onPress: () => setSheet('copy'),
   };
-
-  function getMarker(tabDate: string): DateMarker | undefined {
-    if (hasDraft(tabDate)) {
-      return 'edited';
-    }
-    return calendar.days.some(
-      day => day.date === tabDate && day.dishCount === 0,
-    )
-      ? 'unpublished'
-      : undefined;
-  }
 
   function submitDraft({ draft, getItemError }: MenuEditor): void {
     Keyboard.dismiss();
@@ -85,18 +76,18 @@ function DailyMenu({
               <IconButton icon="copy" label="Copy menus" {...copyAction} />
             }
           />
-          <View style={styles.dates}>
-            <DateTabs
-              dates={calendar.days.map(day => day.date)}
-              selectedDate={date}
-              onSelect={setDate}
-              getMarker={getMarker}
-            />
-          </View>
+          <MenuDateTabs
+            days={calendar.days}
+            selectedDate={date}
+            editedDatesKey={editedDates.join()}
+            onSelect={setDate}
+          />
         </>
       }
+      offlineMessage="You're offline. Reconnect to publish."
       footer={
-        editor && (
+        editor &&
+        !editor.menu.isPastCutoff && (
           <View style={styles.actions}>
             <AppButton
               variant="outline"
@@ -147,7 +138,7 @@ function DailyMenu({
       {editor && sheet === 'copy' && (
         <CopySheet
           calendar={calendar}
-          date={date}
+          menu={editor.menu}
           onCopyDay={editor.copyMenu}
           onClose={closeSheet}
         />
@@ -160,7 +151,6 @@ function DailyMenu({
 }
 
 const styles = StyleSheet.create({
-  dates: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });
