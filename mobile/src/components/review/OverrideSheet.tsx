@@ -1,5 +1,6 @@
 import type { Dish, ReviewItem } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
+import { AppText } from '@/components/base/AppText';
 import { DishCard } from '@/components/dish/DishCard';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -14,13 +15,13 @@ import { RestrictionBadges } from './RestrictionBadges';
 
 interface OverrideSheetProps {
   item: ReviewItem;
-  emptyAction: LabeledAction;
+  menuAction: LabeledAction;
   onClose: () => void;
 }
 
 export function OverrideSheet({
   item,
-  emptyAction,
+  menuAction,
   onClose,
 }: OverrideSheetProps): ReactElement {
   const isOnline = useIsOnline();
@@ -50,18 +51,22 @@ export function OverrideSheet({
     <ModalSheet
       isVisible
       title="Choose a dish"
-      subtitle={`For ${item.customerName}${item.dishName ? `, in place of ${item.dishName}` : ''}. Dishes that don't fit them are hidden.`}
+      subtitle={`For ${item.customerName}`}
       isDismissible={!isPending}
       onClose={onClose}>
       <RestrictionBadges item={item} isDetailed />
+      <AppText variant="caption" color="textSecondary">
+        Your choice replaces {item.dishName}, at the lower of the two prices.
+        Dishes that don't fit them are hidden.
+      </AppText>
       <QueryView query={optionsQuery}>
         {options =>
           options.length === 0 ? (
             <EmptyView
               icon="search"
-              title="No dish to choose"
+              title="No other dish fits"
               message="Add a dish that fits this customer to the menu, or raise the cap of one that sold out."
-              action={emptyAction}
+              action={menuAction}
             />
           ) : (
             options.map(option => (

@@ -2,8 +2,9 @@ import type { ReviewItem } from '@noonplate/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/base/Badge';
-import { ALLERGEN_LABELS, DIET_LABELS } from '@/constants/labels';
+import { DIET_LABELS } from '@/constants/labels';
 import { spacing } from '@/theme';
+import { listAllergyNames } from '@/utils/allergies';
 
 interface RestrictionBadgesProps {
   item: ReviewItem;
@@ -15,10 +16,7 @@ export function RestrictionBadges({
   item,
   isDetailed = false,
 }: RestrictionBadgesProps): ReactNode {
-  const allergyNames = new Set([
-    ...item.allergens.map(allergen => ALLERGEN_LABELS[allergen]),
-    ...item.otherAllergies,
-  ]);
+  const allergyNames = new Set(listAllergyNames(item));
   const hasDislikes = isDetailed && item.dislikes.length > 0;
   return (
     (allergyNames.size > 0 || item.diets.length > 0 || hasDislikes) && (

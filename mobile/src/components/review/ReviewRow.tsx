@@ -15,14 +15,14 @@ function describePick({
   quantity,
   skipReason,
   hasAvailableDish,
-  canOverride,
+  isOpen,
   reason,
   reasonTag,
 }: ReviewItem): { title: string; caption: string | null } {
-  if (hasAvailableDish && canOverride) {
+  if (hasAvailableDish) {
     return {
-      title: 'No meal yet',
-      caption: 'A dish that fits is now available',
+      title: isOpen ? 'Not ordered yet' : 'Not ordered',
+      caption: 'We told them that a dish fits',
     };
   }
   if (skipReason === 'sold_out') {
@@ -52,11 +52,13 @@ export function ReviewColumnHeadings(): ReactElement {
 
 interface ReviewRowProps {
   item: ReviewItem;
-  onOverride: () => void;
+  onOpen: () => void;
 }
 
-export function ReviewRow({ item, onOverride }: ReviewRowProps): ReactElement {
+export function ReviewRow({ item, onOpen }: ReviewRowProps): ReactElement {
   const { title, caption } = describePick(item);
+  const isPressable = item.canOverride || (item.isOpen && !!item.skipReason);
+  const actionIcon = item.canOverride ? 'edit-2' : 'chevron-right';
   const cells = (
     <>
       <View style={styles.customer}>
@@ -74,23 +76,25 @@ export function ReviewRow({ item, onOverride }: ReviewRowProps): ReactElement {
             {caption}
           </AppText>
         )}
-        {!item.canOverride && (
+        {!isPressable && (
           <AppText variant="captionStrong" color="textSecondary">
             {item.state === 'confirmed' ? 'Confirmed' : 'Past the cutoff'}
           </AppText>
         )}
       </View>
       <Icon
-        name={item.canOverride ? 'edit-2' : 'lock'}
+        name={isPressable ? actionIcon : 'lock'}
         size={ICON_SIZE}
         color="textSecondary"
       />
     </>
   );
-  return item.canOverride ? (
+  return isPressable ? (
     <AppPressable
-      accessibilityHint="Choose another dish"
-      onPress={() => onOverride()}
+      accessibilityHint={
+        item.canOverride ? 'Choose another dish' : 'See what they need'
+      }
+      onPress={() => onOpen()}
       style={styles.row}>
       {cells}
     </AppPressable>

@@ -15,6 +15,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { CalendarLoader } from '@/components/menu/CalendarLoader';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { NoMealSheet } from '@/components/review/NoMealSheet';
 import { OverrideSheet } from '@/components/review/OverrideSheet';
 import { ReviewDateSheet } from '@/components/review/ReviewDateSheet';
 import { ReviewColumnHeadings, ReviewRow } from '@/components/review/ReviewRow';
@@ -84,6 +85,7 @@ function PickReview({
   const { itemsQuery, counts } = useReview(date, { search, filter });
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const [selectedItem, setSelectedItem] = useState<ReviewItem>();
+  const ItemSheet = selectedItem?.canOverride ? OverrideSheet : NoMealSheet;
   const dayName =
     date > shiftLocalDate(today, 1)
       ? formatLocalDate(date, 'short')
@@ -139,7 +141,7 @@ function PickReview({
         gap={0}
         getItemKey={item => item.id}
         renderItem={item => (
-          <ReviewRow item={item} onOverride={() => setSelectedItem(item)} />
+          <ReviewRow item={item} onOpen={() => setSelectedItem(item)} />
         )}
         header={itemsQuery.data?.length ? <ReviewColumnHeadings /> : undefined}
         emptyView={
@@ -158,9 +160,9 @@ function PickReview({
         />
       )}
       {selectedItem && (
-        <OverrideSheet
+        <ItemSheet
           item={selectedItem}
-          emptyAction={menuAction}
+          menuAction={menuAction}
           onClose={() => setSelectedItem(undefined)}
         />
       )}
