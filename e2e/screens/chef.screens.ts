@@ -1,7 +1,14 @@
 import { LIMITS } from '@noonplate/contracts/constants';
 import { maxBy } from 'es-toolkit';
-import { expect, openApp, saveScreenshot, test } from '../support';
+import {
+  expect,
+  openApp,
+  saveScreenshot,
+  setDeviceSettings,
+  test,
+} from '../support';
 import { createApiClient } from '../support/apiClient';
+import { API_URL_PATTERN, readStorage } from '../support/appPage';
 import { openDishes } from '../support/dishSteps';
 import { getButton, getField, openTab } from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
@@ -11,7 +18,7 @@ const LONG_CUSTOMER_NAME = 'Maximiliana Featherstonehaugh-'
   .slice(0, LIMITS.nameLength);
 
 test('chef screens', async ({ page, accounts }) => {
-  await accounts.createCustomer({
+  const customer = await accounts.createCustomer({
     name: LONG_CUSTOMER_NAME,
     preferences: {
       allergens: ['shellfish', 'tree_nuts', 'sesame'],
@@ -53,6 +60,14 @@ test('chef screens', async ({ page, accounts }) => {
   await saveScreenshot(page, 'review-override');
   await getButton(page, 'Close').click();
 
+  const [{ date, order }] = (await customer.get('/week')).days;
+  await chef.put(`/chef/menus/${date}`, {
+    items: [{ dishId: order.dishId, portionCap: 150 }],
+  });
+  await page.getByRole('button', { name: LONG_CUSTOMER_NAME }).click();
+  await expect(sheet).toContainText('No other dish fits');
+  await saveScreenshot(page, 'review-override-empty');
+
   await openApp(page, chef);
   await expect(page.getByText(/^Forecast until/)).toBeVisible();
   await captureQueryScreen(page, 'dishes', () => openDishes(page));
@@ -70,6 +85,54 @@ test('chef screens', async ({ page, accounts }) => {
   await getButton(page, 'Edit dish').click();
   await expect(getField(page, 'Name')).toHaveValue(name);
   await captureScreen(page, 'dish-form');
+});
+
+test('after a restart without a connection, Kitchen shows the cached counts with their age', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  await clock.advanceTo('09:31');
+  const chef = await accounts.signInAs('chef');
+  const { portionCount } = await chef.get('/chef/kitchen');
+  const printButton = getButton(page, `Print ${portionCount} labels`);
+  const finalBadge = page.getByText(/^Final since/);
+  const ageBadge = page.getByText('Counts from 12 min ago');
+  await page.clock.install();
+  await openApp(page, chef);
+  await expect(finalBadge).toBeVisible();
+  await expect.poll(() => readStorage(page)).toContain('unsentPortionCount');
+
+  await setDeviceSettings(page, { isAirplaneMode: true });
+  await page.clock.fastForward('12:00');
+  await page.reload();
+  await expect(ageBadge).toBeVisible();
+  await expect(
+    page.getByText(/New recalls and counts won't show/),
+  ).toBeVisible();
+  await expect(printButton).toBeDisabled();
+  await saveScreenshot(page, 'kitchen-cached');
+
+  // The device is online, but no request is answered.
+  await page.route(API_URL_PATTERN, () => undefined);
+  await setDeviceSettings(page, { isAirplaneMode: false });
+  await page.reload();
+  await expect(printButton).toBeEnabled();
+  await expect(ageBadge).toBeVisible();
+  await expect(finalBadge).toBeHidden();
+
+  await setDeviceSettings(page, { isAirplaneMode: true });
+  await page.clock.fastForward('22:00:00');
+  await page.reload();
+  await page.unroute(API_URL_PATTERN);
+  await expect(page.getByText('Kitchen on Tue, Mar 2')).toBeVisible();
+  await expect(page.getByText(/These aren't today's counts/)).toBeVisible();
+  await saveScreenshot(page, 'kitchen-cached-previous-day');
+
+  await clock.advanceTo('07:45', 1);
+  await setDeviceSettings(page, { isAirplaneMode: false });
+  await expect(page.getByText(/^Forecast until/)).toBeVisible();
+  await expect(page.getByText('Kitchen today')).toBeVisible();
 });
 
 test('chef screens without content', async ({

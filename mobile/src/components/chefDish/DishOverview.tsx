@@ -22,7 +22,9 @@ export function DishOverview({ dish }: { dish: ChefDish }): ReactElement {
           message="This dish is inactive, so it can't go on a menu."
         />
       )}
-      <DishPhoto url={dish.photoUrl} style={styles.photo} />
+      {!!dish.photoUrl && (
+        <DishPhoto url={dish.photoUrl} style={styles.photo} />
+      )}
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" style={styles.name}>
           {dish.name}

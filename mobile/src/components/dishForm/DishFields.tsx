@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { TitledSection } from '@/components/layout/TitledSection';
@@ -34,7 +34,7 @@ export function DishFields({
       <FormTextField
         control={control}
         name="description"
-        label="Description"
+        label="Description (optional)"
         placeholder="What customers read about the dish"
         multiline
       />
@@ -49,7 +49,7 @@ export function DishFields({
       <IngredientsField form={form} />
       <DietaryFields form={form} />
       <TitledSection title="Nutrition per portion">
-        <View style={styles.nutrients}>
+        <FieldGrid>
           {NUTRIENT_FIELDS.map(field => (
             <FormTextField
               key={field.name}
@@ -57,12 +57,11 @@ export function DishFields({
               control={control}
               inputMode="numeric"
               enterKeyHint="done"
-              style={styles.nutrient}
             />
           ))}
-        </View>
+        </FieldGrid>
       </TitledSection>
-      <TitledSection title="Picks" gap={spacing.gutter}>
+      <TitledSection title="Menus and picks" gap={spacing.gutter}>
         <FormTextField
           control={control}
           name="flavorTags"
@@ -98,8 +97,3 @@ export function DishFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  nutrients: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gutter },
-  nutrient: { flexBasis: '40%', flexGrow: 1 },
-});

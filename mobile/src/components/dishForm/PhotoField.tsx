@@ -6,6 +6,7 @@ import { DishPhoto } from '@/components/dish/DishPhoto';
 import { AppButton } from '@/components/forms/AppButton';
 import { FieldError } from '@/components/forms/FieldError';
 import type { DishPhotoMutation } from '@/hooks/useDishPhotoUpload';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { radii, spacing } from '@/theme';
 import { getErrorMessage, hasErrorCode } from '@/utils/errors';
 
@@ -26,6 +27,7 @@ export function PhotoField({
   upload,
   onRemove,
 }: PhotoFieldProps): ReactElement {
+  const isOnline = useIsOnline();
   return (
     <>
       <View style={styles.row}>
@@ -35,6 +37,7 @@ export function PhotoField({
             variant="outline"
             label={photoUrl ? 'Change photo' : 'Add photo'}
             isLoading={upload.isPending}
+            isDisabled={!isOnline}
             onPress={() => upload.mutate()}
           />
           {photoUrl ? (

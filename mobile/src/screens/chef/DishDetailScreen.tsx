@@ -66,19 +66,22 @@ export function DishDetailScreen({
                     {summary => <DishRatings dish={dish} summary={summary} />}
                   </QueryView>
                 </TitledSection>
-                <AppText
-                  role="heading"
-                  variant="subheading"
-                  style={styles.commentsTitle}>
-                  Comments
-                </AppText>
+                {dish.ratingCount > 0 && (
+                  <AppText
+                    role="heading"
+                    variant="subheading"
+                    style={styles.commentsTitle}>
+                    Comments
+                  </AppText>
+                )}
               </View>
             }
             getItemKey={rating => rating.id}
             renderItem={rating => <CommentCard rating={rating} />}
             emptyView={
               <AppText color="textSecondary">
-                Notes that customers add to a rating show up here.
+                {dish.ratingCount > 0 &&
+                  'No one has added a comment to their rating yet.'}
               </AppText>
             }
           />
