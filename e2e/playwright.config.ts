@@ -14,7 +14,8 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   globalSetup: ['./support/buildPreview.ts', './support/seededDatabase.ts'],
   fullyParallel: true,
-  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // The extra worker uses the time in which a test waits for an animation or a poll.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,

@@ -68,7 +68,7 @@ async function executeOnServer(
   }
 }
 
-async function listTableNames(database: Database): Promise<string[]> {
+export async function listTableNames(database: Database): Promise<string[]> {
   const { rows } = await sql<{
     name: string;
   }>`SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE()`.execute(
@@ -125,8 +125,14 @@ export async function clearDevDatabase(
   const tableNames = (await listTableNames(database)).filter(
     name => !/^(kysely_|dev_settings)/.test(name),
   );
+  const { rows: nonEmptyTables } = await sql<{ name: string }>`${sql.join(
+    tableNames.map(
+      name => sql`(SELECT ${name} AS name FROM ${sql.table(name)} LIMIT 1)`,
+    ),
+    sql` UNION ALL `,
+  )}`.execute(database);
   await runWithoutForeignKeys(database, async transaction => {
-    for (const name of tableNames)
+    for (const { name } of nonEmptyTables)
       await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
   });
   await rm(getPhotoDirectory(databaseUrl), { recursive: true, force: true });

@@ -9,8 +9,6 @@ import {
 
 export const API_URL_PATTERN = '**/api/**';
 
-const BLANK_PAGE_PATH = '/blank';
-
 /**
  * Starts the app with empty storage, signed in when `session` is given. Storage is per tab, so a
  * second user is `await openApp(await context.newPage(), otherSession)`.
@@ -20,28 +18,23 @@ export async function openApp(
   session?: Session,
   deviceSettings: Partial<DeviceSettings> = {},
 ) {
-  // An init script would write the token again on every reload, even after sign-out.
-  await page.route(
-    BLANK_PAGE_PATH,
-    route => route.fulfill({ contentType: 'text/html', body: '' }),
-    { times: 1 },
-  );
-  await page.goto(BLANK_PAGE_PATH);
-  await page.evaluate(
-    ({ key, json }) => {
+  const initScript = await page.addInitScript(
+    valuesByKey => {
       sessionStorage.clear();
-      if (json) {
-        sessionStorage.setItem(key, json);
+      for (const [key, value] of Object.entries(valuesByKey)) {
+        sessionStorage.setItem(key, JSON.stringify(value));
       }
     },
     {
-      key: LAUNCH_SESSION_KEY,
-      json:
-        session && JSON.stringify({ token: session.token, user: session.user }),
+      [DEVICE_SETTINGS_KEY]: deviceSettings,
+      ...(session && {
+        [LAUNCH_SESSION_KEY]: { token: session.token, user: session.user },
+      }),
     },
   );
-  await setDeviceSettings(page, deviceSettings);
   await page.goto('/');
+  // Otherwise a reload would reset the storage too.
+  await initScript.dispose();
   return page;
 }
 

@@ -53,7 +53,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       configFile: false,
       logLevel: 'silent',
       build: { outDir: process.env.E2E_PREVIEW_DIRECTORY },
-      preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(apiUrl) },
+      preview: {
+        host: '127.0.0.1',
+        port: 0,
+        proxy: createApiProxy(apiUrl),
+        // Otherwise Vite compresses the bundle again for each request.
+        headers: { 'Content-Encoding': 'identity' },
+      },
     });
     await use(server.resolvedUrls?.local[0]);
     await server.close();

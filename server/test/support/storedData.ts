@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
+import { listTableNames } from '../../../dev/server/devDatabase';
 import { createApp } from '../../src/app';
 import { createLogger } from '../../src/logger';
 import { createApiClient } from './apiClient';
@@ -7,14 +8,9 @@ import type { TestServer } from './testServer';
 
 /** Returns the rows of each of the server's tables. The fakes' tables are left out. */
 export async function readAllTables({ database }: TestServer) {
-  const { rows: tables } = await sql<{
-    name: string;
-  }>`SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE()`.execute(
-    database,
-  );
-  const entries = tables
-    .filter(({ name }) => !name.startsWith('dev_'))
-    .map(async ({ name }) => [
+  const entries = (await listTableNames(database))
+    .filter(name => !name.startsWith('dev_'))
+    .map(async name => [
       name,
       (await sql`SELECT * FROM ${sql.table(name)}`.execute(database)).rows,
     ]);

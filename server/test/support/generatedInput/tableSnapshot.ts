@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { runWithoutForeignKeys } from '../../../../dev/server/devDatabase';
 import type { Database } from '../../../src/database/connection';
 
 /** Copies every table to a temporary table, so `connection` must be a single connection. */
@@ -31,15 +32,13 @@ export async function createTableSnapshot(
 
   async function restoreTables(names: string[]) {
     if (names.length === 0) return;
-    await connection.transaction().execute(async transaction => {
-      await sql`SET foreign_key_checks = 0`.execute(transaction);
+    await runWithoutForeignKeys(connection, async transaction => {
       for (const name of names) {
         await sql`DELETE FROM ${sql.table(name)}`.execute(transaction);
         await sql`INSERT INTO ${sql.table(name)} SELECT * FROM ${getCopy(name)}`.execute(
           transaction,
         );
       }
-      await sql`SET foreign_key_checks = 1`.execute(transaction);
     });
   }
 
