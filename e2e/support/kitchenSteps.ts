@@ -3,7 +3,8 @@ import { getButton } from './locators';
 
 /** Presses the visible Print button, and returns the URL of the PDF that it opens. */
 export async function printLabels(page: Page) {
-  const [response] = await Promise.all([
+  const [pdfPage, response] = await Promise.all([
+    page.context().waitForEvent('page'),
     page
       .context()
       .waitForEvent('response', candidate =>
@@ -12,5 +13,6 @@ export async function printLabels(page: Page) {
     getButton(page, /Print \d+ labels/).click(),
   ]);
   expect(response.headers()['content-type']).toBe('application/pdf');
+  await pdfPage.close();
   return response.url();
 }
