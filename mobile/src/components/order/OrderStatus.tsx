@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { FAIL_REASON_MESSAGES } from '@/constants/orderLabels';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import type { CustomerNavigation } from '@/navigation/customerRoutes';
 import { computeWindowEndMs } from '@/utils/cutoff';
@@ -20,7 +21,9 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
   const openTracking = (): void =>
     navigation.navigate('Tracking', { orderId: order.id });
   const isPaid = order.paymentStatus === 'paid';
-  const isLate = useHasTimePassed(computeWindowEndMs(order));
+  const isOnline = useIsOnline();
+  // Offline, the cached order may since have been delivered.
+  const isLate = useHasTimePassed(computeWindowEndMs(order)) && isOnline;
   const timeWindow = formatTimeWindow(
     order.address.windowStart,
     order.address.windowEnd,
