@@ -8,8 +8,9 @@ import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { TextRow } from './TextRow';
 
-/** Above this scale, long words need the icon's width. */
-const MAX_ICON_FONT_SCALE = 1.5;
+/** Above this scale, long words need the width of the icon and of any `trailing` wider than a chevron. */
+const LARGE_FONT_SCALE = 1.5;
+const LARGE_FONT_MIN_TEXT_WIDTH = 110;
 
 interface SettingsRowProps {
   icon: IconName;
@@ -31,11 +32,13 @@ export function SettingsRow({
   trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
   isDisabled,
 }: SettingsRowProps): ReactElement {
-  const isIconVisible = useFontScale() <= MAX_ICON_FONT_SCALE;
+  const isFontLarge = useFontScale() > LARGE_FONT_SCALE;
   const row = (
     <View style={styles.row}>
-      {isIconVisible && <IconCircle icon={icon} />}
-      <TextRow trailing={trailing}>
+      {!isFontLarge && <IconCircle icon={icon} />}
+      <TextRow
+        trailing={trailing}
+        minTextWidth={isFontLarge ? LARGE_FONT_MIN_TEXT_WIDTH : undefined}>
         <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
           {title}
         </AppText>
