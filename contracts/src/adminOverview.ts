@@ -26,7 +26,7 @@ export const JobLag = Type.Object({
 });
 export type JobLag = Static<typeof JobLag>;
 
-const MetroAttention = Type.Object({
+export const MetroAttention = Type.Object({
   unassignedCount: Type.Integer(),
   lateCount: Type.Integer(),
   missingMenuDates: Type.Array(LocalDate),
@@ -68,9 +68,6 @@ export const Overview = Type.Object({
     Type.Object({ state: Type.Enum(ORDER_STATES), orderCount: Type.Integer() }),
   ),
   attention: Attention,
-  otherMetros: Type.Array(
-    Type.Object({ id: Id, name: Type.String(), ...MetroAttention.properties }),
-  ),
   chefs: Type.Array(Type.Object({ name: Type.String(), email: Type.String() })),
 });
 export type Overview = Static<typeof Overview>;

@@ -1,5 +1,6 @@
 import type {
   ManualRefund,
+  MetroAttention,
   Overview,
   Page,
   PayoutRequest,
@@ -19,6 +20,14 @@ export interface AttentionLists {
 export async function getOverview(metroId: string): Promise<Overview> {
   return (await apiClient.get<Overview>(`/admin/metros/${metroId}/overview`))
     .data;
+}
+
+export async function getMetroAttention(
+  metroId: string,
+): Promise<MetroAttention> {
+  return (
+    await apiClient.get<MetroAttention>(`/admin/metros/${metroId}/attention`)
+  ).data;
 }
 
 export async function getAttentionPage<Name extends keyof AttentionLists>(

@@ -1,6 +1,7 @@
 import {
   IdParams,
   ManualRefund,
+  MetroAttention,
   NoContent,
   Overview,
   Page,
@@ -19,7 +20,10 @@ import {
   selectUndeliverableMessages,
   selectUnknownPayments,
 } from '../modules/admin/overview/attentionRepository';
-import { getOverview } from '../modules/admin/overview/getOverview';
+import {
+  getMetroAttention,
+  getOverview,
+} from '../modules/admin/overview/getOverview';
 import { selectManualRefunds } from '../modules/admin/overview/payoutRepository';
 import {
   markRefundPaid,
@@ -40,6 +44,15 @@ export function registerAdminOverviewRoutes(
     },
     async ({ params }) =>
       getOverview(context, params.id, await listJobLags(context)),
+  );
+
+  app.get(
+    '/admin/metros/:id/attention',
+    {
+      config: ADMIN,
+      schema: { params: IdParams, response: { 200: MetroAttention } },
+    },
+    ({ params }) => getMetroAttention(context, params.id),
   );
 
   app.get(

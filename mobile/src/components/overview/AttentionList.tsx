@@ -6,6 +6,7 @@ import { Card } from '@/components/base/Card';
 import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { TitledSection } from '@/components/layout/TitledSection';
+import { useOtherMetros } from '@/hooks/useOverview';
 import { selectedMetroIdAtom } from '@/store/selectedMetro';
 import { spacing } from '@/theme';
 import { type AttentionActions, buildAttentionRows } from './attentionRows';
@@ -24,7 +25,8 @@ export function AttentionList({
 }: AttentionListProps): ReactElement {
   const [sheetName, setSheetName] = useState<'jobs' | 'menus'>();
   const selectMetro = useSetAtom(selectedMetroIdAtom);
-  const rows = buildAttentionRows(metro, overview, {
+  const otherMetros = useOtherMetros(metro.id);
+  const rows = buildAttentionRows(metro, overview, otherMetros, {
     navigation,
     selectMetro,
     openLateJobs: () => setSheetName('jobs'),

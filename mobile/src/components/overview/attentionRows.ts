@@ -1,6 +1,7 @@
-import type { Metro, MetroAttention, Overview } from '@noonplate/contracts';
+import type { Metro, Overview } from '@noonplate/contracts';
 import type { IconName } from '@/components/base/Icon';
 import { DELIVERY_PROBLEM_LABELS } from '@/constants/courierLabels';
+import type { OtherMetro } from '@/hooks/useOverview';
 import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
 import { formatLocalDate, shiftLocalDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
@@ -34,9 +35,19 @@ function buildCountRows(
     : [];
 }
 
-function describeMetro(metro: MetroAttention, today: string): string {
-  const { needsCourier, unassignedCount, lateCount } = metro;
-  const menuDate = metro.missingMenuDates.find(
+/** Returns an empty string when the metro needs no attention. */
+function describeMetro(
+  { attention, isError }: OtherMetro,
+  today: string,
+): string {
+  if (isError) {
+    return "We couldn't check this metro";
+  }
+  if (!attention) {
+    return '';
+  }
+  const { needsCourier, unassignedCount, lateCount } = attention;
+  const menuDate = attention.missingMenuDates.find(
     date => date <= shiftLocalDate(today, OTHER_METRO_MENU_DAY_COUNT),
   );
   return [
@@ -52,7 +63,8 @@ function describeMetro(metro: MetroAttention, today: string): string {
 /** Sorted by urgency. */
 export function buildAttentionRows(
   metro: Metro,
-  { date, attention, otherMetros, chefs }: Overview,
+  { date, attention, chefs }: Overview,
+  otherMetros: OtherMetro[],
   { navigation, openLateJobs, openMissingMenus, selectMetro }: AttentionActions,
 ): AttentionRow[] {
   const openInbox = (): void =>
@@ -105,12 +117,12 @@ export function buildAttentionRows(
       onPress: () => navigation.navigate('Dispatch', { filter: 'late' }),
     }),
     ...otherMetros
-      .map(({ id, name, ...metroAttention }): AttentionRow => ({
-        key: `metro ${id}`,
+      .map((otherMetro): AttentionRow => ({
+        key: `metro ${otherMetro.id}`,
         icon: 'map',
-        title: name,
-        subtitle: describeMetro(metroAttention, date),
-        onPress: () => selectMetro(id),
+        title: otherMetro.name,
+        subtitle: describeMetro(otherMetro, date),
+        onPress: () => selectMetro(otherMetro.id),
       }))
       .filter(row => row.subtitle !== ''),
     ...buildCountRows(attention.unknownPaymentCount, 'unconfirmed payment', {

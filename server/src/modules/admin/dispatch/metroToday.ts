@@ -6,18 +6,11 @@ import { getMetro, type MetroRecord } from '../../metros/metroRepository';
 /** A metro with its current local date. */
 export type MetroToday = MetroRecord & MetroDate;
 
-export function toMetroToday(metro: MetroRecord, now: Date): MetroToday {
-  return {
-    ...metro,
-    metroId: metro.id,
-    date: toLocalDate(now, metro.timezone),
-  };
-}
-
 export async function getMetroToday(
   database: Database,
   metroId: string,
   now: Date,
 ): Promise<MetroToday> {
-  return toMetroToday(await getMetro(database, metroId), now);
+  const metro = await getMetro(database, metroId);
+  return { ...metro, metroId, date: toLocalDate(now, metro.timezone) };
 }

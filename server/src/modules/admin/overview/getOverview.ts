@@ -1,10 +1,13 @@
-import { type JobLag, ORDER_STATES, type Overview } from '@noonplate/contracts';
+import {
+  type JobLag,
+  type MetroAttention,
+  ORDER_STATES,
+  type Overview,
+} from '@noonplate/contracts';
 import { sumBy } from 'es-toolkit';
 import type { AppContext } from '../../../context';
-import type { Database } from '../../../database/connection';
-import { listMetroRecords } from '../../metros/metroRepository';
 import { getVisibleState } from '../../orders/orderStates';
-import { getMetroToday, toMetroToday } from '../dispatch/metroToday';
+import { getMetroToday } from '../dispatch/metroToday';
 import {
   countRows,
   countThreadsByUrgency,
@@ -20,21 +23,13 @@ import { selectManualRefunds } from './payoutRepository';
 // Longer than a batch in which every provider call times out.
 const MAX_JOB_LAG_SECONDS = 180;
 
-async function listOtherMetros(
-  database: Database,
+export async function getMetroAttention(
+  { database, clock }: AppContext,
   metroId: string,
-  now: Date,
-): Promise<Overview['otherMetros']> {
-  const metros = await listMetroRecords(database);
-  return Promise.all(
-    metros
-      .filter(({ id }) => id !== metroId)
-      .map(async metro => {
-        const today = toMetroToday(metro, now);
-        const { attention } = await getMetroStatus(database, today, now);
-        return { id: metro.id, name: metro.name, ...attention };
-      }),
-  );
+): Promise<MetroAttention> {
+  const now = clock.now();
+  const today = await getMetroToday(database, metroId, now);
+  return (await getMetroStatus(database, today, now)).attention;
 }
 
 export async function getOverview(
@@ -48,7 +43,6 @@ export async function getOverview(
   const [
     days,
     { stateGroups, attention },
-    otherMetros,
     chefs,
     openReports,
     threadCounts,
@@ -58,7 +52,6 @@ export async function getOverview(
   ] = await Promise.all([
     listDailyTotals(context, today),
     getMetroStatus(database, today, now),
-    listOtherMetros(database, metroId, now),
     listChefContacts(database, metroId),
     listOpenReports(database, now),
     countThreadsByUrgency(database),
@@ -70,7 +63,6 @@ export async function getOverview(
     date: today.date,
     days,
     chefs,
-    otherMetros,
     stateCounts: ORDER_STATES.map(state => ({
       state,
       orderCount: sumBy(stateGroups, group =>
