@@ -114,6 +114,14 @@ test('Staff and the audit log', async ({ page, accounts, database }) => {
   await getButton(page, new RegExp(`^${MEMBER_NAME}`)).click();
   await expect(getButton(page, /^Resend invitation/)).toBeVisible();
   await captureScreen(page, 'staff-member');
+  await page.route('**/resend-invitation', route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await getButton(page, /^Resend invitation/).click();
+  await expect(
+    page.getByText(/^Something went wrong on our end/),
+  ).toBeVisible();
+  await saveScreenshot(page, 'staff-member-error');
   await getButton(page, /^Role and metro/).click();
   await expect(page.getByRole('radio', { name: 'Courier' })).toBeChecked();
   await captureScreen(page, 'staff-role');

@@ -38,6 +38,15 @@ test('Overview and its attention lists', async ({
 
   await captureQueryScreen(page, 'overview', () => openApp(page, admin));
 
+  await captureQueryScreen(page, 'admin-day', () =>
+    getButton(page, 'View orders').click(),
+  );
+  await expect(getButton(page, /Delivered$/).first()).toBeVisible();
+  await page.getByRole('radio', { name: 'Failed' }).click();
+  await expect(page.getByText('No failed orders')).toBeVisible();
+  await saveScreenshot(page, 'admin-day-empty');
+  await getButton(page, 'Back').click();
+
   await captureQueryScreen(page, 'manual-refunds', () =>
     getButton(page, /^1 unpaid refund/).click(),
   );
