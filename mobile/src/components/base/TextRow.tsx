@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     columnGap: spacing.gutter,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would ignore `flexBasis` and never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

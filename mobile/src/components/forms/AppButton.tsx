@@ -60,6 +60,7 @@ export function AppButton({
       <TouchableRipple
         role="button"
         aria-label={label}
+        aria-busy={isLoading}
         disabled={isDisabled}
         rippleColor={rippleColor}
         underlayColor={rippleColor}
@@ -87,12 +88,16 @@ export function AppButton({
 }
 
 const styles = StyleSheet.create({
-  button: { overflow: 'hidden', borderRadius: radii.control },
+  button: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+  },
   filled: { backgroundColor: colors.primary },
   outline: { borderWidth: 1, borderColor: colors.primary },
   text: {},
+  // With `flexGrow`, Yoga would give a centered button the full height of its parent.
   target: {
-    flexGrow: 1,
     justifyContent: 'center',
     minWidth: sizes.control * 2,
     minHeight: sizes.control,

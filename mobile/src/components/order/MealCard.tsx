@@ -99,9 +99,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1 },
   note: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.gutter,
