@@ -85,9 +85,13 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
     await saveScreenshot(page, 'day-off');
     await getButton(page, new RegExp(`^Home.*${HOME_STREET}`)).click();
     await getChoice(page, OFFICE_STREET).click();
-    await expect(
-      page.getByText(`If you add a meal, we'll deliver it to ${OFFICE_STREET}`),
-    ).toBeVisible();
+    const toast = page.getByRole('alert').filter({
+      hasText: `If you add a meal, we'll deliver it to ${OFFICE_STREET}`,
+    });
+    await expect(page.getByRole('dialog')).toBeHidden();
+    // Without a tab bar or a footer, the toast is at the bottom edge.
+    const { y, height } = await toast.boundingBox();
+    expect(page.viewportSize().height - y - height).toBe(8);
     await getButton(page, 'Add a meal').click();
     await getButton(page, /\d+ cal/)
       .first()

@@ -14,8 +14,9 @@ export const toastAtom = atom<Toast | null>(null);
 /** A sheet covers the root view, so it hosts the toast while it is open. */
 export const openSheetCountAtom = atom(0);
 
-/** The distance from the bottom of the window to the top of the focused screen's footer. */
-export const footerOffsetAtom = atom(0);
+/** A toast stays above the focused screen's footer and tab bar. */
+export const footerHeightAtom = atom(0);
+export const isTabBarVisibleAtom = atom(false);
 
 /** Replaces the visible toast. */
 export function showToast(toast: Toast): void {

@@ -1,13 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { TextAction } from '@/components/base/TextAction';
 import {
   dismissToast,
-  footerOffsetAtom,
+  footerHeightAtom,
+  isTabBarVisibleAtom,
   openSheetCountAtom,
   toastAtom,
 } from '@/store/toasts';
@@ -28,7 +29,8 @@ export function ToastHost({
 }): ReactNode {
   const toast = useAtomValue(toastAtom);
   const isSheetOpen = useAtomValue(openSheetCountAtom) > 0;
-  const footerOffset = useAtomValue(footerOffsetAtom);
+  const footerHeight = useAtomValue(footerHeightAtom);
+  const isTabBarVisible = useAtomValue(isTabBarVisibleAtom);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -47,11 +49,11 @@ export function ToastHost({
     return null;
   }
   const { title, message, tone = 'info', action } = toast;
-  // Without a footer, the toast clears the tab bar.
-  const bottom = Math.max(
-    footerOffset,
-    Math.max(insets.bottom, spacing.sm) + sizes.tabBar + spacing.sm,
-  );
+  const bottom =
+    Math.max(footerHeight, spacing.sm) +
+    (isTabBarVisible
+      ? sizes.tabBar + Math.max(insets.bottom, spacing.sm)
+      : insets.bottom);
   const position = isInSheet
     ? styles.aboveSheet
     : [styles.floating, { bottom }];
@@ -60,7 +62,11 @@ export function ToastHost({
     <View
       role="alert"
       style={[styles.toast, tone === 'error' && styles.error, position]}>
-      <View style={styles.content}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={dismissToast}
+        style={styles.content}>
         <Icon name={TONE_ICONS[tone]} color="white" />
         <View style={styles.text}>
           {!!title && (
@@ -70,7 +76,7 @@ export function ToastHost({
           )}
           <AppText color="white">{message}</AppText>
         </View>
-      </View>
+      </Pressable>
       {action && (
         <TextAction
           {...action}

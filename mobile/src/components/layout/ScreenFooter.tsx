@@ -3,8 +3,8 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { footerOffsetAtom } from '@/store/toasts';
-import { sizes, spacing } from '@/theme';
+import { footerHeightAtom } from '@/store/toasts';
+import { spacing } from '@/theme';
 
 interface ScreenFooterProps {
   hasTabBar: boolean;
@@ -18,21 +18,16 @@ export function ScreenFooter({
 }: ScreenFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const setFooterOffset = useSetAtom(footerOffsetAtom);
+  const setFooterHeight = useSetAtom(footerHeightAtom);
   const [height, setHeight] = useState(0);
-  const offset =
-    height +
-    (hasTabBar
-      ? sizes.tabBar + Math.max(insets.bottom, spacing.sm)
-      : insets.bottom);
 
   useEffect(() => {
     if (!isFocused) {
       return undefined;
     }
-    setFooterOffset(offset);
-    return () => setFooterOffset(0);
-  }, [isFocused, offset, setFooterOffset]);
+    setFooterHeight(height);
+    return () => setFooterHeight(0);
+  }, [isFocused, height, setFooterHeight]);
 
   return (
     <View

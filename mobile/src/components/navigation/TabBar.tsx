@@ -1,9 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
+import { isTabBarVisibleAtom } from '@/store/toasts';
 import { colors, sizes, spacing } from '@/theme';
 
 interface TabBarProps extends BottomTabBarProps {
@@ -17,6 +20,14 @@ export function TabBar({
   insets,
   icons,
 }: TabBarProps): ReactElement {
+  const isFocused = useIsFocused();
+  const setIsVisible = useSetAtom(isTabBarVisibleAtom);
+
+  useEffect(() => {
+    setIsVisible(isFocused);
+    return () => setIsVisible(false);
+  }, [isFocused, setIsVisible]);
+
   return (
     <View
       role="tablist"
