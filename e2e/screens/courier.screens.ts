@@ -14,6 +14,7 @@ import {
 } from '../support/deliverySteps';
 import { getButton } from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
+import { endDuty, listRunOrders, refetchRun } from './courierRunSteps';
 import { repeatText } from './longTextCustomer';
 
 const VIEWFINDER_URL_PATTERN = '**/proof-photo*.jpg';
@@ -123,6 +124,40 @@ test('Run, Trip, Delivery, the camera and Tracking show every state with the lon
   await getButton(page, 'View delivery photo').click();
   await expect(getButton(page, 'Close photo')).toBeVisible();
   await saveScreenshot(page, 'proof-photo');
+});
+
+test('packing checks are cleared when the courier returns the stops', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+}) => {
+  await clock.advanceTo('09:30');
+  const courier = await accounts.signInAs('courier');
+  for (const index of [1, 2]) {
+    const otherCourier = await accounts.signInAs('courier', index);
+    await otherCourier.put('/courier/duty', { isOnDuty: false });
+  }
+  await devApi.runJobs();
+  const [order] = (await courier.get('/courier/run')).items;
+  const checkbox = page.getByRole('checkbox', { name: order.code });
+  await openApp(page, courier, { notifications: 'denied' });
+  await getButton(page, 'Pack trip 1').click();
+  await checkbox.check();
+  await getButton(page, 'Back').click();
+  await page.getByRole('switch').click();
+  await endDuty(page);
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await devApi.runJobs();
+  await refetchRun(page);
+  const { tripNumber } = (await listRunOrders(courier)).find(
+    ({ id }) => id === order.id,
+  );
+  await getButton(page, 'See list')
+    .nth(tripNumber - 1)
+    .click();
+  await expect(checkbox).not.toBeChecked();
 });
 
 test('Trip and Delivery are empty after their orders return to dispatch', async ({

@@ -1,4 +1,4 @@
 import { atom } from 'jotai';
 
-/** The orders that the courier has checked on a packing list since the app started. */
+/** The orders checked on a packing list. Cleared by a restart, a sign-out and returning the stops. */
 export const packedOrderIdsAtom = atom<string[]>([]);

@@ -1,9 +1,11 @@
+import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useDutyDisabledReason } from '@/hooks/useCourierQueue';
 import { useUpdateDuty } from '@/hooks/useCourierRun';
 import { useRunNotifications } from '@/hooks/useRunNotifications';
+import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { showErrorToast } from '@/store/toasts';
 import type { Run } from '@/types/courierQueue';
 import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
@@ -28,6 +30,7 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
   const disabledReason = useDutyDisabledReason(run);
   const updateDuty = useUpdateDuty();
   const runChanges = useRunNotifications(run, 'run_updated');
+  const setPackedOrderIds = useSetAtom(packedOrderIdsAtom);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleChange(isOnDuty: boolean): void {
@@ -41,6 +44,7 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
 
   function handleStopsReturned(): void {
     setIsConfirming(false);
+    setPackedOrderIds([]);
     runChanges.markRead();
   }
 
