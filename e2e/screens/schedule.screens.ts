@@ -1,5 +1,12 @@
 import { LIMITS } from '@noonplate/contracts/constants';
-import { expect, openApp, refetchApp, saveScreenshot, test } from '../support';
+import {
+  expect,
+  openApp,
+  refetchApp,
+  saveScreenshot,
+  setDeviceSettings,
+  test,
+} from '../support';
 import { assignWeekdays } from '../support/addressSteps';
 import {
   getButton,
@@ -44,6 +51,9 @@ test('Week and Delivery days', async ({ page, accounts }) => {
 
   await getButton(page, 'Pause meals').click();
   await saveScreenshot(page, 'pause');
+  await setDeviceSettings(page, { isAirplaneMode: true });
+  await expect(getButton(page, /^Until I resume/)).toBeDisabled();
+  await setDeviceSettings(page, { isAirplaneMode: false });
   await getButton(page, /^Until I resume/).click();
   await getButton(page, 'Done').click();
   await expect(page.getByText('No meals planned')).toBeVisible();
@@ -117,7 +127,7 @@ test('Addresses and the address forms', async ({ page, accounts }) => {
 
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /no menu yet for March 2, .* and March 9/,
+    /no menu yet for March 2(, March [3-8]){6} and March 9/,
   );
   await saveScreenshot(page, 'plan-changes-unplanned');
   await getButton(page, 'Done').click();

@@ -6,6 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useDeleteAddress } from '@/hooks/useAddresses';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useShowPlanChanges } from '@/hooks/useShowPlanChanges';
 import { spacing } from '@/theme';
 import { formatStreetLine, rankReplacements } from '@/utils/address';
@@ -23,6 +24,7 @@ export function DeleteAddressSheet({
   addresses,
   onClose,
 }: DeleteAddressSheetProps): ReactElement {
+  const isOnline = useIsOnline();
   const { mutate, isPending, error } = useDeleteAddress();
   const showPlanChanges = useShowPlanChanges();
   const replacements = rankReplacements(address, addresses);
@@ -61,7 +63,7 @@ export function DeleteAddressSheet({
           )}
           <AppButton
             label="Delete address"
-            isDisabled={requiresServedAddress}
+            isDisabled={!isOnline || requiresServedAddress}
             isLoading={isPending}
             onPress={submitDeletion}
           />

@@ -9,6 +9,7 @@ import {
   useHandOverRun,
   useUpdateCourierDuty,
 } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast, showToast } from '@/store/toasts';
 import { formatCount } from '@/utils/text';
 import { CourierPicker } from './CourierPicker';
@@ -28,6 +29,7 @@ export function EndDutySheet({
   const { data, error, refetch, isFetchedAfterMount } = useCarriedOrderCount(
     courier.id,
   );
+  const isOnline = useIsOnline();
   const updateDuty = useUpdateCourierDuty(courier.id);
   const handover = useHandOverRun(courier.id);
   const [target, setTarget] = useState<CourierProgress>();
@@ -61,7 +63,7 @@ export function EndDutySheet({
             {carriedCount > 0 && (
               <AppButton
                 label={`Hand over ${formatCount(carriedCount, 'order')}`}
-                isDisabled={!target || updateDuty.isPending}
+                isDisabled={!isOnline || !target || updateDuty.isPending}
                 isLoading={handover.isPending}
                 onPress={() =>
                   target &&
@@ -78,7 +80,7 @@ export function EndDutySheet({
             <AppButton
               variant={carriedCount > 0 ? 'text' : undefined}
               label={carriedCount > 0 ? 'Only take off duty' : 'Take off duty'}
-              isDisabled={handover.isPending}
+              isDisabled={!isOnline || handover.isPending}
               isLoading={updateDuty.isPending}
               onPress={() =>
                 updateDuty.mutate(false, {

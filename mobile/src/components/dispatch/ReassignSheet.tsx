@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useReassignOrder } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast, showToast } from '@/store/toasts';
 import { CourierPicker } from './CourierPicker';
 
@@ -14,6 +15,7 @@ export function ReassignSheet({
   order: AdminOrder;
   onClose: () => void;
 }): ReactElement {
+  const isOnline = useIsOnline();
   const reassign = useReassignOrder(order.id);
   const [selectedCourier, setSelectedCourier] = useState<CourierProgress>();
   const [previousCourierId] = useState(order.courierId);
@@ -33,11 +35,12 @@ export function ReassignSheet({
       isVisible
       title="Choose a courier"
       subtitle={`Order ${order.code} · ${order.customerName}`}
+      isDismissible={!reassign.isPending}
       onClose={onClose}
       footer={
         <AppButton
           label="Assign order"
-          isDisabled={!selectedCourier}
+          isDisabled={!isOnline || !selectedCourier}
           isLoading={reassign.isPending}
           onPress={() => selectedCourier && assignCourier(selectedCourier)}
         />

@@ -9,6 +9,7 @@ import { ReasonList } from '@/components/courier/ReasonList';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useReplyToReport } from '@/hooks/useDispatch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { showErrorToast } from '@/store/toasts';
 
 export function ReplySheet({
@@ -18,6 +19,7 @@ export function ReplySheet({
   order: AdminOrder;
   onClose: () => void;
 }): ReactElement {
+  const isOnline = useIsOnline();
   const sendReply = useReplyToReport(order.id);
   const [reply, setReply] = useState<DispatchReply>();
   return (
@@ -30,7 +32,7 @@ export function ReplySheet({
       footer={
         <AppButton
           label="Send reply"
-          isDisabled={!reply}
+          isDisabled={!isOnline || !reply}
           isLoading={sendReply.isPending}
           onPress={() =>
             reply &&

@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useChangeZips, useMetro, usePreviewZipList } from '@/hooks/useMetros';
 import type { ZipChange } from '@/services/metroService';
 import { getErrorMessage } from '@/utils/errors';
@@ -36,6 +37,7 @@ export function ZipPreviewSheet({
   onSaved,
   onClose,
 }: ZipPreviewSheetProps): ReactElement {
+  const isOnline = useIsOnline();
   const { data: metro } = useMetro(metroId);
   const previewList = usePreviewZipList(metroId);
   const changeZips = useChangeZips(metroId, change);
@@ -79,7 +81,7 @@ export function ZipPreviewSheet({
             <AppButton
               label={`${verb} ${countText}`}
               isLoading={changeZips.isPending}
-              isDisabled={previewList.isPending}
+              isDisabled={!isOnline || previewList.isPending}
               onPress={() =>
                 changeZips.mutate(
                   items.map(item => item.zip),
@@ -103,7 +105,7 @@ export function ZipPreviewSheet({
               key={index}
               label={label}
               isSelected={isSelected}
-              isDisabled={previewList.isPending}
+              isDisabled={!isOnline || previewList.isPending}
               onPress={() =>
                 previewList.mutate(
                   { text, columnIndexes: toggleItem(selectedIndexes, index) },

@@ -5,6 +5,7 @@ import { AppButton } from '@/components/forms/AppButton';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { EditImpactNotices } from '@/components/kitchen/EditImpactNotices';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { MenuEditor } from '@/hooks/useMenuEditor';
 import { useMenuPreview, usePublishMenu } from '@/hooks/useMenus';
 import { showToast } from '@/store/toasts';
@@ -32,6 +33,7 @@ export function PublishSheet({
   const { date } = menu;
   const request = createMenuRequest(menu, draft);
   const [isShortage, setIsShortage] = useState(true);
+  const isOnline = useIsOnline();
   const previewQuery = useMenuPreview(date, request);
   const { mutate, isPending, error } = usePublishMenu(date);
   const [verb, outcome] =
@@ -74,7 +76,7 @@ export function PublishSheet({
         <>
           <AppButton
             label={verb}
-            isDisabled={!previewQuery.data}
+            isDisabled={!isOnline || !previewQuery.data}
             isLoading={isPending}
             onPress={publishDraft}
           />

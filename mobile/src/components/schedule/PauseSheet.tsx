@@ -6,6 +6,7 @@ import { SettingsRow } from '@/components/base/SettingsRow';
 import { Notice } from '@/components/feedback/Notice';
 import { AppButton } from '@/components/forms/AppButton';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePauseSchedule } from '@/hooks/useSchedule';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import { computeTimeOfDayMs } from '@/utils/cutoff';
@@ -55,6 +56,7 @@ export function PauseSheet({
   pause: currentPause,
   onClose,
 }: PauseSheetProps): ReactElement {
+  const isOnline = useIsOnline();
   const { mutate, isPending, variables, error } = usePauseSchedule();
   // The response updates `currentPause` before the sheet closes.
   const [pause] = useState(currentPause);
@@ -92,7 +94,7 @@ export function PauseSheet({
         isCalendarVisible && (
           <AppButton
             label="Pause these days"
-            isDisabled={!range}
+            isDisabled={!isOnline || !range}
             isLoading={isPending}
             onPress={() => range && submitPause(range)}
           />
@@ -128,7 +130,9 @@ export function PauseSheet({
                     <ActivityIndicator aria-label="Saving" />
                   )
                 }
-                isDisabled={isPending || (endDate ?? startDate) > maxDate}
+                isDisabled={
+                  !isOnline || isPending || (endDate ?? startDate) > maxDate
+                }
                 onPress={() => submitPause({ startDate, endDate })}
               />
             );
