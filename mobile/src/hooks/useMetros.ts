@@ -4,7 +4,7 @@ import type {
   MetroRequest,
   NewMetroRequest,
   ServiceAreaPreview,
-  WaitlistedZip,
+  WaitlistDemand,
   ZipListPreview,
   ZipListRequest,
 } from '@noonplate/contracts';
@@ -82,7 +82,7 @@ export function useChangeZips(
   return useAdminMutation(zips => changeZips(metroId, change, zips));
 }
 
-export function useWaitlistDemand(): PagedQuery<WaitlistedZip> {
+export function useWaitlistDemand(): PagedQuery<WaitlistDemand> {
   return usePagedQuery({
     queryKey: ['admin', 'waitlist'],
     fetchPage: listWaitlistDemand,

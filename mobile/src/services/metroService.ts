@@ -6,7 +6,7 @@ import type {
   Page,
   ServiceArea,
   ServiceAreaPreview,
-  WaitlistedZip,
+  WaitlistDemand,
   ZipListPreview,
   ZipListRequest,
 } from '@noonplate/contracts';
@@ -72,9 +72,9 @@ export async function changeZips(
 export async function listWaitlistDemand(
   cursor: string | undefined,
   signal: AbortSignal,
-): Promise<Page<WaitlistedZip>> {
+): Promise<Page<WaitlistDemand>> {
   return (
-    await apiClient.get<Page<WaitlistedZip>>('/admin/waitlist', {
+    await apiClient.get<Page<WaitlistDemand>>('/admin/waitlist', {
       params: { cursor },
       signal,
     })

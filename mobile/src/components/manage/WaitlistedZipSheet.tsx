@@ -1,4 +1,4 @@
-import type { WaitlistedZip } from '@noonplate/contracts';
+import type { WaitlistDemand } from '@noonplate/contracts';
 import { LIMITS } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { formatCount } from '@/utils/text';
 
 interface WaitlistedZipSheetProps {
-  demand: WaitlistedZip;
+  demand: WaitlistDemand;
   navigation: ManageScreenProps<'WaitlistDemand'>['navigation'];
   onClose: () => void;
 }

@@ -1,4 +1,4 @@
-import type { WaitlistedZip } from '@noonplate/contracts';
+import type { WaitlistDemand } from '@noonplate/contracts';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -12,7 +12,10 @@ import type { ManageScreenProps } from '@/navigation/manageRoutes';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 
-function describeDemand({ waitingCount, nearestMetro }: WaitlistedZip): string {
+function describeDemand({
+  waitingCount,
+  nearestMetro,
+}: WaitlistDemand): string {
   const peopleText = formatCount(waitingCount, 'person', 'people');
   return nearestMetro
     ? `${peopleText} · ${formatCount(nearestMetro.distanceMiles, 'mile')} from ${nearestMetro.name}`
@@ -23,10 +26,10 @@ export function WaitlistDemandScreen({
   navigation,
 }: ManageScreenProps<'WaitlistDemand'>): ReactElement {
   const query = useWaitlistDemand();
-  const [selectedDemand, setSelectedDemand] = useState<WaitlistedZip>();
+  const [selectedDemand, setSelectedDemand] = useState<WaitlistDemand>();
   return (
     <StackScreenLayout isScrollable={false} title="Waitlist">
-      <PagedList<WaitlistedZip>
+      <PagedList<WaitlistDemand>
         query={query}
         gap={0}
         getItemKey={demand => demand.zip}
