@@ -134,6 +134,8 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   cell: {
     flex: 1,
+    // Yoga grows a cell from its `minWidth`, so empty cells need that of `AppPressable`.
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
