@@ -122,8 +122,12 @@ test('a dish edit after delivery credits the uncredited part once, and each new 
   await expectSuccess(postCredit(500));
 
   await setDishAllergens(['tree_nuts']);
-  await setDishAllergens(['tree_nuts', 'peanuts']);
+  const savedDish = await setDishAllergens(['tree_nuts', 'peanuts']);
 
+  expect(savedDish).toMatchObject({
+    recalledOrderCount: 1,
+    changedOrders: [{ change: 'do_not_eat' }],
+  });
   expect(await listAlerts({ userId: customer.id })).toMatchObject([
     { text: expect.stringMatching(/contains tree nuts\..*\$7\.00 back/) },
     { text: expect.stringMatching(/peanuts.*call 911\.$/) },

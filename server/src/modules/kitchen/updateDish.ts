@@ -17,13 +17,13 @@ import {
 } from '../catalog/dishRepository';
 import {
   type DishComposition,
-  findDishConflicts,
   type FoodRestrictions,
   isDishEligible,
 } from '../catalog/findDishConflicts';
 import { updateDishEntries } from '../catalog/menuRepository';
 import { normalizeDish, validateDish } from '../catalog/validateDish';
 import { listUserIdsWithoutMeal } from '../orders/dishOrderRepository';
+import { listAddedAllergyConflicts } from '../orders/listAllergyConflicts';
 import { FULFILLMENT_STATES, isOrderOpen } from '../orders/orderStates';
 import type { Actor } from '../users/types';
 import {
@@ -68,15 +68,6 @@ function applyPatch(
   return edited;
 }
 
-function hasAllergenConflict(
-  dish: DishState,
-  restrictions: FoodRestrictions,
-): boolean {
-  return findDishConflicts(dish.content, restrictions).some(
-    conflict => conflict.kind === 'allergen',
-  );
-}
-
 async function computeEffect(
   database: Database,
   dish: DishRecord,
@@ -111,8 +102,11 @@ async function computeEffect(
     order =>
       (FULFILLMENT_STATES.includes(order.state) ||
         (order.state === 'delivered' && order.date === today)) &&
-      hasAllergenConflict(edited, order.restrictions) &&
-      !hasAllergenConflict(dish, order.restrictions),
+      listAddedAllergyConflicts(
+        dish.content,
+        edited.content,
+        order.restrictions,
+      ).length > 0,
   );
   // The cutoff job may be locking these with the old revision.
   const lockingOrders = replacedOrders.filter(

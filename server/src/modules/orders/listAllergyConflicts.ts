@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import {
   type DishComposition,
   findDishConflicts,
@@ -22,4 +22,15 @@ export function listAllergyConflicts(
   return uniq(
     conflicts.map(({ value }) => value.replace('_', ' ').toLowerCase()),
   );
+}
+
+export function listAddedAllergyConflicts(
+  previousDish: DishComposition,
+  dish: DishComposition,
+  restrictions: FoodRestrictions,
+): string[] {
+  const allergyNames = listAllergyConflicts(dish, restrictions);
+  return allergyNames.length > 0
+    ? difference(allergyNames, listAllergyConflicts(previousDish, restrictions))
+    : [];
 }

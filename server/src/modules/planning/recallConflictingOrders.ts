@@ -1,4 +1,4 @@
-import { difference, intersection, partition } from 'es-toolkit';
+import { intersection, partition } from 'es-toolkit';
 import type { DishContent } from '../../database/columnTypes';
 import type { Transaction } from '../../database/transaction';
 import { getRequired, indexBy } from '../../utils/collections';
@@ -7,7 +7,10 @@ import { creditOrders, getCreditableCents } from '../billing/creditOrders';
 import { failOrders } from '../billing/failOrders';
 import type { FoodRestrictions } from '../catalog/findDishConflicts';
 import { enqueueNotifications } from '../notifications/enqueue';
-import { listAllergyConflicts } from '../orders/listAllergyConflicts';
+import {
+  listAddedAllergyConflicts,
+  listAllergyConflicts,
+} from '../orders/listAllergyConflicts';
 import type { OrderRecord } from '../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { listOrderViews, type OrderView } from '../orders/orderViewRepository';
@@ -60,10 +63,7 @@ function findRecall(
   if (allergyNames.length === 0) return [];
   const isCausedByKitchen =
     intersection(
-      difference(
-        allergyNames,
-        listAllergyConflicts(previousSnapshot, restrictions),
-      ),
+      listAddedAllergyConflicts(previousSnapshot, snapshot, restrictions),
       listAllergyConflicts(snapshot, previousRestrictions),
     ).length > 0;
   if (order.isRecalled && !isCausedByKitchen) return [];
