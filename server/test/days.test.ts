@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
+import { listDishesBy } from '../src/modules/catalog/dishRepository';
 import { listDates } from '../src/utils/time';
 import {
   addTestAddress,
   createTestCustomer,
   createTestKitchen,
   createTestMetro,
+  createTestStaff,
   expectError,
   expectSuccess,
   getTodayOrder,
@@ -76,7 +78,40 @@ test.each([
 test("a traveler's pause can start on the current date after midnight at the default address", async () => {
   const customer = await createTraveler(NEW_YORK, LOS_ANGELES);
   setLocalTime(server, '22:00', TODAY, LOS_ANGELES.timezone);
-  await expectSuccess(customer.post('/schedule/pause', { startDate: TODAY }));
+  const pause = { startDate: TODAY, endDate: TODAY };
+  expect(
+    await expectSuccess(customer.post('/schedule/pause', pause)),
+  ).toMatchObject({ pause });
+});
+
+test("a traveler's support thread shows the admin the order of the current date", async () => {
+  const customer = await createTraveler(NEW_YORK, LOS_ANGELES);
+  const admin = await createTestStaff(server, 'admin');
+  setLocalTime(server, '22:00', TODAY, LOS_ANGELES.timezone);
+  const { id } = await expectSuccess(
+    customer.post('/support/threads', { text: 'I have a rash.' }),
+  );
+  expect(
+    await expectSuccess(admin.get(`/admin/support/threads/${id}/customer`)),
+  ).toMatchObject({ order: { date: TODAY } });
+});
+
+test("a traveler's reorder options include the last date of the week", async () => {
+  const customer = await createTraveler(LOS_ANGELES, NEW_YORK);
+  const [{ dishId }] = await listWeekOrders(customer);
+  const lastDate = '2027-03-16';
+  await publishTestMenu(
+    server,
+    await listDishesBy(server.database, 'id', [dishId]),
+    { dates: [lastDate] },
+  );
+  setLocalTime(server, '00:00', TOMORROW);
+  await expectSuccess(customer.post(`/days/${lastDate}/skip`));
+
+  const { orders } = await expectSuccess(
+    customer.get(`/dishes/${dishId}/reorder-options`),
+  );
+  expect(orders.at(-1).date).toBe(lastDate);
 });
 
 test('New York cutoffs are 14:30Z before and 13:30Z after the start of daylight saving time', async () => {

@@ -9,6 +9,7 @@ import {
 import type { AppContext } from '../context';
 import { CUSTOMER } from '../http/access';
 import type { App } from '../http/types';
+import { getSchedule } from '../modules/accounts/getSchedule';
 import {
   changeScheduleDays,
   pauseSchedule,
@@ -16,7 +17,6 @@ import {
 } from '../modules/accounts/scheduleEdits';
 import { getScheduleTerms } from '../modules/accounts/scheduleTerms';
 import { startSchedule } from '../modules/accounts/startSchedule';
-import { getSchedule } from '../modules/customers/schedules';
 
 export function registerScheduleRoutes(app: App, context: AppContext): void {
   app.get(

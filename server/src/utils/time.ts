@@ -55,6 +55,11 @@ export function toInstant(
   );
 }
 
+/** Returns the midnight that ends `date`. */
+export function getDayEnd(date: string, timezone: string): Date {
+  return toInstant(shiftDate(date, 1), '00:00', timezone);
+}
+
 /** Returns the first instant after `now` at which the zone's clock shows `localTime`. */
 export function getNextOccurrence(
   now: Date,

@@ -13,12 +13,13 @@ import {
   updatePauses,
   updateScheduleDays,
 } from '../customers/scheduleRepository';
-import { getSchedule, validateScheduleDays } from '../customers/schedules';
+import { validateScheduleDays } from '../customers/schedules';
 import { getCurrentDay } from '../orders/currentDay';
 import { loadPlanChanges } from '../planning/loadPlanChanges';
 import { loadScheduleOwner, replanWeek } from '../planning/replanWeek';
 import type { RevalidationOptions } from '../planning/revalidateOrder';
 import type { Actor } from '../users/types';
+import { getSchedule } from './getSchedule';
 
 async function editSchedule(
   context: AppContext,

@@ -1,47 +1,13 @@
-import type { Schedule, ScheduleDay } from '@noonplate/contracts';
+import type { ScheduleDay } from '@noonplate/contracts';
 import { sortBy } from 'es-toolkit';
-import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { createFieldError, requireFound } from '../../errors';
-import { toLocalDate } from '../../utils/time';
-import type { Actor } from '../users/types';
 import { listAddresses } from './addressRepository';
 import {
   listSchedules,
   updateDateOverrides,
   updateScheduleDays,
 } from './scheduleRepository';
-
-export async function getSchedule(
-  { database, clock }: AppContext,
-  customer: Pick<Actor, 'id' | 'timezone'>,
-): Promise<Schedule> {
-  const [schedule] = await listSchedules(database, [customer.id]);
-  const {
-    days,
-    startDate,
-    consentedAt,
-    pauseStartDate,
-    pauseEndDate,
-    pauseReason,
-  } = requireFound(schedule, 'schedule');
-  const hasPauseEnded =
-    pauseEndDate !== null &&
-    pauseEndDate < toLocalDate(clock.now(), customer.timezone);
-  return {
-    days,
-    startDate,
-    consentedAt: consentedAt.toISOString(),
-    pause:
-      pauseStartDate && pauseReason && !hasPauseEnded
-        ? {
-            startDate: pauseStartDate,
-            endDate: pauseEndDate,
-            reason: pauseReason,
-          }
-        : null,
-  };
-}
 
 export async function replaceScheduleAddress(
   database: Database,

@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../errors';
 import { getRequired, indexBy } from '../../utils/collections';
-import { getNextOccurrence, toLocalDate, toLocalTime } from '../../utils/time';
+import { getDayEnd, toLocalDate, toLocalTime } from '../../utils/time';
 import { getMetro, type MetroRecord } from '../metros/metroRepository';
 import { FULFILLMENT_STATES } from '../orders/orderStates';
 import { type OrderView, listOrderViews } from '../orders/orderViewRepository';
@@ -97,7 +97,7 @@ export async function getCourierRun(
   return {
     date,
     serverTime: clock.now().toISOString(),
-    dayEndsAt: getNextOccurrence(now, '00:00', courier.timezone).toISOString(),
+    dayEndsAt: getDayEnd(date, courier.timezone).toISOString(),
     isOnDuty,
     sharingEndsAt:
       views.length > 0 ? computeSharingEnd(views).toISOString() : null,

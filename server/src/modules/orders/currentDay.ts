@@ -1,5 +1,5 @@
 import type { Database } from '../../database/connection';
-import { shiftDate, toInstant, toLocalDate } from '../../utils/time';
+import { getDayEnd, shiftDate, toLocalDate } from '../../utils/time';
 import type { Actor } from '../users/types';
 import { findOrderViewByDate, type OrderView } from './orderViewRepository';
 
@@ -26,11 +26,7 @@ export async function resolveCurrentDay(
 ): Promise<CurrentDay> {
   for (let date = getEarliestLocalDate(now); ; date = shiftDate(date, 1)) {
     const view = await findView(date);
-    const endsAt = toInstant(
-      shiftDate(date, 1),
-      '00:00',
-      view?.address.timezone ?? defaultTimezone,
-    );
+    const endsAt = getDayEnd(date, view?.address.timezone ?? defaultTimezone);
     if (now < endsAt) return { date, view, endsAt };
   }
 }

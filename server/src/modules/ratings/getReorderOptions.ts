@@ -2,7 +2,7 @@ import { PLANNING_DAY_COUNT, type ReorderOptions } from '@noonplate/contracts';
 import { sortBy } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../errors';
-import { shiftDate, toLocalDate } from '../../utils/time';
+import { shiftDate } from '../../utils/time';
 import { listDishesBy } from '../catalog/dishRepository';
 import { isDishEligible } from '../catalog/findDishConflicts';
 import { listMenuEntries } from '../catalog/menuRepository';
@@ -11,6 +11,7 @@ import {
   listPreferences,
   requirePreferences,
 } from '../customers/preferenceRepository';
+import { getCurrentDay } from '../orders/currentDay';
 import { holdsPortions, isOrderOpen } from '../orders/orderStates';
 import {
   type OrderView,
@@ -27,7 +28,7 @@ export async function getReorderOptions(
 ): Promise<ReorderOptions> {
   const { database, clock, settings } = context;
   const now = clock.now();
-  const today = toLocalDate(now, customer.timezone);
+  const { date: today } = await getCurrentDay(database, customer, now);
   const dish = requireFound(
     (await listDishesBy(database, 'id', [dishId]))[0],
     `dish ${dishId}`,

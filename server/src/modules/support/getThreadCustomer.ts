@@ -7,8 +7,10 @@ import type { AppContext } from '../../context';
 import type { PaymentAttemptStatus } from '../../database/columnTypes';
 import { toLocalDate } from '../../utils/time';
 import { findPreferences } from '../customers/preferenceRepository';
+import { getCurrentDay } from '../orders/currentDay';
 import { getOrderCode } from '../orders/orderCodes';
-import { getCustomerOrder, getDay } from '../orders/orderReads';
+import { getCustomerOrder } from '../orders/orderReads';
+import { toCustomerOrder } from '../orders/toOrder';
 import type { Actor } from '../users/types';
 import { getUser } from '../users/userRepository';
 import { listWallets } from '../wallet/walletRepository';
@@ -37,9 +39,12 @@ async function findThreadOrder(
   const messages = await listThreadMessages(context.database, id);
   const message = messages.findLast(({ fromRole }) => fromRole === 'customer');
   if (!message) return null;
-  return (
-    await getDay(context, userId, toLocalDate(message.createdAt, timezone))
-  ).order;
+  const { view } = await getCurrentDay(
+    context.database,
+    { id: userId, timezone },
+    message.createdAt,
+  );
+  return view ? toCustomerOrder(context, view) : null;
 }
 
 export async function getThreadCustomer(

@@ -8,7 +8,7 @@ import {
   uniq,
 } from 'es-toolkit';
 import type { AppContext } from '../../../context';
-import { shiftDate, toInstant, toLocalDate } from '../../../utils/time';
+import { getDayEnd, toLocalDate } from '../../../utils/time';
 import { type DishRecord, listDishesBy } from '../../catalog/dishRepository';
 import { toDish } from '../../catalog/toDish';
 import { getOrderCode } from '../../orders/orderCodes';
@@ -97,11 +97,7 @@ export async function getProductionTotals(
 
   return {
     date,
-    dayEndsAt: toInstant(
-      shiftDate(date, 1),
-      '00:00',
-      chef.timezone,
-    ).toISOString(),
+    dayEndsAt: getDayEnd(date, chef.timezone).toISOString(),
     serverTime: clock.now().toISOString(),
     isForecast,
     portionCount: sumPortions(totals),
