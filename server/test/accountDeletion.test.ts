@@ -10,6 +10,8 @@ import {
   updateUser,
 } from '../src/modules/users/userRepository';
 import {
+  advanceClock,
+  createApiClient,
   createLoggedServer,
   createTestCustomer,
   createTestKitchen,
@@ -20,6 +22,7 @@ import {
   findTablesContaining,
   getPortionsTaken,
   getTodayOrder,
+  getWrongCode,
   listCharges,
   postPhoneSignUp,
   postTopUp,
@@ -95,6 +98,49 @@ test('the email and phone of an account that awaits erasure can sign up again', 
       }),
     ),
   ).toMatchObject({ user: { id: user.id, email, phone: TEST_PHONE } });
+});
+
+test('erasure keeps a waitlist entry and a sign-up code that are newer than the deletion', async () => {
+  await createTestKitchen(server);
+  const customer = await signUpTestCustomer(server);
+  const { email } = customer;
+  await updateUser(server.database, customer.id, { phone: TEST_PHONE });
+  await deleteAccount(customer);
+  // Erasure waits until the confirmation mail has left the outbox.
+  await server.database.deleteFrom('outboxMessages').execute();
+  advanceClock(server, { seconds: 1 });
+  await expectSuccess(
+    server.anonymous.post('/waitlist', { email, zip: UNSERVED_ZIP }),
+  );
+  await expectSuccess(
+    server.anonymous.post('/auth/phone-codes', { phone: TEST_PHONE }),
+  );
+
+  expect(await completeAccountDeletion(server.context)).toBe(1);
+
+  expect(await findTablesContaining(server, email)).toContain(
+    'waitlist_entries',
+  );
+  await expectSuccess(postPhoneSignUp(server, await readLatestCode(server)));
+});
+
+test('an account without a password is deleted with a phone code', async () => {
+  await createTestKitchen(server);
+  const { token } = await expectSuccess(
+    postPhoneSignUp(server, await requestPhoneCode(server)),
+  );
+  const customer = createApiClient(server.app, token);
+  await expectSuccess(customer.post('/me/reauthentication-codes'));
+  const code = await readLatestCode(server);
+
+  await expectError(
+    customer.delete('/me', { code: getWrongCode(code) }),
+    'invalid_input',
+  );
+  await expectSuccess(customer.delete('/me', { code }));
+  await runJobs(server);
+
+  expect(await findTablesContaining(server, TEST_PHONE)).toEqual([]);
 });
 
 test('a customer who has not started onboarding is erased', async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { updateUser } from '../src/modules/users/userRepository';
 import { listDates } from '../src/utils/time';
 import {
   advanceClock,
@@ -8,15 +9,19 @@ import {
   createTestMetro,
   creditTestWallet,
   deliverTestOrder,
+  expectError,
   expectSuccess,
   getTodayOrder,
   getWallet,
   listTransactions,
+  postPhoneSignUp,
+  requestPhoneCode,
   runJobs,
   runJobsAt,
   setUpTestServer,
   signUpTestCustomer,
   TEST_PASSWORD,
+  TEST_PHONE,
   TODAY,
   TOMORROW,
 } from './support';
@@ -76,6 +81,16 @@ test('an email that differs by a +suffix ends the referral at sign-up', async ()
   expect(await listReferrals()).toMatchObject([
     { state: 'expired_unqualified', endReason: 'self_referral' },
   ]);
+});
+
+test("a sign-up with the referrer's phone is refused and creates no referral", async () => {
+  const { referrer, referralCode, listReferrals } = await createReferrer();
+  await updateUser(server.database, referrer.id, { phone: TEST_PHONE });
+  await expectError(
+    postPhoneSignUp(server, await requestPhoneCode(server), { referralCode }),
+    'phone_taken',
+  );
+  expect(await listReferrals()).toEqual([]);
 });
 
 test('a shared card ends the referral at qualification, also after the card is removed', async () => {

@@ -108,6 +108,21 @@ test('a change past credentialChangesPerEmail is refused, but a reset is not', a
   await resetPassword(customer.email);
 });
 
+test('repeated sign-up and deletion mails an address at most deletionsPerEmail times', async () => {
+  const signUpCustomer = () => signUpTestCustomer(server, { email: NEW_EMAIL });
+  const { maxCount } = RATE_LIMITS.deletionsPerEmail;
+  for (let index = 0; index < maxCount; index++)
+    await deleteAccount(await signUpCustomer());
+  const customer = await signUpCustomer();
+
+  await expectError(customer.delete('/me', { password }), 'rate_limited');
+
+  await runJobs(server);
+  expect(await listMessages(server, { kind: 'account_deleted' })).toHaveLength(
+    maxCount,
+  );
+});
+
 test('erasure deletes an unsent notice to a previous email', async () => {
   const customer = await signUpTestCustomer(server);
   await expectSuccess(putEmail(customer));

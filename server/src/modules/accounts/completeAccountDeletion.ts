@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../database/transaction';
+import { requireFound } from '../../errors';
 import { eraseAdminNotes } from '../adminLog/adminLogRepository';
 import { deleteUserTokens } from '../auth/tokenRepository';
 import { eraseAddresses } from '../customers/addressRepository';
@@ -34,16 +35,18 @@ async function erasePersonalData(
   userId: string,
 ): Promise<void> {
   const user = await getUserIncludingDeleted(transaction, userId);
+  // A later row with the same email or phone does not belong to this account.
+  const deletedAt = requireFound(user.deletedAt, `deletedAt of user ${userId}`);
   await deleteUserTokens(transaction, userId);
   await deletePreferences(transaction, userId);
   await eraseAddresses(transaction, userId);
   await eraseCards(transaction, userId);
   await eraseRatingData(transaction, userId);
-  await eraseNotificationData(transaction, user);
+  await eraseNotificationData(transaction, user, deletedAt);
   await deleteSupportThreads(transaction, userId);
   await deleteIdempotencyKeys(transaction, userId);
   await eraseAdminNotes(transaction, userId);
-  await deleteWaitlistEntries(transaction, user.email);
+  await deleteWaitlistEntries(transaction, user.email, deletedAt);
   await eraseDeliveryData(transaction, photoStore, userId);
   // Neither placeholder is valid input, so neither can collide with a real email or code.
   await updateUser(transaction, userId, {

@@ -1,16 +1,17 @@
 import type { Reauthentication, User } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
-import { shiftDate, toLocalDate } from '../../utils/time';
+import { enforceRateLimit } from '../auth/rateLimits';
 import { type Requester, runReauthenticated } from '../auth/reauthentication';
 import { deleteUserTokens } from '../auth/tokenRepository';
 import { lockPreferences } from '../customers/preferenceRepository';
 import { deleteSchedule } from '../customers/scheduleRepository';
 import { enqueueMessages } from '../notifications/enqueue';
+import { getEarliestLocalDate } from '../orders/currentDay';
 import { lockOrdersFromDate } from '../orders/orderRepository';
 import { isOrderOpen } from '../orders/orderStates';
 import { applyOrderChanges } from '../orders/orderWrites';
 import { endReferralsOfDeletedUser } from '../rewards/referrals';
-import { getUser, markUserDeleted } from '../users/userRepository';
+import { markUserDeleted } from '../users/userRepository';
 import { insertDeletion } from './deletionRepository';
 import { getProfile } from './getProfile';
 
@@ -32,13 +33,17 @@ export function requestAccountDeletion(
     context,
     requester,
     credentials,
-    async transaction => {
-      const { timezone } = await getUser(transaction, userId);
+    async (transaction, { email }) => {
+      // An unverified email can sign up again at once, and each deletion mails it.
+      await enforceRateLimit(context, transaction, [
+        'deletionsPerEmail',
+        email,
+      ]);
       await lockPreferences(transaction, [userId]);
       const orders = await lockOrdersFromDate(
         transaction,
         [userId],
-        shiftDate(toLocalDate(context.clock.now(), timezone), -1),
+        getEarliestLocalDate(context.clock.now()),
       );
       const now = context.clock.now();
       await markUserDeleted(transaction, userId, now);

@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   messagesPerRecipient: { maxCount: 5, windowMinutes: 60 },
   messagesPerAddress: { maxCount: 1000, windowMinutes: 60 },
   credentialChangesPerEmail: { maxCount: 10, windowMinutes: 60 },
+  deletionsPerEmail: { maxCount: 5, windowMinutes: 60 },
   signUpsPerAddress: { maxCount: 1000, windowMinutes: 5 },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;

@@ -4,6 +4,7 @@ import { deleteOutboxMessages } from './outboxRepository';
 export async function eraseNotificationData(
   transaction: Transaction,
   { id, email, phone }: { id: string; email: string; phone: string | null },
+  deletedAt: Date,
 ): Promise<void> {
   await transaction
     .deleteFrom('notifications')
@@ -19,11 +20,9 @@ export async function eraseNotificationData(
     .select('id')
     .where(builder =>
       builder('userId', '=', id).or(
-        // A newer account can have the same email or phone.
-        builder('userId', 'is', null).and('recipient', 'in', [
-          email,
-          phone ?? email,
-        ]),
+        builder('userId', 'is', null)
+          .and('recipient', 'in', [email, phone ?? email])
+          .and('createdAt', '<=', deletedAt),
       ),
     )
     .execute();

@@ -25,10 +25,12 @@ export async function insertWaitlistEntry(
 export async function deleteWaitlistEntries(
   database: Database,
   email: string,
+  maxCreatedAt: Date,
 ): Promise<void> {
   await database
     .deleteFrom('waitlistEntries')
     .where('email', '=', email)
+    .where('createdAt', '<=', maxCreatedAt)
     .execute();
 }
 
@@ -67,7 +69,7 @@ export async function countWaitingPeople(
 export async function listWaitlistDemand(
   database: Database,
   pageQuery: PageQuery,
-): Promise<Page<WaitlistDemand>> {
+): Promise<Page<Omit<WaitlistDemand, 'nearestMetro'>>> {
   const query = database
     .selectFrom('waitlistEntries')
     .select(({ fn }) => ['zip', fn.countAll().as('waitingCount')])
