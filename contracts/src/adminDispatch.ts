@@ -83,7 +83,7 @@ export const AdminOrder = Type.Object({
   isLate: Type.Boolean(),
   canReassign: Type.Boolean(),
   canFail: Type.Boolean(),
-  /** True while the order is unfinished and assigned to the courier of its latest report. */
+  /** The order's courier has reported on it, and it is unfinished or, for `cannot_continue`, its run is. */
   canReply: Type.Boolean(),
   /** Oldest first. */
   reports: Type.Array(

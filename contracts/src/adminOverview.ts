@@ -38,7 +38,7 @@ export type MetroAttention = Static<typeof MetroAttention>;
 /** Every field outside `MetroAttention` covers all metros. */
 export const Attention = Type.Object({
   ...MetroAttention.properties,
-  /** The 10 newest unanswered reports whose courier still has to deliver the order. */
+  /** The 10 newest unanswered reports that still accept a reply. */
   openReports: Type.Array(
     Type.Object({
       id: Id,

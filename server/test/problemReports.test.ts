@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import {
-  createDispatchedOrder,
+  createTestCustomer,
+  createTestKitchen,
   createTestMetro,
   createTestStaff,
   deliverTestOrder,
   expectError,
   expectSuccess,
+  getTodayOrder,
   LOS_ANGELES,
+  runJobsAt,
   setLocalTime,
   setUpTestServer,
 } from './support';
@@ -14,16 +17,24 @@ import {
 const server = setUpTestServer();
 
 async function createScenario() {
-  const scenario = await createDispatchedOrder(server);
+  const { metro, courier } = await createTestKitchen(server);
+  const customers = [
+    await createTestCustomer(server),
+    await createTestCustomer(server),
+  ];
+  await runJobsAt(server, '09:30');
+  const [order, otherOrder] = await Promise.all(customers.map(getTodayOrder));
   const admin = await createTestStaff(server, 'admin');
   const otherMetro = await createTestMetro(server, LOS_ANGELES);
-  const { courier, order } = scenario;
   return {
-    ...scenario,
+    metro,
+    courier,
+    order,
+    otherOrder,
     admin,
-    reportProblem: problem =>
+    reportProblem: (problem, reporter = courier) =>
       expectSuccess(
-        courier.post(`/courier/orders/${order.id}/report`, { problem }),
+        reporter.post(`/courier/orders/${order.id}/report`, { problem }),
       ),
     sendReply: reply =>
       admin.post(`/admin/orders/${order.id}/reply`, { reply }),
@@ -114,4 +125,48 @@ test('reassignment closes a report, which stays in the order', async () => {
     canReply: false,
     reports: [{ problem: 'cannot_continue' }],
   });
+});
+
+test('a cannot_continue report stays open after its order ends, until the run ends', async () => {
+  const {
+    courier,
+    order,
+    otherOrder,
+    reportProblem,
+    getDetail,
+    listOpenReports,
+  } = await createScenario();
+  await reportProblem('running_late');
+  await reportProblem('cannot_continue');
+
+  await deliverTestOrder(courier, order.id);
+  expect(await listOpenReports()).toMatchObject([
+    { problem: 'cannot_continue' },
+  ]);
+  expect((await getDetail()).canReply).toBe(true);
+
+  await deliverTestOrder(courier, otherOrder.id);
+  expect(await listOpenReports()).toEqual([]);
+  expect((await getDetail()).canReply).toBe(false);
+});
+
+test("a reply answers only the reports of the order's current courier", async () => {
+  const { admin, metro, courier, order, reportProblem, sendReply, getDetail } =
+    await createScenario();
+  const otherCourier = await createTestStaff(server, 'courier', metro);
+  const reassignOrder = courierId =>
+    expectSuccess(
+      admin.post(`/admin/orders/${order.id}/reassign`, { courierId }),
+    );
+  await reportProblem('access_denied');
+  await reassignOrder(otherCourier.id);
+  await reportProblem('meal_missing', otherCourier);
+  await reassignOrder(courier.id);
+
+  await expectSuccess(sendReply('wait'));
+
+  expect((await getDetail()).reports).toMatchObject([
+    { reply: 'wait' },
+    { reply: null },
+  ]);
 });

@@ -18,7 +18,7 @@ import { getAssignedOrderView } from './courierRun';
 import {
   notifyCustomerOfArrival,
   notifyOfFailedOrderHandover,
-  notifyOfProblem,
+  recordProblemReport,
 } from './deliveryAlerts';
 import { updateDeliveries } from './deliveryRepository';
 import { markDelivered, markOutForDelivery } from './deliveryTransitions';
@@ -100,7 +100,7 @@ export function reportProblem(
         !FULFILLMENT_STATES.includes(order.state)
       )
         return;
-      await notifyOfProblem(
+      await recordProblemReport(
         transaction,
         order,
         problem,

@@ -61,7 +61,7 @@ export function notifyCustomerOfArrival(
 }
 
 /** Stores the report. Notifies the admins, and the customer of a started order if they can solve the problem. */
-export async function notifyOfProblem(
+export async function recordProblemReport(
   transaction: Transaction,
   order: AssignedOrderView,
   problem: DeliveryProblem,

@@ -14,10 +14,6 @@ import { requireFound } from '../../../errors';
 import { getRequired, indexBy } from '../../../utils/collections';
 import { toLocalDate, toLocalTime } from '../../../utils/time';
 import { getCourierRun, isOrderLate } from '../../deliveries/courierRun';
-import {
-  listOrderReports,
-  type ProblemReport,
-} from '../../deliveries/problemReportRepository';
 import { listOrderEvents } from '../../orders/orderRepository';
 import { FULFILLMENT_STATES } from '../../orders/orderStates';
 import {
@@ -33,6 +29,7 @@ import {
   readOrderPage,
   sumDelayedCounts,
 } from './adminOrderRepository';
+import { listOrderReports } from './adminReportRepository';
 import { canReassignOrder, listCarriedOrders } from './carriedOrders';
 import { getMetroToday } from './metroToday';
 
@@ -42,18 +39,6 @@ export async function getOrderView(
 ): Promise<OrderView> {
   const view = await findOrderView(database, orderId);
   return requireFound(view, `order ${orderId}`);
-}
-
-/** Returns the last of `reports` if its courier still has to deliver `order`. */
-export function findAnswerableReport(
-  order: OrderView,
-  reports: ProblemReport[],
-): ProblemReport | undefined {
-  const report = reports.at(-1);
-  return report?.courierId === order.courierId &&
-    FULFILLMENT_STATES.includes(order.state)
-    ? report
-    : undefined;
 }
 
 function isPaidOrderLate(order: OrderView, now: Date): boolean {
@@ -165,7 +150,7 @@ export async function getAdminOrder(
     isLate: isPaidOrderLate(view, clock.now()),
     canReassign: canReassignOrder(view, clock.now()),
     canFail: FULFILLMENT_STATES.includes(view.state),
-    canReply: findAnswerableReport(view, reports) !== undefined,
+    canReply: reports.some(report => report.isAnswerable),
     reports: reports.map(report => ({
       ...report,
       localTime: toLocalTime(report.reportedAt, timezone),

@@ -1,18 +1,15 @@
 import { DISPATCH_REPLY_TEXTS, type DispatchReply } from '@noonplate/contracts';
 import type { AppContext } from '../../../context';
 import { runTransaction } from '../../../database/transaction';
-import { ApiError } from '../../../errors';
+import { ApiError, requireFound } from '../../../errors';
 import { recordAdminAction } from '../../adminLog/adminLogRepository';
-import {
-  listOrderReports,
-  storeReply,
-} from '../../deliveries/problemReportRepository';
+import { storeReply } from '../../deliveries/problemReportRepository';
 import { enqueueNotifications } from '../../notifications/enqueue';
 import { getOrderCode } from '../../orders/orderCodes';
 import { lockOrders } from '../../orders/orderRepository';
-import { findAnswerableReport, getOrderView } from './dispatchReads';
+import { listOrderReports } from './adminReportRepository';
 
-/** Answers the order's latest report and its unanswered ones. Repeating the latest reply changes nothing. */
+/** Answers the current courier's latest and unanswered reports. Repeating the latest reply changes nothing. */
 export function replyToReport(
   { database, clock }: AppContext,
   adminId: string,
@@ -20,14 +17,16 @@ export function replyToReport(
   reply: DispatchReply,
 ): Promise<void> {
   return runTransaction(database, async transaction => {
-    await lockOrders(transaction, [orderId]);
-    const order = await getOrderView(transaction, orderId);
-    const reports = await listOrderReports(transaction, orderId);
-    const latestReport = findAnswerableReport(order, reports);
+    const [order] = await lockOrders(transaction, [orderId]);
+    requireFound(order, `order ${orderId}`);
+    const reports = (await listOrderReports(transaction, orderId)).filter(
+      report => report.isAnswerable,
+    );
+    const latestReport = reports.at(-1);
     if (!latestReport)
       throw new ApiError(
         'invalid_state',
-        `order ${orderId} must be unfinished and have a report by its courier`,
+        `order ${orderId} must have a report by its courier about an unfinished delivery or run`,
       );
     if (latestReport.reply === reply) return;
     const now = clock.now();

@@ -4,19 +4,13 @@ import type {
   UndeliverableMessage,
   UnknownPayment,
 } from '@noonplate/contracts';
-import { subHours, subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { DB } from '../../../database/tables';
-import { selectProblemReports } from '../../deliveries/problemReportRepository';
-import { getOrderCode } from '../../orders/orderCodes';
-import { IS_UNFINISHED } from '../dispatch/orderConditions';
 
 // A younger pending attempt is usually still in its first gateway call.
 const UNKNOWN_PAYMENT_AGE_MINUTES = 2;
-const OPEN_REPORT_LIMIT = 10;
-// The order of an older report has ended.
-const OPEN_REPORT_MAX_AGE_HOURS = 24;
 
 export async function countRows(
   database: Database,
@@ -43,28 +37,6 @@ export function countThreadsByUrgency(
     .where('supportThreads.status', '=', 'waiting')
     .where('users.deletedAt', 'is', null)
     .executeTakeFirstOrThrow();
-}
-
-export async function listOpenReports(
-  database: Database,
-  now: Date,
-): Promise<Attention['openReports']> {
-  const reports = await selectProblemReports(database)
-    .modifyFront(sql`STRAIGHT_JOIN`)
-    .innerJoin('orders', 'orders.id', 'problemReports.orderId')
-    .innerJoin('deliveries', 'deliveries.orderId', 'orders.id')
-    .where('reportedAt', '>', subHours(now, OPEN_REPORT_MAX_AGE_HOURS))
-    .where('reply', 'is', null)
-    .whereRef('deliveries.courierId', '=', 'problemReports.courierId')
-    .where(IS_UNFINISHED)
-    .orderBy('reportedAt', 'desc')
-    .orderBy('problemReports.id', 'desc')
-    .limit(OPEN_REPORT_LIMIT)
-    .execute();
-  return reports.map(report => ({
-    ...report,
-    orderCode: getOrderCode(report.orderId),
-  }));
 }
 
 export function selectUnknownPayments(

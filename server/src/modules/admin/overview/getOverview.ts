@@ -7,12 +7,12 @@ import {
 import { sumBy } from 'es-toolkit';
 import type { AppContext } from '../../../context';
 import { getVisibleState } from '../../orders/orderStates';
+import { listOpenReports } from '../dispatch/adminReportRepository';
 import { getMetroToday } from '../dispatch/metroToday';
 import {
   countRows,
   countThreadsByUrgency,
   listChefContacts,
-  listOpenReports,
   selectUndeliverableMessages,
   selectUnknownPayments,
 } from './attentionRepository';
