@@ -115,14 +115,9 @@ export const ZipChangeRequest = Type.Object({
 export const WaitlistDemand = Type.Object({
   ...NamedZip.properties,
   waitingCount: Type.Integer(),
-});
-export type WaitlistDemand = Static<typeof WaitlistDemand>;
-
-export const WaitlistedZip = Type.Object({
-  ...WaitlistDemand.properties,
   /** The active metro with the nearest kitchen. Null if none is near enough to serve the ZIP. */
   nearestMetro: Nullable(
     Type.Object({ id: Id, name: Type.String(), distanceMiles: Type.Integer() }),
   ),
 });
-export type WaitlistedZip = Static<typeof WaitlistedZip>;
+export type WaitlistDemand = Static<typeof WaitlistDemand>;

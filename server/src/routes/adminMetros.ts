@@ -8,7 +8,7 @@ import {
   PageQuery,
   ServiceArea,
   ServiceAreaPreview,
-  WaitlistedZip,
+  WaitlistDemand,
   ZipChangeRequest,
   ZipListPreview,
   ZipListRequest,
@@ -122,7 +122,7 @@ export function registerAdminMetroRoutes(app: App, context: AppContext): void {
       config: ADMIN,
       schema: {
         querystring: PageQuery,
-        response: { 200: Page(WaitlistedZip) },
+        response: { 200: Page(WaitlistDemand) },
       },
     },
     ({ query }) => listWaitlistedZips(database, query),

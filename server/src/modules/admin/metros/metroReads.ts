@@ -6,7 +6,7 @@ import {
   type PreviewedZip,
   type ServiceArea,
   type ServiceAreaPreview,
-  type WaitlistedZip,
+  type WaitlistDemand,
   type ZipListPreview,
   type ZipListRequest,
 } from '@noonplate/contracts';
@@ -91,7 +91,7 @@ function computeKitchenMiles(
 function findNearestMetro(
   metros: MetroRecord[],
   zip: string,
-): WaitlistedZip['nearestMetro'] {
+): WaitlistDemand['nearestMetro'] {
   const location = findZipLocation(zip);
   const metro =
     location &&
@@ -106,7 +106,7 @@ function findNearestMetro(
 export async function listWaitlistedZips(
   database: Database,
   query: PageQuery,
-): Promise<Page<WaitlistedZip>> {
+): Promise<Page<WaitlistDemand>> {
   const metros = (await listMetroRecords(database)).filter(
     metro => metro.isActive,
   );
