@@ -21,6 +21,7 @@ import {
   runJobs,
   runJobsAt,
   setUpTestServer,
+  signUpTestCustomer,
   TEST_PASSWORD,
   type TestServer,
   uploadProofPhoto,
@@ -248,10 +249,17 @@ test('the upgrade from 0.1.0 sets isRecalled from an alert or the fail reason, a
   ]);
 });
 
-test('a recall, a date override and a queued metro deactivation of version 0.2.0 apply after the upgrade', async () => {
+test('a recall, a date override, an account deletion and a queued metro deactivation of version 0.2.0 apply after the upgrade', async () => {
   const released = await createReleasedDatabase('0.2.0');
+  const email = 'invitee@example.com';
+  await released.database
+    .updateTable('users')
+    .set({ deletedAt: FIXTURE_TIME })
+    .where('email', '=', email)
+    .execute();
   await migrateDatabase(released.database);
   const server = await startUpgradedServer(released);
+  await signUpTestCustomer(server, { email });
   const [referrer, allergicCustomer, chef] = await Promise.all(
     ['referrer', 'allergic', 'chef'].map(name => signIn(server, name)),
   );

@@ -13,9 +13,9 @@ import { dateOverridesMigration } from './migrations/0009_date_overrides';
 import { invitedCouriersMigration } from './migrations/0010_invited_couriers';
 import { adminTimezonesMigration } from './migrations/0011_admin_timezones';
 import { orderRecallsMigration } from './migrations/0012_order_recalls';
-import { reusableContactsMigration } from './migrations/0014_reusable_contacts';
-import { usualCapsMigration } from './migrations/0015_usual_caps';
-import { adminOperationsMigration } from './migrations/0017_admin_operations';
+import { reusableContactsMigration } from './migrations/0013_reusable_contacts';
+import { usualCapsMigration } from './migrations/0014_usual_caps';
+import { adminOperationsMigration } from './migrations/0015_admin_operations';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -30,9 +30,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '0010_invited_couriers': invitedCouriersMigration,
   '0011_admin_timezones': adminTimezonesMigration,
   '0012_order_recalls': orderRecallsMigration,
-  '0014_reusable_contacts': reusableContactsMigration,
-  '0015_usual_caps': usualCapsMigration,
-  '0017_admin_operations': adminOperationsMigration,
+  '0013_reusable_contacts': reusableContactsMigration,
+  '0014_usual_caps': usualCapsMigration,
+  '0015_admin_operations': adminOperationsMigration,
 };
 
 export function createMigrator(database: Database): Migrator {
