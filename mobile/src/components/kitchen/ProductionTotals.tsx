@@ -1,6 +1,8 @@
 import type { KitchenDay } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StatTiles } from '@/components/base/StatTiles';
+import { StyleSheet, View } from 'react-native';
+import { StatTile } from '@/components/base/StatTile';
+import { spacing } from '@/theme';
 import { formatLocalTime } from '@/utils/localTime';
 
 export function ProductionTotals({ day }: { day: KitchenDay }): ReactElement {
@@ -19,5 +21,15 @@ export function ProductionTotals({ day }: { day: KitchenDay }): ReactElement {
       label: 'first window',
     },
   ];
-  return <StatTiles tiles={tiles} minTileWidth={80} />;
+  return (
+    <View style={styles.tiles}>
+      {tiles.map(tile => (
+        <StatTile key={tile.label} {...tile} minWidth={80} />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -84,8 +84,8 @@ export function OrderChart({
                       width="100%"
                       height={(CHART_HEIGHT * failedCount) / maxCount}
                       rx={radii.badge}
-                      fill={colors.text}
-                      fillOpacity={isSelected ? 0.85 : 0.45}
+                      fill={colors.error}
+                      fillOpacity={isSelected ? 1 : 0.6}
                     />
                   </Svg>
                 </View>

@@ -1,6 +1,8 @@
 import type { DailyTotal } from '@noonplate/contracts';
 import type { ReactElement } from 'react';
-import { StatTiles } from '@/components/base/StatTiles';
+import { StatTile } from '@/components/base/StatTile';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { spacing } from '@/theme';
 import {
   formatAverageRating,
   formatOnTimeShare,
@@ -28,5 +30,11 @@ export function TotalTiles({ days }: { days: DailyTotal[] }): ReactElement {
     { value: formatOnTimeShare(days), label: 'on time' },
     { value: formatAverageRating(days), label: 'average rating' },
   ];
-  return <StatTiles tiles={tiles} minTileWidth="48%" />;
+  return (
+    <FieldGrid gap={spacing.sm}>
+      {tiles.map(tile => (
+        <StatTile key={tile.label} {...tile} />
+      ))}
+    </FieldGrid>
+  );
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface StatTileProps {
+  value: string;
+  label: string;
+  minWidth?: number;
+}
+
+export function StatTile({
+  value,
+  label,
+  minWidth,
+}: StatTileProps): ReactElement {
+  return (
+    <Card
+      variant="filled"
+      padding="compact"
+      style={[styles.tile, { minWidth }]}>
+      <AppText variant="heading">{value}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });
