@@ -20,7 +20,7 @@ export function EditImpactNotices({
           tone="error"
           icon="alert-octagon"
           title={`${formatCount(recalledOrderCount, 'order')} will be recalled`}
-          message="We'll tell each customer not to eat the meal. Meals not yet delivered are stopped and refunded. This can't be undone."
+          message="We'll tell each customer not to eat the meal, and refund it. Meals not yet delivered are stopped. This can't be undone."
         />
       )}
       {replacedOrderCount > 0 && (

@@ -15,6 +15,8 @@ import { formatRefundMessage } from '@/utils/orderOutcome';
 import { DeliveredCard } from './DeliveredCard';
 import { RecallNotice } from './RecallNotice';
 
+const LATE_TITLE = "Sorry, we're running late";
+
 /** The progress of an order after its cutoff, with its next action. */
 export function OrderStatus({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation<CustomerNavigation>();
@@ -29,7 +31,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
     order.address.windowEnd,
   );
   const arrivalMessage = isLate
-    ? `Sorry, we're running late. It was due ${timeWindow}. If it doesn't arrive, we'll refund you.`
+    ? `It was due ${timeWindow}. If it doesn't arrive, we'll refund you.`
     : `Arrives ${timeWindow}`;
 
   if (order.isRecalled) {
@@ -67,7 +69,7 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
         <Notice
           tone={isLate ? 'warning' : 'info'}
           icon="truck"
-          title="Your courier is heading over"
+          title={isLate ? LATE_TITLE : 'Your courier is heading over'}
           message={arrivalMessage}
         />
         <AppButton
@@ -87,14 +89,14 @@ export function OrderStatus({ order }: { order: Order }): ReactElement {
       />
     );
   }
+  const kitchenTitle =
+    order.state === 'preparing'
+      ? 'The chef is making your meal'
+      : 'Paid and sent to the kitchen';
   return (
     <Notice
       tone={isLate ? 'warning' : 'success'}
-      title={
-        order.state === 'preparing'
-          ? 'The chef is making your meal'
-          : 'Paid and sent to the kitchen'
-      }
+      title={isLate ? LATE_TITLE : kitchenTitle}
       message={arrivalMessage}
       action={{ label: 'Track', onPress: openTracking }}
     />

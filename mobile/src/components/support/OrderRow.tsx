@@ -16,7 +16,9 @@ export function OrderRow({ order, onPress }: OrderRowProps): ReactElement {
       thumbnailUrl={order.dish?.thumbnailUrl ?? null}
       title={order.dish?.name ?? 'No meal'}
       subtitle={`${formatLocalDate(order.date, 'short')} · Order ${order.code}`}
-      badge={<OrderStateBadge state={order.state} />}
+      badge={
+        <OrderStateBadge state={order.state} isRecalled={order.isRecalled} />
+      }
       trailing={<Icon name="chevron-right" color="textSecondary" />}
       onPress={onPress}
     />

@@ -12,6 +12,7 @@ import { RecallAlerts } from '@/components/kitchen/RecallAlerts';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useKitchenDay } from '@/hooks/useKitchen';
 import { useHasTimePassed } from '@/hooks/useServerNow';
 import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
@@ -20,6 +21,7 @@ import { formatLocalDate, shiftLocalDate } from '@/utils/localDate';
 export function KitchenScreen({
   navigation,
 }: ChefTabScreenProps<'Kitchen'>): ReactElement {
+  const isOnline = useIsOnline();
   const [selectedDate, setSelectedDate] = useState('');
   // Also polled during a forecast, so that a recall is never hidden.
   const currentDayQuery = useKitchenDay();
@@ -89,9 +91,12 @@ export function KitchenScreen({
           message="This day is over. These aren't today's counts."
         />
       )}
-      <StaleDataNotice
-        query={currentDayQuery.error ? currentDayQuery : dayQuery}
-      />
+      {/* Offline, it would only repeat the age in `CountStatusBadge`. */}
+      {isOnline && (
+        <StaleDataNotice
+          query={currentDayQuery.error ? currentDayQuery : dayQuery}
+        />
+      )}
       <QueryView query={dayQuery}>
         {day => (
           <ProductionList
