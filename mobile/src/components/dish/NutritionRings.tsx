@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/base/AppText';
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, spacing } from '@/theme';
 
 const RING_SIZE = 30;
@@ -24,8 +25,8 @@ interface NutritionRingsProps {
 }
 
 export function NutritionRings({ dish }: NutritionRingsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const { width } = useWindowDimensions();
+  const isInline = width / useFontScale() >= MIN_INLINE_WIDTH;
   const align = isInline ? 'left' : 'center';
   const valueCount = NUTRIENTS.filter(
     ({ field }) => dish[field] !== null,

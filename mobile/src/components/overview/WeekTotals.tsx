@@ -1,9 +1,8 @@
 import type { DailyTotal } from '@noonplate/contracts';
+import { daysInWeek } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 import { TitledSection } from '@/components/layout/TitledSection';
 import { TotalTiles } from './TotalTiles';
-
-const WEEK_DAY_COUNT = 7;
 
 /** `days` holds two weeks, ending today. */
 export function WeekTotals({ days }: { days: DailyTotal[] }): ReactElement {
@@ -17,9 +16,7 @@ export function WeekTotals({ days }: { days: DailyTotal[] }): ReactElement {
       }}>
       <TotalTiles
         days={
-          isCurrentWeek
-            ? days.slice(-WEEK_DAY_COUNT)
-            : days.slice(0, -WEEK_DAY_COUNT)
+          isCurrentWeek ? days.slice(-daysInWeek) : days.slice(0, -daysInWeek)
         }
       />
     </TitledSection>

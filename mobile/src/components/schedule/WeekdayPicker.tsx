@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
 import { formatWeekday, WEEKEND_DAYS, WORKWEEK_DAYS } from '@/utils/schedule';
 import { toggleItem } from '@/utils/toggleItem';
 
@@ -36,7 +36,7 @@ export function WeekdayPicker({
                 <AppText
                   variant="captionStrong"
                   color={color}
-                  maxFontSizeMultiplier={1.5}>
+                  maxFontSizeMultiplier={maxFontScales.control}>
                   {formatWeekday(weekday, 'short')}
                 </AppText>
                 <Icon
