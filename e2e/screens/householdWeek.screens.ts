@@ -38,7 +38,7 @@ test('a week of a household of four with a peanut allergy', async ({
   // Every status must reach a customer who denies notifications.
   await openApp(page, customer, { notifications: 'denied' });
 
-  async function advanceDay(localTime: string, dayOffset = 0) {
+  async function advanceClock(localTime: string, dayOffset = 0) {
     await clock.advanceTo(localTime, dayOffset);
     await refetchApp(page);
   }
@@ -72,7 +72,7 @@ test('a week of a household of four with a peanut allergy', async ({
 
   const recalledOrder =
     await test.step('Wednesday: a recall stops the order and refunds it', async () => {
-      await advanceDay('09:31', 1);
+      await advanceClock('09:31', 1);
       const order = await getTodayOrder(customer);
       await addPeanuts(accounts, order.dish);
       await refetchApp(page);
@@ -100,7 +100,7 @@ test('a week of a household of four with a peanut allergy', async ({
       await chef.put(menuPath, { items: [{ dishId, portionCap: 0 }] });
       await devApi.runJobs();
       await chef.put(menuPath, { items: [{ dishId, portionCap: 3 }] });
-      await advanceDay('08:00', 1);
+      await advanceClock('08:00', 1);
       await expect(
         page.getByRole('heading', { name: 'Sold out' }),
       ).toBeVisible();
@@ -160,7 +160,7 @@ test('a week of a household of four with a peanut allergy', async ({
   });
 
   await test.step("Saturday: the wallet pays, and Tuesday's dish is reordered", async () => {
-    await advanceDay('09:31', 1);
+    await advanceClock('09:31', 1);
     await openTab(page, 'History');
     await expect(getButton(page, /^\w{3}, Mar \d/)).toHaveText([
       /Locked/,

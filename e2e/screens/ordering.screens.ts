@@ -6,7 +6,7 @@ import {
   test,
 } from '../support';
 import { getButton, getField, openAccountRow } from '../support/locators';
-import { getAlternatives } from '../support/orderSteps';
+import { getAlternatives, getTodayOrder } from '../support/orderSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { createLongTextCustomer } from './longTextCustomer';
 
@@ -23,6 +23,13 @@ test('Today, its sheets, Checkout and Preferences', async ({
   });
   await captureQueryScreen(page, 'today', () => openApp(page, customer));
   await expect(getButton(page, 'Increase meals')).toBeDisabled();
+  const { dish } = await getTodayOrder(customer);
+  await expect(page.getByText(`Chef's note · ${dish.chefNote}`)).toBeVisible();
+  await expect(page.getByText(`${dish.calories}calories`)).toBeVisible();
+  expect(dish.allergens).not.toEqual([]);
+  await expect(page.getByText(/^Contains /)).toHaveText(
+    dish.allergens.map(allergen => `Contains ${allergen}`),
+  );
 
   await getButton(page, 'Ingredients and details').click();
   await expect(page.getByText('traces are possible')).toBeVisible();

@@ -92,6 +92,9 @@ test("a traveling hybrid worker's week, with the phone in Los Angeles", async ({
     // Without a tab bar or a footer, the toast is at the bottom edge.
     const { y, height } = await toast.boundingBox();
     expect(page.viewportSize().height - y - height).toBe(8);
+    await toast.click();
+    // `count` does not wait, so the toast's timeout cannot satisfy it.
+    expect(await toast.count()).toBe(0);
     await getButton(page, 'Add a meal').click();
     await getButton(page, /\d+ cal/)
       .first()

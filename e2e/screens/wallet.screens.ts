@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, saveScreenshot, test } from '../support';
 import { captureLoadError, expectHeading } from '../support/accountSteps';
+import { readStorage } from '../support/appPage';
 import { getButton, openTab } from '../support/locators';
-import { submitCard } from '../support/paymentSteps';
+import { CARD_NUMBER, submitCard } from '../support/paymentSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { createLongTextCustomer } from './longTextCustomer';
 
@@ -70,6 +71,22 @@ test('Wallet, its activity and the cards', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('status')).toContainText('No card saved');
   await saveScreenshot(page, 'cards-empty');
+
+  const cardRequestUrls: string[] = [];
+  page.on('request', request => {
+    if (request.postData()?.replaceAll(' ', '').includes(CARD_NUMBER)) {
+      cardRequestUrls.push(request.url());
+    }
+  });
+  await getButton(page, 'Add card').click();
+  await submitCard(page, CARD_NUMBER);
+  await expect(getButton(page, /^Visa ending 5556/)).toBeVisible();
+  expect(cardRequestUrls).toEqual([
+    expect.stringContaining('/dev/card-tokens'),
+  ]);
+  expect((await readStorage(page)).replaceAll(' ', '')).not.toContain(
+    CARD_NUMBER,
+  );
 });
 
 test('Today, Checkout and Wallet without card payments', async ({
@@ -108,5 +125,8 @@ test('Today, Checkout and Wallet without card payments', async ({
   await openTab(page, 'Wallet');
   await expect(getButton(page, 'Top up $25')).toBeEnabled();
   await expect(page.getByText('No activity yet')).toBeVisible();
+  await expect(
+    page.getByText('10 meals in 30 days earn 100 coins.'),
+  ).toBeVisible();
   await saveScreenshot(page, 'wallet-empty');
 });
