@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { opacities, sizes } from '@/theme';
 
 interface AppPressableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+  ref?: Ref<View>;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -4,11 +4,9 @@ import {
   isValidElement,
   type ReactElement,
   type ReactNode,
-  useEffect,
-  useRef,
-  useState,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScrollToSelection } from '@/hooks/useScrollToSelection';
 import { spacing } from '@/theme';
 import type { ChoiceChip } from './ChoiceChip';
 
@@ -20,45 +18,27 @@ export function ChipRow({
   label: string;
   children: ReactNode;
 }): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const selectedChipRef = useRef<View>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
   const chips = Children.toArray(children).filter(
     isValidElement<ComponentProps<typeof ChoiceChip>>,
   );
   const selectedIndex = chips.findIndex(chip => chip.props.isSelected);
-  const isScrollable = viewportWidth > 0 && contentWidth > viewportWidth;
-
-  useEffect(() => {
-    if (isScrollable && contentRef.current) {
-      selectedChipRef.current?.measureLayout(
-        contentRef.current,
-        (left, _top, width) =>
-          scrollRef.current?.scrollTo({
-            x: Math.max(0, left - (viewportWidth - width) / 2),
-          }),
-      );
-    }
-  }, [isScrollable, selectedIndex, viewportWidth]);
+  const { scrollViewProps, contentRef, selectedItemRef } =
+    useScrollToSelection(selectedIndex);
 
   return (
     <ScrollView
-      ref={scrollRef}
+      {...scrollViewProps}
       horizontal
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={width => setContentWidth(width)}
       style={styles.row}>
       <View ref={contentRef} collapsable={false} style={styles.chips}>
         {chips.map((chip, index) => (
           <View
             key={chip.key}
-            ref={index === selectedIndex ? selectedChipRef : undefined}
+            ref={index === selectedIndex ? selectedItemRef : undefined}
             collapsable={false}>
             {chip}
           </View>

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
 import { AppText } from '@/components/base/AppText';
+import { useScrollToSelection } from '@/hooks/useScrollToSelection';
 import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
 import { formatLocalDate } from '@/utils/localDate';
 
@@ -24,67 +25,64 @@ export function DateTabs({
   onSelect,
   getMarker,
 }: DateTabsProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const selectedIndex = dates.indexOf(selectedDate);
-  useEffect(() => {
-    if (viewportWidth > 0) {
-      const tabOffset = spacing.md + selectedIndex * (sizes.control + TAB_GAP);
-      scrollRef.current?.scrollTo({
-        x: Math.max(0, tabOffset - (viewportWidth - sizes.control) / 2),
-      });
-    }
-  }, [selectedIndex, viewportWidth]);
+  const { scrollViewProps, contentRef, selectedItemRef } = useScrollToSelection(
+    dates.indexOf(selectedDate),
+  );
 
   return (
     <ScrollView
-      ref={scrollRef}
+      {...scrollViewProps}
       horizontal
       role="tablist"
       aria-label="Date"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-      style={styles.list}
-      contentContainerStyle={styles.content}>
-      {dates.map(date => {
-        const isSelected = date === selectedDate;
-        const marker = getMarker?.(date);
-        const textProps = {
-          color: isSelected ? 'white' : 'text',
-          maxFontSizeMultiplier: maxFontScales.control,
-        } as const;
-        return (
-          <AppPressable
-            key={date}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={formatLocalDate(date) + (marker ? `, ${marker}` : '')}
-            onPress={() => onSelect(date)}
-            style={[
-              styles.tab,
-              marker === 'unpublished' && styles.unpublished,
-              isSelected && styles.selected,
-            ]}>
-            <AppText variant="caption" {...textProps}>
-              {formatLocalDate(date, 'shortWeekday')}
-            </AppText>
-            <AppText variant="subheading" {...textProps}>
-              {formatLocalDate(date, 'dayOfMonth')}
-            </AppText>
-            {marker === 'edited' && (
-              <View style={[styles.dot, isSelected && styles.selectedDot]} />
-            )}
-          </AppPressable>
-        );
-      })}
+      style={styles.list}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {dates.map(date => {
+          const isSelected = date === selectedDate;
+          const marker = getMarker?.(date);
+          const textProps = {
+            color: isSelected ? 'white' : 'text',
+            maxFontSizeMultiplier: maxFontScales.control,
+          } as const;
+          return (
+            <AppPressable
+              key={date}
+              ref={isSelected ? selectedItemRef : undefined}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={formatLocalDate(date) + (marker ? `, ${marker}` : '')}
+              onPress={() => onSelect(date)}
+              style={[
+                styles.tab,
+                marker === 'unpublished' && styles.unpublished,
+                isSelected && styles.selected,
+              ]}>
+              <AppText variant="caption" {...textProps}>
+                {formatLocalDate(date, 'shortWeekday')}
+              </AppText>
+              <AppText variant="subheading" {...textProps}>
+                {formatLocalDate(date, 'dayOfMonth')}
+              </AppText>
+              {marker === 'edited' && (
+                <View style={[styles.dot, isSelected && styles.selectedDot]} />
+              )}
+            </AppPressable>
+          );
+        })}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
-  content: { gap: TAB_GAP, paddingHorizontal: spacing.md },
+  content: {
+    flexDirection: 'row',
+    gap: TAB_GAP,
+    paddingHorizontal: spacing.md,
+  },
   tab: {
     alignItems: 'center',
     width: sizes.control,
