@@ -26,6 +26,9 @@ export interface MenuEditor {
   isChanged: boolean;
   /** The published menu has changed since the first edit, and `draft` includes that change. */
   isMerged: boolean;
+  /** The cutoff passed before the edits were published, and `draft` omits them. */
+  hasExpiredEdits: boolean;
+  clearExpiredEdits: () => void;
   getItemError: (item: DraftItem) => string | undefined;
   addDish: (dish: Dish) => void;
   removeDish: (dish: Dish) => void;
@@ -51,13 +54,14 @@ export function useMenuEditor(
   const editedDates = Object.keys(editsByDate);
   const edits = menu && editsByDate[menu.date];
   const draft = menu && resolveDraft(menu, edits);
-  const isChanged = !!menu && !!draft && isDraftChanged(menu, draft);
-  // Edits end when they are reverted or published, and at the cutoff.
+  const hasUnpublishedEdits =
+    !!menu && !!edits && isDraftChanged(menu, applyMenuEdits(menu, edits));
+  // Edits end when they are reverted or published.
   useEffect(() => {
-    if (menu && edits && !isChanged) {
+    if (menu && edits && !hasUnpublishedEdits) {
       updateEdits(menu.date, () => undefined);
     }
-  }, [menu, edits, isChanged, updateEdits]);
+  }, [menu, edits, hasUnpublishedEdits, updateEdits]);
 
   // These callbacks do not depend on `draft`, so an edit renders only its own memoized row.
   const updateDraft = useCallback(
@@ -92,6 +96,8 @@ export function useMenuEditor(
     return { editedDates };
   }
 
+  const isChanged = hasUnpublishedEdits && !menu.isPastCutoff;
+  const clearEdits = (): void => updateEdits(menu.date, () => undefined);
   const addItems = (newItems: DraftItem[]): void => {
     const items = addDraftItems(draft, newItems);
     if (items.length > LIMITS.menuDishCount) {
@@ -112,14 +118,16 @@ export function useMenuEditor(
       menu,
       draft,
       isChanged,
-      isMerged: isChanged && edits?.baseVersion !== menu.version,
+      isMerged: isChanged && edits.baseVersion !== menu.version,
+      hasExpiredEdits: hasUnpublishedEdits && menu.isPastCutoff,
+      clearExpiredEdits: clearEdits,
       getItemError: item => findItemError(item, catalog),
       addDish: dish => addItems([createDraftItem(menu, dish)]),
       removeDish,
       setCap,
       copyMenu: sourceMenu => addItems(copyMenuItems(sourceMenu)),
       discardDraft: () => {
-        updateEdits(menu.date, () => undefined);
+        clearEdits();
         showToast({
           message: 'Changes discarded.',
           action: {

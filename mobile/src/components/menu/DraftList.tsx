@@ -1,3 +1,4 @@
+import { CUTOFF_LOCAL_TIME } from '@noonplate/contracts/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -10,6 +11,7 @@ import type { MenuEditor } from '@/hooks/useMenuEditor';
 import { sizes, spacing } from '@/theme';
 import type { LabeledAction } from '@/types/actions';
 import { formatLocalDate } from '@/utils/localDate';
+import { formatLocalTime } from '@/utils/localTime';
 import { findMenuItem, formatDraftSize } from '@/utils/menuDraft';
 import { CoverageNotices } from './CoverageNotices';
 import { MenuItemRow } from './MenuItemRow';
@@ -28,6 +30,14 @@ export function DraftList({
   const isEmpty = draft.length === 0;
   return (
     <>
+      {editor.hasExpiredEdits && (
+        <Notice
+          tone="warning"
+          title="Your changes weren't published"
+          message={`They were still a draft when orders closed at ${formatLocalTime(CUTOFF_LOCAL_TIME)}.`}
+          action={{ label: 'Got it', onPress: editor.clearExpiredEdits }}
+        />
+      )}
       {editor.isMerged && <MergeNotice />}
       {!isEmpty && menu.isPastCutoff && (
         <Notice icon="lock" message={ERROR_MESSAGES.cap_below_taken} />
