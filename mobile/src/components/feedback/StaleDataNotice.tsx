@@ -14,7 +14,7 @@ import { Notice } from './Notice';
 function formatDataAge(dataUpdatedAt: number): string {
   const ageMs = Date.now() - dataUpdatedAt;
   return ageMs < millisecondsInMinute
-    ? 'Last updated just now'
+    ? 'Last updated under a minute ago'
     : `Last updated ${formatRemainingTime(ageMs)} ago`;
 }
 
@@ -46,10 +46,8 @@ export function StaleDataNotice({
     query.error && (
       <Notice
         tone="warning"
-        title={ageText}
-        message={
-          query.isFetching ? 'Trying again…' : getErrorMessage(query.error)
-        }
+        title="We couldn't refresh this"
+        message={`${query.isFetching ? 'Trying again…' : getErrorMessage(query.error)} ${ageText}.`}
         action={{
           label: 'Retry',
           isDisabled: query.isFetching,
