@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { OrderReference } from '@/types/courierQueue';
+import type { SettingsStackParams } from './settingsRoutes';
 
 export type CourierTabParams = {
   Run: undefined;
@@ -13,7 +14,7 @@ export type CourierTabParams = {
 
 export type CourierStackParams = {
   Tabs: NavigatorScreenParams<CourierTabParams> | undefined;
-  Settings: undefined;
+  Settings: NavigatorScreenParams<SettingsStackParams> | undefined;
   Notifications: undefined;
   /** `orderId` is any order of the stop: stop numbers change when orders are inserted. */
   Delivery: {

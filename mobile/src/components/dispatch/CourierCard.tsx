@@ -38,6 +38,7 @@ export function CourierCard({
   const updateDuty = useUpdateCourierDuty(courier.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const dutyLabel = isOnDuty ? 'On duty' : 'Off duty';
+  const statusText = phone ? dutyLabel : `${dutyLabel} · No phone`;
 
   function toggleDuty(): void {
     if (isOnDuty && finishedCount < orderCount) {
@@ -53,7 +54,7 @@ export function CourierCard({
         <SwitchRow
           icon="truck"
           title={name}
-          subtitle={isInvited ? "Hasn't accepted the invitation" : dutyLabel}
+          subtitle={isInvited ? "Hasn't accepted the invitation" : statusText}
           value={isOnDuty}
           isDisabled={!isOnline || isInvited || updateDuty.isPending}
           onChange={toggleDuty}

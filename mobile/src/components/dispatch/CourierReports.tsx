@@ -41,6 +41,11 @@ export function CourierReports({ order }: { order: AdminOrder }): ReactElement {
           )}
         </View>
       ))}
+      {canReply && courierId && !courierPhone && (
+        <AppText variant="caption" color="textSecondary">
+          You can't call this courier: their account has no phone number.
+        </AppText>
+      )}
       {canReply && courierId && courierName && (
         <View style={styles.actions}>
           <TextAction

@@ -83,6 +83,13 @@ export function OrderContacts({
         )
       )}
       <CallRow phone={order.courierPhone} subtitle="Courier" />
+      {courierId && !order.courierPhone && (
+        <SettingsRow
+          icon="phone-off"
+          title="No phone number"
+          subtitle="Courier"
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { DoNotDeliverAlerts } from '@/components/courier/DoNotDeliverAlerts';
 import { DutySwitch } from '@/components/courier/DutySwitch';
 import { EndDutyButton } from '@/components/courier/EndDutyButton';
 import { LocationNotice } from '@/components/courier/LocationNotice';
+import { PhoneNotice } from '@/components/courier/PhoneNotice';
 import { QueueNotices } from '@/components/courier/QueueNotices';
 import { StopList } from '@/components/courier/StopList';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -43,6 +44,10 @@ export function RunScreen({
 
   function openTrip(tripNumber: number): void {
     navigation.navigate('Trip', { tripNumber });
+  }
+
+  function openPhoneForm(): void {
+    navigation.navigate('Settings', { screen: 'Phone' });
   }
 
   function renderFooter(run: Run): ReactNode {
@@ -88,9 +93,11 @@ export function RunScreen({
             <StaleDataNotice query={runQuery} />
             {run.items.some(isOutForDelivery) && <LocationNotice />}
             <DutySwitch run={run} />
-            {run.items.length > 0 ? (
+            {run.items.length > 0 && (
               <StopList run={run} onOpenStop={openStop} onOpenTrip={openTrip} />
-            ) : (
+            )}
+            <PhoneNotice onAddPhone={openPhoneForm} />
+            {run.items.length === 0 && (
               <EmptyView
                 icon="map"
                 {...(run.isOnDuty ? ON_DUTY_TEXTS : OFF_DUTY_TEXTS)}

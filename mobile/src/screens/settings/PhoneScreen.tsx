@@ -29,7 +29,7 @@ const phoneChangeSchema = reauthenticationSchema.shape({
 export function PhoneScreen({
   navigation,
 }: SettingsScreenProps<'Phone'>): ReactElement {
-  const { phone, hasPassword } = useCurrentUser().data;
+  const { phone, hasPassword, role } = useCurrentUser().data;
   const changePhone = useChangePhone();
   const form = useForm({
     resolver: yupResolver(phoneChangeSchema),
@@ -66,7 +66,9 @@ export function PhoneScreen({
         />
       ) : (
         <AppText color="textSecondary">
-          Add your number to sign in with a text code.
+          {role === 'courier'
+            ? 'Add your number so dispatch can call you, and to sign in with a text code.'
+            : 'Add your number to sign in with a text code.'}
         </AppText>
       )}
       <FormTextField
