@@ -3,14 +3,16 @@ import { maxBy } from 'es-toolkit';
 import {
   expect,
   openApp,
+  refetchApp,
   saveScreenshot,
   setDeviceSettings,
   test,
 } from '../support';
 import { createApiClient } from '../support/apiClient';
 import { API_URL_PATTERN, readStorage } from '../support/appPage';
-import { openDishes } from '../support/dishSteps';
+import { openDish, openDishes } from '../support/dishSteps';
 import { getButton, getField, openTab } from '../support/locators';
+import { getCapField } from '../support/menuSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 
 const LONG_CUSTOMER_NAME = 'Maximiliana Featherstonehaugh-'
@@ -85,6 +87,68 @@ test('chef screens', async ({ page, accounts }) => {
   await getButton(page, 'Edit dish').click();
   await expect(getField(page, 'Name')).toHaveValue(name);
   await captureScreen(page, 'dish-form');
+});
+
+test('a dish is shown as inactive after Active is switched off', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const chef = await accounts.signInAs('chef');
+  const { items } = await chef.get(`/chef/menus/${await clock.getDate(1)}`);
+  const { name } = items.find(item => item.portionsTaken > 0).dish;
+  const inactiveNotice = page.getByText(/^This dish is inactive/);
+  await openDish(await openApp(page, chef), name);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(inactiveNotice).toBeHidden();
+
+  await getButton(page, 'Edit dish').click();
+  await page.getByRole('switch', { name: /^Active/ }).click();
+  await getButton(page, 'Save dish').click();
+  await getButton(page, /^Save and change/).click();
+  await expect(getButton(page, 'Edit dish')).toBeVisible();
+  await expect(inactiveNotice).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('button', { name })).toContainText('Inactive');
+});
+
+test("today's menu reports a draft that missed the cutoff until the notice is dismissed", async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  const chef = await accounts.signInAs('chef');
+  const [{ dish }] = (await chef.get(`/chef/menus/${await clock.getDate()}`))
+    .items;
+  const notice = page
+    .getByRole('status')
+    .filter({ hasText: "Your changes weren't published" });
+  const editedTab = page.getByRole('tab', { name: 'Tuesday, March 2, edited' });
+  await openTab(await openApp(page, chef), 'Menu');
+  await page
+    .getByRole('tab', { name: 'Tuesday, March 2', exact: true })
+    .click();
+  await getCapField(page, dish.name).fill('777');
+  await expect(editedTab).toBeVisible();
+  await expect(notice).toBeHidden();
+
+  await clock.setTime('09:31');
+  await refetchApp(page);
+  await expect(notice).toContainText('orders closed at 9:30 AM');
+  await expect(page.getByText('of 777 taken')).toBeHidden();
+  await saveScreenshot(page, 'menu-draft-expired');
+
+  await page.reload();
+  await openTab(page, 'Menu');
+  await editedTab.click();
+  await notice.getByRole('button', { name: 'Got it' }).click();
+  await expect(notice).toBeHidden();
+  await expect(editedTab).toBeHidden();
+
+  // Unlike `click`, `dispatchEvent` does not scroll the tab into view.
+  const laterTab = page.getByRole('tab', { name: 'Saturday, March 20' });
+  await laterTab.dispatchEvent('click');
+  await expect(laterTab).toBeInViewport({ ratio: 1 });
 });
 
 test('after a restart without a connection, Kitchen shows the cached counts with their age', async ({

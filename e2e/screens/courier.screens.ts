@@ -7,16 +7,18 @@ import {
   setDeviceSettings,
   test,
 } from '../support';
+import { requestCode } from '../support/codeSteps';
 import {
   expectProofPhoto,
   openStop,
   startStop,
 } from '../support/deliverySteps';
-import { getButton } from '../support/locators';
+import { getButton, getField, openTab } from '../support/locators';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { endDuty, listRunOrders, refetchRun } from './courierRunSteps';
 import { repeatText } from './longTextCustomer';
 
+const RUN_URL_PATTERN = '**/courier/run';
 const VIEWFINDER_URL_PATTERN = '**/proof-photo*.jpg';
 
 const LONGEST_CUSTOMER = {
@@ -124,6 +126,87 @@ test('Run, Trip, Delivery, the camera and Tracking show every state with the lon
   await getButton(page, 'View delivery photo').click();
   await expect(getButton(page, 'Close photo')).toBeVisible();
   await saveScreenshot(page, 'proof-photo');
+});
+
+test('a courier without a phone number is asked for one, and an admin can call only after it is saved', async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+}) => {
+  const courier = await accounts.signInAs('courier');
+  const admin = await accounts.signInAs('admin');
+  const prompt = page.getByText(/^Add your phone number/);
+  const explanation = page.getByText(/^You can't call this courier/);
+  await openApp(page, courier, { notifications: 'denied' });
+  await expect(prompt).toBeInViewport();
+  await saveScreenshot(page, 'run-phone-prompt');
+
+  await clock.advanceTo('09:30');
+  const [order] = await listRunOrders(courier);
+  await courier.post(`/courier/orders/${order.id}/report`, {
+    problem: 'cannot_continue',
+  });
+  async function openReport() {
+    await openTab(page, 'Overview');
+    await getButton(page, /^Notifications/).click();
+    await getButton(page, new RegExp(`order ${order.code}`)).click();
+    await expect(getButton(page, 'Reply')).toBeVisible();
+  }
+  await openTab(await openApp(page, admin), 'Dispatch');
+  await expect(page.getByText('On duty · No phone').first()).toBeVisible();
+  await saveScreenshot(page, 'dispatch-no-phone');
+  await openReport();
+  await expect(explanation).toBeVisible();
+  await expect(getButton(page, 'Call courier')).toBeHidden();
+  await saveScreenshot(page, 'admin-order-no-phone');
+
+  await openApp(page, courier, { notifications: 'denied' });
+  const lastOrder = (await listRunOrders(courier)).at(-1);
+  const lastStopBox = await page
+    .getByText(lastOrder.address.street)
+    .last()
+    .boundingBox();
+  expect((await prompt.boundingBox()).y).toBeGreaterThan(lastStopBox.y);
+  await prompt.scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'run-phone-prompt-with-stops');
+  await getButton(page, 'Add').click();
+  await getField(page, 'Mobile number').fill('212 555 0177');
+  await getField(page, '6-digit code').fill(await requestCode(page, devApi));
+  await getField(page, 'Current password').fill(courier.password);
+  await getButton(page, 'Save number').click();
+  await expect(getButton(page, 'Pack trip 1')).toBeVisible();
+  await expect(prompt).toBeHidden();
+
+  await openApp(page, admin);
+  await openReport();
+  await expect(getButton(page, 'Call courier')).toBeVisible();
+  await expect(explanation).toBeHidden();
+});
+
+test('Run reports a failed refresh with the age of its stops', async ({
+  page,
+  accounts,
+  clock,
+}) => {
+  await clock.advanceTo('09:30');
+  const notice = page
+    .getByRole('status')
+    .filter({ hasText: "We couldn't refresh this" });
+  await openApp(page, await accounts.signInAs('courier'));
+  await expect(getButton(page, 'Pack trip 1')).toBeVisible();
+  await page.route(RUN_URL_PATTERN, route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: 'injected failure' },
+    }),
+  );
+  await refetchApp(page);
+  await expect(notice).toContainText('Last updated under a minute ago.');
+  await saveScreenshot(page, 'run-refresh-error');
+  await page.unroute(RUN_URL_PATTERN);
+  await refetchApp(page);
+  await expect(notice).toBeHidden();
 });
 
 test('packing checks are cleared when the courier returns the stops', async ({

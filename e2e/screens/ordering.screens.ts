@@ -10,6 +10,13 @@ import { getAlternatives, getTodayOrder } from '../support/orderSteps';
 import { captureQueryScreen, captureScreen } from './captureStates';
 import { createLongTextCustomer } from './longTextCustomer';
 
+/** The pick reasons of a customer without ratings, favorites or a calorie target. */
+const REASON_TEXTS = {
+  popular: 'Popular with other customers.',
+  variety: 'Something different this week.',
+  preference_match: 'Fits your preferences.',
+};
+
 test('Today, its sheets, Checkout and Preferences', async ({
   page,
   accounts,
@@ -23,7 +30,9 @@ test('Today, its sheets, Checkout and Preferences', async ({
   });
   await captureQueryScreen(page, 'today', () => openApp(page, customer));
   await expect(getButton(page, 'Increase meals')).toBeDisabled();
-  const { dish } = await getTodayOrder(customer);
+  const { dish, reason } = await getTodayOrder(customer);
+  expect(REASON_TEXTS).toHaveProperty(reason);
+  await expect(page.getByText(REASON_TEXTS[reason])).toBeVisible();
   await expect(page.getByText(`Chef's note · ${dish.chefNote}`)).toBeVisible();
   await expect(page.getByText(`${dish.calories}calories`)).toBeVisible();
   expect(dish.allergens).not.toEqual([]);
