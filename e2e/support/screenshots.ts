@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { expectYogaLayout } from './yoga/expectYogaLayout';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -59,7 +60,7 @@ async function expectNoSevereViolation(page: Page, name: string) {
 }
 
 /**
- * Under `npm run screenshots`, checks the page with axe and writes `<name>-390.png`, and `<name>-320.png`,
+ * Under `npm run screenshots`, checks the page with axe and Yoga, and writes `<name>-390.png`, and `<name>-320.png`,
  * which is as tall as the scrolling content. Does nothing in other runs.
  */
 export async function saveScreenshot(page: Page, name: string) {
@@ -80,5 +81,6 @@ export async function saveScreenshot(page: Page, name: string) {
   });
   await writeStableImage(page, path.join(directory, `${name}-320.png`));
   await expectNoSevereViolation(page, name);
+  await expectYogaLayout(page, name);
   await page.setViewportSize(originalViewport);
 }

@@ -6,19 +6,11 @@ import { Card } from './Card';
 interface StatTileProps {
   value: string;
   label: string;
-  minWidth?: number;
 }
 
-export function StatTile({
-  value,
-  label,
-  minWidth,
-}: StatTileProps): ReactElement {
+export function StatTile({ value, label }: StatTileProps): ReactElement {
   return (
-    <Card
-      variant="filled"
-      padding="compact"
-      style={[styles.tile, { minWidth }]}>
+    <Card variant="filled" padding="compact" style={styles.tile}>
       <AppText variant="heading">{value}</AppText>
       <AppText variant="caption" color="textSecondary">
         {label}

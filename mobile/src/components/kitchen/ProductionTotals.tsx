@@ -24,7 +24,7 @@ export function ProductionTotals({ day }: { day: KitchenDay }): ReactElement {
   return (
     <View style={styles.tiles}>
       {tiles.map(tile => (
-        <StatTile key={tile.label} {...tile} minWidth={80} />
+        <StatTile key={tile.label} {...tile} />
       ))}
     </View>
   );
