@@ -15,7 +15,7 @@ import {
 import { connectDatabase } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrate';
 import { systemClock } from '../src/providers/systemClock';
-import { getNextOccurrence, shiftDate, toLocalDate } from '../src/utils/time';
+import { shiftDate, toLocalDate } from '../src/utils/time';
 import {
   createApiClient,
   createTestCustomer,
@@ -125,13 +125,11 @@ test('the build migrates, creates an admin, charges an order, mails its receipt 
   );
   expect(session.user.role).toBe('admin');
 
-  const date = shiftDate(toLocalDate(new Date(), NEW_YORK.timezone), 2);
-  await createTestKitchen(server, { dates: [date] });
+  // Both dates stay valid if the cutoff or midnight passes during the test.
+  const today = toLocalDate(new Date(), NEW_YORK.timezone);
+  await createTestKitchen(server, { dates: [shiftDate(today, 2)] });
   const customer = await createTestCustomer(server, {
-    startDate: toLocalDate(
-      getNextOccurrence(new Date(), '09:30', NEW_YORK.timezone),
-      NEW_YORK.timezone,
-    ),
+    startDate: shiftDate(today, 1),
   });
   const order = (await listWeekOrders(customer)).find(Boolean);
   // The build has only the system clock, so the cutoff moves instead.
