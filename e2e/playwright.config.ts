@@ -29,7 +29,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        // A page lasts a few seconds, in which the optimizing compilers cost more than they save.
+        '--js-flags=--no-maglev --no-turbofan',
+      ],
     },
   },
 });

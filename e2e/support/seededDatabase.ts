@@ -1,5 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { subHours } from 'date-fns';
+import { groupBy } from 'es-toolkit';
 import { createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
 import {
   createTemporaryDatabaseUrl,
@@ -10,6 +11,12 @@ import {
 import { startDevServer } from '../../dev/server/startDevServer';
 import { getConnectionOptions } from '../../server/src/database/connection';
 import { START_TIME } from './testClock';
+
+interface Column {
+  tableName: string;
+  name: string;
+  isPrimaryKey: 0 | 1;
+}
 
 const SEED_TIME = subHours(START_TIME, 1);
 
@@ -36,6 +43,28 @@ export default async function seedDatabase() {
   return () => dropDevDatabase(url);
 }
 
+/** Rewrites only the rows that differ from the seed's, which is several times faster than copying the table. */
+function buildRestoreStatements(
+  table: string,
+  columns: Column[],
+  seedName: string,
+) {
+  const isSameRow = columns
+    .map(({ name, isPrimaryKey }) => {
+      const column = escapeId(name);
+      return isPrimaryKey
+        ? `target.${column} = seed.${column}`
+        : `CAST(target.${column} AS BINARY) <=> CAST(seed.${column} AS BINARY)`;
+    })
+    .join(' AND ');
+  const key = escapeId(columns.find(column => column.isPrimaryKey).name);
+  const seedTable = `${seedName}.${table} AS seed`;
+  return [
+    `DELETE target FROM ${table} AS target LEFT JOIN ${seedTable} ON ${isSameRow} WHERE seed.${key} IS NULL`,
+    `INSERT INTO ${table} SELECT seed.* FROM ${seedTable} LEFT JOIN ${table} AS target ON ${isSameRow} WHERE target.${key} IS NULL`,
+  ];
+}
+
 /** Creates a worker's database. `restore` resets its rows, clock and photos to the seed. */
 export async function createWorkerDatabase() {
   const seedUrl = String(process.env.E2E_SEED_DATABASE_URL);
@@ -48,15 +77,15 @@ export async function createWorkerDatabase() {
     multipleStatements: true,
   });
   await connection.query('SET foreign_key_checks = 0');
-  const [tables] = await connection.query<RowDataPacket[]>(
-    'SELECT table_name AS name FROM information_schema.tables WHERE table_schema = DATABASE()',
+  const [columns] = await connection.query<(Column & RowDataPacket)[]>(
+    `SELECT table_name AS tableName, column_name AS name, column_key = 'PRI' AS isPrimaryKey
+     FROM information_schema.columns WHERE table_schema = DATABASE()`,
   );
-  const statements = tables
-    .map(({ name }) => escapeId(name))
-    .flatMap(table => [
-      `DELETE FROM ${table}`,
-      `INSERT INTO ${table} SELECT * FROM ${seedName}.${table}`,
-    ]);
+  const statements = Object.entries(
+    groupBy(columns, column => column.tableName),
+  ).flatMap(([tableName, tableColumns]) =>
+    buildRestoreStatements(escapeId(tableName), tableColumns, seedName),
+  );
 
   return {
     url,

@@ -244,6 +244,11 @@ test('each startup failure prints one line and exits with 1', async () => {
       exitCode: 1,
       output: 'usage: migrate\n',
     }),
+    expect(runCommand('cli audit --from 2027-02-30').result).resolves.toEqual({
+      exitCode: 1,
+      output:
+        '--from must be a date in the form YYYY-MM-DD, received 2027-02-30\n',
+    }),
     expectFailure(
       { URL_SIGNING_SECRET: 'short', SMTP_URL: '' },
       'invalid configuration: SMTP_URL is required; URL_SIGNING_SECRET must be at least 32 characters long',

@@ -9,10 +9,11 @@ import pMap from 'p-map';
 import { TEST_CARD_NUMBERS } from '../../../dev/client/testCards';
 import { tokenizeCard } from '../../../dev/fakes/fakeCardTokens';
 import { runTransaction } from '../../src/database/transaction';
-import { updatePreferences } from '../../src/modules/accounts/updatePreferences';
-import { createAddress } from '../../src/modules/customers/createAddress';
+import { insertAddress } from '../../src/modules/customers/addressRepository';
+import { resolveAddress } from '../../src/modules/customers/resolveAddress';
+import { savePreferences } from '../../src/modules/customers/savePreferences';
 import { insertSchedule } from '../../src/modules/customers/scheduleRepository';
-import { addCard } from '../../src/modules/payments/addCard';
+import { insertCard } from '../../src/modules/payments/cardRepository';
 import { planOrders } from '../../src/modules/planning/planOrders';
 import { insertWallet } from '../../src/modules/wallet/walletRepository';
 import { createApiClient, expectSuccess } from './apiClient';
@@ -142,34 +143,45 @@ export async function createTestCustomers(
     ...options,
   };
   const { context, database, clock } = server;
+  const providerToken = cardNumber && createCardToken(cardNumber);
+  const card =
+    providerToken && (await context.paymentGateway.getCard(providerToken));
   const customers = await pMap(
     range(customerCount),
     async index => {
-      const user = await insertTestUser(server, 'customer');
-      await insertWallet(database, user.id);
-      await updatePreferences(
-        context,
-        user.id,
-        buildPreferencesRequest(preferences),
-      );
-      const { id: addressId, timezone } = await createAddress(
+      const { metroId, content } = await resolveAddress(
         database,
-        user.id,
         buildAddressRequest({
           zip,
           street: `${index + 1} Main St`,
           ...address,
         }),
       );
-      if (cardNumber)
-        await addCard(
-          context,
-          { id: user.id, timezone },
-          createCardToken(cardNumber),
-        );
+      const user = await insertTestUser(server, 'customer', {
+        timezone: content.timezone,
+      });
+      const userId = user.id;
+      await insertWallet(database, userId);
+      await savePreferences(
+        database,
+        userId,
+        buildPreferencesRequest(preferences),
+      );
+      const { id: addressId } = await insertAddress(
+        database,
+        { userId, metroId, isDefault: true },
+        content,
+      );
+      if (card)
+        await insertCard(database, {
+          ...card,
+          userId,
+          providerToken,
+          isDefault: true,
+        });
       if (startDate)
         await insertSchedule(database, {
-          userId: user.id,
+          userId,
           startDate,
           consentedAt: clock.now(),
           days: weekdays.map(weekday => ({ weekday, addressId })),

@@ -22,7 +22,7 @@ export function generateEmail() {
 export async function insertTestUser(
   { app, database, clock }: TestServer,
   role: Role,
-  metro?: MetroRecord,
+  metro?: Partial<MetroRecord>,
 ): Promise<TestUser> {
   const email = generateEmail();
   const id = await createUser(database, {
