@@ -209,7 +209,7 @@ test('Run reports a failed refresh with the age of its stops', async ({
   await expect(notice).toBeHidden();
 });
 
-test('packing checks are cleared when the courier returns the stops', async ({
+test('packing checks persist across a restart, and are cleared when the courier returns the stops', async ({
   page,
   accounts,
   clock,
@@ -227,6 +227,9 @@ test('packing checks are cleared when the courier returns the stops', async ({
   await openApp(page, courier, { notifications: 'denied' });
   await getButton(page, 'Pack trip 1').click();
   await checkbox.check();
+  await page.reload();
+  await getButton(page, 'Pack trip 1').click();
+  await expect(checkbox).toBeChecked();
   await getButton(page, 'Back').click();
   await page.getByRole('switch').click();
   await endDuty(page);

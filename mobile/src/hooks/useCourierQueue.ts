@@ -9,7 +9,6 @@ import { sendQueueEntry } from '@/services/courierService';
 import { appStore } from '@/store/appStore';
 import { isDeviceOnlineAtom, isOnlineAtom } from '@/store/connectivity';
 import { pendingEntriesAtom, queueEntriesAtom } from '@/store/courierQueue';
-import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { sessionAtom, sessionEndReasonAtom } from '@/store/session';
 import { showToast } from '@/store/toasts';
 import type { Run } from '@/types/courierQueue';
@@ -86,7 +85,6 @@ export function useOpenCourierQueue(): CourierQueue | null {
       subscriptions.forEach(unsubscribe => unsubscribe());
       queue.close();
       appStore.set(queueEntriesAtom, []);
-      appStore.set(packedOrderIdsAtom, []);
       if (
         !appStore.get(sessionAtom) &&
         appStore.get(sessionEndReasonAtom) === 'account_deleted'

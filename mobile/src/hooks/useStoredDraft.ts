@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { usePlatform } from '@/platform/PlatformContext';
 import { type DraftName, getDraftKey } from '@/store/session';
 import { reportUnexpectedError } from '@/utils/errors';
@@ -41,4 +41,22 @@ export function useStoredDraft<Draft>(name: DraftName): StoredDraft<Draft> {
     [queryClient, cacheStorage, crashReporter, storageKey],
   );
   return { draft: data ?? undefined, isRestoring: isPending, updateDraft };
+}
+
+/** Like `useStoredDraft`, but `updateDraft` renders the caller again. */
+export function useStoredState<Draft>(name: DraftName): StoredDraft<Draft> {
+  const { draft, isRestoring, updateDraft } = useStoredDraft<Draft>(name);
+  const [updatedDraft, setUpdatedDraft] = useState<Draft>();
+  return {
+    draft: updatedDraft ?? draft,
+    isRestoring,
+    updateDraft: useCallback(
+      computeDraft => {
+        const nextDraft = updateDraft(computeDraft);
+        setUpdatedDraft(nextDraft);
+        return nextDraft;
+      },
+      [updateDraft],
+    ),
+  };
 }

@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import type { MenuEdits } from '@/utils/menuEdits';
-import { useStoredDraft } from './useStoredDraft';
+import { useStoredState } from './useStoredDraft';
 
 type EditsByDate = Partial<Record<string, MenuEdits>>;
 type EditsUpdater = (
@@ -10,22 +10,19 @@ type EditsUpdater = (
 
 /** Keeps unpublished edits in the user's menu draft. A write drops the dates before `today`. */
 export function useStoredMenuEdits(today: string): [EditsByDate, EditsUpdater] {
-  const { draft = {}, updateDraft } = useStoredDraft<EditsByDate>('menu');
-  const [currentEdits, setCurrentEdits] = useState<EditsByDate>();
+  const { draft = {}, updateDraft } = useStoredState<EditsByDate>('menu');
   const updateEdits = useCallback<EditsUpdater>(
     (date, computeEdits) => {
-      setCurrentEdits(
-        updateDraft(current =>
-          Object.fromEntries(
-            Object.entries({
-              ...current,
-              [date]: computeEdits(current?.[date]),
-            }).filter(([editedDate, edits]) => edits && editedDate >= today),
-          ),
+      updateDraft(current =>
+        Object.fromEntries(
+          Object.entries({
+            ...current,
+            [date]: computeEdits(current?.[date]),
+          }).filter(([editedDate, edits]) => edits && editedDate >= today),
         ),
       );
     },
     [updateDraft, today],
   );
-  return [currentEdits ?? draft, updateEdits];
+  return [draft, updateEdits];
 }

@@ -5,7 +5,7 @@ import { appStore } from './appStore';
 import { inviteAtom } from './invite';
 
 const USER_STORAGE_KEY = 'session-user';
-const DRAFT_NAMES = ['onboarding', 'menu'] as const;
+const DRAFT_NAMES = ['onboarding', 'menu', 'packing'] as const;
 
 export type DraftName = (typeof DRAFT_NAMES)[number];
 export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';

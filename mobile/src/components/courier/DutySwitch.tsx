@@ -1,11 +1,10 @@
-import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useDutyDisabledReason } from '@/hooks/useCourierQueue';
 import { useUpdateDuty } from '@/hooks/useCourierRun';
+import { usePackedOrders } from '@/hooks/usePackedOrders';
 import { useRunNotifications } from '@/hooks/useRunNotifications';
-import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { showErrorToast } from '@/store/toasts';
 import type { Run } from '@/types/courierQueue';
 import { isInProgress, isOutForDelivery } from '@/utils/deliveryStates';
@@ -30,7 +29,7 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
   const disabledReason = useDutyDisabledReason(run);
   const updateDuty = useUpdateDuty();
   const runChanges = useRunNotifications(run, 'run_updated');
-  const setPackedOrderIds = useSetAtom(packedOrderIdsAtom);
+  const { clearPackedOrders } = usePackedOrders(run);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleChange(isOnDuty: boolean): void {
@@ -44,7 +43,7 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
 
   function handleStopsReturned(): void {
     setIsConfirming(false);
-    setPackedOrderIds([]);
+    clearPackedOrders();
     runChanges.markRead();
   }
 

@@ -1,5 +1,4 @@
 import type { CourierOrder } from '@noonplate/contracts';
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/base/AppPressable';
@@ -8,23 +7,24 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
 import { DishPhoto } from '@/components/dish/DishPhoto';
-import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { radii, spacing } from '@/theme';
 import { countMeals } from '@/utils/stops';
 import { formatCount } from '@/utils/text';
-import { toggleItem } from '@/utils/toggleItem';
 
 interface PackingListProps {
   orders: CourierOrder[];
+  packedOrderIds: string[];
+  onToggleOrder: (orderId: string) => void;
   onOpenOrder: (orderId: string) => void;
 }
 
 /** A checklist of `orders`, grouped by dish like the kitchen's labels. */
 export function PackingList({
   orders,
+  packedOrderIds,
+  onToggleOrder,
   onOpenOrder,
 }: PackingListProps): ReactNode {
-  const [packedOrderIds, setPackedOrderIds] = useAtom(packedOrderIdsAtom);
   const dishesById = new Map(orders.map(order => [order.dishId, order.dish]));
   return [...dishesById].map(([dishId, dish]) => {
     const dishOrders = orders.filter(order => order.dishId === dishId);
@@ -46,9 +46,7 @@ export function PackingList({
               <AppPressable
                 role="checkbox"
                 aria-checked={isPacked}
-                onPress={() =>
-                  setPackedOrderIds(ids => toggleItem(ids, order.id))
-                }
+                onPress={() => onToggleOrder(order.id)}
                 style={[styles.row, styles.fill]}>
                 <Icon
                   name={isPacked ? 'check-square' : 'square'}

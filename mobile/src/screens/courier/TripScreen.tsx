@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
@@ -13,9 +12,9 @@ import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { useCourierOfflineMessage } from '@/hooks/useCourierQueue';
 import { useCourierRun } from '@/hooks/useCourierRun';
+import { usePackedOrders } from '@/hooks/usePackedOrders';
 import { useRunNotifications } from '@/hooks/useRunNotifications';
 import type { CourierScreenProps } from '@/navigation/courierRoutes';
-import { packedOrderIdsAtom } from '@/store/packedOrders';
 import { isAwaitingStart, isInProgress } from '@/utils/deliveryStates';
 import { formatLocalTime } from '@/utils/localTime';
 import { countMeals, groupStops } from '@/utils/stops';
@@ -28,7 +27,7 @@ export function TripScreen({
   const runQuery = useCourierRun();
   const offlineMessage = useCourierOfflineMessage(runQuery.data);
   const runChanges = useRunNotifications(runQuery.data, 'run_updated');
-  const packedOrderIds = useAtomValue(packedOrderIdsAtom);
+  const { packedOrderIds, togglePackedOrder } = usePackedOrders(runQuery.data);
   const tripOrders = (runQuery.data?.items ?? []).filter(
     ({ tripNumber }) => tripNumber === params.tripNumber,
   );
@@ -83,6 +82,8 @@ export function TripScreen({
               </View>
               <PackingList
                 orders={openOrders}
+                packedOrderIds={packedOrderIds}
+                onToggleOrder={togglePackedOrder}
                 onOpenOrder={orderId =>
                   navigation.navigate('Delivery', { orderId })
                 }
