@@ -11,6 +11,7 @@ import {
 } from './common';
 import {
   ALLERGENS,
+  LIMITS,
   SUPPORT_LIMITS,
   SUPPORT_ROLES,
   SUPPORT_STATUSES,
@@ -82,6 +83,8 @@ export type SupportThreadRequest = Static<typeof SupportThreadRequest>;
 export const SupportInboxQuery = Type.Object({
   ...PageQuery.properties,
   status: Type.Optional(Type.Enum(SUPPORT_STATUSES)),
+  /** Part of a customer's name or email. It replaces `status`. */
+  search: Type.Optional(Type.String({ maxLength: LIMITS.searchLength })),
 });
 export type SupportInboxQuery = Static<typeof SupportInboxQuery>;
 

@@ -39,7 +39,16 @@ test("a thread in the admin's inbox and in the customer's Support", async ({
   await page.getByRole('radio', { name: 'Answered' }).click();
   await expect(page.getByText('No answered conversations')).toBeVisible();
   await saveScreenshot(page, 'support-inbox-empty');
-  await page.getByRole('radio', { name: 'Waiting' }).click();
+  const searchField = page.getByPlaceholder('Customer name or email');
+  await searchField.fill('featherstonehaugh');
+  await expect(getButton(page, /^Maria Guadalupe/)).toHaveCount(2);
+  await saveScreenshot(page, 'support-inbox-search');
+  await searchField.fill('nobody');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await saveScreenshot(page, 'support-inbox-search-empty');
+  await openTab(page, 'Overview');
+  await attentionRow.click();
+  await expect(page.getByRole('radio', { name: 'Waiting' })).toBeChecked();
   await captureQueryScreen(page, 'admin-thread', () =>
     getButton(page, /The lid was open/).click(),
   );

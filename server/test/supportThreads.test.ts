@@ -184,6 +184,35 @@ test('the inbox sorts by urgency, then by the first unanswered message', async (
   );
 });
 
+test("the inbox search matches a customer's name or email in any status, latest first", async () => {
+  const { customer: otherCustomer, admin } = await createUsers();
+  const customer = await insertTestUser(server, 'customer');
+  await expectSuccess(
+    customer.put('/me/profile', { name: 'Zoë O’Brien', email: customer.email }),
+  );
+  await createThread(otherCustomer);
+  const closedThread = await createThread(customer);
+  await expectSuccess(
+    admin.post(`${INBOX}/${closedThread.id}/close`, {
+      lastMessageId: closedThread.lastMessage.id,
+    }),
+  );
+  const waitingThread = await createThread(customer);
+  const searchThreadIds = async (search: string) =>
+    (
+      await expectSuccess(
+        admin.get(`${INBOX}?search=${encodeURIComponent(search)}`),
+      )
+    ).items.map(({ id }) => id);
+
+  for (const search of [" zoe  o'brien ", customer.email.toUpperCase()])
+    expect(await searchThreadIds(search)).toEqual([
+      waitingThread.id,
+      closedThread.id,
+    ]);
+  expect(await searchThreadIds('%')).toEqual([]);
+});
+
 test('a customer message reopens a closed thread, and close refuses an unseen message', async () => {
   const { customer, admin } = await createUsers();
   const { id, lastMessage } = await createThread(customer);

@@ -1,13 +1,11 @@
 import type {
   SupportCreditRequest,
   SupportCustomer,
+  SupportInboxQuery,
   SupportThread,
   SupportThreadSummary,
 } from '@noonplate/contracts';
-import type {
-  SupportRole,
-  SupportStatus,
-} from '@noonplate/contracts/constants';
+import type { SupportRole } from '@noonplate/contracts/constants';
 import { useIsFocused } from '@react-navigation/native';
 import {
   type QueryClient,
@@ -71,12 +69,12 @@ function usePollingOptions(
 
 export function useSupportThreads(
   role: SupportRole,
-  status?: SupportStatus,
+  filter?: Pick<SupportInboxQuery, 'status' | 'search'>,
 ): PagedQuery<SupportThreadSummary> {
   return usePagedQuery({
-    ...usePollingOptions([...LIST_QUERY_KEY, status], LIST_POLL_INTERVAL_MS),
+    ...usePollingOptions([...LIST_QUERY_KEY, filter], LIST_POLL_INTERVAL_MS),
     fetchPage: (cursor, signal) =>
-      listThreads(role, { cursor, status }, signal),
+      listThreads(role, { ...filter, cursor }, signal),
   });
 }
 

@@ -2,14 +2,12 @@ import type {
   Page,
   SupportCreditRequest,
   SupportCustomer,
+  SupportInboxQuery,
   SupportThread,
   SupportThreadRequest,
   SupportThreadSummary,
 } from '@noonplate/contracts';
-import type {
-  SupportRole,
-  SupportStatus,
-} from '@noonplate/contracts/constants';
+import type { SupportRole } from '@noonplate/contracts/constants';
 import { apiClient } from './apiClient';
 
 const PATHS: Record<SupportRole, string> = {
@@ -31,7 +29,7 @@ async function postThread(
 
 export async function listThreads(
   role: SupportRole,
-  params: { cursor?: string; status?: SupportStatus },
+  params: SupportInboxQuery,
   signal: AbortSignal,
 ): Promise<Page<SupportThreadSummary>> {
   return (

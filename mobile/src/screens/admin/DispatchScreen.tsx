@@ -1,7 +1,6 @@
 import type { Metro } from '@noonplate/contracts';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { CourierCard } from '@/components/dispatch/CourierCard';
 import { DispatchOrderList } from '@/components/dispatch/DispatchOrderList';
 import { StopDeliveriesButton } from '@/components/dispatch/StopDeliveriesButton';
@@ -13,12 +12,11 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { MetroLayout } from '@/components/overview/MetroLayout';
 import { QueryScrollView } from '@/components/overview/QueryScrollView';
 import { useDispatchSummary } from '@/hooks/useDispatch';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
 import { spacing } from '@/theme';
 
 type DispatchScreenProps = AdminTabScreenProps<'Dispatch'>;
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 function MetroDispatch({
   metro,
@@ -28,8 +26,7 @@ function MetroDispatch({
   const metroId = metro.id;
   const filter = route.params?.filter;
   const summaryQuery = useDispatchSummary(metroId);
-  const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { search, fieldProps } = useSearchText();
   const chips = [
     { value: undefined, label: 'Couriers', count: undefined },
     {
@@ -43,11 +40,7 @@ function MetroDispatch({
   return (
     <>
       <View style={styles.search}>
-        <SearchField
-          label="Order code or customer"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Order code or customer" {...fieldProps} />
       </View>
       {!search && (
         <ChipRow label="Show">

@@ -4,26 +4,33 @@ import {
   type SupportStatus,
 } from '@noonplate/contracts/constants';
 import { formatDistance } from 'date-fns/formatDistance';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/base/Badge';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ChipRow } from '@/components/forms/ChipRow';
 import { ChoiceChip } from '@/components/forms/ChoiceChip';
+import { SearchField } from '@/components/forms/SearchField';
 import { PagedList } from '@/components/layout/PagedList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ThreadRow } from '@/components/support/ThreadRow';
 import { TOPIC_LABELS } from '@/constants/supportLabels';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useServerTimeSelector } from '@/hooks/useServerNow';
 import { useSupportThreads } from '@/hooks/useSupport';
 import type { AdminTabScreenProps } from '@/navigation/adminRoutes';
+import { spacing } from '@/theme';
 
 const STATUS_LABELS: Record<SupportStatus, string> = {
   waiting: 'Waiting',
   answered: 'Answered',
   closed: 'Closed',
 };
-const EMPTY_TEXTS: Record<SupportStatus, { title: string; message: string }> = {
+const EMPTY_TEXTS: Record<
+  SupportStatus | 'search',
+  { title: string; message: string }
+> = {
   waiting: {
     title: 'Nobody is waiting',
     message: 'New messages show up here, urgent ones first.',
@@ -35,6 +42,10 @@ const EMPTY_TEXTS: Record<SupportStatus, { title: string; message: string }> = {
   closed: {
     title: 'No closed conversations',
     message: "Close a conversation once it's settled.",
+  },
+  search: {
+    title: 'No matches',
+    message: "Try another part of the customer's name or email.",
   },
 };
 
@@ -66,27 +77,41 @@ export function SupportInboxScreen({
   route,
 }: AdminTabScreenProps<'Support'>): ReactElement {
   const status = route.params?.status ?? 'waiting';
-  const query = useSupportThreads('agent', status);
+  const { search, fieldProps } = useSearchText();
+  const query = useSupportThreads('agent', search ? { search } : { status });
+  const clearSearch = fieldProps.onChangeText;
+  // Overview opens the waiting threads, which an earlier search would hide.
+  useEffect(() => clearSearch(''), [route.params, clearSearch]);
   return (
     <ScreenLayout
       isScrollable={false}
       header={<ScreenHeader title="Support" />}>
-      <ChipRow label="Status">
-        {SUPPORT_STATUSES.map(option => (
-          <ChoiceChip
-            key={option}
-            role="radio"
-            label={STATUS_LABELS[option]}
-            isSelected={option === status}
-            onPress={() => navigation.setParams({ status: option })}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.search}>
+        <SearchField label="Customer name or email" {...fieldProps} />
+      </View>
+      {!search && (
+        <ChipRow label="Status">
+          {SUPPORT_STATUSES.map(option => (
+            <ChoiceChip
+              key={option}
+              role="radio"
+              label={STATUS_LABELS[option]}
+              isSelected={option === status}
+              onPress={() => navigation.setParams({ status: option })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <PagedList
-        key={status}
+        key={[status, search].join()}
         query={query}
         getItemKey={thread => thread.id}
-        emptyView={<EmptyView icon="inbox" {...EMPTY_TEXTS[status]} />}
+        emptyView={
+          <EmptyView
+            icon={search ? 'search' : 'inbox'}
+            {...EMPTY_TEXTS[search ? 'search' : status]}
+          />
+        }
         renderItem={thread => (
           <ThreadRow
             thread={thread}
@@ -102,3 +127,7 @@ export function SupportInboxScreen({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});

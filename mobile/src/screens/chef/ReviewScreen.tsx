@@ -5,7 +5,6 @@ import {
 } from '@noonplate/contracts/constants';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { IconButton } from '@/components/base/IconButton';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ChipRow } from '@/components/forms/ChipRow';
@@ -20,6 +19,7 @@ import { OverrideSheet } from '@/components/review/OverrideSheet';
 import { ReviewDateSheet } from '@/components/review/ReviewDateSheet';
 import { ReviewColumnHeadings, ReviewRow } from '@/components/review/ReviewRow';
 import { useReview } from '@/hooks/useReview';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
 import type { ChefTabScreenProps } from '@/navigation/chefRoutes';
 import { spacing } from '@/theme';
@@ -28,8 +28,6 @@ import {
   formatRelativeDate,
   shiftLocalDate,
 } from '@/utils/localDate';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const FILTER_LABELS: Record<ReviewFilter, string> = {
   all: 'All',
@@ -80,8 +78,7 @@ function PickReview({
   const [chosenDate, setChosenDate] = useState<string>();
   const date = useSelectedDate(today, chosenDate);
   const [filter, setFilter] = useState<ReviewFilter>('all');
-  const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { search, fieldProps } = useSearchText();
   const { itemsQuery, counts } = useReview(date, { search, filter });
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const [selectedItem, setSelectedItem] = useState<ReviewItem>();
@@ -114,11 +111,7 @@ function PickReview({
         />
       }>
       <View style={styles.search}>
-        <SearchField
-          label="Customer or dish"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Customer or dish" {...fieldProps} />
       </View>
       <ChipRow label="Filter">
         {REVIEW_FILTERS.map(option => (

@@ -10,6 +10,7 @@ import { insertRow } from '../../database/batchWrites';
 import type { Database } from '../../database/connection';
 import { toIdList } from '../../database/idList';
 import { readOffsetPage } from '../../database/pagination';
+import { buildUserSearchCondition } from '../../database/search';
 import type {
   DB,
   PaymentAttempts,
@@ -83,18 +84,17 @@ export function readCustomerThreadPage(
   );
 }
 
-/** Waiting threads are sorted by urgency, then longest wait; the others by latest message. */
+/** Waiting threads are sorted by urgency, then longest wait; the others and search results by latest message. */
 export function readInboxPage(
   database: Database,
-  { status = 'waiting', ...page }: SupportInboxQuery,
+  { status = 'waiting', search = '', ...page }: SupportInboxQuery,
 ): Promise<Page<ThreadView>> {
-  const query = selectThreads(database).where(
-    'supportThreads.status',
-    '=',
-    status,
-  );
+  const isSearch = search.trim() !== '';
+  const query = isSearch
+    ? selectThreads(database).where(buildUserSearchCondition(search))
+    : selectThreads(database).where('supportThreads.status', '=', status);
   return readOffsetPage(
-    status === 'waiting'
+    status === 'waiting' && !isSearch
       ? query
           .orderBy('isUrgent', 'desc')
           .orderBy('statusChangedAt')

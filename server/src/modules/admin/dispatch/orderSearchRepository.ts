@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { toIdList } from '../../../database/idList';
 import { readOffsetPage } from '../../../database/pagination';
-import { toContainsPattern } from '../../../database/search';
+import { buildUserSearchCondition } from '../../../database/search';
 import { listDates, shiftDate } from '../../../utils/time';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
 import { selectMetroOrders } from '../../metros/metroOrderRepository';
@@ -36,9 +36,7 @@ async function listCustomerMatches(
   search: string,
   limit: number,
 ): Promise<string[]> {
-  // Keyboards differ in the apostrophe that they type, so it matches any character.
-  const pattern = toContainsPattern(search).replace(/(?<=.)['’]/g, '_');
-  const isMatch = sql<boolean>`(users.name LIKE ${pattern} OR users.email LIKE ${pattern.toLowerCase()})`;
+  const isMatch = buildUserSearchCondition(search);
   const users = await database
     .selectFrom('users')
     .select('id')
