@@ -22,6 +22,8 @@ export const CourierProgress = Type.Object({
   /** Delivered or failed. */
   finishedCount: Type.Integer(),
   lateCount: Type.Integer(),
+  /** No order is out for delivery, and the next stop's planned time is at least 10 minutes past. */
+  isPickupOverdue: Type.Boolean(),
 });
 export type CourierProgress = Static<typeof CourierProgress>;
 

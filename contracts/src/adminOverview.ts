@@ -29,6 +29,8 @@ export type JobLag = Static<typeof JobLag>;
 export const MetroAttention = Type.Object({
   unassignedCount: Type.Integer(),
   lateCount: Type.Integer(),
+  /** The couriers for whom `isPickupOverdue` is true. */
+  overduePickupCount: Type.Integer(),
   missingMenuDates: Type.Array(LocalDate),
   /** No courier is on duty, and an order's cutoff is at most an hour ahead. */
   needsCourier: Type.Boolean(),
@@ -117,5 +119,7 @@ export const ManualRefund = Type.Object({
   customerName: Type.String(),
   /** A charge that identifies the customer at the gateway. */
   chargeId: Nullable(Type.String()),
+  /** The code that the deletion mail asks the customer to quote. Null for a late charge. */
+  payoutReference: Nullable(Type.String()),
 });
 export type ManualRefund = Static<typeof ManualRefund>;

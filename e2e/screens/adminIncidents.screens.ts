@@ -205,3 +205,31 @@ test('an admin handles two days of incidents', async ({
     expect.objectContaining({ recipient: 'robin@example.com' }),
   );
 });
+
+test("an absent courier's stops are reassigned from an overdue pickup", async ({
+  page,
+  accounts,
+  clock,
+  devApi,
+  courier,
+}) => {
+  await clock.advanceTo('09:30');
+  const { items: orders } = await courier.get('/courier/run');
+  await clock.advanceTo('11:20');
+  const replacement = await accounts.signInAs('courier', 1);
+  await replacement.put('/courier/duty', { isOnDuty: true });
+  await openApp(page, await accounts.signInAs('admin'));
+  const attentionRow = getButton(page, /^1 overdue pickup/);
+  await expect(attentionRow).toBeVisible();
+  await saveScreenshot(page, 'overview-overdue-pickup');
+  await attentionRow.click();
+  await expect(page.getByText('Pickup overdue')).toBeVisible();
+  await saveScreenshot(page, 'dispatch-overdue-pickup');
+  await page.getByRole('switch', { name: courier.user.name }).click();
+  await getButton(page, 'Take off duty').click();
+  await expect(page.getByText('Pickup overdue')).toBeHidden();
+  await devApi.runJobs();
+  expect((await replacement.get('/courier/run')).items).toHaveLength(
+    orders.length,
+  );
+});

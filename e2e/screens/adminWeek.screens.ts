@@ -213,7 +213,11 @@ test('an admin runs the business for a week', async ({
     await formerCustomer.delete('/me', { password: formerCustomer.password });
     await startNextDay();
     await getButton(page, /^1 unpaid refund/).click();
-    await expect(page.getByText(`with reference ${userId}.`)).toBeVisible();
+    const mail = (await devApi.listMessages()).find(
+      ({ kind }) => kind === 'account_deleted',
+    );
+    const [reference] = mail.text.match(/reference \w+\./);
+    await expect(page.getByText(reference)).toBeVisible();
     await getButton(page, 'Mark as paid').click();
     await getButton(page, "Yes, it's paid").click();
     await expect(page.getByText('No refunds to pay')).toBeVisible();

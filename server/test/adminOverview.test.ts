@@ -114,6 +114,38 @@ test("a metro's attention reports a missing courier from 08:30, then its unassig
   });
 });
 
+test("a pickup is overdue 10 minutes after the next stop's planned time, while no order is out", async () => {
+  const { metro, courier } = await createTestKitchen(server);
+  const admin = await createTestStaff(server, 'admin');
+  await createTestCustomer(server);
+  await createTestCustomer(server, {
+    address: { windowStart: '17:00', windowEnd: '18:00' },
+  });
+  await runJobsAt(server, '09:30');
+  const [lunch, dinner] = await listItems(courier, '/courier/run');
+  const expectOverduePickup = async isPickupOverdue => {
+    expect((await getOverview(admin, metro)).attention).toMatchObject({
+      overduePickupCount: Number(isPickupOverdue),
+      lateCount: 0,
+    });
+    expect(
+      await expectSuccess(admin.get(`/admin/metros/${metro.id}/dispatch`)),
+    ).toMatchObject({ couriers: [{ isPickupOverdue }] });
+  };
+
+  setLocalTime(server, lunch.plannedLocalTime);
+  advanceClock(server, { minutes: 9 });
+  await expectOverduePickup(false);
+  advanceClock(server, { minutes: 1 });
+  await expectOverduePickup(true);
+  await deliverTestOrder(courier, lunch.id);
+  await expectOverduePickup(false);
+  setLocalTime(server, '17:10');
+  await expectOverduePickup(true);
+  await expectSuccess(courier.post(`/courier/orders/${dinner.id}/start`));
+  await expectOverduePickup(false);
+});
+
 test('a job is late while no worker polls it', async () => {
   const { metro } = await createDispatchedOrder(server);
   const admin = await createTestStaff(server, 'admin');
@@ -178,7 +210,7 @@ test('an undeliverable message can be retried or discarded', async () => {
   ).toHaveLength(1);
 });
 
-test('a deletion remainder is marked as paid once, for its exact amount', async () => {
+test('a deletion remainder has the mailed reference, and is marked as paid once, for its exact amount', async () => {
   const { metro } = await createTestKitchen(server);
   const admin = await createTestStaff(server, 'admin');
   const customer = await createTestCustomer(server, { startDate: null });
@@ -186,6 +218,10 @@ test('a deletion remainder is marked as paid once, for its exact amount', async 
   await expectSuccess(customer.delete('/me', { password: TEST_PASSWORD }));
   await runJobs(server);
   expect((await getOverview(admin, metro)).attention.manualRefundCount).toBe(1);
+  const [{ payoutReference }] = await listItems(admin, '/admin/manual-refunds');
+  expect(payoutReference).toMatch(/^[2-9A-Z]{8}$/);
+  const [mail] = await listMessages(server, { kind: 'account_deleted' });
+  expect(mail.text).toContain(`reference ${payoutReference}.`);
 
   const markPaid = amountCents =>
     admin.post('/admin/manual-refunds/payouts', {
@@ -229,7 +265,7 @@ test('an unknown payment becomes a manual refund when the gateway rejects its re
     sourceId: refund.sourceId,
     amountCents: 1200,
   };
-  expect(refund).toMatchObject(payout);
+  expect(refund).toMatchObject({ ...payout, payoutReference: null });
   await expectSuccess(admin.post('/admin/manual-refunds/payouts', payout));
   expect(await listItems(admin, '/admin/manual-refunds')).toEqual([]);
 });

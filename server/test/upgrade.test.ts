@@ -287,3 +287,17 @@ test('a recall, a date override, an account deletion and a queued metro deactiva
   });
   await assertInvariants(server.database, server.clock.now());
 });
+
+test('a deletion remainder of version 0.2.0 keeps the user id as its reference', async () => {
+  const released = await createReleasedDatabase('0.2.0');
+  const userId = '5';
+  await released.database
+    .insertInto('accountDeletions')
+    .values({ userId, completedAt: FIXTURE_TIME, unrefundedCents: 700 })
+    .execute();
+  await migrateDatabase(released.database);
+  const admin = await signIn(await startUpgradedServer(released), 'admin');
+  expect(await expectSuccess(admin.get('/admin/manual-refunds'))).toMatchObject(
+    { items: [{ amountCents: 700, payoutReference: userId }] },
+  );
+});

@@ -16,6 +16,7 @@ import { orderRecallsMigration } from './migrations/0012_order_recalls';
 import { reusableContactsMigration } from './migrations/0013_reusable_contacts';
 import { usualCapsMigration } from './migrations/0014_usual_caps';
 import { adminOperationsMigration } from './migrations/0015_admin_operations';
+import { payoutReferencesMigration } from './migrations/0016_payout_references';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0013_reusable_contacts': reusableContactsMigration,
   '0014_usual_caps': usualCapsMigration,
   '0015_admin_operations': adminOperationsMigration,
+  '0016_payout_references': payoutReferencesMigration,
 };
 
 export function createMigrator(database: Database): Migrator {

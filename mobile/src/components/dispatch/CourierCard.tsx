@@ -33,6 +33,7 @@ export function CourierCard({
     orderCount,
     finishedCount,
     lateCount,
+    isPickupOverdue,
   } = courier;
   const isOnline = useIsOnline();
   const updateDuty = useUpdateCourierDuty(courier.id);
@@ -59,6 +60,11 @@ export function CourierCard({
           isDisabled={!isOnline || isInvited || updateDuty.isPending}
           onChange={toggleDuty}
         />
+        {isPickupOverdue && (
+          <View style={styles.pickup}>
+            <Badge tone="warning" label="Pickup overdue" />
+          </View>
+        )}
         {orderCount > 0 && (
           <ProgressBar
             label={`Progress of ${name}`}
@@ -100,6 +106,7 @@ export function CourierCard({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  pickup: { flexDirection: 'row', paddingBottom: spacing.sm },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progress: {
     flex: 1,

@@ -46,12 +46,14 @@ function describeMetro(
   if (!attention) {
     return '';
   }
-  const { needsCourier, unassignedCount, lateCount } = attention;
+  const { needsCourier, overduePickupCount, unassignedCount, lateCount } =
+    attention;
   const menuDate = attention.missingMenuDates.find(
     date => date <= shiftLocalDate(today, OTHER_METRO_MENU_DAY_COUNT),
   );
   return [
     needsCourier && 'No courier on duty',
+    overduePickupCount > 0 && formatCount(overduePickupCount, 'overdue pickup'),
     unassignedCount > 0 && formatCount(unassignedCount, 'unassigned order'),
     lateCount > 0 && formatCount(lateCount, 'late order'),
     menuDate && `No menu for ${formatLocalDate(menuDate, 'monthDay')}`,
@@ -69,12 +71,14 @@ export function buildAttentionRows(
 ): AttentionRow[] {
   const openInbox = (): void =>
     navigation.navigate('Support', { status: 'waiting' });
+  const openCouriers = (): void =>
+    navigation.navigate('Dispatch', { filter: undefined });
   const dutyRow: AttentionRow = {
     key: 'duty',
     icon: 'truck',
     title: 'No courier on duty',
     subtitle: "Put one on duty for today's orders",
-    onPress: () => navigation.navigate('Dispatch', { filter: undefined }),
+    onPress: openCouriers,
   };
   const chefRow: AttentionRow = {
     key: 'chef',
@@ -106,6 +110,11 @@ export function buildAttentionRows(
       onPress: () => navigation.navigate('AdminOrder', { orderId }),
     })),
     ...(attention.needsCourier ? [dutyRow] : []),
+    ...buildCountRows(attention.overduePickupCount, 'overdue pickup', {
+      icon: 'shopping-bag',
+      subtitle: 'Call the courier, or take them off duty',
+      onPress: openCouriers,
+    }),
     ...buildCountRows(attention.unassignedCount, 'unassigned order', {
       icon: 'package',
       subtitle: 'Waiting for a courier',

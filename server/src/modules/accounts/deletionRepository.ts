@@ -9,8 +9,12 @@ const ACTIVE_STATES = [...PLANNED_STATES, ...FULFILLMENT_STATES];
 export async function insertDeletion(
   database: Database,
   userId: string,
+  payoutReference: string,
 ): Promise<void> {
-  await database.insertInto('accountDeletions').values({ userId }).execute();
+  await database
+    .insertInto('accountDeletions')
+    .values({ userId, payoutReference })
+    .execute();
 }
 
 /** Claims a deletion for which no order, payment or confirmation mail is outstanding. */

@@ -1,5 +1,6 @@
 import type { Reauthentication, User } from '@noonplate/contracts';
 import type { AppContext } from '../../context';
+import { generateCode } from '../../utils/codes';
 import { enforceRateLimit } from '../auth/rateLimits';
 import { type Requester, runReauthenticated } from '../auth/reauthentication';
 import { deleteUserTokens } from '../auth/tokenRepository';
@@ -15,10 +16,13 @@ import { markUserDeleted } from '../users/userRepository';
 import { insertDeletion } from './deletionRepository';
 import { getProfile } from './getProfile';
 
-function formatConfirmation(userId: string): string {
+// After the erasure, this code is the only proof of a claim to the remaining balance.
+const PAYOUT_REFERENCE_LENGTH = 8;
+
+function formatConfirmation(payoutReference: string): string {
   return [
     'We closed your account and canceled your upcoming meals. Once any meal in progress is done, we erase your personal data and refund your cash balance to your card.',
-    `If part of the balance doesn't reach your card within 10 days, reply to this email and mention reference ${userId}. We keep no way to contact you.`,
+    `If part of the balance doesn't reach your card within 10 days, reply to this email and mention reference ${payoutReference}. We keep no way to contact you.`,
   ].join('\n\n');
 }
 
@@ -50,7 +54,8 @@ export function requestAccountDeletion(
       await deleteUserTokens(transaction, userId);
       await deleteSchedule(transaction, userId);
       await endReferralsOfDeletedUser(transaction, userId);
-      await insertDeletion(transaction, userId);
+      const payoutReference = generateCode(PAYOUT_REFERENCE_LENGTH);
+      await insertDeletion(transaction, userId, payoutReference);
       await enqueueMessages(
         transaction,
         [
@@ -59,7 +64,7 @@ export function requestAccountDeletion(
             userId,
             kind: 'account_deleted',
             title: 'Your Noonplate account is deleted',
-            text: formatConfirmation(userId),
+            text: formatConfirmation(payoutReference),
           },
         ],
         now,

@@ -22,7 +22,11 @@ import {
 } from '../../orders/orderViewRepository';
 import { toOrder } from '../../orders/toOrder';
 import { listUsers } from '../../users/userRepository';
-import { getActiveCourier, listMetroCouriers } from './adminCourierRepository';
+import {
+  getActiveCourier,
+  listMetroCouriers,
+  listOverduePickupCourierIds,
+} from './adminCourierRepository';
 import {
   countOrdersByCourier,
   findOrderThreadId,
@@ -51,8 +55,9 @@ export async function getDispatchSummary(
 ): Promise<DispatchSummary> {
   const now = clock.now();
   const today = await getMetroToday(database, metroId, now);
-  const [couriers, groups] = await Promise.all([
+  const [couriers, overdueCourierIds, groups] = await Promise.all([
     listMetroCouriers(database, metroId),
+    listOverduePickupCourierIds(database, today, now),
     countOrdersByCourier(database, today, now),
   ]);
   const groupsByCourierId = new Map(
@@ -70,6 +75,7 @@ export async function getDispatchSummary(
         orderCount,
         finishedCount: orderCount - undeliveredCount,
         lateCount,
+        isPickupOverdue: overdueCourierIds.includes(courier.id),
       };
     }),
     ...sumDelayedCounts(groups),

@@ -10,7 +10,10 @@ import {
   computeCutoffTime,
   FULFILLMENT_STATES,
 } from '../../orders/orderStates';
-import { listMetroCouriers } from '../dispatch/adminCourierRepository';
+import {
+  listMetroCouriers,
+  listOverduePickupCourierIds,
+} from '../dispatch/adminCourierRepository';
 import { sumDelayedCounts } from '../dispatch/adminOrderRepository';
 import type { MetroToday } from '../dispatch/metroToday';
 import { listMissingMenuDates } from './attentionRepository';
@@ -28,11 +31,13 @@ export async function getMetroStatus(
   const openDates = listDates(today.date, PLANNING_DAY_COUNT + 1).filter(
     date => computeCutoffTime(date, timezone) > now,
   );
-  const [stateGroups, couriers, missingMenuDates] = await Promise.all([
-    countOrdersByState(database, today, now),
-    listMetroCouriers(database, metroId),
-    isActive ? listMissingMenuDates(database, metroId, openDates) : [],
-  ]);
+  const [stateGroups, couriers, overdueCourierIds, missingMenuDates] =
+    await Promise.all([
+      countOrdersByState(database, today, now),
+      listMetroCouriers(database, metroId),
+      listOverduePickupCourierIds(database, today, now),
+      isActive ? listMissingMenuDates(database, metroId, openDates) : [],
+    ]);
   const hasDueOrders = stateGroups.some(
     ({ state, cutoffAt }) =>
       [...PLANNED_STATES, ...FULFILLMENT_STATES].includes(state) &&
@@ -42,6 +47,7 @@ export async function getMetroStatus(
     stateGroups,
     attention: {
       ...sumDelayedCounts(stateGroups),
+      overduePickupCount: overdueCourierIds.length,
       missingMenuDates,
       needsCourier: hasDueOrders && !couriers.some(({ isOnDuty }) => isOnDuty),
     },

@@ -6,15 +6,16 @@ import type { Transaction } from '../../../database/transaction';
 
 // A rejected refund of any attempt that is not `reversed` is already part of `unrefunded_cents`.
 const MANUAL_REFUNDS = sql<ManualRefund>`(
-  SELECT debts.source, debts.source_id, customer_id, users.name AS customer_name, charge_id,
+  SELECT debts.source, debts.source_id, customer_id, users.name AS customer_name, charge_id, payout_reference,
     owed_cents - COALESCE(paid_cents, 0) AS amount_cents
   FROM (
     SELECT 'account_deletion' AS source, user_id AS source_id, user_id AS customer_id, unrefunded_cents AS owed_cents,
       (SELECT charge_id FROM payment_attempts
-        WHERE user_id = account_deletions.user_id AND status = 'succeeded' ORDER BY id DESC LIMIT 1) AS charge_id
+        WHERE user_id = account_deletions.user_id AND status = 'succeeded' ORDER BY id DESC LIMIT 1) AS charge_id,
+      COALESCE(payout_reference, user_id) AS payout_reference
     FROM account_deletions WHERE unrefunded_cents > 0
     UNION ALL
-    SELECT 'late_charge', refunds.id, attempts.user_id, refunds.amount_cents, refunds.charge_id
+    SELECT 'late_charge', refunds.id, attempts.user_id, refunds.amount_cents, refunds.charge_id, NULL
     FROM card_refunds refunds JOIN payment_attempts attempts ON attempts.id = refunds.payment_attempt_id
     WHERE refunds.status = 'rejected' AND attempts.status = 'reversed'
   ) debts
