@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { cp } from 'node:fs/promises';
 import { subHours } from 'date-fns';
 import { groupBy } from 'es-toolkit';
@@ -57,7 +58,9 @@ function buildRestoreStatements(
         : `CAST(target.${column} AS BINARY) <=> CAST(seed.${column} AS BINARY)`;
     })
     .join(' AND ');
-  const key = escapeId(columns.find(column => column.isPrimaryKey).name);
+  const keyColumn = columns.find(column => column.isPrimaryKey);
+  assert(keyColumn, `table ${table} has no primary key`);
+  const key = escapeId(keyColumn.name);
   const seedTable = `${seedName}.${table} AS seed`;
   return [
     `DELETE target FROM ${table} AS target LEFT JOIN ${seedTable} ON ${isSameRow} WHERE seed.${key} IS NULL`,
