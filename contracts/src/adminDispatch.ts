@@ -22,7 +22,7 @@ export const CourierProgress = Type.Object({
   /** Delivered or failed. */
   finishedCount: Type.Integer(),
   lateCount: Type.Integer(),
-  /** No order is out for delivery, and the next stop's planned time is at least 10 minutes past. */
+  /** No order is out, none was delivered for 30 minutes, and the next stop's planned time is at least 10 minutes past. */
   isPickupOverdue: Type.Boolean(),
 });
 export type CourierProgress = Static<typeof CourierProgress>;

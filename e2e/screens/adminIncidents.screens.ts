@@ -219,6 +219,10 @@ test("an absent courier's stops are reassigned from an overdue pickup", async ({
   const replacement = await accounts.signInAs('courier', 1);
   await replacement.put('/courier/duty', { isOnDuty: true });
   await openApp(page, await accounts.signInAs('admin'));
+  await openTab(page, 'Dispatch');
+  await page.getByPlaceholder('Order code or customer').fill(orders[0].code);
+  await expect(page.getByRole('radio', { name: 'Couriers' })).toBeHidden();
+  await openTab(page, 'Overview');
   const attentionRow = getButton(page, /^1 overdue pickup/);
   await expect(attentionRow).toBeVisible();
   await saveScreenshot(page, 'overview-overdue-pickup');

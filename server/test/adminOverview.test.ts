@@ -114,7 +114,7 @@ test("a metro's attention reports a missing courier from 08:30, then its unassig
   });
 });
 
-test("a pickup is overdue 10 minutes after the next stop's planned time, while no order is out", async () => {
+test("a pickup is overdue 10 minutes after the next stop's planned time, without an order out or a delivery in 30 minutes", async () => {
   const { metro, courier } = await createTestKitchen(server);
   const admin = await createTestStaff(server, 'admin');
   await createTestCustomer(server);
@@ -138,9 +138,11 @@ test("a pickup is overdue 10 minutes after the next stop's planned time, while n
   await expectOverduePickup(false);
   advanceClock(server, { minutes: 1 });
   await expectOverduePickup(true);
+  setLocalTime(server, '17:00');
   await deliverTestOrder(courier, lunch.id);
+  setLocalTime(server, '17:29');
   await expectOverduePickup(false);
-  setLocalTime(server, '17:10');
+  setLocalTime(server, '17:30');
   await expectOverduePickup(true);
   await expectSuccess(courier.post(`/courier/orders/${dinner.id}/start`));
   await expectOverduePickup(false);

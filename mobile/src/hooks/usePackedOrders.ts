@@ -1,11 +1,11 @@
+import { useEffect } from 'react';
 import type { Run } from '@/types/courierQueue';
 import { toggleItem } from '@/utils/toggleItem';
-import { useStoredState } from './useStoredDraft';
+import { useStoredDraft, useStoredState } from './useStoredDraft';
 
 interface PackedOrders {
   packedOrderIds: string[];
   togglePackedOrder: (orderId: string) => void;
-  clearPackedOrders: () => void;
 }
 
 /** Stores the checks of the packing lists. A toggle drops the checks of orders that are not in `run`. */
@@ -19,6 +19,15 @@ export function usePackedOrders(run: Run | undefined): PackedOrders {
           run?.items.some(order => order.id === id),
         ),
       ),
-    clearPackedOrders: () => updateDraft(() => []),
   };
+}
+
+/** Clears the checks while the courier is off duty, which returns their unstarted orders to dispatch. */
+export function useClearPackedOrders({ isOnDuty }: Run): void {
+  const { isRestoring, updateDraft } = useStoredDraft<string[]>('packing');
+  useEffect(() => {
+    if (!isOnDuty && !isRestoring) {
+      updateDraft(() => []);
+    }
+  }, [isOnDuty, isRestoring, updateDraft]);
 }

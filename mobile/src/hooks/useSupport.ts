@@ -73,6 +73,8 @@ export function useSupportThreads(
 ): PagedQuery<SupportThreadSummary> {
   return usePagedQuery({
     ...usePollingOptions([...LIST_QUERY_KEY, filter], LIST_POLL_INTERVAL_MS),
+    // A search scans a table, so it is not polled.
+    ...(filter?.search && { refetchInterval: undefined }),
     fetchPage: (cursor, signal) =>
       listThreads(role, { ...filter, cursor }, signal),
   });

@@ -3,7 +3,7 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { ConfirmSheet } from '@/components/modals/ConfirmSheet';
 import { useDutyDisabledReason } from '@/hooks/useCourierQueue';
 import { useUpdateDuty } from '@/hooks/useCourierRun';
-import { usePackedOrders } from '@/hooks/usePackedOrders';
+import { useClearPackedOrders } from '@/hooks/usePackedOrders';
 import { useRunNotifications } from '@/hooks/useRunNotifications';
 import { showErrorToast } from '@/store/toasts';
 import type { Run } from '@/types/courierQueue';
@@ -29,8 +29,8 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
   const disabledReason = useDutyDisabledReason(run);
   const updateDuty = useUpdateDuty();
   const runChanges = useRunNotifications(run, 'run_updated');
-  const { clearPackedOrders } = usePackedOrders(run);
   const [isConfirming, setIsConfirming] = useState(false);
+  useClearPackedOrders(run);
 
   function handleChange(isOnDuty: boolean): void {
     if (!isOnDuty && run.items.some(isInProgress)) {
@@ -43,7 +43,6 @@ export function DutySwitch({ run }: { run: Run }): ReactElement {
 
   function handleStopsReturned(): void {
     setIsConfirming(false);
-    clearPackedOrders();
     runChanges.markRead();
   }
 

@@ -112,7 +112,7 @@ export function buildAttentionRows(
     ...(attention.needsCourier ? [dutyRow] : []),
     ...buildCountRows(attention.overduePickupCount, 'overdue pickup', {
       icon: 'shopping-bag',
-      subtitle: 'Call the courier, or take them off duty',
+      subtitle: 'Call the courier to check',
       onPress: openCouriers,
     }),
     ...buildCountRows(attention.unassignedCount, 'unassigned order', {

@@ -26,7 +26,7 @@ function MetroDispatch({
   const metroId = metro.id;
   const filter = route.params?.filter;
   const summaryQuery = useDispatchSummary(metroId);
-  const { search, fieldProps } = useSearchText();
+  const { search, fieldProps } = useSearchText(route.params);
   const chips = [
     { value: undefined, label: 'Couriers', count: undefined },
     {
@@ -121,13 +121,7 @@ export function DispatchScreen({
         navigation.navigate('ManageStack', { screen: 'NewMetro' })
       }>
       {metro => (
-        <MetroDispatch
-          // Clears the search when another screen selects a filter.
-          key={route.params?.filter}
-          metro={metro}
-          navigation={navigation}
-          route={route}
-        />
+        <MetroDispatch metro={metro} navigation={navigation} route={route} />
       )}
     </MetroLayout>
   );

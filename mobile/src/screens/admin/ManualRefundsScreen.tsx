@@ -10,8 +10,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAttentionList, useMarkRefundPaid } from '@/hooks/useOverview';
 import { formatCents } from '@/utils/money';
 
-function describeRefund({ source, payoutReference }: ManualRefund): string {
-  return source === 'account_deletion'
+function describeRefund({ payoutReference }: ManualRefund): string {
+  return payoutReference
     ? `This part of their balance couldn't go back to a card. We asked them to reply to our last email with reference ${payoutReference}.`
     : 'The card was charged after we gave up, and the processor rejected the refund.';
 }

@@ -4,7 +4,7 @@ import {
   type SupportStatus,
 } from '@noonplate/contracts/constants';
 import { formatDistance } from 'date-fns/formatDistance';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/base/Badge';
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -77,11 +77,8 @@ export function SupportInboxScreen({
   route,
 }: AdminTabScreenProps<'Support'>): ReactElement {
   const status = route.params?.status ?? 'waiting';
-  const { search, fieldProps } = useSearchText();
+  const { search, fieldProps } = useSearchText(route.params);
   const query = useSupportThreads('agent', search ? { search } : { status });
-  const clearSearch = fieldProps.onChangeText;
-  // Overview opens the waiting threads, which an earlier search would hide.
-  useEffect(() => clearSearch(''), [route.params, clearSearch]);
   return (
     <ScreenLayout
       isScrollable={false}

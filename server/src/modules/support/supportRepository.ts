@@ -28,12 +28,13 @@ export interface ThreadView extends Selectable<SupportThreads> {
 
 function selectThreads(
   database: Database,
+  isSearch = false,
 ): SelectQueryBuilder<DB, 'supportThreads' | 'users', ThreadView> {
   return (
     database
       .selectFrom('supportThreads')
-      // Starting at support_threads lets its indexes supply the sort order.
-      .modifyFront(sql`STRAIGHT_JOIN`)
+      // Starting at support_threads lets its indexes supply the sort order. A search starts at the smaller table.
+      .$if(!isSearch, query => query.modifyFront(sql`STRAIGHT_JOIN`))
       .innerJoin('users', 'users.id', 'supportThreads.userId')
       .selectAll('supportThreads')
       .select('users.name as customerName')
@@ -91,7 +92,7 @@ export function readInboxPage(
 ): Promise<Page<ThreadView>> {
   const isSearch = search.trim() !== '';
   const query = isSearch
-    ? selectThreads(database).where(buildUserSearchCondition(search))
+    ? selectThreads(database, isSearch).where(buildUserSearchCondition(search))
     : selectThreads(database).where('supportThreads.status', '=', status);
   return readOffsetPage(
     status === 'waiting' && !isSearch

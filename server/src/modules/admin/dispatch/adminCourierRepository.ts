@@ -4,10 +4,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { requireFound } from '../../../errors';
 import type { MetroDate } from '../../deliveries/dispatchRepository';
-import { FULFILLMENT_STATES } from '../../orders/orderStates';
+import { IN_KITCHEN_STATES } from '../../orders/orderStates';
 
 // Allows for packing an order that was assigned just before its planned time.
 const PICKUP_GRACE_MINUTES = 10;
+// Planned times do not follow a delayed run, whose courier still has to return to the kitchen.
+const RETURN_GRACE_MINUTES = 30;
 
 export interface ActiveCourier {
   id: string;
@@ -66,7 +68,7 @@ export function listMetroCouriers(
     .execute();
 }
 
-/** Lists the couriers who have no order out, although their next stop is past its planned time. */
+/** Lists the couriers with no order out and no recent delivery, whose next stop is past its planned time. */
 export async function listOverduePickupCourierIds(
   database: Database,
   { metroId, date }: MetroDate,
@@ -80,14 +82,11 @@ export async function listOverduePickupCourierIds(
     .select('couriers.userId')
     .where('couriers.metroId', '=', metroId)
     .where('deliveries.date', '=', date)
-    .where('deliveredAt', 'is', null)
-    .where('state', 'in', FULFILLMENT_STATES)
     .groupBy('couriers.userId')
-    .having(sql`SUM(state = 'out_for_delivery')`, '=', 0)
     .having(
-      ({ fn }) => fn.min('plannedAt'),
-      '<=',
-      subMinutes(now, PICKUP_GRACE_MINUTES),
+      sql<boolean>`SUM(state = 'out_for_delivery') = 0
+        AND MIN(IF(state IN (${IN_KITCHEN_STATES}), planned_at, NULL)) <= ${subMinutes(now, PICKUP_GRACE_MINUTES)}
+        AND COALESCE(MAX(delivered_at) <= ${subMinutes(now, RETURN_GRACE_MINUTES)}, TRUE)`,
     )
     .execute();
   return rows.map(row => row.userId);
