@@ -122,6 +122,8 @@ test('a dish edit after delivery credits the uncredited part once, and each new 
   await expectSuccess(postCredit(500));
 
   await setDishAllergens(['tree_nuts']);
+  // Sends the first alert, since the messages of one batch are sent in any order.
+  expect(await listAlerts({ userId: customer.id })).toHaveLength(1);
   const savedDish = await setDishAllergens(['tree_nuts', 'peanuts']);
 
   expect(savedDish).toMatchObject({
