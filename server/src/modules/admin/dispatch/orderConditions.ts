@@ -26,9 +26,11 @@ export const IS_UNFINISHED = sql<boolean>`(orders.state IN (${FULFILLMENT_STATES
 
 export const IS_UNASSIGNED = sql<boolean>`(deliveries.order_id IS NULL AND ${IS_UNFINISHED})`;
 
+// When few messages have an `order_id`, MySQL would otherwise scan `support_messages` once per order.
 export const HAS_COMPLAINT = sql<boolean>`(
   EXISTS (SELECT 1 FROM ratings WHERE ratings.order_id = orders.id AND stars <= ${COMPLAINT_MAX_STARS})
-  OR EXISTS (SELECT 1 FROM support_messages WHERE support_messages.order_id = orders.id AND from_role = 'customer'))`;
+  OR EXISTS (SELECT 1 FROM support_messages FORCE INDEX (order_id)
+    WHERE support_messages.order_id = orders.id AND from_role = 'customer'))`;
 
 /** Matches the unfinished orders past their cutoff, except those with a proof photo, which are at their address. */
 export function buildStoppableCondition(now: Date): RawBuilder<boolean> {
